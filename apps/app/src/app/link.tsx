@@ -1,0 +1,1 @@
+export { DeviceLinkScreen as default } from '@/features/sign-in/device-link-screen';

@@ -1,0 +1,40 @@
+import type { ServerMessage } from '@homepoker/protocol';
+import type { Ports, Transport } from '@homepoker/sync';
+import { newId } from '@/platform/ids';
+import { locale } from '@/platform/locale';
+import { serverOrigin } from '@/platform/server-origin';
+import { storage } from '@/platform/storage';
+import { ApiError, request } from './api';
+
+const transport: Transport = {
+  post: (body, session) =>
+    request('POST /api/commands', { body }, session).catch((error: unknown) => {
+      if (error instanceof ApiError && error.status === 401) return 'signedOut';
+      throw error;
+    }),
+
+  connect(events) {
+    const socket = new WebSocket(`${serverOrigin().replace(/^http/, 'ws')}/api/live`);
+    socket.addEventListener('open', () => events.opened());
+    socket.addEventListener('close', () => events.closed());
+    socket.addEventListener('message', ({ data }) =>
+      events.message(JSON.parse(data as string) as ServerMessage),
+    );
+    return { send: (message) => socket.send(JSON.stringify(message)), close: () => socket.close() };
+  },
+};
+
+export const ports: Ports = {
+  storage,
+  transport,
+  newId,
+  locale,
+  random: Math.random,
+  time: {
+    now: () => Date.now(),
+    after(delayMs, run) {
+      const timer = setTimeout(run, delayMs);
+      return () => clearTimeout(timer);
+    },
+  },
+};

@@ -1,0 +1,63 @@
+import {
+  type Action,
+  type Amount,
+  distinctNames,
+  type Game,
+  type Refusal,
+  type Seat,
+  seatOfUser,
+} from '@homepoker/core';
+import { type LocalGame, pendingEntryIds } from '@homepoker/sync';
+import { createContext, useCallback, useContext, useMemo } from 'react';
+import { act, attempt } from '@/data/commands';
+import { useSession } from '@/data/session';
+import { useIsWaiting } from '@/features/shell/sync-status';
+import { money } from '@/ui/money';
+
+/** A game as its screens use it. */
+export interface CurrentGame {
+  readonly game: Game;
+  readonly isHost: boolean;
+  readonly mySeat: Seat | undefined;
+  /** What to mark as Pending. Empty while the server is keeping up. */
+  readonly waiting: { readonly entryIds: ReadonlySet<string>; readonly actions: readonly Action[] };
+  readonly nameOf: (seatId: string) => string;
+  readonly money: (amount: Amount) => string;
+  /** Why the action would be refused now. Buttons are enabled by this. */
+  readonly check: (action: Action) => Refusal | null;
+  /** Records the action, or shows why not. */
+  readonly act: (action: Action) => Promise<boolean>;
+  /** Records the action, or hands back why not, for a sheet to show beside its field. */
+  readonly attempt: (action: Action) => Promise<Refusal | null>;
+}
+
+const NOTHING_WAITING: CurrentGame['waiting'] = { entryIds: new Set(), actions: [] };
+
+export const CurrentGameContext = createContext<CurrentGame | null>(null);
+
+export function useCurrentGame(): CurrentGame {
+  const current = useContext(CurrentGameContext);
+  if (!current) throw new Error('This must be inside a game screen');
+  return current;
+}
+
+export function useCurrentGameValue(game: Game, local: LocalGame): CurrentGame {
+  const { client } = useSession();
+  const { id, seats } = game;
+  const isWaiting = useIsWaiting(local.pending.length > 0);
+  const names = useMemo(() => distinctNames(seats), [seats]);
+  const actOnGame = useCallback((action: Action) => act(client, id, action), [client, id]);
+  return {
+    game,
+    isHost: game.hostId === client.userId,
+    mySeat: seatOfUser(game, client.userId),
+    waiting: isWaiting
+      ? { entryIds: pendingEntryIds(local), actions: local.pending.map(({ action }) => action) }
+      : NOTHING_WAITING,
+    nameOf: (seatId) => names.get(seatId) ?? 'A player',
+    money: (amount) => money(amount, game.currency),
+    check: (action) => client.check(id, action),
+    act: actOnGame,
+    attempt: (action) => attempt(client, id, action),
+  };
+}

@@ -1,0 +1,63 @@
+import {
+  type Action,
+  type Amount,
+  findSeat,
+  formatForTyping,
+  type Game,
+  type Player,
+} from '@homepoker/core';
+import { locale } from '@/platform/locale';
+import { money } from '@/ui/money';
+import { RSVP_NAMES } from './wording';
+
+function names(players: readonly Player[]): string {
+  return players.map(({ name }) => name).join(', ');
+}
+
+/** Says what a tap asked for, well enough to enter it again. The game may be out of reach by now. */
+export function describeAction(action: Action, game: Game | null): string {
+  const who = (seatId: string | undefined): string =>
+    (game && seatId && findSeat(game, seatId)?.name) || 'a player';
+  const whose = (entryId: string): string =>
+    who(game?.entries.find(({ id }) => id === entryId)?.seatId);
+  const figure = (amount: Amount): string =>
+    game ? money(amount, game.currency) : formatForTyping(amount, locale);
+  switch (action.type) {
+    case 'createGame':
+      return `Create ${action.setup.name}`;
+    case 'start':
+      return `Start with ${names(action.players)}`;
+    case 'cancel':
+      return 'Cancel the game';
+    case 'settle':
+      return 'Settle up';
+    case 'keepPlaying':
+      return 'Keep playing';
+    case 'invite':
+      return `${names(action.players)}: ${RSVP_NAMES[action.rsvp]}`;
+    case 'rsvp':
+      return `Your answer: ${RSVP_NAMES[action.rsvp]}`;
+    case 'removeSeat':
+      return `Remove ${who(action.seatId)}`;
+    case 'addPlayers':
+      return `Buy in ${names(action.players)}`;
+    case 'rebuy':
+      return `${action.multiplier}× rebuy for ${who(action.seatId)}`;
+    case 'buyIn':
+      return `Buy-in of ${figure(action.amount)} for ${who(action.seatId)}`;
+    case 'cashOut':
+      return `Cash-out of ${figure(action.amount)} for ${who(action.seatId)}`;
+    case 'correctCashOut':
+      return `Correct the cash-out for ${whose(action.entryId)} to ${figure(action.amount)}`;
+    case 'undo':
+      return `Undo an entry for ${whose(action.entryId)}`;
+    case 'setPayment':
+      return `Payment of ${figure(action.amount)} from ${who(action.fromSeatId)} to ${who(action.toSeatId)}`;
+    case 'clearPayment':
+      return 'Remove a payment that you set';
+    case 'endGame':
+      return 'End game';
+    case 'markPaid':
+      return action.paid ? 'Mark a payment paid' : 'Mark a payment unpaid';
+  }
+}

@@ -1,0 +1,95 @@
+import { type Game, type GameStatus, gameStatusMachine, statusSnapshot } from '@homepoker/core';
+import type { LocalGame } from '@homepoker/sync';
+import { useMachine } from '@xstate/react';
+import { useLocalSearchParams } from 'expo-router';
+import CalendarX from 'lucide-react-native/icons/calendar-x';
+import CloudOff from 'lucide-react-native/icons/cloud-off';
+import SearchX from 'lucide-react-native/icons/search-x';
+import { type ComponentType, type ReactElement, useEffect } from 'react';
+import { useSession, useSync } from '@/data/session';
+import { LiveScreen } from '@/features/live/live-screen';
+import { LobbyScreen } from '@/features/lobby/lobby-screen';
+import { SettleScreen } from '@/features/settle/settle-screen';
+import { AppScreen } from '@/features/shell/app-screen';
+import { SummaryScreen } from '@/features/summary/summary-screen';
+import { useKeepAwake } from '@/platform/keep-awake';
+import { Loading, Placeholder } from '@/ui/placeholder';
+import { CurrentGameContext, useCurrentGame, useCurrentGameValue } from './current-game';
+
+const SCREENS: Record<GameStatus, ComponentType> = {
+  scheduled: LobbyScreen,
+  live: LiveScreen,
+  settling: SettleScreen,
+  closed: SummaryScreen,
+  cancelled: CancelledScreen,
+};
+
+/** A game has one address all night, and shows the screen for its status. */
+export function GameScreen(): ReactElement {
+  const { gameId } = useLocalSearchParams<{ gameId: string }>();
+  const { client } = useSession();
+  const isWellFormed = /^[\w-]{8,40}$/.test(gameId);
+  useEffect(
+    () => (isWellFormed ? client.watch(gameId) : undefined),
+    [client, gameId, isWellFormed],
+  );
+  const local = useSync(() => client.game(gameId));
+  const isGone = useSync(() => client.isGone(gameId)) || !isWellFormed;
+  if (!local.game) return <MissingGame isGone={isGone} />;
+  return <StatusScreen key={`${gameId} ${local.game.status}`} game={local.game} local={local} />;
+}
+
+function StatusScreen({
+  game,
+  local,
+}: {
+  readonly game: Game;
+  readonly local: LocalGame;
+}): ReactElement {
+  const [status] = useMachine(gameStatusMachine, { snapshot: statusSnapshot(game.status) });
+  const Shown = SCREENS[status.value];
+  return (
+    <CurrentGameContext value={useCurrentGameValue(game, local)}>
+      {status.hasTag('recording') && <StayAwake />}
+      <Shown />
+    </CurrentGameContext>
+  );
+}
+
+function StayAwake(): null {
+  useKeepAwake();
+  return null;
+}
+
+function CancelledScreen(): ReactElement {
+  return (
+    <AppScreen title={useCurrentGame().game.name}>
+      <Placeholder icon={CalendarX} title="This game was cancelled" />
+    </AppScreen>
+  );
+}
+
+function MissingGame({ isGone }: { readonly isGone: boolean }): ReactElement {
+  const isCutOff = useSync(
+    ({ connection }) => connection === 'offline' || connection === 'signedOut',
+  );
+  return (
+    <AppScreen title="Game">
+      {isGone && (
+        <Placeholder
+          icon={SearchX}
+          title="You are not in this game"
+          detail="Ask its host for an invite link."
+        />
+      )}
+      {!isGone && isCutOff && (
+        <Placeholder
+          icon={CloudOff}
+          title="This game is not on this device yet"
+          detail="It will open as soon as you have a connection."
+        />
+      )}
+      {!isGone && !isCutOff && <Loading />}
+    </AppScreen>
+  );
+}

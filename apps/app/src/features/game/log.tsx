@@ -1,0 +1,207 @@
+import {
+  type Entry,
+  findRepeats,
+  isUndone,
+  RECORDING,
+  type Repeat,
+  seatOfUser,
+} from '@homepoker/core';
+import ListIcon from 'lucide-react-native/icons/list';
+import Undo2 from 'lucide-react-native/icons/undo-2';
+import { type ReactElement, useState } from 'react';
+import { PendingMark } from '@/features/shell/sync-status';
+import { Button } from '@/ui/button';
+import { ErrorText } from '@/ui/field';
+import { Icon } from '@/ui/icon';
+import { Card, Column, Row, Section } from '@/ui/layout';
+import { Sheet } from '@/ui/sheet';
+import { Text } from '@/ui/text';
+import { radius, size, space, themedStyles } from '@/ui/theme';
+import { formatInstant } from '@/ui/time';
+import { Touchable } from '@/ui/touchable';
+import { count, dotted } from '@/ui/words';
+import { useCurrentGame } from './current-game';
+import { entryWords } from './wording';
+
+const PAGE = 30;
+
+const REPEAT_WARNINGS: Record<Repeat, string> = {
+  doubleTap: 'Entered twice? Same as a moment ago',
+  otherDevice: 'Also entered on another device',
+};
+
+function EntryText({
+  entry,
+  lines,
+}: {
+  readonly entry: Entry;
+  readonly lines?: number;
+}): ReactElement {
+  const styles = useStyles();
+  const { nameOf, money } = useCurrentGame();
+  const tone = isUndone(entry) ? 'muted' : 'text';
+  return (
+    <Text tone={tone} numberOfLines={lines} style={isUndone(entry) && styles.struck}>
+      {entryWords(entry, nameOf(entry.seatId))}{' '}
+      <Text variant="strong" tone={tone}>
+        {money(entry.amount)}
+      </Text>
+    </Text>
+  );
+}
+
+function RepeatWarning({ repeat }: { readonly repeat: Repeat | undefined }): ReactElement | null {
+  if (!repeat) return null;
+  return (
+    <Text variant="caption" tone="accent">
+      {REPEAT_WARNINGS[repeat]}
+    </Text>
+  );
+}
+
+function LogLine({
+  entry,
+  repeat,
+}: {
+  readonly entry: Entry;
+  readonly repeat: Repeat | undefined;
+}): ReactElement {
+  const styles = useStyles();
+  const { game, isHost, waiting, nameOf, money, attempt } = useCurrentGame();
+  const [error, setError] = useState<string>();
+  const stamp = (userId: string, at: number): string =>
+    dotted(
+      seatOfUser(game, userId)?.name ?? 'a former host',
+      formatInstant(at, 'time', game.timeZone),
+    );
+  const undo = async (): Promise<void> =>
+    setError((await attempt({ type: 'undo', entryId: entry.id }))?.message);
+  return (
+    <Row role="listitem" style={styles.line}>
+      <Column grow>
+        <EntryText entry={entry} />
+        <Text variant="caption" tone="muted">
+          Entered by {stamp(entry.createdBy, entry.createdAt)}
+        </Text>
+        {entry.undoneBy !== null && entry.undoneAt !== null && (
+          <Text variant="caption" tone="down">
+            Undone by {stamp(entry.undoneBy, entry.undoneAt)}
+          </Text>
+        )}
+        <RepeatWarning repeat={repeat} />
+        {waiting.entryIds.has(entry.id) && <PendingMark />}
+        <ErrorText>{isUndone(entry) ? null : error}</ErrorText>
+      </Column>
+      {isHost && RECORDING.includes(game.status) && !isUndone(entry) && (
+        <Button
+          kind="quiet"
+          label="Undo"
+          spoken={`Undo: ${entryWords(entry, nameOf(entry.seatId))} ${money(entry.amount)}`}
+          onPress={undo}
+        />
+      )}
+    </Row>
+  );
+}
+
+/** Every entry, newest first. */
+function Log(): ReactElement {
+  const { entries } = useCurrentGame().game;
+  const [shown, setShown] = useState(PAGE);
+  const repeats = findRepeats(entries);
+  return (
+    <>
+      <Column role="list" gap="m">
+        {entries
+          .slice(-shown)
+          .reverse()
+          .map((entry) => (
+            <LogLine key={entry.id} entry={entry} repeat={repeats.get(entry.id)} />
+          ))}
+      </Column>
+      {entries.length > shown && (
+        <Button compact label="Show earlier entries" onPress={() => setShown(shown * 4)} />
+      )}
+    </>
+  );
+}
+
+export function LogSheet({ onClose }: { readonly onClose: () => void }): ReactElement {
+  return (
+    <Sheet
+      title="Log"
+      subtitle={count(useCurrentGame().game.entries.length, 'entry', 'entries')}
+      onClose={onClose}
+    >
+      <Log />
+    </Sheet>
+  );
+}
+
+export function LogColumn(): ReactElement {
+  return (
+    <Section title="Log">
+      <Card>
+        <Log />
+      </Card>
+    </Section>
+  );
+}
+
+/** The last entry, with Undo. Once it is undone it stays here, so that a double tap undoes no more. */
+export function UndoStrip(): ReactElement | null {
+  const styles = useStyles();
+  const { game, isHost, act } = useCurrentGame();
+  const [isOpen, setIsOpen] = useState(false);
+  const last = game.entries.at(-1);
+  if (!last) return null;
+  return (
+    <Row gap="none" testID="last entry" style={styles.strip}>
+      <Touchable onPress={() => setIsOpen(true)} style={styles.opener}>
+        <Column accessible role="img" aria-label="Open the log.">
+          <Icon glyph={ListIcon} tone="muted" />
+        </Column>
+        <Column grow aria-live="polite">
+          <EntryText entry={last} lines={1} />
+          <RepeatWarning repeat={findRepeats(game.entries).get(last.id)} />
+        </Column>
+        {isUndone(last) && (
+          <Text variant="label" tone="muted" style={styles.undone}>
+            Undone
+          </Text>
+        )}
+      </Touchable>
+      {isHost && !isUndone(last) && (
+        <Button
+          kind="quiet"
+          icon={Undo2}
+          label="Undo"
+          onPress={() => act({ type: 'undo', entryId: last.id })}
+        />
+      )}
+      {isOpen && <LogSheet onClose={() => setIsOpen(false)} />}
+    </Row>
+  );
+}
+
+const useStyles = themedStyles((theme) => ({
+  struck: { textDecorationLine: 'line-through' },
+  line: { minHeight: size.tap },
+  strip: {
+    paddingRight: space.xs,
+    borderWidth: 1,
+    borderColor: theme.line,
+    borderRadius: radius.control,
+  },
+  opener: {
+    flex: 1,
+    minWidth: 0,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.m,
+    minHeight: size.live - 2,
+    paddingLeft: space.l,
+    borderRadius: radius.control,
+  },
+  undone: { paddingRight: space.m, flexShrink: 0 },
+}));

@@ -1,0 +1,97 @@
+import { type Player, playerOf, type Rsvp } from '@homepoker/core';
+import X from 'lucide-react-native/icons/x';
+import type { ReactElement } from 'react';
+import { useTable } from '@/data/home';
+import { useCurrentGame } from '@/features/game/current-game';
+import { unseated } from '@/features/game/newcomers';
+import { RSVP_NAMES } from '@/features/game/wording';
+import { Avatar } from '@/ui/avatar';
+import { IconButton } from '@/ui/button';
+import { Tick } from '@/ui/choices';
+import { List, Section } from '@/ui/layout';
+import { ListRow } from '@/ui/list-row';
+import { dotted } from '@/ui/words';
+
+interface Invitee {
+  readonly player: Player;
+  readonly label: string;
+  readonly avatarUrl: string | null;
+  readonly rsvp: Rsvp;
+}
+
+/** Members in the table's order, then everyone else, so that ticking a name never moves it. */
+function useInvitees(): Invitee[] {
+  const { game, nameOf } = useCurrentGame();
+  const table = useTable(game.tableId);
+  const members = new Map(table?.members.map((member, place) => [member.id, { ...member, place }]));
+  const placeOf = ({ player }: Invitee): number => members.get(player.id)?.place ?? members.size;
+  return [
+    ...game.seats.map((seat) => ({
+      player: playerOf(seat),
+      label: nameOf(seat.id),
+      avatarUrl: seat.avatarUrl,
+      rsvp: seat.rsvp,
+    })),
+    ...unseated(game, table)
+      .filter(({ kind }) => kind === 'member')
+      .map((player): Invitee => ({
+        player,
+        label: player.name,
+        avatarUrl: members.get(player.id)?.avatarUrl ?? null,
+        rsvp: 'invited',
+      })),
+  ].sort((a, b) => placeOf(a) - placeOf(b));
+}
+
+export function GuestList(): ReactElement {
+  const { game, isHost, act } = useCurrentGame();
+  const invitees = useInvitees();
+  return (
+    <Section title={`${invitees.filter(({ rsvp }) => rsvp === 'yes').length} going`}>
+      <List>
+        {invitees.map(({ player, label, avatarUrl, rsvp }) => {
+          const isGoing = rsvp === 'yes';
+          const isGameHost = player.id === game.hostId;
+          const detail = dotted(
+            RSVP_NAMES[rsvp],
+            player.kind === 'guest' && 'guest',
+            isGameHost && 'host',
+          );
+          if (!isHost)
+            return (
+              <ListRow
+                key={player.id}
+                title={label}
+                detail={detail}
+                leading={<Avatar name={player.name} url={avatarUrl} />}
+              />
+            );
+          const canRemove = !isGameHost && (player.kind === 'guest' || game.tableId === null);
+          return (
+            <ListRow
+              key={player.id}
+              role="checkbox"
+              aria-checked={isGoing}
+              title={label}
+              detail={detail}
+              leading={<Tick checked={isGoing} />}
+              onPress={() =>
+                act({ type: 'invite', players: [player], rsvp: isGoing ? 'no' : 'yes' })
+              }
+              actions={
+                canRemove && (
+                  <IconButton
+                    label={`Remove ${label}`}
+                    icon={X}
+                    tone="muted"
+                    onPress={() => act({ type: 'removeSeat', seatId: player.id })}
+                  />
+                )
+              }
+            />
+          );
+        })}
+      </List>
+    </Section>
+  );
+}

@@ -1,0 +1,128 @@
+import { isRefusal, type Player, playerOf, splitNames } from '@homepoker/core';
+import { type ReactElement, useState } from 'react';
+import { useTable } from '@/data/home';
+import { useCurrentGame } from '@/features/game/current-game';
+import { readPlayers, sittingOut, unseated } from '@/features/game/newcomers';
+import { PeoplePicker } from '@/features/game/people-picker';
+import { InviteButton } from '@/features/game/share-game';
+import { describeStakes } from '@/features/game/wording';
+import { AppScreen } from '@/features/shell/app-screen';
+import { Button } from '@/ui/button';
+import { ConfirmSheet } from '@/ui/confirm-sheet';
+import { Field } from '@/ui/field';
+import { Card, Column } from '@/ui/layout';
+import { Text } from '@/ui/text';
+import { formatInstant } from '@/ui/time';
+import { count } from '@/ui/words';
+import { GuestList } from './guest-list';
+import { RsvpChoice } from './rsvp-choice';
+
+export function LobbyScreen(): ReactElement {
+  return useCurrentGame().isHost ? <HostLobby /> : <MemberLobby />;
+}
+
+function ScheduledTime(): ReactElement | null {
+  const { scheduledAt, timeZone } = useCurrentGame().game;
+  return scheduledAt === null ? null : (
+    <Text variant="heading">{formatInstant(scheduledAt, 'dayTime', timeZone)}</Text>
+  );
+}
+
+function MemberLobby(): ReactElement {
+  const { game, mySeat } = useCurrentGame();
+  return (
+    <AppScreen title={game.name} subtitle={describeStakes(game)} aside={<GuestList />}>
+      <Card>
+        <ScheduledTime />
+        <Text tone="muted">
+          Are you going? This page turns into the live game when the host starts it.
+        </Text>
+        <RsvpChoice gameId={game.id} value={mySeat?.rsvp ?? 'invited'} />
+      </Card>
+    </AppScreen>
+  );
+}
+
+function HostLobby(): ReactElement {
+  const { game, money, act, attempt } = useCurrentGame();
+  const table = useTable(game.tableId);
+  const [typed, setTyped] = useState('');
+  const [error, setError] = useState<string>();
+  const [isCancelling, setIsCancelling] = useState(false);
+  const ticked = game.seats.filter(({ rsvp }) => rsvp === 'yes').map(playerOf);
+  const typedPlayers = (): ReturnType<typeof readPlayers> =>
+    readPlayers(typed, sittingOut(game, table, new Set(ticked.map(({ id }) => id))));
+
+  async function add(players: Player[] | { message: string }): Promise<void> {
+    const refusal = Array.isArray(players)
+      ? await attempt({ type: 'invite', players, rsvp: 'yes' })
+      : players;
+    setError(refusal?.message);
+    // Whatever was typed meanwhile is the next name.
+    if (!refusal) setTyped((now) => (now.startsWith(typed) ? now.slice(typed.length) : now));
+  }
+
+  // Names still in the field are meant to play too.
+  async function start(): Promise<void> {
+    const more = typedPlayers();
+    if (isRefusal(more)) setError(more.message);
+    else await act({ type: 'start', players: [...ticked, ...more] });
+  }
+
+  const playing = ticked.length + splitNames(typed).length;
+  return (
+    <AppScreen
+      title={game.name}
+      subtitle={describeStakes(game)}
+      actions={<InviteButton />}
+      aside={
+        <>
+          <GuestList />
+          <Button kind="quiet" label="Cancel game" onPress={() => setIsCancelling(true)} />
+        </>
+      }
+      footer={
+        <Button
+          kind="gold"
+          label="Start"
+          note={`${count(playing, 'player')}, ${money(game.buyIn)} each`}
+          onPress={start}
+        />
+      }
+    >
+      <ScheduledTime />
+      <Column gap="m">
+        <Field
+          label="Add guests"
+          placeholder="Ben, Carla, Dev"
+          hint="Separate names with commas. Guests need no account."
+          autoCapitalize="words"
+          autoComplete="off"
+          submitBehavior="submit"
+          blurOnSubmit={false}
+          value={typed}
+          error={error}
+          onChangeText={setTyped}
+          onSubmitEditing={() => void add(typedPlayers())}
+          action={<Button compact label="Add" onPress={() => add(typedPlayers())} />}
+        />
+        <PeoplePicker
+          people={unseated(game, table).filter(({ kind }) => kind === 'guest')}
+          search={typed}
+          onPick={(player) => add([player])}
+        />
+      </Column>
+      {isCancelling && (
+        <ConfirmSheet
+          title={`Cancel ${game.name}?`}
+          message="It disappears for everyone who was invited."
+          confirm={{
+            label: 'Cancel game',
+            onPress: () => act({ type: 'cancel' }).then(() => setIsCancelling(false)),
+          }}
+          onClose={() => setIsCancelling(false)}
+        />
+      )}
+    </AppScreen>
+  );
+}

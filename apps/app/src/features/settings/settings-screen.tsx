@@ -1,0 +1,98 @@
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import KeyRound from 'lucide-react-native/icons/key-round';
+import LogOut from 'lucide-react-native/icons/log-out';
+import QrCode from 'lucide-react-native/icons/qr-code';
+import { type ReactElement, useState } from 'react';
+import { useStore } from 'zustand';
+import { appearanceStore, chooseAppearance } from '@/data/appearance';
+import { useUser } from '@/data/session';
+import { AppScreen } from '@/features/shell/app-screen';
+import { Avatar } from '@/ui/avatar';
+import { Button } from '@/ui/button';
+import { Segmented } from '@/ui/choices';
+import { Icon } from '@/ui/icon';
+import { List, Section } from '@/ui/layout';
+import { ListRow } from '@/ui/list-row';
+import { Sheet } from '@/ui/sheet';
+import { AccountKeySheet, AddDeviceSheet, SignOutSheet } from './account-sheets';
+import { useProfileForm } from './profile-form';
+
+const APPEARANCES = [
+  { value: 'dark', label: 'Dark' },
+  { value: 'light', label: 'Light' },
+  { value: 'system', label: 'System' },
+] as const;
+
+const SHEETS = {
+  profile: ProfileSheet,
+  device: AddDeviceSheet,
+  key: AccountKeySheet,
+  signOut: SignOutSheet,
+};
+
+function ProfileSheet({ onClose }: { readonly onClose: () => void }): ReactElement {
+  const { displayName, currency } = useUser();
+  const form = useProfileForm({ displayName, currency }, onClose);
+  return (
+    <Sheet
+      title="Your profile"
+      onClose={onClose}
+      footer={<Button kind="gold" label="Save" busy={form.isSaving} onPress={form.save} />}
+    >
+      {form.fields}
+    </Sheet>
+  );
+}
+
+export function SettingsScreen(): ReactElement {
+  const user = useUser();
+  const appearance = useStore(appearanceStore);
+  const [sheet, setSheet] = useState<keyof typeof SHEETS | null>(null);
+  const OpenSheet = sheet && SHEETS[sheet];
+  const more = <Icon glyph={ChevronRight} tone="muted" />;
+  return (
+    <AppScreen isTab title="Settings">
+      <List>
+        <ListRow
+          title={user.displayName}
+          detail={`Profile · ${user.currency}`}
+          leading={<Avatar name={user.displayName} url={user.avatarUrl} size={48} />}
+          trailing={more}
+          onPress={() => setSheet('profile')}
+        />
+      </List>
+      <Section title="Appearance">
+        <Segmented
+          label="Appearance"
+          options={APPEARANCES}
+          value={appearance}
+          onChange={chooseAppearance}
+        />
+      </Section>
+      <Section title="Account">
+        <List>
+          <ListRow
+            title="Add a device"
+            detail="Sign in on another phone or computer"
+            leading={<Icon glyph={QrCode} tone="muted" />}
+            trailing={more}
+            onPress={() => setSheet('device')}
+          />
+          <ListRow
+            title="Account key"
+            detail="Your way back in if you lose this device"
+            leading={<Icon glyph={KeyRound} tone="muted" />}
+            trailing={more}
+            onPress={() => setSheet('key')}
+          />
+          <ListRow
+            title="Sign out"
+            leading={<Icon glyph={LogOut} tone="muted" />}
+            onPress={() => setSheet('signOut')}
+          />
+        </List>
+      </Section>
+      {OpenSheet && <OpenSheet onClose={() => setSheet(null)} />}
+    </AppScreen>
+  );
+}

@@ -1,0 +1,121 @@
+import { booksOf, type PlayerBooks, uncountedPlayers } from '@homepoker/core';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { useCurrentGame } from '@/features/game/current-game';
+import { PendingMark } from '@/features/shell/sync-status';
+import { Card, Column, Section } from '@/ui/layout';
+import { Money } from '@/ui/money';
+import { Text } from '@/ui/text';
+import { radius, size, space, themedStyles } from '@/ui/theme';
+import { Touchable } from '@/ui/touchable';
+import { dotted } from '@/ui/words';
+
+function Bar({ share }: { readonly share: number }): ReactElement {
+  const styles = useStyles();
+  return (
+    <View style={styles.axis}>
+      <View
+        style={[
+          styles.bar,
+          share > 0 ? styles.win : styles.loss,
+          { width: `${Math.abs(share) * 50}%` },
+        ]}
+      />
+    </View>
+  );
+}
+
+interface ResultsProps {
+  /** Makes each row open that player's entries. */
+  readonly onOpen?: (seatId: string) => void;
+}
+
+/** Each player's result, winners first once everyone is counted. */
+export function Results({ onOpen }: ResultsProps): ReactElement {
+  const styles = useStyles();
+  const { game, waiting, nameOf, money } = useCurrentGame();
+  const books = booksOf(game);
+  const uncounted = new Set(uncountedPlayers(books));
+  const players =
+    uncounted.size > 0 ? books.players : [...books.players].sort((a, b) => b.result - a.result);
+  const largest = Math.max(
+    1,
+    ...players.map((player) => (uncounted.has(player) ? 0 : Math.abs(player.result))),
+  );
+  const pendingSeatIds = new Set(
+    game.entries.filter(({ id }) => waiting.entryIds.has(id)).map(({ seatId }) => seatId),
+  );
+
+  const cells = (player: PlayerBooks): ReactElement => (
+    <>
+      <Column style={styles.who}>
+        <Text numberOfLines={2}>{nameOf(player.seat.id)}</Text>
+        <Text variant="small" tone="muted">
+          {dotted(
+            `${money(player.moneyIn)} in`,
+            !uncounted.has(player) && `${money(player.moneyOut)} out`,
+          )}
+        </Text>
+        {pendingSeatIds.has(player.seat.id) && <PendingMark />}
+      </Column>
+      {uncounted.has(player) ? (
+        <Text variant="label" tone="accent">
+          Not counted
+        </Text>
+      ) : (
+        <View style={styles.outcome}>
+          <Bar share={player.result / largest} />
+          <Money
+            signed
+            amount={player.result}
+            currency={game.currency}
+            style={{
+              minWidth: `${Math.min(100, 7 * (money(books.pot).length + 1))}%`,
+              textAlign: 'right',
+            }}
+          />
+        </View>
+      )}
+    </>
+  );
+
+  return (
+    <Section title="Results">
+      <Card gap="none" style={styles.card}>
+        {players.length === 0 && <Text tone="muted">Nobody bought in.</Text>}
+        {players.map((player) => {
+          const { id } = player.seat;
+          const row = {
+            testID: `result ${nameOf(id)}`,
+            style: styles.row,
+            children: cells(player),
+          };
+          return onOpen ? (
+            <Touchable key={id} {...row} onPress={() => onOpen(id)} />
+          ) : (
+            <View key={id} {...row} />
+          );
+        })}
+      </Card>
+    </Section>
+  );
+}
+
+const useStyles = themedStyles((theme) => ({
+  card: { paddingVertical: space.s },
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    gap: space.s,
+    minHeight: size.tap,
+    paddingVertical: space.xs,
+    borderRadius: space.s,
+  },
+  who: { flex: 1, minWidth: 0 },
+  outcome: { minWidth: '56%', flexDirection: 'row', alignItems: 'center', gap: space.s },
+  axis: { flex: 1, height: 12 },
+  bar: { position: 'absolute', top: 0, bottom: 0, borderRadius: radius.control / 4 },
+  win: { left: '50%', backgroundColor: theme.up },
+  loss: { right: '50%', backgroundColor: theme.down },
+}));

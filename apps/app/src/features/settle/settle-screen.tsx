@@ -1,0 +1,131 @@
+import {
+  booksOf,
+  discrepancyFault,
+  type EndGame,
+  endGameAsShown,
+  uncountedPlayers,
+} from '@homepoker/core';
+import { type ReactElement, useEffect, useState } from 'react';
+import { useCurrentGame } from '@/features/game/current-game';
+import { UndoStrip } from '@/features/game/log';
+import { describeLength } from '@/features/game/wording';
+import { PlayerSheet } from '@/features/live/player-sheet';
+import { AppScreen } from '@/features/shell/app-screen';
+import { locale } from '@/platform/locale';
+import { Button } from '@/ui/button';
+import { ConfirmSheet } from '@/ui/confirm-sheet';
+import { Row } from '@/ui/layout';
+import { Notice } from '@/ui/notice';
+import { hideToast, showToast } from '@/ui/toast';
+import { count, dotted } from '@/ui/words';
+import { countChipsNext, CountSheet, shouldCountChips } from './count-sheet';
+import { Proposal } from './proposal';
+import { Results } from './results';
+
+function BooksNotice(): ReactElement {
+  const { game, isHost, money } = useCurrentGame();
+  const books = booksOf(game);
+  const totals = `${money(books.pot)} in, ${money(books.cashedOut)} out`;
+  const fault = discrepancyFault(game, locale);
+  const missing = uncountedPlayers(books).length;
+  if (!fault) return <Notice tone="up" title="The books balance" detail={totals} />;
+  if (missing > 0 && books.onTable > 0) {
+    return (
+      <Notice
+        tone="pending"
+        title={`${money(books.onTable)} left to count`}
+        detail={`${count(missing, 'cash-out')} to go · ${totals}`}
+      />
+    );
+  }
+  return (
+    <Notice
+      tone="down"
+      title={fault.message}
+      detail={`${totals}.${isHost ? ' Tap a player to correct a cash-out.' : ''}`}
+    />
+  );
+}
+
+function EndGameSheet({
+  shown,
+  onClose,
+}: {
+  readonly shown: EndGame;
+  readonly onClose: () => void;
+}): ReactElement {
+  const { attempt } = useCurrentGame();
+  const [error, setError] = useState<string>();
+  const payments = shown.payments.length;
+  return (
+    <ConfirmSheet
+      title="End the game?"
+      message={`The results become final.${payments > 0 ? ` ${count(payments, 'payment stays', 'payments stay')} open until marked paid.` : ''}`}
+      confirm={{
+        kind: 'gold',
+        label: 'End game',
+        onPress: async () => setError((await attempt(shown))?.message),
+      }}
+      error={error}
+      onClose={onClose}
+    />
+  );
+}
+
+export function SettleScreen(): ReactElement {
+  const { game, isHost, act, check } = useCurrentGame();
+  const books = booksOf(game);
+  const uncounted = uncountedPlayers(books);
+  const [isCounting, setIsCounting] = useState(() => shouldCountChips(game.id));
+  const [openSeatId, setOpenSeatId] = useState<string | null>(null);
+  const [ending, setEnding] = useState<EndGame | null>(null);
+  useEffect(() => countChipsNext(null), []);
+  if (isCounting && uncounted.length === 0) setIsCounting(false);
+
+  function askToEnd(): void {
+    const shown = endGameAsShown(game);
+    const refusal = check(shown);
+    if (refusal)
+      return showToast({ tone: 'down', title: `The game cannot end yet. ${refusal.message}` });
+    hideToast();
+    setEnding(shown);
+  }
+
+  return (
+    <AppScreen
+      title="Settle up"
+      subtitle={dotted(game.name, describeLength(game))}
+      aside={<Proposal />}
+      footer={
+        <>
+          <UndoStrip />
+          {isHost && (
+            <Row>
+              <Button grow label="Keep playing" onPress={() => act({ type: 'keepPlaying' })} />
+              {uncounted.length > 0 && books.onTable > 0 ? (
+                <Button
+                  grow
+                  kind="gold"
+                  label="Enter cash-outs"
+                  onPress={() => setIsCounting(true)}
+                />
+              ) : (
+                <Button grow kind="gold" label="End game" onPress={askToEnd} />
+              )}
+            </Row>
+          )}
+        </>
+      }
+    >
+      <BooksNotice />
+      <Results onOpen={isHost ? setOpenSeatId : undefined} />
+      {isHost && isCounting && (
+        <CountSheet uncounted={uncounted} onClose={() => setIsCounting(false)} />
+      )}
+      {isHost && openSeatId && (
+        <PlayerSheet seatId={openSeatId} onClose={() => setOpenSeatId(null)} />
+      )}
+      {ending && <EndGameSheet shown={ending} onClose={() => setEnding(null)} />}
+    </AppScreen>
+  );
+}

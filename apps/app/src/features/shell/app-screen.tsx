@@ -1,0 +1,45 @@
+import { useIsFocused } from 'expo-router';
+import { type ReactElement, useEffect } from 'react';
+import { setPageTitle } from '@/platform/page';
+import { Screen, type ScreenProps } from '@/ui/screen';
+import { useIsWide } from '@/ui/theme';
+import { CurrentToast } from '@/ui/toast';
+import { goBack, TabBar } from './navigation';
+import { NotSavedNotice } from './not-saved';
+import { ConnectionBadge, SignedOutNotice } from './sync-status';
+
+interface AppScreenProps extends Omit<ScreenProps, 'onBack' | 'tabs' | 'notices'> {
+  /** A screen of the tab bar, which has no Back. */
+  readonly isTab?: boolean;
+}
+
+/** A signed-in screen, with its way back and the state of its sync. */
+export function AppScreen({ isTab, actions, ...screen }: AppScreenProps): ReactElement {
+  const isFocused = useIsFocused();
+  const isWide = useIsWide();
+  useEffect(() => {
+    if (isFocused) setPageTitle(screen.title);
+  }, [isFocused, screen.title]);
+  return (
+    <Screen
+      {...screen}
+      onBack={isTab ? undefined : goBack}
+      tabs={isTab && !isWide && <TabBar />}
+      actions={
+        <>
+          <ConnectionBadge />
+          {actions}
+        </>
+      }
+      notices={
+        isFocused && (
+          <>
+            <SignedOutNotice />
+            <NotSavedNotice />
+            <CurrentToast />
+          </>
+        )
+      }
+    />
+  );
+}

@@ -1,0 +1,22 @@
+import CloudOff from 'lucide-react-native/icons/cloud-off';
+import SearchX from 'lucide-react-native/icons/search-x';
+import type { ReactElement } from 'react';
+import { ApiError } from '@/data/api';
+import { Button } from '@/ui/button';
+import { Loading, Placeholder } from '@/ui/placeholder';
+
+interface QueryStateProps {
+  readonly query: { readonly error: Error | null; readonly refetch: () => unknown };
+}
+
+/** Stands in for a query that has nothing to show yet. */
+export function QueryState({ query: { error, refetch } }: QueryStateProps): ReactElement {
+  if (!error) return <Loading />;
+  if (error instanceof ApiError && !error.isUnavailable)
+    return <Placeholder icon={SearchX} title={error.message} />;
+  return (
+    <Placeholder icon={CloudOff} title="Could not load this" detail={error.message}>
+      <Button compact label="Try again" onPress={refetch} />
+    </Placeholder>
+  );
+}

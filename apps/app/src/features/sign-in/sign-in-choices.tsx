@@ -1,0 +1,75 @@
+import type { SignInOptions } from '@homepoker/protocol';
+import { QueryClient, useQuery } from '@tanstack/react-query';
+import KeyRound from 'lucide-react-native/icons/key-round';
+import { type ReactElement, useState } from 'react';
+import { request } from '@/data/api';
+import { Button } from '@/ui/button';
+import { ErrorText } from '@/ui/field';
+import { Column } from '@/ui/layout';
+import { Notice } from '@/ui/notice';
+import { useAgeCheck } from './age-check';
+import { KeySheet, TestNameSheet } from './token-sheets';
+import { UNAVAILABLE, useSignIn } from './use-sign-in';
+
+const PROVIDERS = [
+  { provider: 'apple', name: 'Apple' },
+  { provider: 'google', name: 'Google' },
+] as const;
+
+const signedOutQueries = new QueryClient({
+  defaultOptions: { queries: { networkMode: 'always', retry: false } },
+});
+
+/** `isReturning` is for someone whose sign-in has ended, and who needs no new account. */
+export function SignInChoices({ isReturning }: { readonly isReturning?: boolean }): ReactElement {
+  const options = useQuery<SignInOptions>(
+    { queryKey: [], queryFn: () => request('GET /auth/options', {}) },
+    signedOutQueries,
+  );
+  const age = useAgeCheck();
+  const signIn = useSignIn(age.isAdult);
+  const [sheet, setSheet] = useState<'apple' | 'google' | 'key' | null>(null);
+  const close = (): void => setSheet(null);
+
+  return (
+    <Column gap="s">
+      {options.isError && (
+        <Notice
+          tone="down"
+          title={UNAVAILABLE}
+          action={<Button kind="quiet" label="Retry" onPress={() => options.refetch()} />}
+        />
+      )}
+      {age.field}
+      {PROVIDERS.map(({ provider, name }) => {
+        const state = options.data?.[provider];
+        return (
+          <Button
+            key={provider}
+            label={`Sign in with ${name}`}
+            note={state === 'off' ? 'Not set up on this server' : undefined}
+            disabled={state !== 'test'}
+            onPress={age.guard(() => setSheet(provider))}
+          />
+        );
+      })}
+      {options.data?.newKeyAccounts !== false && !isReturning && (
+        <Button
+          kind="gold"
+          label="Create an account"
+          busy={signIn.isBusy}
+          onPress={age.guard(signIn.withNewKey)}
+        />
+      )}
+      <ErrorText>{signIn.error}</ErrorText>
+      <Button
+        kind="quiet"
+        icon={KeyRound}
+        label="I have an account key or code"
+        onPress={age.guard(() => setSheet('key'))}
+      />
+      {sheet === 'key' && <KeySheet onClose={close} />}
+      {sheet !== 'key' && sheet !== null && <TestNameSheet provider={sheet} onClose={close} />}
+    </Column>
+  );
+}

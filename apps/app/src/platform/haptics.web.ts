@@ -1,0 +1,3 @@
+export function confirmByTouch(): void {
+  if ('vibrate' in navigator) navigator.vibrate(10);
+}

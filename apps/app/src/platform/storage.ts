@@ -1,0 +1,29 @@
+import type { Storage } from '@homepoker/sync';
+import AsyncStorage from '@react-native-async-storage/async-storage';
+
+async function get<Value>(key: string): Promise<Value | undefined> {
+  const text = await AsyncStorage.getItem(key);
+  return text === null ? undefined : (JSON.parse(text) as Value);
+}
+
+// A phone runs one copy of the app, so taking turns is all that an update needs.
+let lastWrite: Promise<unknown> = Promise.resolve();
+
+function inTurn<Result>(write: () => Promise<Result>): Promise<Result> {
+  const done = lastWrite.then(write);
+  lastWrite = done.catch(() => undefined);
+  return done;
+}
+
+export const storage: Storage = {
+  get,
+  keys: async () => [...(await AsyncStorage.getAllKeys())],
+  update: <Value>(key: string, change: (value: Value | undefined) => Value) =>
+    inTurn(async () => {
+      const value = change(await get<Value>(key));
+      await AsyncStorage.setItem(key, JSON.stringify(value));
+      return value;
+    }),
+  remove: (key) => inTurn(() => AsyncStorage.removeItem(key)),
+  onChangeElsewhere: () => () => undefined,
+};

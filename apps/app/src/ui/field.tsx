@@ -1,0 +1,85 @@
+import type { ComponentRef, ReactElement, ReactNode, Ref } from 'react';
+import { TextInput, type TextInputProps } from 'react-native';
+import { Column, Row } from './layout';
+import { Text, typeStyles } from './text';
+import { radius, size, space, themedStyles, useTheme } from './theme';
+
+interface LabelledProps {
+  readonly label: string;
+  readonly hint?: string;
+  readonly error?: string | null;
+  readonly children: ReactNode;
+}
+
+export function ErrorText({
+  children,
+}: {
+  readonly children: string | null | undefined;
+}): ReactElement | null {
+  if (!children) return null;
+  return (
+    <Text role="alert" variant="caption" tone="down">
+      {children}
+    </Text>
+  );
+}
+
+/** A label above any input, and its error or hint below. */
+export function Labelled({ label, hint, error, children }: LabelledProps): ReactElement {
+  return (
+    <Column gap="s">
+      <Text variant="label" tone="muted">
+        {label}
+      </Text>
+      {children}
+      <ErrorText>{error}</ErrorText>
+      {hint && !error && (
+        <Text variant="caption" tone="muted">
+          {hint}
+        </Text>
+      )}
+    </Column>
+  );
+}
+
+export interface FieldProps extends Omit<LabelledProps, 'children'>, Omit<TextInputProps, 'style'> {
+  readonly ref?: Ref<ComponentRef<typeof TextInput>>;
+  /** A button beside the input. */
+  readonly action?: ReactNode;
+}
+
+export function Field({ label, hint, error, action, ...input }: FieldProps): ReactElement {
+  const styles = useStyles();
+  const theme = useTheme();
+  return (
+    <Labelled label={label} hint={hint} error={error}>
+      <Row>
+        <TextInput
+          aria-label={label}
+          aria-invalid={Boolean(error)}
+          placeholderTextColor={theme.muted}
+          keyboardAppearance={theme.scheme}
+          autoCorrect={false}
+          {...input}
+          style={[typeStyles.body, styles.input, Boolean(error) && styles.invalid]}
+        />
+        {action}
+      </Row>
+    </Labelled>
+  );
+}
+
+const useStyles = themedStyles((theme) => ({
+  input: {
+    flex: 1,
+    minWidth: 0,
+    minHeight: size.field,
+    paddingHorizontal: space.l,
+    paddingVertical: space.m,
+    borderWidth: 1,
+    borderColor: theme.outline,
+    borderRadius: radius.control,
+    color: theme.text,
+  },
+  invalid: { borderColor: theme.down },
+}));

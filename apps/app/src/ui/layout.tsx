@@ -1,0 +1,122 @@
+import { Children, Fragment, isValidElement, type ReactElement, type ReactNode } from 'react';
+import { StyleSheet, View, type ViewProps } from 'react-native';
+import { Text } from './text';
+import { radius, size, type Space, space, themedStyles } from './theme';
+
+interface BoxProps extends ViewProps {
+  readonly gap?: Space | 'none';
+  /** Takes the room that its neighbours leave. */
+  readonly grow?: boolean;
+}
+
+const gaps = StyleSheet.create({
+  none: {},
+  xs: { gap: space.xs },
+  s: { gap: space.s },
+  m: { gap: space.m },
+  l: { gap: space.l },
+  xl: { gap: space.xl },
+  xxl: { gap: space.xxl },
+});
+
+export const boxStyles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center' },
+  grow: { flex: 1, minWidth: 0 },
+  wrap: { flexWrap: 'wrap' },
+  spread: { justifyContent: 'space-between' },
+  centred: { alignItems: 'center' },
+  trailing: { alignItems: 'flex-end' },
+});
+
+export function Column({
+  gap = 'none',
+  grow,
+  align,
+  style,
+  ...rest
+}: BoxProps & { readonly align?: 'centred' | 'trailing' }): ReactElement {
+  return (
+    <View {...rest} style={[gaps[gap], grow && boxStyles.grow, align && boxStyles[align], style]} />
+  );
+}
+
+interface RowProps extends BoxProps {
+  readonly wrap?: boolean;
+  readonly spread?: boolean;
+}
+
+export function Row({ gap = 's', grow, wrap, spread, style, ...rest }: RowProps): ReactElement {
+  return (
+    <View
+      {...rest}
+      style={[
+        boxStyles.row,
+        gaps[gap],
+        grow && boxStyles.grow,
+        wrap && boxStyles.wrap,
+        spread && boxStyles.spread,
+        style,
+      ]}
+    />
+  );
+}
+
+export function Card({ style, ...rest }: BoxProps): ReactElement {
+  const styles = useStyles();
+  return <Column gap="m" {...rest} style={[styles.card, styles.padded, style]} />;
+}
+
+/** A card of rows, with a line between each. */
+export function List({ children }: { readonly children: ReactNode }): ReactElement {
+  const styles = useStyles();
+  return (
+    <View style={styles.card}>
+      {Children.toArray(children).map((child, index) => (
+        <Fragment key={isValidElement(child) ? child.key : index}>
+          {index > 0 && <Divider />}
+          {child}
+        </Fragment>
+      ))}
+    </View>
+  );
+}
+
+export function Divider(): ReactElement {
+  return <View style={useStyles().divider} />;
+}
+
+interface SectionProps {
+  readonly title: string;
+  readonly action?: ReactNode;
+  readonly children: ReactNode;
+}
+
+export function Section({ title, action, children }: SectionProps): ReactElement {
+  const styles = useStyles();
+  return (
+    <View role="region" aria-label={title} style={gaps.s}>
+      <Row spread style={styles.sectionHead}>
+        <Text role="heading" aria-level={2} variant="label" tone="muted">
+          {title}
+        </Text>
+        {action && <View style={styles.sectionAction}>{action}</View>}
+      </Row>
+      {children}
+    </View>
+  );
+}
+
+const SECTION_HEAD = 32;
+
+const useStyles = themedStyles((theme) => ({
+  card: { backgroundColor: theme.card, borderRadius: radius.card },
+  padded: { padding: space.l },
+  divider: { height: 1, marginHorizontal: space.l, backgroundColor: theme.line },
+  sectionHead: { minHeight: SECTION_HEAD },
+  // A full-sized tap target that does not make the heading taller.
+  sectionAction: {
+    marginVertical: (SECTION_HEAD - size.tap) / 2,
+    marginRight: -space.m,
+    flexShrink: 1,
+  },
+}));

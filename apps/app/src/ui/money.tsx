@@ -1,0 +1,49 @@
+import { type Amount, formatMoney, formatSigned } from '@homepoker/core';
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { locale } from '@/platform/locale';
+import { Text, type TextProps } from './text';
+import type { Tone } from './theme';
+
+/** An amount for use inside a sentence. */
+export function money(amount: Amount, currency: string): string {
+  return formatMoney(amount, currency, locale);
+}
+
+interface MoneyProps extends Omit<TextProps, 'children'> {
+  readonly amount: Amount;
+  readonly currency: string;
+  /** A result: signed, and coloured by its sign. */
+  readonly signed?: boolean;
+}
+
+function toneOf(amount: Amount): Tone {
+  if (amount === 0) return 'muted';
+  return amount > 0 ? 'up' : 'down';
+}
+
+export function Money({
+  amount,
+  currency,
+  signed,
+  variant = 'strong',
+  style,
+  ...rest
+}: MoneyProps): ReactElement {
+  const text = signed ? formatSigned(amount, currency, locale) : money(amount, currency);
+  // A long figure steps down a size, so that it stays on one line.
+  const fitted = variant === 'display' && text.length > 9 ? 'title' : variant;
+  return (
+    <Text
+      figures
+      variant={fitted}
+      tone={signed ? toneOf(amount) : 'text'}
+      {...rest}
+      style={[styles.whole, style]}
+    >
+      {text}
+    </Text>
+  );
+}
+
+const styles = StyleSheet.create({ whole: { flexShrink: 0, maxWidth: '100%' } });

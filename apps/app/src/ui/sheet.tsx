@@ -1,0 +1,108 @@
+import X from 'lucide-react-native/icons/x';
+import { type ReactElement, type ReactNode, useEffect } from 'react';
+import {
+  KeyboardAvoidingView,
+  Modal,
+  ScrollView,
+  StyleSheet,
+  useWindowDimensions,
+  View,
+} from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { IconButton } from './button';
+import { Column, Row } from './layout';
+import { noteUncovered, Steady } from './steady';
+import { Text } from './text';
+import { radius, space, themedStyles } from './theme';
+
+export interface SheetProps {
+  readonly title: string;
+  readonly subtitle?: string;
+  readonly onClose: () => void;
+  readonly children?: ReactNode;
+  /** Stays in view while the rest scrolls. */
+  readonly footer?: ReactNode;
+}
+
+/** The one dialog: a sheet from the bottom on a phone, and a centred box on a wide screen. */
+export function Sheet({ title, subtitle, onClose, children, footer }: SheetProps): ReactElement {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const isCentred = useWindowDimensions().width >= 600;
+  useEffect(() => noteUncovered, []);
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      aria-label={title}
+      onRequestClose={onClose}
+    >
+      <KeyboardAvoidingView
+        behavior="padding"
+        style={[
+          styles.stage,
+          isCentred && styles.centredStage,
+          { paddingTop: insets.top + space.s },
+        ]}
+      >
+        <View
+          style={StyleSheet.absoluteFill}
+          onStartShouldSetResponder={() => true}
+          onResponderRelease={onClose}
+        />
+        <View
+          style={[
+            styles.sheet,
+            isCentred && styles.box,
+            { paddingBottom: Math.max(insets.bottom, space.m) },
+          ]}
+        >
+          <Row style={styles.head}>
+            <Column grow>
+              <Text role="heading" aria-level={2} variant="heading" numberOfLines={2}>
+                {title}
+              </Text>
+              {subtitle && (
+                <Text variant="caption" tone="muted">
+                  {subtitle}
+                </Text>
+              )}
+            </Column>
+            <IconButton label="Close" icon={X} tone="muted" onPress={onClose} />
+          </Row>
+          <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.body}>
+            {children}
+          </ScrollView>
+          {footer && (
+            <View style={styles.footer}>
+              <Steady>{footer}</Steady>
+            </View>
+          )}
+        </View>
+      </KeyboardAvoidingView>
+    </Modal>
+  );
+}
+
+const CORNER = radius.card + 6;
+
+const useStyles = themedStyles((theme) => ({
+  stage: { flex: 1, justifyContent: 'flex-end', backgroundColor: theme.scrim },
+  centredStage: { justifyContent: 'center', alignItems: 'center' },
+  sheet: {
+    flexShrink: 1,
+    backgroundColor: theme.card,
+    borderTopLeftRadius: CORNER,
+    borderTopRightRadius: CORNER,
+  },
+  box: { width: 440, maxHeight: '94%', borderRadius: CORNER },
+  head: {
+    paddingLeft: space.l,
+    paddingRight: space.s,
+    paddingTop: space.m,
+    paddingBottom: space.xs,
+  },
+  body: { gap: space.m, paddingHorizontal: space.l, paddingVertical: space.xs },
+  footer: { paddingHorizontal: space.l, paddingTop: space.s },
+}));

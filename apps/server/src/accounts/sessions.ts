@@ -1,0 +1,52 @@
+import { type Refusal, refuse } from '@homepoker/core';
+import type { Sql, Writer } from '../db/database.ts';
+import { digest, newSessionToken } from '../secrets.ts';
+import type { Services } from '../services.ts';
+
+const DAY_MS = 86_400_000;
+/** A sign-in ends after this long without use. */
+const SESSION_MS = 365 * DAY_MS;
+
+export const SIGNED_OUT: Refusal = refuse('signedOut', 'Sign in again to carry on.');
+
+export interface Caller {
+  readonly userId: string;
+  readonly tokenHash: string;
+}
+
+export async function openSession(sql: Sql, userId: string, now: number): Promise<string> {
+  const token = newSessionToken();
+  await sql
+    .insertInto('sessions')
+    .values({ tokenHash: digest(token), userId, createdAt: now, expiresAt: now + SESSION_MS })
+    .execute();
+  return token;
+}
+
+export async function authenticate(
+  { database, now }: Services,
+  token: string,
+): Promise<Caller | null> {
+  const tokenHash = digest(token);
+  const session = await database.read((sql) =>
+    sql
+      .selectFrom('sessions')
+      .select(['userId', 'expiresAt'])
+      .where('tokenHash', '=', tokenHash)
+      .where('expiresAt', '>', now())
+      .executeTakeFirst(),
+  );
+  if (!session) return null;
+  const expiresAt = now() + SESSION_MS;
+  if (expiresAt - session.expiresAt > DAY_MS) {
+    await database.write(({ sql }) =>
+      sql.updateTable('sessions').set({ expiresAt }).where('tokenHash', '=', tokenHash).execute(),
+    );
+  }
+  return { userId: session.userId, tokenHash };
+}
+
+export async function closeSession(writer: Writer, { userId, tokenHash }: Caller): Promise<void> {
+  await writer.sql.deleteFrom('sessions').where('tokenHash', '=', tokenHash).execute();
+  writer.announce('sessions', [userId]);
+}

@@ -1,0 +1,94 @@
+import { statements } from './statements.ts';
+
+export const games = statements(`
+  create table games (
+    id text not null primary key,
+    version bigint not null,
+    "tableId" text references tables (id),
+    "hostId" text not null references users (id),
+    name text not null,
+    type text not null check (type in ('cash', 'tournament', 'diwali')),
+    mode text not null check (mode in ('ledger', 'chips', 'dealt')),
+    status text not null
+      check (status in ('scheduled', 'live', 'settling', 'closed', 'cancelled')),
+    currency text not null,
+    "buyIn" bigint not null check ("buyIn" >= 0),
+    "timeZone" text not null,
+    "scheduledAt" bigint,
+    "createdAt" bigint not null,
+    "startedAt" bigint,
+    "endedAt" bigint
+  );
+  create index "gamesByTable" on games ("tableId", status, "startedAt");
+
+  create table "gameInvites" (
+    "gameId" text not null primary key references games (id),
+    code text not null unique
+  );
+
+  create table seats (
+    "gameId" text not null references games (id),
+    id text not null,
+    position integer not null,
+    "userId" text references users (id),
+    "guestId" text references guests (id),
+    rsvp text not null check (rsvp in ('invited', 'yes', 'no', 'maybe')),
+    primary key ("gameId", id),
+    unique ("userId", "gameId"),
+    unique ("guestId", "gameId"),
+    check ("userId" is not null or "guestId" is not null)
+  );
+
+  create table entries (
+    "gameId" text not null,
+    id text not null,
+    position integer not null,
+    version bigint not null,
+    "seatId" text not null,
+    kind text not null,
+    amount bigint not null check (amount >= 0),
+    multiplier integer,
+    "replacesId" text,
+    "createdBy" text not null references users (id),
+    "createdAt" bigint not null,
+    "deviceId" text not null,
+    "undoneBy" text references users (id),
+    "undoneAt" bigint,
+    primary key ("gameId", id),
+    foreign key ("gameId", "seatId") references seats ("gameId", id),
+    foreign key ("gameId", "replacesId") references entries ("gameId", id),
+    check (("undoneBy" is null) = ("undoneAt" is null))
+  );
+
+  create table transfers (
+    "gameId" text not null,
+    id text not null,
+    position integer not null,
+    "fromSeatId" text not null,
+    "toSeatId" text not null,
+    amount bigint not null check (amount > 0),
+    manual integer not null check (manual in (0, 1)),
+    "paidAt" bigint,
+    primary key ("gameId", id),
+    foreign key ("gameId", "fromSeatId") references seats ("gameId", id),
+    foreign key ("gameId", "toSeatId") references seats ("gameId", id),
+    check ("fromSeatId" <> "toSeatId")
+  );
+  create index "openTransfers" on transfers ("gameId") where "paidAt" is null;
+
+  create table "outboxMarks" (
+    "gameId" text not null references games (id),
+    outbox text not null,
+    seq bigint not null,
+    primary key ("gameId", outbox)
+  );
+
+  create table receipts (
+    id text not null primary key,
+    "gameId" text not null,
+    "contentHash" text not null,
+    "refusalCode" text,
+    "refusalMessage" text,
+    "createdAt" bigint not null
+  );
+`);

@@ -1,0 +1,45 @@
+import type { Entry, Game, Rsvp, Transfer } from '@homepoker/core';
+
+/** SQLite binds no booleans. */
+export type Flag = 0 | 1;
+
+interface InGame {
+  gameId: string;
+  /** The row's place in its list. */
+  position: number;
+}
+
+/** Times are epoch milliseconds and amounts are hundredths, both in 64-bit columns. */
+export interface Schema {
+  users: {
+    id: string;
+    displayName: string;
+    avatarUrl: string | null;
+    currency: string;
+    hasProfile: Flag;
+    adultConfirmedAt: number;
+    createdAt: number;
+  };
+  identities: { provider: string; subject: string; userId: string };
+  sessions: { tokenHash: string; userId: string; createdAt: number; expiresAt: number };
+  deviceLinks: { codeHash: string; userId: string; expiresAt: number };
+
+  tables: { id: string; name: string; hostId: string; inviteCode: string; createdAt: number };
+  members: { tableId: string; userId: string; joinedAt: number };
+  guests: { id: string; tableId: string | null; name: string; createdAt: number };
+
+  games: Omit<Game, 'seats' | 'entries' | 'transfers'> & { version: number };
+  gameInvites: { gameId: string; code: string };
+  seats: InGame & { id: string; userId: string | null; guestId: string | null; rsvp: Rsvp };
+  entries: InGame & Entry & { version: number };
+  transfers: InGame & Omit<Transfer, 'manual'> & { manual: Flag };
+  outboxMarks: { gameId: string; outbox: string; seq: number };
+  receipts: {
+    id: string;
+    gameId: string;
+    contentHash: string;
+    refusalCode: string | null;
+    refusalMessage: string | null;
+    createdAt: number;
+  };
+}

@@ -1,0 +1,86 @@
+import { type Game, LIMITS, nameKey, type Refusal, refuse, type Seat } from '@homepoker/core';
+import type { Table } from '@homepoker/protocol';
+import type { Sql } from '../db/database.ts';
+import { newId } from '../secrets.ts';
+import { NO_SUCH_TABLE, readMemberIds, readRoster, TABLE_FULL } from '../tables/queries.ts';
+
+type Guest = Table['guests'][number];
+
+/** A roster guest who was picked keeps that identity; a typed name takes a free one of that name. */
+function matchToRoster(
+  newSeats: readonly Seat[],
+  game: Game,
+  roster: readonly Guest[],
+): Map<Seat, string> {
+  const seated = new Set(game.seats.map((seat) => seat.guestId));
+  const free = new Map(
+    roster.filter(({ id }) => !seated.has(id)).map(({ id, name }) => [id, nameKey(name)]),
+  );
+  const matches = new Map<Seat, string>();
+  for (const seat of newSeats) if (free.delete(seat.id)) matches.set(seat, seat.id);
+  for (const seat of newSeats) {
+    const wanted = nameKey(seat.name);
+    const [guestId] = (!matches.has(seat) && [...free].find(([, key]) => key === wanted)) || [];
+    if (guestId !== undefined && free.delete(guestId)) matches.set(seat, guestId);
+  }
+  return matches;
+}
+
+/**
+ * Checks the people whom a command seated, which core cannot: an account must be at the game's
+ * table, and each guest is found on the table's roster or added to it.
+ */
+export async function admitNewcomers(
+  sql: Sql,
+  before: Game | null,
+  after: Game,
+  now: number,
+): Promise<Game | Refusal> {
+  if (before?.seats === after.seats) return after;
+  const known = new Set(before?.seats.map(({ id }) => id));
+  const newSeats = after.seats.filter(({ id }) => !known.has(id));
+  if (newSeats.length === 0) return after;
+
+  const { tableId } = after;
+  const memberIds = tableId === null ? [after.hostId] : await readMemberIds(sql, tableId);
+  if (newSeats.some(({ userId }) => userId !== null && !memberIds.includes(userId))) {
+    return before
+      ? refuse('notAtTable', 'One of these players is not at this table. Add them as a guest.')
+      : NO_SUCH_TABLE;
+  }
+
+  const guestSeats = newSeats.filter(({ userId }) => userId === null);
+  if (guestSeats.length === 0) return after;
+  const roster = tableId === null ? [] : await readRoster(sql, tableId);
+  const guestIds = matchToRoster(guestSeats, after, roster);
+  const strangers = guestSeats.filter((seat) => !guestIds.has(seat));
+  if (strangers.length > 0) {
+    if (memberIds.length + roster.length + strangers.length > LIMITS.peoplePerTable)
+      return TABLE_FULL;
+    // A millisecond apart, so that the roster keeps the order they were typed in.
+    const rows = strangers.map((seat, index) => {
+      const id = newId();
+      guestIds.set(seat, id);
+      return { id, tableId, name: seat.name, createdAt: now + index };
+    });
+    await sql.insertInto('guests').values(rows).execute();
+  }
+  const seats = after.seats.map((seat) => {
+    const guestId = guestIds.get(seat);
+    return guestId === undefined ? seat : { ...seat, guestId };
+  });
+  return { ...after, seats };
+}
+
+/** Someone taken out of a one-off game must not get back in with the link they have. */
+export async function voidInviteAfterRemoval(
+  sql: Sql,
+  before: Game | null,
+  after: Game,
+): Promise<void> {
+  if (!before || before.seats === after.seats) return;
+  const kept = new Set(after.seats.map(({ userId }) => userId));
+  if (before.seats.some(({ userId }) => userId !== null && !kept.has(userId))) {
+    await sql.deleteFrom('gameInvites').where('gameId', '=', after.id).execute();
+  }
+}

@@ -1,0 +1,90 @@
+import type { Game } from '@homepoker/core';
+import { sql as raw } from 'kysely';
+import type { Sql } from '../db/database.ts';
+import type { Schema } from '../db/schema.ts';
+
+// Well under either database's limit on bound values.
+const ROWS_PER_STATEMENT = 500;
+
+type ListTable = 'seats' | 'entries' | 'transfers';
+
+interface ListChange<Item> {
+  readonly gameId: string;
+  readonly before: readonly Item[] | undefined;
+  readonly after: readonly Item[];
+}
+
+/** Core replaces what it changes, so comparing references finds the rows to write. */
+async function upsertChanged<Table extends ListTable, Item>(
+  sql: Sql,
+  table: Table,
+  { gameId, before, after }: ListChange<Item>,
+  toRow: (item: Item) => Omit<Schema[Table], 'gameId' | 'position'>,
+): Promise<void> {
+  if (before === after) return;
+  const rows = after.flatMap((item, position) =>
+    item === before?.[position] ? [] : [{ ...toRow(item), gameId, position }],
+  );
+  const columns = Object.keys(rows[0] ?? {}).filter((name) => name !== 'gameId' && name !== 'id');
+  for (let start = 0; start < rows.length; start += ROWS_PER_STATEMENT) {
+    await sql
+      .insertInto(table as ListTable)
+      .values(rows.slice(start, start + ROWS_PER_STATEMENT) as never)
+      .onConflict((conflict) =>
+        conflict
+          .columns(['gameId', 'id'])
+          .doUpdateSet(
+            Object.fromEntries(columns.map((name) => [name, raw.ref(`excluded.${name}`)])),
+          ),
+      )
+      .execute();
+  }
+}
+
+async function deleteRemoved(
+  sql: Sql,
+  table: ListTable,
+  { gameId, before, after }: ListChange<{ id: string }>,
+): Promise<void> {
+  if (!before || before === after) return;
+  const kept = new Set(after.map(({ id }) => id));
+  const removed = before.map(({ id }) => id).filter((id) => !kept.has(id));
+  if (removed.length === 0) return;
+  await sql.deleteFrom(table).where('gameId', '=', gameId).where('id', 'in', removed).execute();
+}
+
+export async function saveGame(
+  sql: Sql,
+  before: Game | undefined,
+  after: Game,
+  version: number,
+): Promise<void> {
+  const { id: gameId, seats, entries, transfers, ...head } = after;
+  await (before
+    ? sql
+        .updateTable('games')
+        .set({ ...head, version })
+        .where('id', '=', gameId)
+        .execute()
+    : sql
+        .insertInto('games')
+        .values({ ...head, id: gameId, version })
+        .execute());
+
+  const seatChange = { gameId, before: before?.seats, after: seats };
+  const entryChange = { gameId, before: before?.entries, after: entries };
+  const transferChange = { gameId, before: before?.transfers, after: transfers };
+  await deleteRemoved(sql, 'transfers', transferChange);
+  await deleteRemoved(sql, 'seats', seatChange);
+  await upsertChanged(sql, 'seats', seatChange, ({ id, userId, guestId, rsvp }) => ({
+    id,
+    userId,
+    guestId,
+    rsvp,
+  }));
+  await upsertChanged(sql, 'entries', entryChange, (entry) => ({ ...entry, version }));
+  await upsertChanged(sql, 'transfers', transferChange, (transfer) => ({
+    ...transfer,
+    manual: transfer.manual ? (1 as const) : (0 as const),
+  }));
+}

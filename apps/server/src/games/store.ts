@@ -1,0 +1,120 @@
+import type { Game } from '@homepoker/core';
+import { LRUCache } from 'lru-cache';
+import { isSnapshot, type Sql, type Writer } from '../db/database.ts';
+import type { Schema } from '../db/schema.ts';
+import { readMemberIds } from '../tables/queries.ts';
+import { loadGame, loadSeats } from './load.ts';
+import { saveGame } from './save.ts';
+import type { StoredGame } from './stored-game.ts';
+
+const CACHED_ROWS = 200_000;
+
+export interface OutboxMark {
+  readonly outbox: string;
+  readonly seq: number;
+}
+
+function seatedUserIds(game: Game | undefined): string[] {
+  return game?.seats.flatMap(({ userId }) => userId ?? []) ?? [];
+}
+
+/** Home follows a running game's pot through the game itself; anything else it must read again. */
+function changesHome(before: Game | undefined, after: Game): boolean {
+  return (
+    before?.status !== after.status || before.seats !== after.seats || after.status === 'closed'
+  );
+}
+
+/**
+ * Reads and writes whole games. A cached game is used only while its version is the one in the
+ * database, so whatever changes how a game looks must raise its version.
+ */
+export class GameStore {
+  readonly #cache = new LRUCache<string, StoredGame>({
+    maxSize: CACHED_ROWS,
+    sizeCalculation: ({ game }) => 1 + game.seats.length + game.entries.length,
+  });
+
+  async read(sql: Sql, gameId: string): Promise<StoredGame | null> {
+    const row = await sql
+      .selectFrom('games')
+      .selectAll()
+      .where('id', '=', gameId)
+      .executeTakeFirst();
+    return row ? this.complete(sql, row) : null;
+  }
+
+  /** The rest of a game whose own row is at hand. */
+  async complete(sql: Sql, row: Schema['games']): Promise<StoredGame> {
+    const cached = this.#cache.get(row.id);
+    if (cached?.version === row.version) return cached;
+    const stored = await loadGame(sql, row);
+    // Inside a write, the rows may yet be rolled back or changed under us.
+    if (isSnapshot(sql)) this.#remember(stored);
+    return stored;
+  }
+
+  /** Holds the game until the transaction ends. */
+  async lock({ sql }: Writer, gameId: string): Promise<StoredGame | null> {
+    const row = await sql
+      .updateTable('games')
+      .set((column) => ({ version: column.ref('version') }))
+      .where('id', '=', gameId)
+      .returningAll()
+      .executeTakeFirst();
+    return row ? this.complete(sql, row) : null;
+  }
+
+  /** Writes the next version of a locked or new game, and announces it. */
+  async save(
+    writer: Writer,
+    before: StoredGame | null,
+    after: Game,
+    mark?: OutboxMark,
+  ): Promise<StoredGame> {
+    if (before?.game === after) return before;
+    const { sql } = writer;
+    const version = (before?.version ?? 0) + 1;
+    await saveGame(sql, before?.game, after, version);
+    if (mark) {
+      await sql
+        .insertInto('outboxMarks')
+        .values({ gameId: after.id, ...mark })
+        .onConflict((conflict) =>
+          conflict.columns(['gameId', 'outbox']).doUpdateSet({ seq: mark.seq }),
+        )
+        .execute();
+    }
+
+    const stored: StoredGame = {
+      version,
+      // A command's copy of a name is only for the device's own screen.
+      game:
+        after.seats === before?.game.seats
+          ? after
+          : { ...after, seats: await loadSeats(sql, after.id) },
+      entryVersions: after.entries.map((entry, position) =>
+        entry === before?.game.entries[position]
+          ? (before.entryVersions[position] ?? version)
+          : version,
+      ),
+      applied: { ...before?.applied, ...(mark && { [mark.outbox]: mark.seq }) },
+    };
+    writer.afterCommit(() => this.#remember(stored));
+    writer.announce('game', [after.id]);
+    if (changesHome(before?.game, after)) {
+      const memberIds = await readMemberIds(sql, after.tableId);
+      writer.announce('home', [
+        ...memberIds,
+        ...seatedUserIds(before?.game),
+        ...seatedUserIds(after),
+      ]);
+    }
+    return stored;
+  }
+
+  #remember(stored: StoredGame): void {
+    const cachedVersion = this.#cache.peek(stored.game.id)?.version ?? 0;
+    if (stored.version > cachedVersion) this.#cache.set(stored.game.id, stored);
+  }
+}

@@ -1,0 +1,92 @@
+import { type Debt, gameDate, negate, UNFINISHED } from '@homepoker/core';
+import type { Sql } from '../db/database.ts';
+import type { Schema } from '../db/schema.ts';
+
+const LATEST_CLOSED = 3;
+
+/** Unfinished games at the user's tables or with a seat for them, and their latest closed ones. */
+export async function readHomeGames(sql: Sql, userId: string): Promise<Schema['games'][]> {
+  const seated = sql
+    .selectFrom('seats')
+    .innerJoin('games', 'games.id', 'seats.gameId')
+    .selectAll('games')
+    .where('seats.userId', '=', userId);
+  const atMyTables = sql
+    .selectFrom('members')
+    .innerJoin('games', 'games.tableId', 'members.tableId')
+    .selectAll('games')
+    .where('members.userId', '=', userId);
+  const unfinished = await seated
+    .where('status', 'in', UNFINISHED)
+    .union(atMyTables.where('status', 'in', UNFINISHED))
+    .execute();
+  const closed = await seated
+    .where('status', '=', 'closed')
+    .orderBy('startedAt', 'desc')
+    .limit(LATEST_CLOSED)
+    .execute();
+  return [...unfinished, ...closed];
+}
+
+/** Core's `openDebts` across all of a user's games, without loading them. */
+export async function readOpenDebts(sql: Sql, userId: string): Promise<Debt[]> {
+  const rows = await sql
+    .selectFrom('seats as mine')
+    .innerJoin('transfers', 'transfers.gameId', 'mine.gameId')
+    .innerJoin('games', 'games.id', 'transfers.gameId')
+    .innerJoin('seats as other', (join) =>
+      join
+        .onRef('other.gameId', '=', 'mine.gameId')
+        .on((on) =>
+          on(
+            'other.id',
+            '=',
+            on
+              .case()
+              .when('toSeatId', '=', on.ref('mine.id'))
+              .thenRef('fromSeatId')
+              .elseRef('toSeatId')
+              .end(),
+          ),
+        ),
+    )
+    .leftJoin('users', 'users.id', 'other.userId')
+    .leftJoin('guests', 'guests.id', 'other.guestId')
+    .select(({ fn }) => [
+      'games.id as gameId',
+      'games.name as gameName',
+      'games.startedAt',
+      'games.scheduledAt',
+      'games.createdAt',
+      'games.timeZone',
+      'games.currency',
+      'transfers.id as transferId',
+      'transfers.amount',
+      'transfers.toSeatId',
+      'mine.id as mySeatId',
+      fn.coalesce('other.userId', 'other.guestId').$notNull().as('personId'),
+      fn.coalesce('users.displayName', 'guests.name').$notNull().as('name'),
+      'users.avatarUrl',
+    ])
+    .where('mine.userId', '=', userId)
+    .where('games.status', '=', 'closed')
+    .where('transfers.paidAt', 'is', null)
+    .where((where) =>
+      where.or([
+        where('fromSeatId', '=', where.ref('mine.id')),
+        where('toSeatId', '=', where.ref('mine.id')),
+      ]),
+    )
+    .orderBy('transfers.position')
+    .execute();
+  return rows.map((row) => ({
+    gameId: row.gameId,
+    gameName: row.gameName,
+    playedAt: gameDate(row),
+    timeZone: row.timeZone,
+    transferId: row.transferId,
+    currency: row.currency,
+    amount: row.toSeatId === row.mySeatId ? row.amount : negate(row.amount),
+    person: { id: row.personId, name: row.name, avatarUrl: row.avatarUrl },
+  }));
+}

@@ -1,0 +1,69 @@
+import { isRefusal, type Refusal } from '@homepoker/core';
+import {
+  API,
+  errorBody,
+  type Route,
+  type RouteContract,
+  type RouteInput,
+  type RouteReply,
+} from '@homepoker/protocol';
+import type { FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
+import { authenticate, type Caller, SIGNED_OUT } from '../accounts/sessions.ts';
+import type { Services } from '../services.ts';
+import { sendRefusal } from './errors.ts';
+
+declare module 'fastify' {
+  interface FastifyRequest {
+    caller: Caller | null;
+  }
+}
+
+type RouteRequest<R extends Route> = RouteInput<R> &
+  (R extends `${string} /api/${string}` ? Caller : unknown);
+
+type Handler<R extends Route> = (request: RouteRequest<R>) => Promise<RouteReply<R> | Refusal>;
+
+/** One feature's answers to its part of the protocol. */
+export type Handlers<Routes extends Route> = { readonly [R in Routes]: Handler<R> };
+
+// Generous enough for a whole party signing in from one address.
+const SIGN_IN_RATE = { max: 600, timeWindow: '1 minute' };
+
+/** Validation, sign-in and the reply's allow-list all come from the route's contract. */
+export function addRoutes(
+  app: FastifyInstance,
+  services: Services,
+  handlers: Handlers<Route>,
+): void {
+  async function requireCaller(request: FastifyRequest, reply: FastifyReply): Promise<unknown> {
+    const token = /^Bearer (\S+)$/i.exec(request.headers.authorization ?? '')?.[1];
+    request.caller = token ? await authenticate(services, token) : null;
+    return request.caller ? undefined : sendRefusal(reply, SIGNED_OUT);
+  }
+
+  app.decorateRequest('caller', null);
+  for (const [route, contract] of Object.entries<RouteContract>(API)) {
+    const [method, url] = route.split(' ') as [string, string];
+    const isPrivate = url.startsWith('/api/');
+    const handler = handlers[route as Route] as (request: unknown) => Promise<unknown>;
+    app.route({
+      method,
+      url,
+      config: url.startsWith('/auth/') ? { rateLimit: SIGN_IN_RATE } : {},
+      schema: {
+        summary: contract.summary,
+        security: isPrivate ? [{ session: [] }] : [],
+        ...(contract.params && { params: contract.params }),
+        ...(contract.query && { querystring: contract.query }),
+        ...(contract.body && { body: contract.body }),
+        response: { 200: contract.reply, default: errorBody },
+      },
+      onRequest: isPrivate ? [requireCaller] : [],
+      async handler({ caller, params, query, body }, reply) {
+        const outcome = await handler({ ...caller, params, query, body });
+        reply.header('cache-control', 'no-store');
+        return isRefusal(outcome) ? sendRefusal(reply, outcome) : outcome;
+      },
+    });
+  }
+}

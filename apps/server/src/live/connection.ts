@@ -1,0 +1,37 @@
+import type { ServerMessage } from '@homepoker/protocol';
+
+export interface Socket {
+  send(text: string): void;
+  close(): void;
+}
+
+/** A signed-in socket. */
+export interface Connection {
+  readonly socket: Socket;
+  readonly userId: string;
+  readonly session: string;
+  /** Each game it watches, with the version it holds. */
+  readonly watching: Map<string, number>;
+}
+
+export function send(socket: Socket, message: ServerMessage): void {
+  socket.send(JSON.stringify(message));
+}
+
+/** Connections grouped by a key, such as a game or a user. */
+export class Groups {
+  readonly #groups = new Map<string, Set<Connection>>();
+
+  add(key: string, connection: Connection): void {
+    this.#groups.set(key, (this.#groups.get(key) ?? new Set<Connection>()).add(connection));
+  }
+
+  remove(key: string, connection: Connection): void {
+    const group = this.#groups.get(key);
+    if (group?.delete(connection) && group.size === 0) this.#groups.delete(key);
+  }
+
+  of(key: string): Connection[] {
+    return [...(this.#groups.get(key) ?? [])];
+  }
+}

@@ -1,0 +1,72 @@
+import { LIMITS } from '@homepoker/core';
+import Fastify, { type FastifyInstance } from 'fastify';
+import { serializerCompiler, validatorCompiler } from 'fastify-type-provider-zod';
+import { accountRoutes } from './accounts/routes.ts';
+import { Database } from './db/database.ts';
+import { gameRoutes } from './games/routes.ts';
+import { GameStore } from './games/store.ts';
+import { homeRoutes } from './home/routes.ts';
+import { handleError } from './http/errors.ts';
+import { addGuards } from './http/guards.ts';
+import { describeApi } from './http/openapi.ts';
+import { addRoutes } from './http/routes.ts';
+import { serveWebApp } from './http/web-app.ts';
+import { inviteRoutes } from './invites/routes.ts';
+import { Hub } from './live/hub.ts';
+import { serveSockets } from './live/sockets.ts';
+import type { Services } from './services.ts';
+import type { Settings } from './settings.ts';
+import { tableRoutes } from './tables/routes.ts';
+
+export interface ServerOptions {
+  readonly webDir?: string;
+  readonly now?: () => number;
+  readonly linkOrigin?: () => string | null;
+}
+
+export interface Server {
+  readonly app: FastifyInstance;
+  readonly services: Services;
+  readonly hub: Hub;
+}
+
+export async function buildServer(
+  settings: Settings,
+  options: ServerOptions = {},
+): Promise<Server> {
+  const app = Fastify({ bodyLimit: LIMITS.requestBytes, logger: { level: 'warn' } });
+  const logError = (error: unknown): void => app.log.error({ err: error });
+  const database = await Database.open(settings, logError);
+  const services: Services = {
+    settings,
+    database,
+    games: new GameStore(),
+    now: options.now ?? Date.now,
+    linkOrigin: options.linkOrigin ?? (() => settings.publicOrigin),
+  };
+  const hub = new Hub(services, logError);
+  app.addHook('onClose', async () => {
+    await hub.idle();
+    await database.close();
+  });
+
+  app.setValidatorCompiler(validatorCompiler);
+  app.setSerializerCompiler(serializerCompiler);
+  app.setErrorHandler(handleError);
+  await addGuards(app, settings);
+  await describeApi(app);
+  await serveSockets(app, hub);
+  addRoutes(app, services, {
+    ...accountRoutes(services),
+    ...homeRoutes(services),
+    ...tableRoutes(services),
+    ...inviteRoutes(services),
+    ...gameRoutes(services),
+    async 'GET /healthz'() {
+      await database.read((sql) => sql.selectFrom('users').select('id').limit(1).execute());
+      return { ok: true };
+    },
+  });
+  await serveWebApp(app, options.webDir ?? null);
+  return { app, services, hub };
+}

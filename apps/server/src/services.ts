@@ -1,0 +1,13 @@
+import type { Database } from './db/database.ts';
+import type { GameStore } from './games/store.ts';
+import type { Settings } from './settings.ts';
+
+/** What the features share. Tests pass their own clock. */
+export interface Services {
+  readonly settings: Settings;
+  readonly database: Database;
+  readonly games: GameStore;
+  readonly now: () => number;
+  /** Where other people reach this server, if that is known. */
+  readonly linkOrigin: () => string | null;
+}

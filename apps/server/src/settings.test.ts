@@ -1,0 +1,23 @@
+import { expect, test } from 'vitest';
+import { readSettings } from './settings.ts';
+
+test('the defaults serve this computer only, with no test sign-in', () => {
+  expect(readSettings({ PORT: '' })).toMatchObject({
+    port: 8080,
+    host: '127.0.0.1',
+    authTest: false,
+    databaseUrl: null,
+  });
+});
+
+test.each([
+  [{ PORT: 'eighty' }, /PORT/],
+  [{ PORT: '70000' }, /PORT/],
+  [{ DATABASE_URL: 'mysql://db' }, /DATABASE_URL: Expected a postgres/],
+  [{ PUBLIC_URL: 'poker.example.com' }, /PUBLIC_URL/],
+  [{ PUBLIC_URL: 'https://example.com/poker' }, /PUBLIC_URL/],
+  [{ AUTH_TEST: '1', HOST: '0.0.0.0' }, /loopback/],
+  [{ AUTH_TEST: '1', PUBLIC_URL: 'https://poker.example.com' }, /no PUBLIC_URL/],
+])('%j is refused', (env, reason) => {
+  expect(() => readSettings(env)).toThrow(reason);
+});

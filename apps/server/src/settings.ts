@@ -1,0 +1,55 @@
+import { describeIssues } from '@homepoker/protocol';
+import envPaths from 'env-paths';
+import { z } from 'zod';
+
+const LOOPBACK = /^(localhost|127(\.\d{1,3}){3}|::1)$/;
+
+const environment = z
+  .object({
+    PORT: z.coerce.number('Expected a port number').int().min(0).max(65_535).default(8080),
+    HOST: z
+      .union([z.hostname(), z.ipv6()], 'Expected an address or a host name')
+      .default('127.0.0.1'),
+    DATA_DIR: z.string().default(envPaths('homepoker', { suffix: '' }).data),
+    DATABASE_URL: z
+      .url({ protocol: /^postgres(ql)?$/, error: 'Expected a postgres:// URL' })
+      .optional(),
+    PUBLIC_URL: z
+      .string()
+      .regex(/^https?:\/\/[^/?#@\s]+\/?$/, 'Expected an address such as https://poker.example.com')
+      .pipe(z.url())
+      .optional(),
+    AUTH_TEST: z.enum(['0', '1'], 'Expected 1 or 0').default('0'),
+  })
+  .refine((env) => env.AUTH_TEST === '0' || (LOOPBACK.test(env.HOST) && !env.PUBLIC_URL), {
+    path: ['AUTH_TEST'],
+    error: 'It lets anyone sign in as anyone, so it needs a loopback HOST and no PUBLIC_URL',
+  });
+
+export interface Settings {
+  readonly port: number;
+  readonly host: string;
+  readonly dataDir: string;
+  readonly databaseUrl: string | null;
+  readonly publicOrigin: string | null;
+  readonly authTest: boolean;
+}
+
+/** A fault that the operator can mend. It is printed without a stack. */
+export class StartupError extends Error {}
+
+export function readSettings(env: NodeJS.ProcessEnv): Settings {
+  const parsed = environment.safeParse(
+    Object.fromEntries(Object.entries(env).filter(([, value]) => value !== '')),
+  );
+  if (!parsed.success) throw new StartupError(`Bad setting. ${describeIssues(parsed.error)}.`);
+  const { PORT, HOST, DATA_DIR, DATABASE_URL, PUBLIC_URL, AUTH_TEST } = parsed.data;
+  return {
+    port: PORT,
+    host: HOST,
+    dataDir: DATA_DIR,
+    databaseUrl: DATABASE_URL ?? null,
+    publicOrigin: PUBLIC_URL ? new URL(PUBLIC_URL).origin : null,
+    authTest: AUTH_TEST === '1',
+  };
+}

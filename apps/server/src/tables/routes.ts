@@ -1,0 +1,104 @@
+import { isRefusal, NOT_HOST, type Refusal, refuse } from '@homepoker/core';
+import type { Writer } from '../db/database.ts';
+import type { Schema } from '../db/schema.ts';
+import { readGameLines } from '../games/lines.ts';
+import type { Handlers } from '../http/routes.ts';
+import { newId, newInviteCode } from '../secrets.ts';
+import type { Services } from '../services.ts';
+import { addMember, removeMember, replaceTableInvite } from './membership.ts';
+import { lockTable, NO_SUCH_TABLE, readMemberIds, viewTable } from './queries.ts';
+
+const LATEST_GAMES = 10;
+
+type TableRoute =
+  | 'POST /api/tables'
+  | 'PATCH /api/tables/:tableId'
+  | 'GET /api/tables/:tableId/games'
+  | 'POST /api/tables/:tableId/invite'
+  | 'PUT /api/tables/:tableId/host'
+  | 'DELETE /api/tables/:tableId/members/:userId';
+
+interface TableRequest {
+  readonly userId: string;
+  readonly params: { readonly tableId: string };
+}
+
+export function tableRoutes(services: Services): Handlers<TableRoute> {
+  const { database, games, now } = services;
+
+  function changeTable<Reply>(
+    { userId, params }: TableRequest,
+    by: 'host' | 'member',
+    change: (writer: Writer, table: Schema['tables']) => Promise<Reply | Refusal>,
+  ): Promise<Reply | Refusal> {
+    return database.write(async (writer) => {
+      const table = await lockTable(writer.sql, params.tableId);
+      const memberIds = await readMemberIds(writer.sql, params.tableId);
+      if (!table || !memberIds.includes(userId)) return NO_SUCH_TABLE;
+      if (by === 'host' && table.hostId !== userId) return NOT_HOST;
+      const outcome = await change(writer, table);
+      if (!isRefusal(outcome)) writer.announce('home', memberIds);
+      return outcome;
+    });
+  }
+
+  return {
+    'POST /api/tables': ({ userId, body: { name } }) =>
+      database.write(async (writer) => {
+        const table = {
+          id: newId(),
+          name,
+          hostId: userId,
+          inviteCode: newInviteCode(),
+          createdAt: now(),
+        };
+        await writer.sql.insertInto('tables').values(table).execute();
+        await addMember(writer, table.id, userId, now());
+        return viewTable(writer.sql, table, userId);
+      }),
+
+    'PATCH /api/tables/:tableId': (request) =>
+      changeTable(request, 'host', async ({ sql }, { id }) => {
+        await sql.updateTable('tables').set(request.body).where('id', '=', id).execute();
+        return {};
+      }),
+
+    'GET /api/tables/:tableId/games': ({ userId, params: { tableId } }) =>
+      database.read(async (sql) => {
+        if (!(await readMemberIds(sql, tableId)).includes(userId)) return NO_SUCH_TABLE;
+        const latest = await sql
+          .selectFrom('games')
+          .selectAll()
+          .where('tableId', '=', tableId)
+          .where('status', '=', 'closed')
+          .orderBy('startedAt', 'desc')
+          .limit(LATEST_GAMES)
+          .execute();
+        return { games: await readGameLines(games, sql, latest, userId) };
+      }),
+
+    'POST /api/tables/:tableId/invite': (request) =>
+      changeTable(request, 'host', async (writer, { id }) => ({
+        code: await replaceTableInvite(writer, id),
+      })),
+
+    'PUT /api/tables/:tableId/host': (request) =>
+      changeTable(request, 'host', async ({ sql }, { id }) => {
+        const hostId = request.body.userId;
+        if (!(await readMemberIds(sql, id)).includes(hostId)) {
+          return refuse('notAtTable', 'That person is not at this table.');
+        }
+        await sql.updateTable('tables').set({ hostId }).where('id', '=', id).execute();
+        return {};
+      }),
+
+    'DELETE /api/tables/:tableId/members/:userId'(request) {
+      const removal = { userId: request.params.userId, byId: request.userId };
+      return changeTable(
+        request,
+        removal.userId === removal.byId ? 'member' : 'host',
+        async (writer, table) => (await removeMember(services, writer, table, removal)) ?? {},
+      );
+    },
+  };
+}

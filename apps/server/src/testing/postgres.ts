@@ -1,0 +1,51 @@
+import { execFileSync } from 'node:child_process';
+import { chownSync, mkdtempSync, rmSync } from 'node:fs';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+import { findPostgres } from '../../../../scripts/programs.ts';
+
+const NOBODY = 65_534;
+
+/** Starts a throw-away PostgreSQL that listens only on a socket in its own folder. */
+export function startPostgres() {
+  const folder = mkdtempSync(join(tmpdir(), 'homepoker-pg-'));
+  // PostgreSQL refuses to run as root.
+  const owner = process.getuid?.() === 0 ? { uid: NOBODY, gid: NOBODY } : {};
+  if (owner.uid) chownSync(folder, NOBODY, NOBODY);
+  const run = (program, ...args) =>
+    execFileSync(join(findPostgres(), program), ['-D', 'data', ...args], {
+      ...owner,
+      cwd: folder,
+      stdio: 'pipe',
+    });
+
+  run(
+    'initdb',
+    '--username=postgres',
+    '--auth=trust',
+    '--encoding=UTF8',
+    '--locale=C',
+    '--no-sync',
+  );
+  run(
+    'pg_ctl',
+    '-l',
+    'log',
+    '-o',
+    `-k ${folder} -c listen_addresses= -c max_connections=300`,
+    'start',
+  );
+  return {
+    url: `postgres://postgres@localhost/postgres?host=${encodeURIComponent(folder)}`,
+    stop: () => {
+      run('pg_ctl', '-m', 'immediate', 'stop');
+      rmSync(folder, { recursive: true });
+    },
+  };
+}
+
+export default function setup(project) {
+  const { url, stop } = startPostgres();
+  project.provide('postgresUrl', url);
+  return stop;
+}

@@ -1,0 +1,65 @@
+import { mkdtempSync, rmSync } from 'node:fs';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+import pg from 'pg';
+import { inject, onTestFinished } from 'vitest';
+import { newCode } from '../secrets.ts';
+import { buildServer } from '../server.ts';
+import { readSettings } from '../settings.ts';
+import { Person } from './person.ts';
+
+/** Settings for an empty database: a folder, and a database of its own when the run is on PostgreSQL. */
+export async function emptyDatabase() {
+  const DATA_DIR = mkdtempSync(join(tmpdir(), 'homepoker-test-'));
+  onTestFinished(() => rmSync(DATA_DIR, { recursive: true }));
+  const url = inject('postgresUrl');
+  if (!url) return { DATA_DIR };
+  const name = `test_${newCode(12).toLowerCase()}`;
+  const admin = new pg.Client(url);
+  await admin.connect();
+  await admin.query(`create database ${name}`);
+  await admin.end();
+  return { DATA_DIR, DATABASE_URL: url.replace('/postgres?', `/${name}?`) };
+}
+
+/** The real server on a real database, closed when the test ends. `skewMs` moves its clock. */
+export async function startServer(env = {}, options = {}) {
+  const settings = readSettings({ AUTH_TEST: '1', ...(await emptyDatabase()), ...env });
+  const build = () => buildServer(settings, { now: () => Date.now() + server.skewMs, ...options });
+  const server = {
+    skewMs: 0,
+
+    async request(route, { session, body } = {}) {
+      const [method, url] = route.split(' ');
+      const headers = session ? { authorization: `Bearer ${session}` } : {};
+      const reply = await server.app.inject({ method, url, headers, payload: body });
+      return { status: reply.statusCode, body: reply.json() };
+    },
+
+    async signIn(name) {
+      const login = { provider: 'google', token: `test:${name}`, adult: true };
+      return new Person(server, (await server.request('POST /auth/login', { body: login })).body);
+    },
+
+    async restart() {
+      await server.app.close();
+      Object.assign(server, await build());
+    },
+  };
+  Object.assign(server, await build());
+  onTestFinished(() => server.app.close());
+  return server;
+}
+
+/** A table hosted by Asha, with Ben and Carla as members. */
+export async function startTable() {
+  const server = await startServer();
+  const [asha, ben, carla] = [
+    await server.signIn('Asha'),
+    await server.signIn('Ben'),
+    await server.signIn('Carla'),
+  ];
+  const table = await asha.ok('POST /api/tables', { name: 'Thursday' });
+  for (const member of [ben, carla]) await member.ok(`POST /api/invites/${table.inviteCode}`);
+  return { server, table, asha, ben, carla };
+}

@@ -1,0 +1,59 @@
+import { spawn } from 'node:child_process';
+import { once } from 'node:events';
+import { mkdtempSync, rmSync } from 'node:fs';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+import { createInterface } from 'node:readline';
+
+const COMMAND = join(import.meta.dirname, '../../bin/homepoker.js');
+
+/** The real `homepoker serve`, on a free port with a database of its own. */
+export class TestServer {
+  dataDir = mkdtempSync(join(tmpdir(), 'homepoker-e2e-'));
+  url = '';
+  #env;
+  #process;
+
+  constructor(env = {}) {
+    this.#env = { PATH: process.env.PATH, AUTH_TEST: '1', DATA_DIR: this.dataDir, ...env };
+  }
+
+  /** Starts it, on the same port if it ran before. */
+  async start() {
+    const PORT = this.url ? new URL(this.url).port : '0';
+    this.#process = spawn(process.execPath, [COMMAND, 'serve'], {
+      env: { ...this.#env, PORT },
+      stdio: ['ignore', 'pipe', 'inherit'],
+    });
+    for await (const line of createInterface(this.#process.stdout)) {
+      this.url = /running at (\S+)/.exec(line)[1];
+      this.#process.stdout.resume();
+      return this;
+    }
+    throw new Error('The server did not start');
+  }
+
+  async stop(signal = 'SIGKILL') {
+    if (this.#process.kill(signal)) await once(this.#process, 'exit');
+  }
+
+  async dispose() {
+    await this.stop();
+    rmSync(this.dataDir, { recursive: true });
+  }
+
+  async request(route, body, session) {
+    const [method, path] = route.split(' ');
+    const response = await fetch(this.url + path, {
+      method,
+      body: body && JSON.stringify(body),
+      headers: {
+        ...(body && { 'content-type': 'application/json' }),
+        ...(session && { authorization: `Bearer ${session}` }),
+      },
+    });
+    const reply = await response.json();
+    if (!response.ok) throw new Error(`${route}: ${reply.message}`);
+    return reply;
+  }
+}

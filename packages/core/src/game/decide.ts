@@ -1,0 +1,35 @@
+import { type LedgerAction, ledgerRules } from '../ledger/recording.ts';
+import { type Refusal, refuse } from '../refusal.ts';
+import { type SettlingAction, settlingRules } from '../settlement/settling.ts';
+import type { Game } from './game.ts';
+import { type CreateGame, createGame, type LifecycleAction, lifecycleRules } from './lifecycle.ts';
+import type { Rule, Rules, Tap } from './rule.ts';
+import { NOT_HOST, type SeatingAction, seatingRules } from './seating.ts';
+import { wrongStatus } from './status.ts';
+
+type GameAction = LifecycleAction | SeatingAction | LedgerAction | SettlingAction;
+export type Action = CreateGame | GameAction;
+
+const RULES: Rules<GameAction> = {
+  ...lifecycleRules,
+  ...seatingRules,
+  ...ledgerRules,
+  ...settlingRules,
+};
+
+export const NO_SUCH_GAME: Refusal = refuse(
+  'notFound',
+  'This game does not exist, or you are not in it.',
+);
+
+/** The one place where a tap changes a game, on the device and on the server alike. */
+export function decide(game: Game | null, action: Action, tap: Tap): Game | Refusal {
+  if (action.type === 'createGame') {
+    return game ? refuse('idTaken', 'That game already exists.') : createGame(action, tap);
+  }
+  if (!game) return NO_SUCH_GAME;
+  const rule: Rule<GameAction> = RULES[action.type];
+  if (rule.by === 'host' && tap.userId !== game.hostId) return NOT_HOST;
+  if (rule.during && !rule.during.includes(game.status)) return wrongStatus(game.status);
+  return rule.apply(game, action, tap);
+}

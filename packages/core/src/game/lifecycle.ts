@@ -1,0 +1,70 @@
+import { buyPlayersIn } from '../ledger/recording.ts';
+import { positiveAmountFault } from '../money/check.ts';
+import { isRefusal, type Refusal, refuse } from '../refusal.ts';
+import type { Game, GameSetup } from './game.ts';
+import type { Rules, Tap } from './rule.ts';
+import { type Player, seatPlayers } from './seating.ts';
+import { nextStatus, type StatusEvent } from './status.ts';
+
+export interface CreateGame {
+  readonly type: 'createGame';
+  readonly setup: GameSetup;
+  readonly hostName: string;
+}
+
+export type LifecycleAction =
+  | { readonly type: 'start'; readonly players: readonly Player[] }
+  | { readonly type: 'cancel' }
+  | { readonly type: 'settle' }
+  | { readonly type: 'keepPlaying' };
+
+export function createGame({ setup, hostName }: CreateGame, tap: Tap): Game | Refusal {
+  const fault = positiveAmountFault(setup.buyIn, setup.currency);
+  if (fault) return fault;
+  const game: Game = {
+    ...setup,
+    id: tap.gameId,
+    hostId: tap.userId,
+    status: 'scheduled',
+    createdAt: tap.at,
+    startedAt: null,
+    endedAt: null,
+    seats: [],
+    entries: [],
+    transfers: [],
+  };
+  return seatPlayers(game, [{ id: tap.userId, kind: 'member', name: hostName }], 'yes');
+}
+
+export function advance(game: Game, event: StatusEvent, changes?: Partial<Game>): Game | Refusal {
+  const status = nextStatus(game.status, event);
+  return isRefusal(status) ? status : { ...game, ...changes, status };
+}
+
+export const lifecycleRules: Rules<LifecycleAction> = {
+  start: {
+    by: 'host',
+    apply(game, { players }, tap) {
+      const live = advance(game, 'start', { startedAt: tap.at });
+      if (isRefusal(live)) return live;
+      if (players.length === 0) return refuse('noPlayers', 'Tick at least one player.');
+      return buyPlayersIn(live, players, tap);
+    },
+  },
+  cancel: {
+    by: 'host',
+    apply: (game) => (game.status === 'cancelled' ? game : advance(game, 'cancel')),
+  },
+  settle: {
+    by: 'host',
+    apply: (game, _, tap) =>
+      game.status === 'settling'
+        ? game
+        : advance(game, 'settle', { endedAt: Math.max(tap.at, game.startedAt ?? 0) }),
+  },
+  keepPlaying: {
+    by: 'host',
+    apply: (game) =>
+      game.status === 'live' ? game : advance(game, 'keepPlaying', { endedAt: null }),
+  },
+};

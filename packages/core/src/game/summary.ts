@@ -1,0 +1,29 @@
+import { booksOf } from '../ledger/books.ts';
+import type { Amount } from '../money/amount.ts';
+import { type Game, type Rsvp, seatOfUser } from './game.ts';
+
+/** A game as one line of a list, for one viewer. */
+export interface GameSummary extends Omit<Game, 'seats' | 'entries' | 'transfers'> {
+  /** Those going, until the game starts; then those who bought in. */
+  readonly playerCount: number;
+  readonly pot: Amount;
+  readonly myRsvp: Rsvp;
+  readonly myResult: Amount | null;
+}
+
+export function summarise(game: Game, viewerId: string): GameSummary {
+  const { seats, entries: _entries, transfers: _transfers, ...head } = game;
+  const books = booksOf(game);
+  const mySeat = seatOfUser(game, viewerId);
+  const mine = books.players.find((player) => player.seat === mySeat);
+  return {
+    ...head,
+    playerCount:
+      game.startedAt === null
+        ? seats.filter((seat) => seat.rsvp === 'yes').length
+        : books.players.length,
+    pot: books.pot,
+    myRsvp: mySeat?.rsvp ?? 'invited',
+    myResult: game.status === 'closed' && mine ? mine.result : null,
+  };
+}

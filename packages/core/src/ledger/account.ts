@@ -1,0 +1,56 @@
+import { type Amount, plus, ZERO } from '../money/amount.ts';
+import { type Refusal, refuse } from '../refusal.ts';
+import { type Entry, isMoneyIn, isUndone } from './entry.ts';
+
+/** One seat's standing, built by posting its entries in order. */
+export interface Account {
+  moneyIn: Amount;
+  buyIns: number;
+  /** The cash-outs that count: a correction takes the place of the one it names. */
+  readonly cashOuts: Entry[];
+  /** Has chips that nobody has counted. */
+  playing: boolean;
+}
+
+export function emptyAccount(): Account {
+  return { moneyIn: ZERO, buyIns: 0, cashOuts: [], playing: false };
+}
+
+/** Adds the entry to the account, or says why it cannot follow the ones before it. */
+export function post(account: Account, entry: Entry): Refusal | null {
+  if (isMoneyIn(entry)) {
+    account.moneyIn = plus(account.moneyIn, entry.amount);
+    account.buyIns += 1;
+    account.playing = true;
+  } else if (entry.replacesId !== null) {
+    const index = account.cashOuts.findIndex((cashOut) => cashOut.id === entry.replacesId);
+    if (index < 0) {
+      return refuse('alreadyCorrected', 'That cash-out has since been corrected or undone.');
+    }
+    account.cashOuts[index] = entry;
+  } else if (account.buyIns === 0) {
+    return refuse('notBoughtIn', 'This player has not bought in.');
+  } else if (!account.playing) {
+    return refuse('alreadyCashedOut', 'This player has cashed out. Correct that cash-out instead.');
+  } else {
+    account.cashOuts.push(entry);
+    account.playing = entry.kind === 'partCashout';
+  }
+  return null;
+}
+
+export interface Breach {
+  readonly entry: Entry;
+  readonly refusal: Refusal;
+}
+
+/** The seat's first entry that breaks a rule. New entries and undos both face this check. */
+export function firstBreach(entries: readonly Entry[], seatId: string): Breach | null {
+  const account = emptyAccount();
+  for (const entry of entries) {
+    if (entry.seatId !== seatId || isUndone(entry)) continue;
+    const refusal = post(account, entry);
+    if (refusal) return { entry, refusal };
+  }
+  return null;
+}

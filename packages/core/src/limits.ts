@@ -1,0 +1,10 @@
+export const LIMITS = {
+  seatsPerGame: 200,
+  entriesPerGame: 5_000,
+  peoplePerTable: 500,
+  amountInUnits: 10_000_000_000,
+  nameCharacters: 60,
+  requestBytes: 256_000,
+  commandsPerRequest: 200,
+  gamesWatchedPerSocket: 100,
+} as const;

@@ -1,0 +1,20 @@
+import { expect, test } from 'vitest';
+import { distinctNames, nameFault, splitNames } from './names.ts';
+
+test('several names are read from commas and lines', () => {
+  expect(splitNames(' Ben,Mary  Jane\r\n\n明、Dev; ')).toEqual(['Ben', 'Mary Jane', '明', 'Dev']);
+});
+
+test('a name is visible text of at most 60 characters', () => {
+  expect(nameFault('🂡'.repeat(60))).toBeNull();
+  expect(nameFault('<b>=SUM(A1)')).toBeNull();
+  expect(nameFault('a'.repeat(61)).message).toMatch(/60 characters/);
+  for (const name of [' ', '\u200B', 'a\0b', 'a\u202Eb', 'a\uD800']) {
+    expect(nameFault(name).code).toBe('invalid');
+  }
+});
+
+test('people of one name are told apart', () => {
+  const people = ['Ben', 'ben', 'Ben (2)', 'Dev'].map((name, id) => ({ id, name }));
+  expect([...distinctNames(people).values()]).toEqual(['Ben', 'ben (3)', 'Ben (2)', 'Dev']);
+});

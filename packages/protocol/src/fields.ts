@@ -1,0 +1,55 @@
+import { type Amount, findCurrency, nameFault, tidyName } from '@homepoker/core';
+import { z } from 'zod';
+
+/** An id that a device or the server makes. */
+export const id = z.string().regex(/^[\w-]{8,40}$/, 'Expected 8 to 40 letters, digits, _ or -');
+
+/** An id, or one of the several things that a command made: `<command id>.<n>`. */
+export const reference = z.string().regex(/^[\w-]{8,40}(\.\d{1,4})?$/, 'Expected an id');
+
+/** Core checks the range, since it depends on what the amount is for. */
+export const amount = z
+  .int()
+  .describe(
+    'Whole hundredths of the currency, even for one without minor units',
+  ) as unknown as z.ZodType<Amount, number>;
+
+const YEAR_10000 = 253_402_300_800_000;
+export const instant = z.int().min(0).lt(YEAR_10000).describe('Epoch milliseconds');
+
+export const version = z.int().min(0);
+
+export const name = z
+  .string()
+  .superRefine((typed, context) => {
+    const fault = nameFault(typed);
+    if (fault) context.addIssue(fault.message);
+  })
+  .overwrite(tidyName);
+
+export const currency = z
+  .string()
+  .refine((code) => findCurrency(code) !== undefined, 'Expected an ISO 4217 code, or PTS');
+
+function isTimeZone(timeZone: string): boolean {
+  try {
+    return Intl.DateTimeFormat('en', { timeZone }).format(0) !== '';
+  } catch {
+    return false;
+  }
+}
+
+export const timeZone = z.string().max(64).refine(isTimeZone, 'Expected an IANA time zone');
+
+export const errorBody = z.object({ code: z.string(), message: z.string() });
+export type ErrorBody = z.infer<typeof errorBody>;
+
+export const nothing = z.object({});
+
+/** One line that names each bad field. */
+export function describeIssues(error: z.ZodError): string {
+  return error.issues
+    .slice(0, 3)
+    .map(({ path, message }) => (path.length > 0 ? `${path.join('.')}: ${message}` : message))
+    .join('; ');
+}

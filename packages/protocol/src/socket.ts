@@ -1,0 +1,19 @@
+import { z } from 'zod';
+import { id, version } from './fields.ts';
+import type { GameUpdate } from './game-view.ts';
+
+export const clientMessage = z.discriminatedUnion('type', [
+  z.object({ type: z.literal('hello'), session: z.string().max(200) }),
+  z.object({ type: z.literal('watch'), gameId: id, since: version }),
+  z.object({ type: z.literal('unwatch'), gameId: id }),
+  z.object({ type: z.literal('ping') }),
+]);
+export type ClientMessage = z.infer<typeof clientMessage>;
+
+export type ServerMessage =
+  | { readonly type: 'game'; readonly update: GameUpdate }
+  /** The game does not exist, or this user may not see it. */
+  | { readonly type: 'gone'; readonly gameId: string }
+  | { readonly type: 'homeChanged' }
+  | { readonly type: 'pong'; readonly now: number; readonly versions: Record<string, number> }
+  | { readonly type: 'signedOut' };

@@ -1,0 +1,3 @@
+import { onNewEnoughNode } from '../bin/node-version.js';
+
+await onNewEnoughNode(() => import('./tasks.ts'));

@@ -1,0 +1,62 @@
+// These run before anything is installed, so they use only Node itself.
+import { spawnSync } from 'node:child_process';
+import { createHash } from 'node:crypto';
+import {
+  existsSync,
+  globSync,
+  mkdirSync,
+  readFileSync,
+  rmSync,
+  statSync,
+  writeFileSync,
+} from 'node:fs';
+import { delimiter, dirname, join } from 'node:path';
+
+export const ROOT: string = dirname(import.meta.dirname);
+export const APP: string = join(ROOT, 'apps/app');
+
+export function fail(message: string): never {
+  console.error(message);
+  process.exit(1);
+}
+
+/** Runs a program, ours or on PATH, and stops if it fails. */
+export function run(program: string, args: readonly string[], cwd: string = ROOT): void {
+  const { status, error } = spawnSync(program, args, {
+    cwd,
+    stdio: 'inherit',
+    shell: process.platform === 'win32',
+    env: {
+      ...process.env,
+      PATH: [join(ROOT, 'node_modules/.bin'), process.env.PATH].join(delimiter),
+      EXPO_OFFLINE: '1',
+      EXPO_NO_TELEMETRY: '1',
+    },
+  });
+  if (status !== 0)
+    fail(`${program} ${args.join(' ')} failed${error ? `: ${error.message}` : '.'}`);
+}
+
+function fingerprint(patterns: readonly string[]): string {
+  const hash = createHash('sha256');
+  for (const file of globSync(patterns, { cwd: ROOT, exclude: ['**/*.test.*'] }).sort()) {
+    const path = join(ROOT, file);
+    if (statSync(path).isFile()) hash.update(file).update(readFileSync(path));
+  }
+  return hash.digest('hex');
+}
+
+/** Does the work unless `stamp` shows that it was done for these very inputs. */
+export async function whenChanged(
+  stamp: string,
+  inputs: readonly string[],
+  work: () => unknown,
+): Promise<void> {
+  const path = join(ROOT, stamp);
+  const current = fingerprint(inputs);
+  if (existsSync(path) && readFileSync(path, 'utf8') === current) return;
+  rmSync(path, { force: true });
+  await work();
+  mkdirSync(dirname(path), { recursive: true });
+  writeFileSync(path, current);
+}
