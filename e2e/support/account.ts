@@ -81,8 +81,11 @@ export class Account {
     return this.do(id, ...cashOuts, { type: 'settle' });
   }
 
-  async playGame(results, setup) {
-    const game = await this.playToSettleUp(results, setup);
+  endGame(game) {
     return this.do(game.id, endGameAsShown(game));
+  }
+
+  async playGame(results, setup) {
+    return this.endGame(await this.playToSettleUp(results, setup));
   }
 }

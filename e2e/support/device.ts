@@ -60,6 +60,8 @@ export class Device {
   async loseSignal() {
     await this.page.locator('html[data-offline-ready]').waitFor();
     this.#hasSignal = false;
+    // Being offline lapses for a moment during a reload, so the API is cut off here as well.
+    await this.context.route('**/api/**', (route) => route.abort());
     await this.context.setOffline(true);
     await Promise.all([...this.#sockets].map((socket) => socket.close()));
     this.#sockets.clear();
@@ -67,10 +69,10 @@ export class Device {
 
   async regainSignal() {
     this.#hasSignal = true;
+    await this.context.unroute('**/api/**');
     await this.context.setOffline(false);
   }
 
-  /** The open sheet, or else the screen in front. */
   get sheet() {
     return this.page.getByRole('dialog').last();
   }
@@ -92,8 +94,9 @@ export class Device {
   }
 
   /** Taps a button, in the open sheet if there is one. */
-  async tap(name) {
-    await this.button(name, (await this.sheet.count()) > 0 ? this.sheet : this.page).click();
+  tap(name) {
+    const front = this.page.locator('body:not(:has([aria-modal])), [aria-modal]').last();
+    return this.button(name, front).click();
   }
 
   /** Enters an amount on the in-app keypad. */

@@ -162,7 +162,7 @@ export function UndoStrip(): ReactElement | null {
           <Icon glyph={ListIcon} tone="muted" />
         </Column>
         <Column grow aria-live="polite">
-          <EntryText entry={last} lines={1} />
+          <EntryText entry={last} lines={2} />
           <RepeatWarning repeat={findRepeats(game.entries).get(last.id)} />
         </Column>
         {isUndone(last) && (

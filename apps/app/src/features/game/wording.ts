@@ -20,7 +20,7 @@ const ENTRY_VERBS: Record<EntryKind, string> = {
 
 /** The words before the entry's amount. */
 export function entryWords({ kind, replacesId }: Entry, name: string): string {
-  return replacesId === null ? `${name} ${ENTRY_VERBS[kind]}` : `${name}'s cash-out corrected to`;
+  return replacesId === null ? `${name} ${ENTRY_VERBS[kind]}` : `${name} corrected to`;
 }
 
 export function describeStakes({ type, buyIn, currency }: Game): string {
