@@ -29,7 +29,7 @@ test('acceptance 3: undo restores the totals and the entry shows as undone', asy
     await expect(device.id('player Ben')).toContainText('$20 in');
     await device.tap(/Open the log/);
     await expect(device.sheet.getByRole('listitem').first()).toContainText(
-      /Ben rebought \$40Entered by Asha.*Undone by Asha/,
+      /Ben rebought\s\$40Entered by Asha.*Undone by Asha/,
     );
   }
 });

@@ -42,7 +42,7 @@ export async function fillTable([host, member], guestNames, setup = {}) {
   const closed = await host.endGame(await settling());
   const scheduled = await host.createGame({
     ...stakes,
-    name: 'Saturday special',
+    name: 'January game',
     scheduledAt: Date.now() + 9 * 86_400_000,
   });
   await host.do(scheduled.id, {

@@ -1,5 +1,5 @@
 import type { LucideIcon } from 'lucide-react-native';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { type Tone, useTheme } from './theme';
 
@@ -12,11 +12,15 @@ interface IconProps {
   readonly size?: number;
 }
 
-export function Icon({ glyph: Shape, tone = 'text', size = 20 }: IconProps): ReactElement {
+export const Icon = memo(function Icon({
+  glyph: Shape,
+  tone = 'text',
+  size = 20,
+}: IconProps): ReactElement {
   const colour = useTheme()[tone];
   return (
     <View aria-hidden>
       <Shape color={colour} size={size} />
     </View>
   );
-}
+});

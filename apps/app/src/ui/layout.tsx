@@ -1,4 +1,4 @@
-import { Children, Fragment, isValidElement, type ReactElement, type ReactNode } from 'react';
+import { Children, Fragment, isValidElement, memo, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View, type ViewProps } from 'react-native';
 import { Text } from './text';
 import { radius, size, type Space, space, themedStyles } from './theme';
@@ -81,9 +81,9 @@ export function List({ children }: { readonly children: ReactNode }): ReactEleme
   );
 }
 
-export function Divider(): ReactElement {
+const Divider = memo(function Divider(): ReactElement {
   return <View style={useStyles().divider} />;
-}
+});
 
 interface SectionProps {
   readonly title: string;

@@ -3,7 +3,7 @@ import { StyleSheet, View, type ViewProps } from 'react-native';
 import { textScale } from '@/platform/type-scale';
 import { Column } from './layout';
 import { Text } from './text';
-import { radius, size, space } from './theme';
+import { hasLargeText, radius, size, space } from './theme';
 import { Touchable } from './touchable';
 
 export interface ListRowProps extends Pick<
@@ -69,7 +69,7 @@ const styles = StyleSheet.create({
     flexBasis: 120 * textScale(),
     minWidth: 0,
     flexDirection: 'row',
-    flexWrap: textScale() > 1.3 ? 'wrap' : 'nowrap',
+    flexWrap: hasLargeText() ? 'wrap' : 'nowrap',
     alignItems: 'center',
     columnGap: space.m,
     minHeight: size.live + space.s,

@@ -2,12 +2,11 @@ import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import type { ReactElement, ReactNode } from 'react';
 import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { textScale } from '@/platform/type-scale';
 import { IconButton } from './button';
 import { Column, Row } from './layout';
 import { Steady } from './steady';
 import { Text } from './text';
-import { size, space, themedStyles, useIsWide } from './theme';
+import { hasLargeText, size, space, themedStyles, useIsWide } from './theme';
 
 export interface ScreenProps {
   readonly title: string;
@@ -33,7 +32,7 @@ function Header({ title, subtitle, onBack, actions }: ScreenProps): ReactElement
         <Text
           role="heading"
           aria-level={1}
-          variant={onBack || textScale() > 1.3 ? 'heading' : 'title'}
+          variant={onBack || hasLargeText() ? 'heading' : 'title'}
           numberOfLines={1}
         >
           {title}

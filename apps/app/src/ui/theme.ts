@@ -1,5 +1,6 @@
 import { createContext, useContext } from 'react';
 import { StyleSheet, useWindowDimensions } from 'react-native';
+import { textScale } from '@/platform/type-scale';
 
 export interface Theme {
   readonly scheme: 'dark' | 'light';
@@ -78,6 +79,11 @@ export const ThemeContext = createContext<Theme>(DARK);
 
 export function useTheme(): Theme {
   return useContext(ThemeContext);
+}
+
+/** Large enough that things side by side must stack. */
+export function hasLargeText(): boolean {
+  return textScale() > 1.3;
 }
 
 /** Wide enough for a side bar and two columns. */

@@ -1,7 +1,9 @@
 import { locale } from '@/platform/locale';
 
+const numbers = new Intl.NumberFormat(locale);
+
 export function count(number: number, one: string, many = `${one}s`): string {
-  return `${number.toLocaleString(locale)} ${number === 1 ? one : many}`;
+  return `${numbers.format(number)} ${number === 1 ? one : many}`;
 }
 
 /** Joins the parts of a detail line, leaving out the empty ones. */

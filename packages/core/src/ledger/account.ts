@@ -5,6 +5,7 @@ import { type Entry, isMoneyIn, isUndone } from './entry.ts';
 /** One seat's standing, built by posting its entries in order. */
 export interface Account {
   moneyIn: Amount;
+  /** A 2× rebuy counts as two. */
   buyIns: number;
   /** The cash-outs that count: a correction takes the place of the one it names. */
   readonly cashOuts: Entry[];
@@ -20,7 +21,7 @@ export function emptyAccount(): Account {
 export function post(account: Account, entry: Entry): Refusal | null {
   if (isMoneyIn(entry)) {
     account.moneyIn = plus(account.moneyIn, entry.amount);
-    account.buyIns += 1;
+    account.buyIns += entry.multiplier ?? 1;
     account.playing = true;
   } else if (entry.replacesId !== null) {
     const index = account.cashOuts.findIndex((cashOut) => cashOut.id === entry.replacesId);

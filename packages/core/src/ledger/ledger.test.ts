@@ -8,7 +8,7 @@ const booksFor = (night, id) => booksOf(night.game).players.find(({ seat }) => s
 test('a 2× rebuy adds twice the buy-in, and undo marks it without deleting it', () => {
   const night = Night.started();
   const entryId = night.do({ type: 'rebuy', seatId: 'B', multiplier: 2 });
-  expect(booksFor(night, 'B').moneyIn).toBe(units(60));
+  expect(booksFor(night, 'B')).toMatchObject({ moneyIn: units(60), buyIns: 3 });
   expect(booksOf(night.game).pot).toBe(units(120));
   night.do({ type: 'undo', entryId });
   expect(booksOf(night.game).pot).toBe(units(80));

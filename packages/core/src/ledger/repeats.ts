@@ -5,6 +5,12 @@ const OTHER_DEVICE_MS = 120_000;
 
 export type Repeat = 'doubleTap' | 'otherDevice';
 
+/** Whether the last entry may repeat an earlier one. */
+export function lastRepeat(entries: readonly Entry[]): Repeat | undefined {
+  const last = entries.at(-1);
+  return last && findRepeats(entries.filter(({ seatId }) => seatId === last.seatId)).get(last.id);
+}
+
 /** The rebuys that may have been entered twice. They count; the host decides whether to undo. */
 export function findRepeats(entries: readonly Entry[]): Map<string, Repeat> {
   const repeats = new Map<string, Repeat>();

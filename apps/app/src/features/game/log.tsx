@@ -2,6 +2,7 @@ import {
   type Entry,
   findRepeats,
   isUndone,
+  lastRepeat,
   RECORDING,
   type Repeat,
   seatOfUser,
@@ -14,9 +15,10 @@ import { Button } from '@/ui/button';
 import { ErrorText } from '@/ui/field';
 import { Icon } from '@/ui/icon';
 import { Card, Column, Row, Section } from '@/ui/layout';
+import { Money } from '@/ui/money';
 import { Sheet } from '@/ui/sheet';
 import { Text } from '@/ui/text';
-import { radius, size, space, themedStyles } from '@/ui/theme';
+import { radius, size, space, themedStyles, hasLargeText } from '@/ui/theme';
 import { formatInstant } from '@/ui/time';
 import { Touchable } from '@/ui/touchable';
 import { count, dotted } from '@/ui/words';
@@ -30,23 +32,28 @@ const REPEAT_WARNINGS: Record<Repeat, string> = {
   otherDevice: 'Also entered on another device',
 };
 
+/** In one line the words give way, so that a long name never hides the amount. */
 function EntryText({
   entry,
-  lines,
+  oneLine,
 }: {
   readonly entry: Entry;
-  readonly lines?: number;
+  readonly oneLine?: boolean;
 }): ReactElement {
   const styles = useStyles();
-  const { nameOf, money } = useCurrentGame();
-  const tone = isUndone(entry) ? 'muted' : 'text';
+  const { game, nameOf } = useCurrentGame();
+  const look = {
+    tone: isUndone(entry) ? 'muted' : 'text',
+    style: isUndone(entry) && styles.struck,
+  } as const;
   return (
-    <Text tone={tone} numberOfLines={lines} style={isUndone(entry) && styles.struck}>
-      {entryWords(entry, nameOf(entry.seatId))}{' '}
-      <Text variant="strong" tone={tone}>
-        {money(entry.amount)}
+    <Row gap="none" wrap={!oneLine || hasLargeText()}>
+      <Text {...look} numberOfLines={oneLine ? 1 : undefined}>
+        {entryWords(entry, nameOf(entry.seatId))}
       </Text>
-    </Text>
+      <Text>{'\u00A0'}</Text>
+      <Money {...look} amount={entry.amount} currency={game.currency} />
+    </Row>
   );
 }
 
@@ -162,8 +169,8 @@ export function UndoStrip(): ReactElement | null {
           <Icon glyph={ListIcon} tone="muted" />
         </Column>
         <Column grow aria-live="polite">
-          <EntryText entry={last} lines={2} />
-          <RepeatWarning repeat={findRepeats(game.entries).get(last.id)} />
+          <EntryText oneLine entry={last} />
+          <RepeatWarning repeat={lastRepeat(game.entries)} />
         </Column>
         {isUndone(last) && (
           <Text variant="label" tone="muted" style={styles.undone}>

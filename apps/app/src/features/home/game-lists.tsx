@@ -60,7 +60,7 @@ export function LiveGames({ games }: GamesProps): ReactElement[] {
               )}
             </Text>
           </Column>
-          <Column align="trailing">
+          <Column align="trailing" style={styles.pot}>
             <Money variant="figure" amount={game.pot} currency={game.currency} />
             <Text variant="caption" tone="muted">
               pot
@@ -163,6 +163,7 @@ const useStyles = themedStyles((theme) => ({
     borderRadius: radius.card,
     backgroundColor: theme.card,
   },
+  pot: { marginLeft: 'auto' },
   liveWords: { flexGrow: 1, flexShrink: 1, flexBasis: 160 },
   pill: {
     paddingHorizontal: 10,

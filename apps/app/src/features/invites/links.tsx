@@ -14,7 +14,7 @@ export function LocalOnlyNotice({ link }: { readonly link: string }): ReactEleme
     <Notice
       tone="pending"
       title="Works on this computer only"
-      detail="To let phones in, start the server with --lan."
+      detail="Start with --lan to let phones in."
     />
   );
 }

@@ -23,7 +23,10 @@ interface PlayerRowProps extends Pick<Game, 'buyIn' | 'currency'>, Pick<CurrentG
   readonly seatId: string;
   readonly name: string;
   readonly note: 'guest' | 'you' | null;
-  readonly detail: string;
+  readonly moneyIn: Amount;
+  readonly buyIns: number;
+  /** Null until they have a cash-out. */
+  readonly moneyOut: Amount | null;
   /** Null while they are still playing. */
   readonly result: Amount | null;
   readonly isPending: boolean;
@@ -35,9 +38,15 @@ interface PlayerRowProps extends Pick<Game, 'buyIn' | 'currency'>, Pick<CurrentG
 // Longer figures would crowd out the name.
 const LONGEST_FIGURE = 7;
 
+function describeStanding(row: PlayerRowProps): string {
+  const { moneyIn, buyIns, moneyOut, result, isPending, currency } = row;
+  const paidIn = `${money(moneyIn, currency)} in`;
+  if (moneyOut === null) return dotted(paidIn, !isPending && count(buyIns, 'buy-in'));
+  return dotted(paidIn, `${result === null ? 'took' : 'cashed'} out ${money(moneyOut, currency)}`);
+}
+
 const PlayerRow = memo(function PlayerRow(props: PlayerRowProps): ReactElement {
-  const { seatId, name, note, detail, result, isPending, rebuys, buyIn, currency, act, onOpen } =
-    props;
+  const { seatId, name, note, result, isPending, rebuys, buyIn, currency, act, onOpen } = props;
   const styles = useStyles();
   const figure = (multiplier: RebuyMultiplier): string => money(times(buyIn, multiplier), currency);
   const showsFigures = REBUY_MULTIPLIERS.every(
@@ -55,7 +64,7 @@ const PlayerRow = memo(function PlayerRow(props: PlayerRowProps): ReactElement {
       detail={
         <Row wrap gap="none" style={styles.detail}>
           <Text variant="caption" tone="muted">
-            {detail}
+            {describeStanding(props)}
           </Text>
           {isPending && <PendingMark />}
         </Row>
@@ -110,23 +119,18 @@ export function PlayerRows({ onOpen }: Pick<PlayerRowProps, 'onOpen'>): ReactEle
     <List>
       {seatIds.map((seatId) => {
         const player = books.get(seatId);
-        const isPending = pendingSeatIds.has(seatId);
-        const hasLeft = player !== undefined && !player.playing;
-        const out = player?.cashOuts.length
-          ? `${hasLeft ? 'cashed' : 'took'} out ${money(player.moneyOut, currency)}`
-          : null;
         const guestNote = seats.get(seatId)?.userId === null ? 'guest' : null;
         return (
           <PlayerRow
             key={seatId}
-            {...{ seatId, isPending, rebuys, buyIn, currency, act, onOpen }}
+            {...{ seatId, rebuys, buyIn, currency, act, onOpen }}
             name={nameOf(seatId)}
             note={seatId === mySeat?.id && !isHost ? 'you' : guestNote}
-            detail={dotted(
-              `${money(player?.moneyIn ?? ZERO, currency)} in`,
-              out ?? (!isPending && count(player?.buyIns ?? 0, 'buy-in')),
-            )}
-            result={hasLeft ? player.result : null}
+            moneyIn={player?.moneyIn ?? ZERO}
+            buyIns={player?.buyIns ?? 0}
+            moneyOut={player?.cashOuts.length ? player.moneyOut : null}
+            result={player && !player.playing ? player.result : null}
+            isPending={pendingSeatIds.has(seatId)}
           />
         );
       })}

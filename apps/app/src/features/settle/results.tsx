@@ -1,4 +1,4 @@
-import { booksOf, type PlayerBooks, uncountedPlayers } from '@homepoker/core';
+import { booksOf, magnitude, type PlayerBooks, uncountedPlayers } from '@homepoker/core';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { useCurrentGame } from '@/features/game/current-game';
@@ -6,9 +6,12 @@ import { PendingMark } from '@/features/shell/sync-status';
 import { Card, Column, Section } from '@/ui/layout';
 import { Money } from '@/ui/money';
 import { Text } from '@/ui/text';
-import { radius, size, space, themedStyles } from '@/ui/theme';
+import { hasLargeText, radius, size, space, themedStyles } from '@/ui/theme';
 import { Touchable } from '@/ui/touchable';
 import { dotted } from '@/ui/words';
+
+// Longer figures need the room that the bars would take.
+const LONGEST_BESIDE_BAR = 7;
 
 function Bar({ share }: { readonly share: number }): ReactElement {
   const styles = useStyles();
@@ -46,6 +49,10 @@ export function Results({ onOpen }: ResultsProps): ReactElement {
     game.entries.filter(({ id }) => waiting.entryIds.has(id)).map(({ seatId }) => seatId),
   );
 
+  const showsBars =
+    !hasLargeText() &&
+    players.every(({ result }) => money(magnitude(result)).length <= LONGEST_BESIDE_BAR);
+
   const cells = (player: PlayerBooks): ReactElement => (
     <>
       <Column style={styles.who}>
@@ -63,17 +70,9 @@ export function Results({ onOpen }: ResultsProps): ReactElement {
           Not counted
         </Text>
       ) : (
-        <View style={styles.outcome}>
-          <Bar share={player.result / largest} />
-          <Money
-            signed
-            amount={player.result}
-            currency={game.currency}
-            style={{
-              minWidth: `${Math.min(100, 7 * (money(books.pot).length + 1))}%`,
-              textAlign: 'right',
-            }}
-          />
+        <View style={showsBars ? styles.outcome : styles.loneFigure}>
+          {showsBars && <Bar share={player.result / largest} />}
+          <Money signed amount={player.result} currency={game.currency} style={styles.figure} />
         </View>
       )}
     </>
@@ -105,6 +104,7 @@ const useStyles = themedStyles((theme) => ({
   card: { paddingVertical: space.s },
   row: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
     alignItems: 'center',
     justifyContent: 'space-between',
     gap: space.s,
@@ -112,8 +112,10 @@ const useStyles = themedStyles((theme) => ({
     paddingVertical: space.xs,
     borderRadius: space.s,
   },
-  who: { flex: 1, minWidth: 0 },
-  outcome: { minWidth: '56%', flexDirection: 'row', alignItems: 'center', gap: space.s },
+  who: { flexGrow: 1, flexShrink: 1, flexBasis: hasLargeText() ? '100%' : 0, minWidth: 0 },
+  loneFigure: { marginLeft: 'auto' },
+  figure: { minWidth: 80, textAlign: 'right' },
+  outcome: { width: '58%', flexDirection: 'row', alignItems: 'center', gap: space.s },
   axis: { flex: 1, height: 12 },
   bar: { position: 'absolute', top: 0, bottom: 0, borderRadius: radius.control / 4 },
   win: { left: '50%', backgroundColor: theme.up },
