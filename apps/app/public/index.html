@@ -56,6 +56,7 @@
       textarea:focus-visible {
         outline-offset: -1px;
       }
+      input[inputmode='none']:focus-visible,
       [role='dialog']:focus-visible,
       [tabindex='-1']:focus-visible {
         outline: none;
