@@ -79,12 +79,15 @@ test('a request past the limit is refused by name', async () => {
   });
 });
 
-test('only people at the table can be seated, under their own names', async () => {
+test('only accounts at the table are seated as themselves, under their own names', async () => {
   const { server, asha, carla, id } = await liveGame();
   const stranger = await server.signIn('Sam');
-  expect((await asha.try(id, { type: 'addPlayers', players: [stranger.player] })).code).toBe(
-    'notAtTable',
-  );
+  const { seats } = await asha.do(id, {
+    type: 'addPlayers',
+    players: [{ ...stranger.player, name: 'Typed' }],
+  });
+  expect(seats.at(-1)).toMatchObject({ userId: null, name: 'Typed' });
+  expect((await stranger.home()).games).toEqual([]);
   const game = await asha.do(id, {
     type: 'addPlayers',
     players: [{ ...carla.player, name: 'Someone else' }],
@@ -127,4 +130,18 @@ test('a closed game comes back from the database as it was decided, and Home lis
   );
   expect(debts).toEqual([asha, ben, carla].map((person) => openDebts(game, person.id)));
   expect(debts.map((list) => list.length)).toEqual([2, 1, 0]);
+});
+
+test('a night recorded offline is kept when one of its players has left the table', async () => {
+  const { asha, ben, table } = await startTable();
+  await ben.ok(`DELETE /api/tables/${table.id}/members/${ben.id}`);
+  await asha.playGame(
+    [
+      [asha.player, 5],
+      [ben.player, -5],
+    ],
+    { tableId: table.id },
+  );
+  expect((await asha.home()).debts).toMatchObject([{ amount: units(5), person: { name: 'Ben' } }]);
+  expect(await ben.home()).toMatchObject({ games: [], debts: [] });
 });

@@ -1,4 +1,4 @@
-import { type Game, LIMITS, nameKey, type Refusal, refuse, type Seat } from '@homepoker/core';
+import { type Game, LIMITS, nameKey, type Refusal, type Seat } from '@homepoker/core';
 import type { Table } from '@homepoker/protocol';
 import type { Sql } from '../db/database.ts';
 import { newId } from '../secrets.ts';
@@ -27,8 +27,9 @@ function matchToRoster(
 }
 
 /**
- * Checks the people whom a command seated, which core cannot: an account must be at the game's
- * table, and each guest is found on the table's roster or added to it.
+ * Finds each new guest on the table's roster, or adds them to it. An account that is not at the
+ * table is seated as a guest too: they may have left while the host was offline, and refusing
+ * Start would void the whole night behind it.
  */
 export async function admitNewcomers(
   sql: Sql,
@@ -43,13 +44,11 @@ export async function admitNewcomers(
 
   const { tableId } = after;
   const memberIds = tableId === null ? [after.hostId] : await readMemberIds(sql, tableId);
-  if (newSeats.some(({ userId }) => userId !== null && !memberIds.includes(userId))) {
-    return before
-      ? refuse('notAtTable', 'One of these players is not at this table. Add them as a guest.')
-      : NO_SUCH_TABLE;
-  }
+  if (!before && !memberIds.includes(after.hostId)) return NO_SUCH_TABLE;
 
-  const guestSeats = newSeats.filter(({ userId }) => userId === null);
+  const guestSeats = newSeats.filter(
+    ({ userId }) => userId === null || !memberIds.includes(userId),
+  );
   if (guestSeats.length === 0) return after;
   const roster = tableId === null ? [] : await readRoster(sql, tableId);
   const guestIds = matchToRoster(guestSeats, after, roster);
@@ -67,7 +66,7 @@ export async function admitNewcomers(
   }
   const seats = after.seats.map((seat) => {
     const guestId = guestIds.get(seat);
-    return guestId === undefined ? seat : { ...seat, guestId };
+    return guestId === undefined ? seat : { ...seat, userId: null, guestId };
   });
   return { ...after, seats };
 }
