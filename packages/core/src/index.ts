@@ -23,3 +23,4 @@ export * from './settlement/proposal.ts';
 export * from './settlement/settling.ts';
 export * from './settlement/standard.ts';
 export * from './settlement/transfer.ts';
+export * from './time-zone.ts';

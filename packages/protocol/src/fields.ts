@@ -1,4 +1,4 @@
-import { type Amount, findCurrency, nameFault, tidyName } from '@homepoker/core';
+import { type Amount, findCurrency, isTimeZone, nameFault, tidyName } from '@homepoker/core';
 import { z } from 'zod';
 
 /** An id that a device or the server makes. */
@@ -30,14 +30,6 @@ export const name = z
 export const currency = z
   .string()
   .refine((code) => findCurrency(code) !== undefined, 'Expected an ISO 4217 code, or PTS');
-
-function isTimeZone(timeZone: string): boolean {
-  try {
-    return Intl.DateTimeFormat('en', { timeZone }).format(0) !== '';
-  } catch {
-    return false;
-  }
-}
 
 export const timeZone = z.string().max(64).refine(isTimeZone, 'Expected an IANA time zone');
 

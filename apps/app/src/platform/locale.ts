@@ -1,3 +1,4 @@
+import { isTimeZone } from '@homepoker/core';
 import { getCalendars, getLocales } from 'expo-localization';
 
 const [preferred] = getLocales();
@@ -8,5 +9,7 @@ export const region: string | null = preferred.regionCode;
 export const deviceCurrency: string | null = preferred.currencyCode;
 
 export function deviceTimeZone(): string {
-  return getCalendars()[0].timeZone ?? 'UTC';
+  const { timeZone } = getCalendars()[0];
+  // A browser that does not know its zone reports Etc/Unknown, which it cannot format itself.
+  return timeZone && isTimeZone(timeZone) ? timeZone : 'UTC';
 }
