@@ -1,5 +1,5 @@
-import { booksOf, decide, outboxName } from '@homepoker/core';
-import { CASH_SETUP, member, units } from '@homepoker/core/testing';
+import { booksOf, decide, openDebts, outboxName } from '@homepoker/core';
+import { CASH_SETUP, member, Night, units } from '@homepoker/core/testing';
 import { beforeEach, expect, test } from 'vitest';
 import { overlayHome, pendingEntryIds, SyncClient } from './index.ts';
 import { drain, ManualTime, MemoryDisk } from './testing/index.ts';
@@ -145,3 +145,28 @@ test('heartbeats correct the clock, and reveal a missed update or a dead socket'
   time.advance(500);
   expect(sockets).toHaveLength(2);
 });
+
+test.each(['live', 'closed'])(
+  'a debt is marked paid from Home over an older, %s copy of its game',
+  async (status) => {
+    const night = Night.withResults([30, -20, -10]);
+    const live = { ...night.game, status: 'live' };
+    night.end();
+    const client = await openTab();
+    client.receive({
+      since: 0,
+      version: 1,
+      applied: {},
+      game: status === 'live' ? live : night.game,
+    });
+    // The other payment has since been paid, so Home lists only this one.
+    const [debt] = openDebts(night.game, 'A');
+    time.advance(1_000);
+    const mark = { type: 'markPaid', transferId: debt.transferId, paid: true };
+    expect(await client.submit('game', mark)).toBeTypeOf('string');
+    expect(overlayHome({ games: [], debts: [debt] }, time.now(), client)).toEqual({
+      games: [],
+      debts: [],
+    });
+  },
+);

@@ -155,6 +155,8 @@ export class SyncClient {
     if (this.#connection === 'signedOut') return SIGNED_OUT;
     const { game } = this.game(gameId);
     if (!game && action.type !== 'createGame') return null;
+    // Home can list a payment from a game that ended after this device last saw it.
+    if (action.type === 'markPaid' && game?.status !== 'closed') return null;
     const outcome = decide(game, action, {
       ...this.#author(),
       id: 'check',

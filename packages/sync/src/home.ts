@@ -18,6 +18,15 @@ function isMarkedPaid({ gameId, transferId }: Debt, unsent: readonly Command[]):
   return marks.at(-1) ?? false;
 }
 
+/** A mark on a debt that Home lists is shown from that list, since the held game may be older. */
+function needsWholeGame({ gameId, action }: Command, debts: readonly Debt[]): boolean {
+  if (action.type !== 'markPaid') return true;
+  return (
+    !action.paid &&
+    !debts.some((debt) => debt.gameId === gameId && debt.transferId === action.transferId)
+  );
+}
+
 /**
  * Home as the server last gave it, brought up to date with what this device has learnt or done
  * since. `askedAt` is when it was requested, by the device's own clock.
@@ -35,7 +44,7 @@ export function overlayHome(
       const isCurrent = line
         ? (view?.version ?? Infinity) >= line.version
         : (view?.receivedAt ?? Infinity) >= askedAt ||
-          pending.some(({ action }) => action.type !== 'markPaid' || game?.status === 'closed');
+          pending.some((command) => needsWholeGame(command, home.debts));
       return game && isCurrent ? [[gameId, game] as const] : [];
     }),
   );

@@ -7,7 +7,7 @@ const DOUBLE_TAP_MS = 300;
 
 const uncoverings = createStore<number>(() => 0);
 
-/** Call when a sheet closes over the buttons beneath it. */
+/** Call when a tap leaves a different button under the finger, as a closing sheet does. */
 export function noteUncovered(): void {
   uncoverings.setState((count) => count + 1, true);
 }

@@ -145,3 +145,39 @@ test('a night recorded offline is kept when one of its players has left the tabl
   expect((await asha.home()).debts).toMatchObject([{ amount: units(5), person: { name: 'Ben' } }]);
   expect(await ben.home()).toMatchObject({ games: [], debts: [] });
 });
+
+test('a member who left is not taken for a guest of the same name', async () => {
+  const { asha, ben, table } = await startTable();
+  await asha.playGame(
+    [
+      [asha.player, 20],
+      [newGuest('Ben'), -20],
+    ],
+    { tableId: table.id },
+  );
+  await ben.ok(`DELETE /api/tables/${table.id}/members/${ben.id}`);
+  await asha.playGame(
+    [
+      [asha.player, -20],
+      [ben.player, 20],
+    ],
+    { tableId: table.id },
+  );
+  expect(new Set((await asha.home()).debts.map(({ person }) => person.id)).size).toBe(2);
+});
+
+test('a guest can be removed, typed and picked again in one batch', async () => {
+  const { asha, table } = await startTable();
+  const { seats } = await asha.startGame([newGuest('Gus')], { tableId: table.id });
+  const gus = { id: seats[1].guestId, kind: 'guest', name: 'Gus' };
+  const invite = (player) => ({ type: 'invite', players: [player], rsvp: 'yes' });
+  const { id } = await asha.createGame({ tableId: table.id });
+  await asha.do(id, invite(gus));
+  const game = await asha.do(
+    id,
+    { type: 'removeSeat', seatId: gus.id },
+    invite(newGuest('Gus')),
+    invite(gus),
+  );
+  expect(game.seats.map(({ name }) => name)).toEqual(['Asha', 'Gus', 'Gus']);
+});

@@ -33,11 +33,17 @@ interface Run {
   readonly commands: Envelope[];
 }
 
+function removesSeat(command: Envelope | undefined): boolean {
+  return (command?.action as { type?: unknown } | null | undefined)?.type === 'removeSeat';
+}
+
 function runsOf(commands: readonly Envelope[]): Run[] {
   const runs: Run[] = [];
   for (const command of commands) {
     const last = runs.at(-1);
-    if (last?.gameId === command.gameId) last.commands.push(command);
+    // A seat's removal is saved before another seat can take its guest.
+    if (last?.gameId === command.gameId && !removesSeat(last.commands.at(-1)))
+      last.commands.push(command);
     else runs.push({ gameId: command.gameId, commands: [command] });
   }
   return runs;

@@ -18,7 +18,8 @@ function matchToRoster(
   );
   const matches = new Map<Seat, string>();
   for (const seat of newSeats) if (free.delete(seat.id)) matches.set(seat, seat.id);
-  for (const seat of newSeats) {
+  // A member who has left is not the guest who shares their name.
+  for (const seat of newSeats.filter(({ userId }) => userId === null)) {
     const wanted = nameKey(seat.name);
     const [guestId] = (!matches.has(seat) && [...free].find(([, key]) => key === wanted)) || [];
     if (guestId !== undefined && free.delete(guestId)) matches.set(seat, guestId);

@@ -77,6 +77,11 @@ export function inviteRoutes({ database, games, now }: Services): Handlers<Invit
     const name = (await readUser(writer.sql, userId)).displayName;
     const seated = seatPlayers(stored.game, [{ id: userId, kind: 'member', name }], 'invited');
     if (isRefusal(seated)) return seated;
+    if (!seatOfUser(seated, userId))
+      return refuse(
+        'idTaken',
+        'The host has you in this game as a guest, so you cannot join it as well.',
+      );
     await games.save(writer, stored, seated);
     return null;
   }

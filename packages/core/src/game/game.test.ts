@@ -17,9 +17,10 @@ test('Start buys in the ticked players only, once each', () => {
   expect(summarise(night.game, 'A')).toMatchObject({ playerCount: 2, pot: units(40) });
 });
 
-test('only a scheduled game can be cancelled or started', () => {
+test('a started game cannot be cancelled, nor a stopped one started', () => {
   const live = Night.started();
   expect(live.try({ type: 'cancel' }).code).toBe('wrongStatus');
+  live.do({ type: 'settle' });
   expect(live.try({ type: 'start', players: [member('A')] }).code).toBe('wrongStatus');
   const cancelled = new Night();
   cancelled.do({ type: 'cancel' });
@@ -69,4 +70,12 @@ test('leaving a table never changes a result', () => {
   expect(after.hostId).toBe('T');
   expect(after.seats.map((seat) => seat.id)).toEqual(['A', 'B', 'T']);
   expect(booksOf(after)).toEqual(booksOf(night.game));
+});
+
+test("a second device's Start adds its players, and buys nobody in twice", () => {
+  const night = Night.started('AB');
+  const { startedAt } = night.game;
+  night.do({ type: 'start', players: [member('B'), guest('Z')] }, { deviceId: 'laptop' });
+  expect(night.game.entries.map(({ seatId }) => seatId)).toEqual(['A', 'B', 'Z']);
+  expect(night.game.startedAt).toBe(startedAt);
 });

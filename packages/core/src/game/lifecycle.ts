@@ -45,7 +45,8 @@ export const lifecycleRules: Rules<LifecycleAction> = {
   start: {
     by: 'host',
     apply(game, { players }, tap) {
-      const live = advance(game, 'start', { startedAt: tap.at });
+      // If another device started it first, this one's players join, and their entries hold.
+      const live = game.status === 'live' ? game : advance(game, 'start', { startedAt: tap.at });
       if (isRefusal(live)) return live;
       if (players.length === 0) return refuse('noPlayers', 'Tick at least one player.');
       return buyPlayersIn(live, players, tap);

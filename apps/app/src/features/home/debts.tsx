@@ -19,6 +19,7 @@ import { Column, List, Row } from '@/ui/layout';
 import { ListRow } from '@/ui/list-row';
 import { Money, money } from '@/ui/money';
 import { Sheet } from '@/ui/sheet';
+import { noteUncovered, Steady } from '@/ui/steady';
 import { Text } from '@/ui/text';
 import { space } from '@/ui/theme';
 import { formatInstant } from '@/ui/time';
@@ -83,6 +84,7 @@ function DebtRow({ debt }: { readonly debt: PersonDebt }): ReactElement {
     router.push(`/game/${gameId}`);
   };
   const markPaid = async (): Promise<void> => {
+    noteUncovered();
     if (await mark(client, lines, true)) {
       showToast({
         tone: 'up',
@@ -108,12 +110,14 @@ function DebtRow({ debt }: { readonly debt: PersonDebt }): ReactElement {
         }
         onPress={() => (only ? openGame(only) : setIsOpen(true))}
         actions={
-          <Button
-            compact
-            label="Mark paid"
-            spoken={`Mark paid: ${words}${figure}`}
-            onPress={markPaid}
-          />
+          <Steady>
+            <Button
+              compact
+              label="Mark paid"
+              spoken={`Mark paid: ${words}${figure}`}
+              onPress={markPaid}
+            />
+          </Steady>
         }
       />
       {isOpen && (

@@ -10,6 +10,7 @@ import { IconButton } from '@/ui/button';
 import { Tick } from '@/ui/choices';
 import { List, Section } from '@/ui/layout';
 import { ListRow } from '@/ui/list-row';
+import { noteUncovered, Steady } from '@/ui/steady';
 import { dotted } from '@/ui/words';
 
 interface Invitee {
@@ -80,12 +81,17 @@ export function GuestList(): ReactElement {
               }
               actions={
                 canRemove && (
-                  <IconButton
-                    label={`Remove ${label}`}
-                    icon={X}
-                    tone="muted"
-                    onPress={() => act({ type: 'removeSeat', seatId: player.id })}
-                  />
+                  <Steady>
+                    <IconButton
+                      label={`Remove ${label}`}
+                      icon={X}
+                      tone="muted"
+                      onPress={() => {
+                        noteUncovered();
+                        return act({ type: 'removeSeat', seatId: player.id });
+                      }}
+                    />
+                  </Steady>
                 )
               }
             />

@@ -41,7 +41,15 @@ export function PaymentSheet({ payment, onClose }: PaymentSheetProps): ReactElem
   function choose(change: Partial<typeof pair>): void {
     const next = { ...pair, ...change };
     setPair(next);
-    setTyped(formatForTyping(smaller(payment.amount, mostPayable(game, next, manualId)), locale));
+    setTyped(
+      formatForTyping(
+        smaller(
+          isRefusal(amount) || amount === 0 ? payment.amount : amount,
+          mostPayable(game, next, manualId),
+        ),
+        locale,
+      ),
+    );
   }
 
   async function save(): Promise<void> {

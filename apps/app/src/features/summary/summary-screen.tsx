@@ -15,6 +15,7 @@ import { Button, IconButton } from '@/ui/button';
 import { Icon } from '@/ui/icon';
 import { Column, List, Row, Section } from '@/ui/layout';
 import { Money } from '@/ui/money';
+import { noteUncovered, Steady } from '@/ui/steady';
 import { Text } from '@/ui/text';
 import { formatInstant } from '@/ui/time';
 import { count, dotted } from '@/ui/words';
@@ -65,13 +66,18 @@ function TransferRow({ transfer }: { readonly transfer: Transfer }): ReactElemen
       }
       actions={
         !check(flip) && (
-          <Button
-            compact
-            kind={isPaid ? 'quiet' : 'plain'}
-            label={label}
-            spoken={`${label}: ${sentence}`}
-            onPress={() => act(flip)}
-          />
+          <Steady>
+            <Button
+              compact
+              kind={isPaid ? 'quiet' : 'plain'}
+              label={label}
+              spoken={`${label}: ${sentence}`}
+              onPress={() => {
+                noteUncovered();
+                return act(flip);
+              }}
+            />
+          </Steady>
         )
       }
     />
