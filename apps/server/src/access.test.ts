@@ -3,24 +3,17 @@ import { action, API } from '@homepoker/protocol';
 import { expect, test } from 'vitest';
 import { newId } from './secrets.ts';
 import { Person } from './testing/person.ts';
+import { EVERYONE, HOST, MEMBERS, ROLES, SIGNED_IN } from './testing/roles.ts';
 import { startServer, startTable } from './testing/server.ts';
 
-const ROLES = ['nobody', 'stranger', 'removed', 'member', 'host'];
-const SIGNED_IN = [401, 200, 200, 200, 200];
-const MEMBERS = [401, 404, 404, 200, 200];
-const HOST = [401, 404, 404, 403, 200];
-const EVERYONE = [200, 200, 200, 200, 200];
+/** Each may export `rows`, `setUp(world)` for more ids, `actionFields` and `memberRefusals`. */
+const FEATURES = Object.values(import.meta.glob('./*/access-rows.ts', { eager: true }));
+const fromFeatures = (name) => Object.assign({}, ...FEATURES.map((feature) => feature[name]));
 
 /** The status that each role gets, in the order of ROLES, and the body to send. */
 const ROUTES = {
   'GET /healthz': [EVERYONE],
-  'GET /auth/options': [EVERYONE],
-  'POST /auth/login': [EVERYONE, () => ({ provider: 'apple', token: 'test:x', adult: true })],
-  'POST /auth/key-accounts': [EVERYONE, () => ({ adult: true })],
-  'DELETE /api/session': [SIGNED_IN],
-  'PUT /api/profile': [SIGNED_IN, () => ({ displayName: 'X', currency: 'EUR' })],
-  'POST /api/account-key': [SIGNED_IN],
-  'POST /api/device-links': [SIGNED_IN],
+  ...fromFeatures('rows'),
   'GET /api/home': [SIGNED_IN],
   'POST /api/tables': [SIGNED_IN, () => ({ name: 'X' })],
   'PATCH /api/tables/:tableId': [HOST, () => ({ name: 'X' })],
@@ -72,7 +65,7 @@ test('every route is in the table, and in the OpenAPI document', async () => {
   const routes = Object.keys(API).sort();
   expect(
     Object.keys(ROUTES)
-      .map((route) => route.replace(':oneOffId', ':gameId'))
+      .map((route) => route.replace(/\?.*/, '').replace(/:(oneOff|\w+Game)Id/, ':gameId'))
       .sort(),
   ).toEqual(routes);
   const { paths, components } = (await (await startServer()).request('GET /openapi.json')).body;
@@ -88,7 +81,10 @@ test('every route is in the table, and in the OpenAPI document', async () => {
 });
 
 test.each(Object.entries(ROUTES))('%s', async (route, [statuses, bodyFor]) => {
-  const { people, ids } = await world();
+  const made = await world();
+  const { people } = made;
+  const more = await FEATURES.find(({ rows }) => rows?.[route])?.setUp?.(made);
+  const ids = { ...made.ids, ...more };
   const replies = [];
   for (const role of ROLES) {
     replies.push(
@@ -125,8 +121,14 @@ test('no action by an outsider or a member changes a game', async () => {
     paid: true,
     results: [],
     payments: [],
+    ...fromFeatures('actionFields'),
   };
-  const forMembers = { createGame: 'idTaken', rsvp: 'wrongStatus', markPaid: 'wrongStatus' };
+  const forMembers = {
+    createGame: 'idTaken',
+    rsvp: 'wrongStatus',
+    markPaid: 'wrongStatus',
+    ...fromFeatures('memberRefusals'),
+  };
   for (const type of action.options.map((option) => option.shape.type.value)) {
     const refused = async (role) => (await people[role].try(ids.gameId, { ...fields, type }))?.code;
     expect([

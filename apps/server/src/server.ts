@@ -3,6 +3,7 @@ import Fastify, { type FastifyInstance } from 'fastify';
 import { serializerCompiler, validatorCompiler } from 'fastify-type-provider-zod';
 import { accountRoutes } from './accounts/routes.ts';
 import { Database } from './db/database.ts';
+import { gameFollowers } from './games/followers.ts';
 import { gameRoutes } from './games/routes.ts';
 import { GameStore } from './games/store.ts';
 import { homeRoutes } from './home/routes.ts';
@@ -17,6 +18,14 @@ import { serveSockets } from './live/sockets.ts';
 import type { Services } from './services.ts';
 import type { Settings } from './settings.ts';
 import { tableRoutes } from './tables/routes.ts';
+import { pushRoutes } from './push/routes.ts';
+import { watchRoutes } from './watch/routes.ts';
+import { schedulingRoutes } from './scheduling/routes.ts';
+import { guestRoutes } from './guests/routes.ts';
+import { privacyRoutes } from './privacy/routes.ts';
+import { statsRoutes } from './stats/routes.ts';
+import { importRoutes } from './imports/routes.ts';
+import { dealerRoutes } from './dealer/routes.ts';
 
 export interface ServerOptions {
   readonly webDir?: string;
@@ -37,11 +46,12 @@ export async function buildServer(
   const app = Fastify({ bodyLimit: LIMITS.requestBytes, logger: { level: 'warn' } });
   const logError = (error: unknown): void => app.log.error({ err: error });
   const database = await Database.open(settings, logError);
+  const now = options.now ?? Date.now;
   const services: Services = {
     settings,
     database,
-    games: new GameStore(),
-    now: options.now ?? Date.now,
+    games: new GameStore(gameFollowers(now)),
+    now,
     linkOrigin: options.linkOrigin ?? (() => settings.publicOrigin),
   };
   const hub = new Hub(services, logError);
@@ -62,6 +72,14 @@ export async function buildServer(
     ...tableRoutes(services),
     ...inviteRoutes(services),
     ...gameRoutes(services),
+    ...pushRoutes(services),
+    ...watchRoutes(services),
+    ...schedulingRoutes(services),
+    ...guestRoutes(services),
+    ...privacyRoutes(services),
+    ...statsRoutes(services),
+    ...importRoutes(services),
+    ...dealerRoutes(services),
     async 'GET /healthz'() {
       await database.read((sql) => sql.selectFrom('users').select('id').limit(1).execute());
       return { ok: true };

@@ -1,5 +1,6 @@
 import { z } from 'zod';
-import { currency, instant, name } from './fields.ts';
+import type { Contracts } from './contract.ts';
+import { currency, instant, name, nothing } from './fields.ts';
 
 export const user = z.object({
   id: z.string(),
@@ -36,3 +37,23 @@ export const signInOptions = z.object({
   newKeyAccounts: z.boolean(),
 });
 export type SignInOptions = z.infer<typeof signInOptions>;
+
+export const accountApi = {
+  'GET /auth/options': { summary: 'List the ways to sign in', reply: signInOptions },
+  'POST /auth/login': { summary: 'Sign in', body: login, reply: signedIn },
+  'POST /auth/key-accounts': {
+    summary: 'Make an account that signs in with a key',
+    body: ageConfirmation,
+    reply: signedIn.extend(accountKey.shape),
+  },
+  'DELETE /api/session': { summary: 'Sign out', reply: nothing },
+  'PUT /api/profile': { summary: 'Set the display name and currency', body: profile, reply: user },
+  'POST /api/account-key': {
+    summary: 'Make a new account key, voiding the old',
+    reply: accountKey,
+  },
+  'POST /api/device-links': {
+    summary: 'Make a code that signs in one more device',
+    reply: deviceLink,
+  },
+} as const satisfies Contracts;

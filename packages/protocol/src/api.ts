@@ -1,54 +1,36 @@
 import { z } from 'zod';
-import {
-  accountKey,
-  ageConfirmation,
-  deviceLink,
-  login,
-  profile,
-  signedIn,
-  signInOptions,
-  user,
-} from './accounts.ts';
+import { accountApi } from './accounts.ts';
+import type { Contracts } from './contract.ts';
 import { commandBatch, commandReply } from './commands.ts';
-import { id, nothing } from './fields.ts';
+import { gameParams, id, nothing, tableParams } from './fields.ts';
 import { gameLine, gameUpdate } from './game-view.ts';
 import { home } from './home.ts';
 import { invitation, inviteCode, table, tableName } from './tables.ts';
 
-export interface RouteContract {
-  readonly summary: string;
-  readonly params?: z.ZodObject;
-  readonly query?: z.ZodObject;
-  readonly body?: z.ZodType;
-  readonly reply: z.ZodType;
-}
-
-const tableParams = z.object({ tableId: id });
-const gameParams = z.object({ gameId: id });
+import { pushApi } from './push.ts';
+import { watchApi } from './watch.ts';
+import { schedulingApi } from './scheduling.ts';
+import { guestApi } from './guests.ts';
+import { privacyApi } from './privacy.ts';
+import { statsApi } from './stats.ts';
+import { importApi } from './imports.ts';
+import { dealerApi } from './dealer.ts';
 
 /** Every HTTP route. Those under /api need `Authorization: Bearer <session>`. */
 export const API = {
+  ...accountApi,
+  ...pushApi,
+  ...watchApi,
+  ...schedulingApi,
+  ...guestApi,
+  ...privacyApi,
+  ...statsApi,
+  ...importApi,
+  ...dealerApi,
+
   'GET /healthz': {
     summary: 'Check the server and its database',
     reply: z.object({ ok: z.literal(true) }),
-  },
-
-  'GET /auth/options': { summary: 'List the ways to sign in', reply: signInOptions },
-  'POST /auth/login': { summary: 'Sign in', body: login, reply: signedIn },
-  'POST /auth/key-accounts': {
-    summary: 'Make an account that signs in with a key',
-    body: ageConfirmation,
-    reply: signedIn.extend(accountKey.shape),
-  },
-  'DELETE /api/session': { summary: 'Sign out', reply: nothing },
-  'PUT /api/profile': { summary: 'Set the display name and currency', body: profile, reply: user },
-  'POST /api/account-key': {
-    summary: 'Make a new account key, voiding the old',
-    reply: accountKey,
-  },
-  'POST /api/device-links': {
-    summary: 'Make a code that signs in one more device',
-    reply: deviceLink,
   },
 
   'GET /api/home': { summary: 'Read tables, current games and open payments', reply: home },
@@ -105,7 +87,7 @@ export const API = {
     params: gameParams,
     reply: inviteCode,
   },
-} as const satisfies Record<string, RouteContract>;
+} as const satisfies Contracts;
 
 export type Route = keyof typeof API;
 

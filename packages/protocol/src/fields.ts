@@ -17,6 +17,9 @@ export const amount = z
 const YEAR_10000 = 253_402_300_800_000;
 export const instant = z.int().min(0).lt(YEAR_10000).describe('Epoch milliseconds');
 
+export const tableParams = z.object({ tableId: id });
+export const gameParams = z.object({ gameId: id });
+
 export const version = z.int().min(0);
 
 export const name = z

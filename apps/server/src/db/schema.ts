@@ -9,7 +9,10 @@ interface InGame {
   position: number;
 }
 
-/** Times are epoch milliseconds and amounts are hundredths, both in 64-bit columns. */
+/**
+ * Times are epoch milliseconds and amounts are hundredths, both in 64-bit columns. Other features
+ * add their tables from their own `schema.ts`, with `declare module`.
+ */
 export interface Schema {
   users: {
     id: string;

@@ -14,6 +14,9 @@ export interface OutboxMark {
   readonly seq: number;
 }
 
+/** Runs in the transaction that saves a game, so its rows are never out of step with the game. */
+export type GameFollower = (writer: Writer, before: Game | null, after: Game) => Promise<void>;
+
 function seatedUserIds(game: Game | undefined): string[] {
   return game?.seats.flatMap(({ userId }) => userId ?? []) ?? [];
 }
@@ -34,6 +37,11 @@ export class GameStore {
     maxSize: CACHED_ROWS,
     sizeCalculation: ({ game }) => 1 + game.seats.length + game.entries.length,
   });
+  readonly #followers: readonly GameFollower[];
+
+  constructor(followers: readonly GameFollower[]) {
+    this.#followers = followers;
+  }
 
   async read(sql: Sql, gameId: string): Promise<StoredGame | null> {
     const row = await sql
@@ -100,6 +108,7 @@ export class GameStore {
       ),
       applied: { ...before?.applied, ...(mark && { [mark.outbox]: mark.seq }) },
     };
+    for (const follow of this.#followers) await follow(writer, before?.game ?? null, stored.game);
     writer.afterCommit(() => this.#remember(stored));
     writer.announce('game', [after.id]);
     if (changesHome(before?.game, after)) {

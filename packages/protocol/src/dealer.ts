@@ -1,0 +1,3 @@
+import type { Contracts } from './contract.ts';
+
+export const dealerApi = {} as const satisfies Contracts;

@@ -1,0 +1,3 @@
+import type { Contracts } from './contract.ts';
+
+export const privacyApi = {} as const satisfies Contracts;

@@ -1,0 +1,3 @@
+import type { Contracts } from './contract.ts';
+
+export const pushApi = {} as const satisfies Contracts;

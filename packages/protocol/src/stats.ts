@@ -1,0 +1,3 @@
+import type { Contracts } from './contract.ts';
+
+export const statsApi = {} as const satisfies Contracts;
