@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import type { Contracts } from './contract.ts';
 import { currency, instant, name, nothing } from './fields.ts';
+import { NEW_ACCOUNTS, NEW_SECRETS, SIGN_IN_TRIES } from './rate-limits.ts';
 
 export const user = z.object({
   id: z.string(),
@@ -40,20 +41,28 @@ export type SignInOptions = z.infer<typeof signInOptions>;
 
 export const accountApi = {
   'GET /auth/options': { summary: 'List the ways to sign in', reply: signInOptions },
-  'POST /auth/login': { summary: 'Sign in', body: login, reply: signedIn },
+  'POST /auth/login': {
+    summary: 'Sign in',
+    body: login,
+    reply: signedIn,
+    rateLimit: SIGN_IN_TRIES,
+  },
   'POST /auth/key-accounts': {
     summary: 'Make an account that signs in with a key',
     body: ageConfirmation,
     reply: signedIn.extend(accountKey.shape),
+    rateLimit: NEW_ACCOUNTS,
   },
   'DELETE /api/session': { summary: 'Sign out', reply: nothing },
   'PUT /api/profile': { summary: 'Set the display name and currency', body: profile, reply: user },
   'POST /api/account-key': {
     summary: 'Make a new account key, voiding the old',
     reply: accountKey,
+    rateLimit: NEW_SECRETS,
   },
   'POST /api/device-links': {
     summary: 'Make a code that signs in one more device',
     reply: deviceLink,
+    rateLimit: NEW_SECRETS,
   },
 } as const satisfies Contracts;

@@ -5,6 +5,7 @@ import { commandBatch, commandReply } from './commands.ts';
 import { gameParams, id, nothing, tableParams } from './fields.ts';
 import { gameLine, gameUpdate } from './game-view.ts';
 import { home } from './home.ts';
+import { CODE_GUESSES } from './rate-limits.ts';
 import { invitation, inviteCode, table, tableName } from './tables.ts';
 
 import { pushApi } from './push.ts';
@@ -68,8 +69,14 @@ export const API = {
     summary: 'See what an invite is for',
     params: inviteCode,
     reply: invitation,
+    rateLimit: CODE_GUESSES,
   },
-  'POST /api/invites/:code': { summary: 'Accept an invite', params: inviteCode, reply: invitation },
+  'POST /api/invites/:code': {
+    summary: 'Accept an invite',
+    params: inviteCode,
+    reply: invitation,
+    rateLimit: CODE_GUESSES,
+  },
 
   'POST /api/commands': {
     summary: 'Apply commands to games, in order',

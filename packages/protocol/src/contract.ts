@@ -1,4 +1,5 @@
 import type { z } from 'zod';
+import type { RateLimit } from './rate-limits.ts';
 
 export interface RouteContract {
   readonly summary: string;
@@ -6,6 +7,7 @@ export interface RouteContract {
   readonly query?: z.ZodObject;
   readonly body?: z.ZodType;
   readonly reply: z.ZodType;
+  readonly rateLimit?: RateLimit;
 }
 
 /** One feature's routes, keyed by `METHOD /path`. */

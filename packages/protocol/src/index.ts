@@ -11,6 +11,7 @@ export * from './home.ts';
 export * from './imports.ts';
 export * from './privacy.ts';
 export * from './push.ts';
+export * from './rate-limits.ts';
 export * from './scheduling.ts';
 export * from './socket.ts';
 export * from './stats.ts';

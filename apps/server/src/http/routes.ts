@@ -11,6 +11,7 @@ import type { FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
 import { authenticate, type Caller, SIGNED_OUT } from '../accounts/sessions.ts';
 import type { Services } from '../services.ts';
 import { sendRefusal } from './errors.ts';
+import { limitCalls } from './rate-limits.ts';
 
 declare module 'fastify' {
   interface FastifyRequest {
@@ -26,10 +27,7 @@ type Handler<R extends Route> = (request: RouteRequest<R>) => Promise<RouteReply
 /** One feature's answers to its part of the protocol. */
 export type Handlers<Routes extends Route> = { readonly [R in Routes]: Handler<R> };
 
-// Generous enough for a whole party signing in from one address.
-const SIGN_IN_RATE = { max: 600, timeWindow: '1 minute' };
-
-/** Validation, sign-in and the reply's allow-list all come from the route's contract. */
+/** Validation, sign-in, the rate limit and the reply's allow-list all come from the route's contract. */
 export function addRoutes(
   app: FastifyInstance,
   services: Services,
@@ -49,7 +47,6 @@ export function addRoutes(
     app.route({
       method,
       url,
-      config: url.startsWith('/auth/') ? { rateLimit: SIGN_IN_RATE } : {},
       schema: {
         summary: contract.summary,
         security: isPrivate ? [{ session: [] }] : [],
@@ -59,8 +56,12 @@ export function addRoutes(
         response: { 200: contract.reply, default: errorBody },
       },
       onRequest: isPrivate ? [requireCaller] : [],
-      async handler({ caller, params, query, body }, reply) {
-        const outcome = await handler({ ...caller, params, query, body });
+      async handler(request, reply) {
+        const { caller, params, query, body } = request;
+        const call = (): Promise<unknown> => handler({ ...caller, params, query, body });
+        const outcome = await (contract.rateLimit
+          ? limitCalls(services, contract.rateLimit, reply, call)
+          : call());
         reply.header('cache-control', 'no-store');
         return isRefusal(outcome) ? sendRefusal(reply, outcome) : outcome;
       },

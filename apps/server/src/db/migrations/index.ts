@@ -11,6 +11,7 @@ import { guests } from './0007-guests.ts';
 import { stats } from './0008-stats.ts';
 import { imports } from './0009-imports.ts';
 import { dealer } from './0010-dealer.ts';
+import { rateLimits } from './0011-rate-limits.ts';
 
 /** Append-only once released. They run in the order of their names. */
 const MIGRATIONS: Record<string, Migration> = {
@@ -24,6 +25,7 @@ const MIGRATIONS: Record<string, Migration> = {
   '0008-stats': stats,
   '0009-imports': imports,
   '0010-dealer': dealer,
+  '0011-rate-limits': rateLimits,
 };
 
 export async function migrate(db: Kysely<Schema>): Promise<void> {

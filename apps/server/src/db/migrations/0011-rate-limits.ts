@@ -1,0 +1,9 @@
+import { statements } from './statements.ts';
+
+export const rateLimits = statements(`
+  create table "rateLimits" (
+    "keyHash" text not null primary key,
+    used integer not null,
+    "resetsAt" bigint not null
+  );
+`);
