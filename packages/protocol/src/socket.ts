@@ -4,6 +4,7 @@ import type { GameUpdate } from './game-view.ts';
 
 export const clientMessage = z.discriminatedUnion('type', [
   z.object({ type: z.literal('hello'), session: z.string().max(200) }),
+  z.object({ type: z.literal('spectate'), code: z.string().max(200) }),
   z.object({ type: z.literal('watch'), gameId: id, since: version }),
   z.object({ type: z.literal('unwatch'), gameId: id }),
   z.object({ type: z.literal('ping') }),
@@ -16,4 +17,6 @@ export type ServerMessage =
   | { readonly type: 'gone'; readonly gameId: string }
   | { readonly type: 'homeChanged' }
   | { readonly type: 'pong'; readonly now: number; readonly versions: Record<string, number> }
-  | { readonly type: 'signedOut' };
+  | { readonly type: 'signedOut' }
+  /** The watch link does not exist, or the host has ended it. */
+  | { readonly type: 'linkOff' };

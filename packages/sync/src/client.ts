@@ -222,6 +222,8 @@ export class SyncClient {
         return this.#emit('home');
       case 'signedOut':
         return this.setSession(null);
+      case 'linkOff':
+        return;
       case 'pong':
         this.#setConnection('online');
         for (const [gameId, version] of Object.entries(message.versions)) {

@@ -15,10 +15,16 @@ export interface LiveEvents {
   clockMeasured(serverAheadMs: number): void;
 }
 
+/** A socket's first message, given the sign-in or watch code that lets it in. */
+type Greeting = (secret: string) => ClientMessage;
+
+const hello: Greeting = (session) => ({ type: 'hello', session });
+
 /** Keeps one socket open, and replaces it when a heartbeat goes unanswered. */
 export class Live {
   readonly #ports: Ports;
   readonly #events: LiveEvents;
+  readonly #greeting: Greeting;
   readonly #backoff: Backoff;
   #session: string | null = null;
   #socket: Socket | null = null;
@@ -26,9 +32,10 @@ export class Live {
   #pingedAt: number | null = null;
   #cancelTimer: Cancel | null = null;
 
-  constructor(ports: Ports, events: LiveEvents) {
+  constructor(ports: Ports, events: LiveEvents, greeting = hello) {
     this.#ports = ports;
     this.#events = events;
+    this.#greeting = greeting;
     this.#backoff = new Backoff(ports);
   }
 
@@ -68,7 +75,7 @@ export class Live {
       opened: () => {
         if (socket !== this.#socket) return;
         this.#state = 'open';
-        this.send({ type: 'hello', session });
+        this.send(this.#greeting(session));
         this.#ping();
         this.#events.opened();
       },

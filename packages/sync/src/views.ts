@@ -13,7 +13,7 @@ export interface GameView {
   readonly receivedAt: number;
 }
 
-function mergeEntries(held: Game['entries'], changed: Game['entries']): Game['entries'] {
+export function mergeEntries(held: Game['entries'], changed: Game['entries']): Game['entries'] {
   if (changed.length === 0) return held;
   const byId = new Map(held.map((entry) => [entry.id, entry]));
   for (const entry of changed) byId.set(entry.id, entry);

@@ -19,19 +19,19 @@ export function send(socket: Socket, message: ServerMessage): void {
 }
 
 /** Connections grouped by a key, such as a game or a user. */
-export class Groups {
-  readonly #groups = new Map<string, Set<Connection>>();
+export class Groups<Member = Connection> {
+  readonly #groups = new Map<string, Set<Member>>();
 
-  add(key: string, connection: Connection): void {
-    this.#groups.set(key, (this.#groups.get(key) ?? new Set<Connection>()).add(connection));
+  add(key: string, connection: Member): void {
+    this.#groups.set(key, (this.#groups.get(key) ?? new Set<Member>()).add(connection));
   }
 
-  remove(key: string, connection: Connection): void {
+  remove(key: string, connection: Member): void {
     const group = this.#groups.get(key);
     if (group?.delete(connection) && group.size === 0) this.#groups.delete(key);
   }
 
-  of(key: string): Connection[] {
+  of(key: string): Member[] {
     return [...(this.#groups.get(key) ?? [])];
   }
 }

@@ -3,6 +3,7 @@ import { type ClientMessage, clientMessage } from '@homepoker/protocol';
 import { authenticate } from '../accounts/sessions.ts';
 import type { Topic } from '../db/database.ts';
 import type { Services } from '../services.ts';
+import { Audience, type Spectator } from '../watch/audience.ts';
 import { type Connection, Groups, send, type Socket } from './connection.ts';
 import { pushGame } from './push.ts';
 
@@ -25,6 +26,7 @@ function readMessage(text: string): ClientMessage | null {
 export class Hub {
   readonly #services: Services;
   readonly #onError: (error: unknown) => void;
+  readonly #audience: Audience;
   readonly #byUser = new Groups();
   readonly #byGame = new Groups();
   readonly #work = new Set<Promise<unknown>>();
@@ -32,12 +34,14 @@ export class Hub {
   constructor(services: Services, onError: (error: unknown) => void) {
     this.#services = services;
     this.#onError = onError;
+    this.#audience = new Audience(services);
     services.database.announcements.on('topic', (topic) => void this.#track(this.#announce(topic)));
   }
 
-  /** A socket's messages are handled in order. The first must be `hello`. */
+  /** A socket's messages are handled in order. The first must be `hello` or `spectate`. */
   connect(socket: Socket): Peer {
     let connection: Connection | null = null;
+    let spectator: Spectator | null = null;
     let turn: Promise<unknown> = Promise.resolve();
     let waiting = 0;
     let isOpen = true;
@@ -53,12 +57,18 @@ export class Hub {
         inTurn(async () => {
           if (!isOpen) return;
           if (connection) await this.#handle(connection, message);
+          else if (spectator) await this.#audience.handle(spectator, message);
+          else if (message.type === 'spectate')
+            spectator = await this.#audience.admit(socket, message.code);
           else connection = await this.#greet(socket, message);
         });
       },
       closed: () => {
         isOpen = false;
-        inTurn(() => (connection ? this.#forget(connection) : undefined));
+        inTurn(() => {
+          if (connection) this.#forget(connection);
+          if (spectator) this.#audience.forget(spectator);
+        });
       },
     };
   }
@@ -109,6 +119,7 @@ export class Hub {
     const { socket, watching } = connection;
     switch (message.type) {
       case 'hello':
+      case 'spectate':
         return socket.close();
       case 'watch':
         watching.set(message.gameId, message.since);
@@ -144,7 +155,7 @@ export class Hub {
     if (kind === 'game') {
       const watchers = this.#byGame.of(id);
       if (watchers.length > 0) await pushGame(this.#services, id, watchers);
-      return;
+      return this.#audience.push(id);
     }
     for (const connection of this.#byUser.of(id)) {
       if (kind === 'home') send(connection.socket, { type: 'homeChanged' });

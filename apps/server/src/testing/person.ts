@@ -85,7 +85,7 @@ export class Person {
   }
 
   /** A WebSocket. `take()` returns what has arrived since it was last called. */
-  async connect() {
+  async connect(greeting = { type: 'hello', session: this.session }) {
     await this.server.app.ready();
     const socket = await this.server.app.injectWS('/api/live');
     onTestFinished(() => socket.terminate());
@@ -113,7 +113,7 @@ export class Person {
       }
       return inbox.splice(0);
     };
-    send({ type: 'hello', session: this.session });
+    send(greeting);
     return { send, take, inbox, isClosed: () => isClosed };
   }
 }

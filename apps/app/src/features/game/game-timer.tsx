@@ -1,6 +1,6 @@
 import type { Game } from '@homepoker/core';
 import { type ReactElement, useEffect, useState } from 'react';
-import { useSession } from '@/data/session';
+import { useClock } from '@/data/clock';
 import { Text, type TextProps } from '@/ui/text';
 import { formatStopwatch } from '@/ui/time';
 
@@ -10,7 +10,7 @@ interface GameTimerProps extends TextProps {
 
 /** Time played. It works from timestamps, and redraws only itself. */
 export function GameTimer({ game: { startedAt, endedAt }, ...text }: GameTimerProps): ReactElement {
-  const { clock } = useSession().client;
+  const clock = useClock();
   const [now, setNow] = useState(() => clock.now());
   const elapsedMs = (endedAt ?? now) - (startedAt ?? now);
   useEffect(() => {

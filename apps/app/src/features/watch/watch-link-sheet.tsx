@@ -1,0 +1,82 @@
+import Share2 from 'lucide-react-native/icons/share-2';
+import type { ReactElement } from 'react';
+import { useApiMutation, useApiQuery } from '@/data/queries';
+import { useCurrentGame } from '@/features/game/current-game';
+import { LocalOnlyNotice, useLink } from '@/features/invites/links';
+import { QueryState } from '@/features/shell/query-state';
+import { shareText } from '@/platform/share';
+import { Button } from '@/ui/button';
+import { Copyable } from '@/ui/copyable';
+import { ErrorText } from '@/ui/field';
+import { QrCode } from '@/ui/qr-code';
+import { Sheet } from '@/ui/sheet';
+import { Text } from '@/ui/text';
+
+export function WatchLinkSheet({ onClose }: { readonly onClose: () => void }): ReactElement {
+  const { id, name } = useCurrentGame().game;
+  const input = { params: { gameId: id } };
+  const query = useApiQuery('GET /api/games/:gameId/watch', input);
+  const make = useApiMutation('POST /api/games/:gameId/watch');
+  const turnOff = useApiMutation('DELETE /api/games/:gameId/watch');
+  const code = query.data?.code;
+  const link = useLink(`/watch/${code}`);
+  const sheet = { title: 'Watch link', onClose };
+
+  if (code === undefined) {
+    return (
+      <Sheet {...sheet}>
+        <QueryState query={query} />
+      </Sheet>
+    );
+  }
+  if (code === null) {
+    return (
+      <Sheet
+        {...sheet}
+        subtitle="Off"
+        footer={
+          <Button
+            kind="gold"
+            label="Make a watch link"
+            busy={make.isPending}
+            onPress={() => make.mutate(input)}
+          />
+        }
+      >
+        <Text tone="muted">
+          Anyone with the link can follow this game and see who pays whom, with no account. They see
+          names and amounts, and can change nothing.
+        </Text>
+        <ErrorText>{make.error?.message}</ErrorText>
+      </Sheet>
+    );
+  }
+  return (
+    <Sheet
+      {...sheet}
+      subtitle="Anyone with this link can follow this game"
+      footer={
+        shareText && (
+          <Button
+            kind="gold"
+            icon={Share2}
+            label="Share link"
+            onPress={() => shareText?.(`Follow ${name} on Home Poker: ${link}`)}
+          />
+        )
+      }
+    >
+      <QrCode text={link} label="QR code of the watch link" />
+      <Copyable text={link} what="watch link" />
+      <LocalOnlyNotice link={link} />
+      <Button
+        kind="quiet"
+        label="Turn off"
+        note="This link stops working at once"
+        busy={turnOff.isPending}
+        onPress={() => turnOff.mutate(input)}
+      />
+      <ErrorText>{turnOff.error?.message}</ErrorText>
+    </Sheet>
+  );
+}

@@ -1,0 +1,144 @@
+import { booksOf, type Game, gameDate, type GameStatus } from '@homepoker/core';
+import { useLocalSearchParams } from 'expo-router';
+import CalendarX from 'lucide-react-native/icons/calendar-x';
+import CloudOff from 'lucide-react-native/icons/cloud-off';
+import { type ComponentType, type ReactElement, useEffect } from 'react';
+import { useCurrentGame } from '@/features/game/current-game';
+import { GameTimer } from '@/features/game/game-timer';
+import { describeStakes } from '@/features/game/wording';
+import { Results } from '@/features/settle/results';
+import { setPageTitle } from '@/platform/page';
+import { Avatar } from '@/ui/avatar';
+import { Column, List, Row, Section } from '@/ui/layout';
+import { ListRow } from '@/ui/list-row';
+import { Money } from '@/ui/money';
+import { Notice } from '@/ui/notice';
+import { Placeholder } from '@/ui/placeholder';
+import { Screen } from '@/ui/screen';
+import { Text } from '@/ui/text';
+import { formatInstant } from '@/ui/time';
+import { count, dotted } from '@/ui/words';
+import { WatchedPayments } from './watched-payments';
+import { NothingToWatch, useWatchedGame, WatchedGame } from './watched-game';
+
+const STATUS_NAMES: Record<GameStatus, string> = {
+  scheduled: 'Not started',
+  live: 'Live',
+  settling: 'Settling up',
+  closed: 'Ended',
+  cancelled: 'Cancelled',
+};
+
+function BeforeStart(): ReactElement {
+  const { game, nameOf } = useCurrentGame();
+  const going = game.seats.filter(({ rsvp }) => rsvp === 'yes');
+  return (
+    <>
+      <Notice
+        tone="pending"
+        title={
+          game.scheduledAt === null
+            ? 'Not started yet'
+            : formatInstant(gameDate(game), 'dayTime', game.timeZone)
+        }
+        detail="This page turns into the live game when the host starts it."
+      />
+      <Section title={`${going.length} going`}>
+        <List>
+          {going.map(({ id, name }) => (
+            <ListRow key={id} title={nameOf(id)} leading={<Avatar name={name} />} />
+          ))}
+        </List>
+      </Section>
+    </>
+  );
+}
+
+function InPlay(): ReactElement {
+  const { game, nameOf, money } = useCurrentGame();
+  const { pot, players } = booksOf(game);
+  return (
+    <>
+      <Row wrap spread>
+        <Column>
+          <Text variant="caption" tone="muted">
+            Pot
+          </Text>
+          <Money testID="pot" variant="display" amount={pot} currency={game.currency} />
+        </Column>
+        <GameTimer game={game} variant="heading" />
+      </Row>
+      <Section title={count(players.length, 'player')}>
+        <List>
+          {players.map(({ seat, moneyIn, moneyOut, playing, result }) => (
+            <ListRow
+              key={seat.id}
+              testID={`player ${nameOf(seat.id)}`}
+              leading={<Avatar name={seat.name} />}
+              title={nameOf(seat.id)}
+              detail={dotted(`${money(moneyIn)} in`, moneyOut > 0 && `${money(moneyOut)} out`)}
+              trailing={!playing && <Money signed amount={result} currency={game.currency} />}
+            />
+          ))}
+        </List>
+      </Section>
+    </>
+  );
+}
+
+const BODIES: Record<GameStatus, ComponentType> = {
+  scheduled: BeforeStart,
+  live: InPlay,
+  settling: WatchedPayments,
+  closed: WatchedPayments,
+  cancelled: () => <Placeholder icon={CalendarX} title="This game was cancelled" />,
+};
+
+function GamePage({
+  game,
+  isOffline,
+}: {
+  readonly game: Game;
+  readonly isOffline: boolean;
+}): ReactElement {
+  const Body = BODIES[game.status];
+  return (
+    <Screen
+      title={game.name}
+      subtitle={dotted(STATUS_NAMES[game.status], describeStakes(game))}
+      aside={Body === WatchedPayments && <Results />}
+      notices={
+        isOffline && (
+          <Notice
+            tone="pending"
+            icon={CloudOff}
+            title="Offline"
+            detail="These figures may be out of date."
+          />
+        )
+      }
+    >
+      <Body />
+    </Screen>
+  );
+}
+
+/** A game as anyone with its watch link sees it. */
+export function WatchScreen(): ReactElement {
+  const { code, me } = useLocalSearchParams<{ code: string; me?: string }>();
+  const { game, connection, clock } = useWatchedGame(code);
+  const title = game?.name ?? 'Watch a game';
+  useEffect(() => setPageTitle(title), [title]);
+  if (!game) {
+    return (
+      <Screen title="Home Poker">
+        <NothingToWatch connection={connection} />
+      </Screen>
+    );
+  }
+  return (
+    <WatchedGame game={game} clock={clock} mySeatId={me}>
+      <GamePage game={game} isOffline={connection === 'offline'} />
+    </WatchedGame>
+  );
+}

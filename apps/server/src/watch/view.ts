@@ -1,0 +1,77 @@
+import type { Entry, Game, Seat, Transfer } from '@homepoker/core';
+import { digest } from '../secrets.ts';
+
+/** Stands in for an account's, seat's or game's id. It is stable under one link and no other. */
+type Alias = (id: string) => string;
+
+function watchedEntry(entry: Entry, alias: Alias): Entry {
+  return {
+    id: entry.id,
+    seatId: alias(entry.seatId),
+    kind: entry.kind,
+    amount: entry.amount,
+    multiplier: entry.multiplier,
+    replacesId: entry.replacesId,
+    createdBy: alias(entry.createdBy),
+    createdAt: entry.createdAt,
+    deviceId: '',
+    undoneBy: entry.undoneBy && alias(entry.undoneBy),
+    undoneAt: entry.undoneAt,
+  };
+}
+
+function watchedTransfer(transfer: Transfer, alias: Alias): Transfer {
+  return {
+    id: transfer.id,
+    fromSeatId: alias(transfer.fromSeatId),
+    toSeatId: alias(transfer.toSeatId),
+    amount: transfer.amount,
+    manual: transfer.manual,
+    paidAt: transfer.paidAt,
+  };
+}
+
+function watchedSeat({ id, userId, name, rsvp }: Seat, alias: Alias): Seat {
+  return {
+    id: alias(id),
+    userId: userId && alias(userId),
+    guestId: null,
+    name,
+    avatarUrl: null,
+    rsvp,
+  };
+}
+
+/**
+ * The allow-list of what a watch link shows. Name each field rather than spreading, so that a new
+ * one stays private until it is listed here, and pass every seat's or account's id through `alias`.
+ */
+export function watchedGame(game: Game, code: string): Game {
+  const aliases = new Map<string, string>();
+  const alias: Alias = (id) => {
+    const masked = aliases.get(id) ?? digest(`${code} ${id}`).slice(0, 12);
+    aliases.set(id, masked);
+    return masked;
+  };
+  const shown: Omit<Game, 'seats'> = {
+    id: alias(game.id),
+    tableId: null,
+    hostId: alias(game.hostId),
+    name: game.name,
+    type: game.type,
+    mode: game.mode,
+    status: game.status,
+    currency: game.currency,
+    buyIn: game.buyIn,
+    timeZone: game.timeZone,
+    scheduledAt: game.scheduledAt,
+    createdAt: game.createdAt,
+    startedAt: game.startedAt,
+    endedAt: game.endedAt,
+    entries: game.entries.map((entry) => watchedEntry(entry, alias)),
+    transfers: game.transfers.map((transfer) => watchedTransfer(transfer, alias)),
+  };
+  // Someone who was only invited is no part of the night, unless the records above name them.
+  const seats = game.seats.filter(({ id, rsvp }) => rsvp === 'yes' || aliases.has(id));
+  return { ...shown, seats: seats.map((seat) => watchedSeat(seat, alias)) };
+}

@@ -1,0 +1,40 @@
+import { units } from '@homepoker/core/testing';
+import { expect, guest, test } from './support/index.ts';
+import { inspect } from './support/looks.ts';
+
+test('a guest follows a game by its watch link, until the host turns it off', async ({
+  group: { asha, ben, atTable },
+  open,
+}) => {
+  const elif = guest('Elif');
+  const { id } = await asha.startGame([asha.player, ben.player, elif], atTable);
+  const { code } = await asha.api(`POST /api/games/${id}/watch`);
+  const visitor = await open(null, `/watch/${code}`);
+  await expect(visitor.id('pot')).toHaveText('$60');
+  await asha.do(id, { type: 'rebuy', seatId: elif.id, multiplier: 1 });
+  await expect(visitor.id('player Elif')).toContainText('$40 in');
+  await inspect(visitor, 'watching', 'Pot');
+
+  await visitor.loseSignal();
+  await expect(visitor.text('These figures may be out of date')).toBeVisible();
+  const cashOuts = [
+    [asha, 55],
+    [ben, 15],
+    [elif, 10],
+  ].map(([{ id: seatId }, figure]) => ({
+    type: 'cashOut',
+    seatId,
+    amount: units(figure),
+    playsOn: false,
+  }));
+  await asha.endGame(await asha.do(id, ...cashOuts, { type: 'settle' }));
+  await visitor.regainSignal();
+  await visitor.choose('Elif');
+  await expect(visitor.id('payment').first()).toContainText('You pay Asha $30');
+  await visitor.page.reload();
+  await inspect(visitor, 'watched payments', 'You pay Asha $30');
+
+  await asha.api(`DELETE /api/games/${id}/watch`);
+  await expect(visitor.text('This link is off')).toBeVisible();
+  await expect(visitor.text('Asha')).toHaveCount(0);
+});
