@@ -3,6 +3,8 @@ import Fastify, { type FastifyInstance } from 'fastify';
 import { serializerCompiler, validatorCompiler } from 'fastify-type-provider-zod';
 import { accountRoutes } from './accounts/routes.ts';
 import { Database } from './db/database.ts';
+import { deadlineHandlers } from './deadlines/handlers.ts';
+import { DeadlineSweeper } from './deadlines/sweeper.ts';
 import { gameFollowers } from './games/followers.ts';
 import { gameRoutes } from './games/routes.ts';
 import { GameStore } from './games/store.ts';
@@ -18,7 +20,10 @@ import { serveSockets } from './live/sockets.ts';
 import type { Services } from './services.ts';
 import type { Settings } from './settings.ts';
 import { tableRoutes } from './tables/routes.ts';
+import { PushDispatcher } from './push/dispatcher.ts';
+import type { PushSender } from './push/push-sender.ts';
 import { pushRoutes } from './push/routes.ts';
+import { byChannel } from './push/senders.ts';
 import { watchRoutes } from './watch/routes.ts';
 import { schedulingRoutes } from './scheduling/routes.ts';
 import { guestRoutes } from './guests/routes.ts';
@@ -31,12 +36,15 @@ export interface ServerOptions {
   readonly webDir?: string;
   readonly now?: () => number;
   readonly linkOrigin?: () => string | null;
+  readonly pushSender?: PushSender;
 }
 
 export interface Server {
   readonly app: FastifyInstance;
   readonly services: Services;
   readonly hub: Hub;
+  readonly deadlines: DeadlineSweeper;
+  readonly pushes: PushDispatcher;
 }
 
 export async function buildServer(
@@ -55,7 +63,11 @@ export async function buildServer(
     linkOrigin: options.linkOrigin ?? (() => settings.publicOrigin),
   };
   const hub = new Hub(services, logError);
+  const deadlines = new DeadlineSweeper(services, deadlineHandlers(services), logError);
+  const pushes = new PushDispatcher(database, options.pushSender ?? byChannel({}), logError);
   app.addHook('onClose', async () => {
+    await deadlines.stop();
+    await pushes.stop();
     await hub.idle();
     await database.close();
   });
@@ -86,5 +98,5 @@ export async function buildServer(
     },
   });
   await serveWebApp(app, options.webDir ?? null);
-  return { app, services, hub };
+  return { app, services, hub, deadlines, pushes };
 }

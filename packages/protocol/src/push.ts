@@ -1,3 +1,61 @@
+import type { Amount } from '@homepoker/core';
+import { z } from 'zod';
 import type { Contracts } from './contract.ts';
+import { nothing } from './fields.ts';
 
-export const pushApi = {} as const satisfies Contracts;
+/** What a notification carries to the app. The server words it when it is sent. */
+export type PushMessage = { readonly gameId: string } & (
+  | {
+      readonly type: 'blindsUp';
+      readonly level: number;
+      readonly small: number;
+      readonly big: number;
+    }
+  | { readonly type: 'invitation' | 'gameChanged' | 'gameCancelled' | 'gameReminder' }
+  | {
+      readonly type: 'paymentReminder' | 'nudge';
+      readonly payeeName: string;
+      readonly amount: Amount;
+      readonly currency: string;
+    }
+  | { readonly type: 'yourTurn' }
+);
+
+export const pushSwitches = z.object({
+  blinds: z.boolean(),
+  turns: z.boolean(),
+  invitations: z.boolean(),
+  changes: z.boolean(),
+  payments: z.boolean(),
+});
+export type PushSwitches = z.infer<typeof pushSwitches>;
+
+/** Each has a switch in Settings, and a channel on Android. */
+export type PushKind = keyof PushSwitches;
+
+export const phone = z.discriminatedUnion('channel', [
+  z.object({
+    channel: z.enum(['apns', 'apnsSandbox']),
+    token: z.string().regex(/^[0-9a-f]{64,400}$/i, 'Expected an APNs device token in hexadecimal'),
+  }),
+  z.object({
+    channel: z.literal('fcm'),
+    token: z.string().regex(/^[!-~]{1,2000}$/, 'Expected an FCM registration token'),
+  }),
+]);
+export type Phone = z.infer<typeof phone>;
+
+export const pushApi = {
+  'PUT /api/phone': {
+    summary: "Register or refresh this sign-in's push token",
+    body: phone,
+    reply: nothing,
+  },
+  'DELETE /api/phone': { summary: "Drop this sign-in's push token", reply: nothing },
+  'GET /api/notifications': { summary: 'Read the notification switches', reply: pushSwitches },
+  'PATCH /api/notifications': {
+    summary: 'Turn kinds of notification on or off',
+    body: pushSwitches.partial(),
+    reply: pushSwitches,
+  },
+} as const satisfies Contracts;

@@ -8,9 +8,12 @@ import type { Schema } from './schema.ts';
 /** Inside a transaction, use only its handle: the outer one would wait for it forever. */
 export type Sql = Transaction<Schema>;
 
-/** What changed: a game, one user's Home, or one user's sign-ins. */
+/**
+ * What changed: a game, one user's Home or sign-ins, the deadlines (`id` is when the new one is
+ * due) or the queue of pushes.
+ */
 export interface Topic {
-  readonly kind: 'game' | 'home' | 'sessions';
+  readonly kind: 'game' | 'home' | 'sessions' | 'deadline' | 'push';
   readonly id: string;
 }
 

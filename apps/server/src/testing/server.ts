@@ -25,7 +25,10 @@ export async function emptyDatabase() {
 /** The real server on a real database, closed when the test ends. `skewMs` moves its clock. */
 export async function startServer(env = {}, options = {}) {
   const settings = readSettings({ AUTH_TEST: '1', ...(await emptyDatabase()), ...env });
-  const build = () => buildServer(settings, { now: () => Date.now() + server.skewMs, ...options });
+  const sent = [];
+  const pushSender = { send: async (push) => (sent.push(push), 'sent') };
+  const now = () => Date.now() + server.skewMs;
+  const build = () => buildServer(settings, { now, pushSender, ...options });
   const server = {
     skewMs: 0,
 
@@ -36,9 +39,25 @@ export async function startServer(env = {}, options = {}) {
       return { status: reply.statusCode, body: reply.json() };
     },
 
+    /** Signs in on a phone that takes pushes. */
     async signIn(name) {
       const login = { provider: 'google', token: `test:${name}`, adult: true };
-      return new Person(server, (await server.request('POST /auth/login', { body: login })).body);
+      const { body } = await server.request('POST /auth/login', { body: login });
+      const person = new Person(server, body);
+      await person.ok('PUT /api/phone', { channel: 'fcm', token: newCode(20) });
+      return person;
+    },
+
+    /** Moves the clock on, and waits for the deadlines that fall due. */
+    async advance(ms) {
+      server.skewMs += ms;
+      await server.deadlines.sweep();
+    },
+
+    /** The pushes sent since this was last called: `{ userId, message, title, body }`. */
+    async takePushes() {
+      await server.pushes.flush();
+      return sent.splice(0);
     },
 
     async restart() {
