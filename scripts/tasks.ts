@@ -65,6 +65,8 @@ const TASKS: Record<string, (args: string[]) => unknown> = {
   unit,
   e2e,
   'check:native': checkNative,
+  'check:hands': (args) => run(process.execPath, ['scripts/check-hands.ts', ...args]),
+  'check:evaluator': () => run(process.execPath, ['scripts/check-evaluator.ts']),
   format: () => run('prettier', ['--write', '--cache', '--log-level=warn', '.']),
 
   async start(args) {

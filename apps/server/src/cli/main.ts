@@ -23,6 +23,12 @@ program
   .addHelpText('after', SETTINGS_HELP)
   .action(async (options: { lan?: boolean }) => (await import('./serve.ts')).serve(options));
 
+program
+  .command('replay')
+  .description('play recorded Hold’em hands, and print their stacks and options as JSON')
+  .argument('<file>', 'one hand a line, as JSON with the field names of the PHH standard')
+  .action(async (file: string) => (await import('./replay.ts')).replay(file));
+
 try {
   await program.parseAsync();
 } catch (error) {

@@ -1,0 +1,3 @@
+export * from './record.ts';
+export * from './replay.ts';
+export * from './write.ts';

@@ -1,0 +1,123 @@
+import { contenders, type Hand, type Move } from '../betting/hand.ts';
+import { type Options, optionsOf } from '../betting/options.ts';
+import { play, startHand } from '../betting/play.ts';
+import { awardPots, finishingStacks, strongestOf } from '../betting/pots.ts';
+import type { Card } from '../cards/card.ts';
+import { BOARD_SIZES, boardSize, isShowdown } from '../cards/deal.ts';
+import { evaluate } from '../cards/evaluate.ts';
+import { type Illegal, illegal, isIllegal } from '../illegal.ts';
+import { parseAction, type PhhAction, type PhhCards } from './actions.ts';
+import { type PhhHand, setupFromPhh } from './record.ts';
+
+export interface Replayed {
+  readonly finishingStacks: readonly number[];
+  /** What the player to act could do, at each decision. */
+  readonly options: readonly Options[];
+}
+
+const known = (cards: PhhCards): Card[] => cards.filter((card) => card !== null);
+
+/** Follows a record's actions. Each step returns what is wrong with it, or null. */
+class Replay {
+  #hand: Hand;
+  readonly #options: Options[] = [];
+  readonly #holes = new Map<number, PhhCards>();
+  readonly #board: (Card | null)[] = [];
+  readonly #mucked: number[] = [];
+
+  constructor(hand: Hand) {
+    this.#hand = hand;
+  }
+
+  step(action: PhhAction): string | null {
+    if (action.type === 'comment') return null;
+    if ('player' in action && !this.#hand.players[action.player]) return 'There is no such player.';
+    if (action.type === 'hole') return this.#dealHole(action.player, action.cards);
+    if (this.#holes.size < this.#hand.players.length) return 'Hole cards are still to be dealt.';
+    if (action.type === 'board') return this.#dealBoard(action.cards);
+    if (action.type === 'move') return this.#move(action.player, action.move);
+    if (this.#hand.toAct !== null) return 'The betting is not over.';
+    return this.#showOrMuck(action.player, action.type === 'muck' ? null : action.cards);
+  }
+
+  finish(): Replayed | Illegal {
+    const hand = this.#hand;
+    if (hand.toAct !== null || this.#board.length < this.#boardNeeded()) {
+      return illegal('The actions stop before the hand is over.');
+    }
+    const winners = strongestOf(hand, (player) => this.#strength(player));
+    if (winners.some((named) => named.length === 0)) {
+      return illegal('The showdown depends on cards that are not known.');
+    }
+    const awards = awardPots(hand, winners);
+    if (isIllegal(awards)) return awards;
+    return { finishingStacks: finishingStacks(hand, awards), options: this.#options };
+  }
+
+  #unmucked(): number[] {
+    return contenders(this.#hand).filter((player) => !this.#mucked.includes(player));
+  }
+
+  #boardNeeded(): number {
+    const isContested = isShowdown(this.#hand) && this.#unmucked().length > 1;
+    return BOARD_SIZES[isContested ? 'river' : this.#hand.street];
+  }
+
+  /** Mucked hands lose to all others, and to those mucked later. NaN is a hand not known. */
+  #strength(player: number): number {
+    if (this.#mucked.includes(player)) return this.#mucked.indexOf(player) - this.#mucked.length;
+    if (this.#unmucked().length === 1) return 0;
+    const cards = known([...(this.#holes.get(player) ?? []), ...this.#board]);
+    return cards.length === 7 ? evaluate(cards) : NaN;
+  }
+
+  #repeatedCard(): string | null {
+    const cards = known([...this.#holes.values(), this.#board].flat());
+    return new Set(cards).size < cards.length ? 'A card appears twice.' : null;
+  }
+
+  #dealHole(player: number, cards: PhhCards): string | null {
+    if (this.#holes.has(player) || cards.length !== 2) return 'Each player is dealt two cards.';
+    this.#holes.set(player, cards);
+    return this.#repeatedCard();
+  }
+
+  #dealBoard(cards: PhhCards): string | null {
+    this.#board.push(...cards.slice(0, BOARD_SIZES.river + 1));
+    if (this.#board.length > boardSize(this.#hand)) return 'These board cards are not due.';
+    return this.#repeatedCard();
+  }
+
+  #move(player: number, move: Move): string | null {
+    const options = optionsOf(this.#hand);
+    const next = play(this.#hand, player, move);
+    if (isIllegal(next)) return next.message;
+    if (this.#board.length < boardSize(this.#hand)) return 'Board cards are still to be dealt.';
+    if (options) this.#options.push(options);
+    this.#hand = next;
+    return null;
+  }
+
+  #showOrMuck(player: number, cards: PhhCards | null): string | null {
+    if (!this.#unmucked().includes(player)) return 'This player is out of the hand.';
+    if (!cards) {
+      this.#mucked.push(player);
+      return null;
+    }
+    const held = [...new Set(known([...(this.#holes.get(player) ?? []), ...cards]))];
+    if (held.length > 2) return 'These are not the cards that were dealt.';
+    this.#holes.set(player, held);
+    return this.#repeatedCard();
+  }
+}
+
+/** Plays a recorded hand through the engine, or names the first action that breaks a rule. */
+export function replayHand(record: PhhHand): Replayed | Illegal {
+  const replay = new Replay(startHand(setupFromPhh(record)));
+  for (const [index, text] of record.actions.entries()) {
+    const action = parseAction(text);
+    const fault = isIllegal(action) ? action.message : replay.step(action);
+    if (fault) return illegal(`Action ${index + 1} (${text.slice(0, 40)}): ${fault}`);
+  }
+  return replay.finish();
+}
