@@ -13,6 +13,7 @@ export type RefusalCode =
   | 'alreadyCorrected'
   | 'undoBlocked'
   | 'booksOff'
+  | 'boxShort'
   | 'paymentTooLarge'
   | 'outOfDate'
   | 'signedOut'

@@ -1,8 +1,11 @@
 import {
   type Action,
+  BOXES,
+  CHIP_COLOURS,
   GAME_MODES,
   GAME_TYPES,
   LIMITS,
+  PLANS,
   REBUY_MULTIPLIERS,
   RSVPS,
 } from '@homepoker/core';
@@ -19,7 +22,20 @@ const players = perSeat(player);
 const rsvp = z.enum(RSVPS);
 const payment = z.object({ fromSeatId: id, toSeatId: id, amount });
 
+const chips = z.int().optional().describe('The chip total that the amount was worked out from');
+
+const chipSetup = z.object({
+  chipsPerBuyIn: z.int().nullable(),
+  chipSet: z
+    .array(z.object({ colour: z.enum(CHIP_COLOURS), value: z.int() }))
+    .max(CHIP_COLOURS.length)
+    .readonly(),
+});
+const planSetup = z.object({ plan: z.enum(PLANS), bankerSeatId: id.nullable() });
+
 const setup = z.object({
+  ...chipSetup.shape,
+  ...planSetup.shape,
   tableId: id.nullable(),
   name,
   type: z.enum(GAME_TYPES),
@@ -46,10 +62,26 @@ export const action = z
     z.object({ type: z.literal('addPlayers'), players }),
     z.object({ type: z.literal('rebuy'), seatId: id, multiplier: z.literal(REBUY_MULTIPLIERS) }),
     z.object({ type: z.literal('buyIn'), seatId: id, amount }),
-    z.object({ type: z.literal('cashOut'), seatId: id, amount, playsOn: z.boolean() }),
-    z.object({ type: z.literal('correctCashOut'), entryId: reference, amount }),
+    z.object({ type: z.literal('cashOut'), seatId: id, amount, chips, playsOn: z.boolean() }),
+    z.object({ type: z.literal('correctCashOut'), entryId: reference, amount, chips }),
+    chipSetup.extend({ type: z.literal('setChips') }),
+    z.object({ type: z.literal('adjust'), adjustments: perSeat(z.object({ seatId: id, amount })) }),
     z.object({ type: z.literal('undo'), entryId: reference }),
 
+    z.object({ type: z.literal('boxIn'), seatId: id, amount }),
+    z.object({ type: z.literal('boxOut'), seatId: id, amount }),
+    z.object({ type: z.literal('setBox'), box: z.enum(BOXES) }),
+
+    z.object({ type: z.literal('recordPayments'), payments: perSeat(payment) }),
+    z.object({
+      type: z.literal('addCost'),
+      seatId: id,
+      amount,
+      sharerIds: perSeat(id),
+      note: name.nullable(),
+    }),
+
+    planSetup.extend({ type: z.literal('setPlan') }),
     payment.extend({ type: z.literal('setPayment'), replacesId: reference.nullable() }),
     z.object({ type: z.literal('clearPayment'), transferId: reference }),
     z.object({
@@ -58,5 +90,7 @@ export const action = z
       payments: perSeat(payment, 5),
     }),
     z.object({ type: z.literal('markPaid'), transferId: reference, paid: z.boolean() }),
+    z.object({ type: z.literal('markPartPaid'), transferId: reference, paidSoFar: amount }),
+    z.object({ type: z.literal('reopen') }),
   ])
   .meta({ id: 'Action' }) satisfies z.ZodType<Action>;

@@ -84,6 +84,12 @@ export const API = {
     reply: commandReply,
   },
   'GET /api/games/:gameId': { summary: 'Read a whole game', params: gameParams, reply: gameUpdate },
+  'PUT /api/games/:gameId/host': {
+    summary: 'Hand a game to another member',
+    params: gameParams,
+    body: z.object({ userId: id }),
+    reply: nothing,
+  },
   'GET /api/games/:gameId/invite': {
     summary: "Read a one-off game's invite link",
     params: gameParams,

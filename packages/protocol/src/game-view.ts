@@ -1,10 +1,14 @@
 import {
+  BOXES,
+  CHIP_COLOURS,
   ENTRY_KINDS,
   type Game,
   GAME_MODES,
   GAME_STATUSES,
   GAME_TYPES,
   type GameSummary,
+  type LastGame,
+  PLANS,
   REBUY_MULTIPLIERS,
   RSVPS,
 } from '@homepoker/core';
@@ -13,18 +17,26 @@ import { amount, instant, version } from './fields.ts';
 
 const text = z.string();
 
-const gameHead = z.object({
-  id: text,
+const setup = z.object({
   tableId: text.nullable(),
-  hostId: text,
   name: text,
   type: z.enum(GAME_TYPES),
   mode: z.enum(GAME_MODES),
-  status: z.enum(GAME_STATUSES),
   currency: text,
   buyIn: amount,
   timeZone: text,
   scheduledAt: instant.nullable(),
+  chipsPerBuyIn: z.int().nullable(),
+  chipSet: z.array(z.object({ colour: z.enum(CHIP_COLOURS), value: z.int() })).readonly(),
+  plan: z.enum(PLANS),
+  bankerSeatId: text.nullable(),
+});
+
+const gameHead = setup.extend({
+  id: text,
+  hostId: text,
+  status: z.enum(GAME_STATUSES),
+  box: z.enum(BOXES),
   createdAt: instant,
   startedAt: instant.nullable(),
   endedAt: instant.nullable(),
@@ -45,7 +57,12 @@ const entry = z.object({
   kind: z.enum(ENTRY_KINDS),
   amount,
   multiplier: z.literal(REBUY_MULTIPLIERS).nullable(),
+  chips: z.int().nullable(),
   replacesId: text.nullable(),
+  targetSeatId: text.nullable(),
+  sharerIds: z.array(text).readonly(),
+  note: text.nullable(),
+  groupId: text.nullable(),
   createdBy: text,
   createdAt: instant,
   deviceId: text,
@@ -59,6 +76,7 @@ const transfer = z.object({
   toSeatId: text,
   amount,
   manual: z.boolean(),
+  paidSoFar: amount,
   paidAt: instant.nullable(),
 });
 
@@ -89,3 +107,12 @@ export const gameLine = gameHead.extend({
   myResult: amount.nullable(),
 }) satisfies z.ZodType<GameSummary>;
 export type GameLine = z.infer<typeof gameLine>;
+
+export const lastGame = z.object({
+  id: text,
+  playedAt: instant,
+  setup,
+  players: z
+    .array(z.object({ id: text, kind: z.enum(['member', 'guest']), name: text }))
+    .readonly(),
+}) satisfies z.ZodType<LastGame>;

@@ -13,6 +13,7 @@ const debt = z.object({
   transferId: z.string(),
   currency: z.string(),
   amount,
+  paidSoFar: amount,
   person: z.object({ id: z.string(), name: z.string(), avatarUrl: z.string().nullable() }),
 }) satisfies z.ZodType<Debt>;
 

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { name } from './fields.ts';
+import { lastGame } from './game-view.ts';
 
 export const tableName = z.object({ name });
 
@@ -12,6 +13,7 @@ export const table = z.object({
     z.object({ id: z.string(), name: z.string(), avatarUrl: z.string().nullable() }),
   ),
   guests: z.array(z.object({ id: z.string(), name: z.string() })),
+  lastGames: z.array(lastGame).describe('The last game started of each type, newest first'),
 });
 export type Table = z.infer<typeof table>;
 

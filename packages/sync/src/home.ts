@@ -1,4 +1,12 @@
-import { type Debt, type GameSummary, openDebts, summarise } from '@homepoker/core';
+import {
+  type Action,
+  type Debt,
+  debtAfter,
+  type GameSummary,
+  type Mark,
+  openDebts,
+  summarise,
+} from '@homepoker/core';
 import type { Command, Home } from '@homepoker/protocol';
 import type { SyncClient } from './client.ts';
 
@@ -7,24 +15,24 @@ export interface LocalHome {
   readonly debts: readonly Debt[];
 }
 
-function isMarkedPaid({ gameId, transferId }: Debt, unsent: readonly Command[]): boolean {
-  const marks = unsent.flatMap((command) =>
-    command.gameId === gameId &&
-    command.action.type === 'markPaid' &&
-    command.action.transferId === transferId
-      ? [command.action.paid]
-      : [],
-  );
-  return marks.at(-1) ?? false;
+function isMark(action: Action): action is Mark {
+  return action.type === 'markPaid' || action.type === 'markPartPaid';
+}
+
+function isAbout({ gameId, action }: Command, debt: Debt): boolean {
+  return gameId === debt.gameId && isMark(action) && action.transferId === debt.transferId;
+}
+
+function afterUnsentMarks(debt: Debt, unsent: readonly Command[]): Debt | null {
+  const last = unsent.filter((command) => isAbout(command, debt)).at(-1)?.action;
+  return last && isMark(last) ? debtAfter(debt, last) : debt;
 }
 
 /** A mark on a debt that Home lists is shown from that list, since the held game may be older. */
-function needsWholeGame({ gameId, action }: Command, debts: readonly Debt[]): boolean {
-  if (action.type !== 'markPaid') return true;
-  return (
-    !action.paid &&
-    !debts.some((debt) => debt.gameId === gameId && debt.transferId === action.transferId)
-  );
+function needsWholeGame(command: Command, debts: readonly Debt[]): boolean {
+  const { action } = command;
+  if (action.type === 'markPaid' && action.paid) return false;
+  return !debts.some((debt) => isAbout(command, debt));
 }
 
 /**
@@ -56,9 +64,9 @@ export function overlayHome(
       ...games.map((game) => summarise(game, client.userId)),
     ],
     debts: [
-      ...home.debts.filter(
-        (debt) => !isReplaced(debt.gameId) && !isMarkedPaid(debt, client.unsent),
-      ),
+      ...home.debts
+        .filter(({ gameId }) => !isReplaced(gameId))
+        .flatMap((debt) => afterUnsentMarks(debt, client.unsent) ?? []),
       ...games.flatMap((game) => openDebts(game, client.userId)),
     ],
   };

@@ -1,4 +1,4 @@
-import type { Entry, Game, Rsvp, Transfer } from '@homepoker/core';
+import type { ChipKind, Entry, Game, Rsvp, Transfer } from '@homepoker/core';
 
 /** SQLite binds no booleans. */
 export type Flag = 0 | 1;
@@ -31,10 +31,12 @@ export interface Schema {
   members: { tableId: string; userId: string; joinedAt: number };
   guests: { id: string; tableId: string | null; name: string; createdAt: number };
 
-  games: Omit<Game, 'seats' | 'entries' | 'transfers'> & { version: number };
+  games: Omit<Game, 'seats' | 'entries' | 'transfers' | 'chipSet'> & { version: number };
+  chipKinds: InGame & ChipKind;
   gameInvites: { gameId: string; code: string };
   seats: InGame & { id: string; userId: string | null; guestId: string | null; rsvp: Rsvp };
-  entries: InGame & Entry & { version: number };
+  entries: InGame & Omit<Entry, 'sharerIds'> & { version: number };
+  sharers: InGame & { entryId: string; seatId: string };
   transfers: InGame & Omit<Transfer, 'manual'> & { manual: Flag };
   outboxMarks: { gameId: string; outbox: string; seq: number };
   receipts: {

@@ -1,4 +1,4 @@
-import type { Seat } from '@homepoker/core';
+import type { Entry, Seat } from '@homepoker/core';
 import type { Sql } from '../db/database.ts';
 import type { Schema } from '../db/schema.ts';
 import type { StoredGame } from './stored-game.ts';
@@ -22,6 +22,21 @@ export function loadSeats(sql: Sql, gameId: string): Promise<Seat[]> {
     .execute();
 }
 
+async function loadSharers(
+  sql: Sql,
+  gameId: string,
+  entries: readonly Pick<Entry, 'kind'>[],
+): Promise<Map<string, { seatId: string }[]>> {
+  if (!entries.some(({ kind }) => kind === 'cost')) return new Map();
+  const rows = await sql
+    .selectFrom('sharers')
+    .select(['entryId', 'seatId'])
+    .where('gameId', '=', gameId)
+    .orderBy('position')
+    .execute();
+  return Map.groupBy(rows, ({ entryId }) => entryId);
+}
+
 export async function loadGame(
   sql: Sql,
   { version, ...head }: Schema['games'],
@@ -30,6 +45,13 @@ export async function loadGame(
   const entries = await sql
     .selectFrom('entries')
     .selectAll()
+    .where('gameId', '=', head.id)
+    .orderBy('position')
+    .execute();
+  const sharers = await loadSharers(sql, head.id, entries);
+  const chipSet = await sql
+    .selectFrom('chipKinds')
+    .select(['colour', 'value'])
     .where('gameId', '=', head.id)
     .orderBy('position')
     .execute();
@@ -50,8 +72,12 @@ export async function loadGame(
     applied: Object.fromEntries(marks.map(({ outbox, seq }) => [outbox, seq])),
     game: {
       ...head,
+      chipSet,
       seats,
-      entries: entries.map(({ gameId: _, position: __, version: ___, ...entry }) => entry),
+      entries: entries.map(({ gameId: _, position: __, version: ___, ...entry }) => ({
+        ...entry,
+        sharerIds: sharers.get(entry.id)?.map(({ seatId }) => seatId) ?? [],
+      })),
       transfers: transfers.map(({ gameId: _, position: __, manual, ...transfer }) => ({
         ...transfer,
         manual: manual === 1,

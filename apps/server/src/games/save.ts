@@ -53,13 +53,28 @@ async function deleteRemoved(
   await sql.deleteFrom(table).where('gameId', '=', gameId).where('id', 'in', removed).execute();
 }
 
+async function replaceChipSet(sql: Sql, before: Game | undefined, after: Game): Promise<void> {
+  if (before?.chipSet === after.chipSet) return;
+  if (before) await sql.deleteFrom('chipKinds').where('gameId', '=', after.id).execute();
+  const rows = after.chipSet.map((kind, position) => ({ ...kind, gameId: after.id, position }));
+  if (rows.length > 0) await sql.insertInto('chipKinds').values(rows).execute();
+}
+
+async function insertSharers(sql: Sql, before: Game | undefined, after: Game): Promise<void> {
+  const gameId = after.id;
+  for (const { id: entryId, sharerIds } of after.entries.slice(before?.entries.length)) {
+    const rows = sharerIds.map((seatId, position) => ({ gameId, entryId, seatId, position }));
+    if (rows.length > 0) await sql.insertInto('sharers').values(rows).execute();
+  }
+}
+
 export async function saveGame(
   sql: Sql,
   before: Game | undefined,
   after: Game,
   version: number,
 ): Promise<void> {
-  const { id: gameId, seats, entries, transfers, ...head } = after;
+  const { id: gameId, seats, entries, transfers, chipSet: _, ...head } = after;
   await (before
     ? sql
         .updateTable('games')
@@ -82,7 +97,12 @@ export async function saveGame(
     guestId,
     rsvp,
   }));
-  await upsertChanged(sql, 'entries', entryChange, (entry) => ({ ...entry, version }));
+  await upsertChanged(sql, 'entries', entryChange, ({ sharerIds: __, ...entry }) => ({
+    ...entry,
+    version,
+  }));
+  await insertSharers(sql, before, after);
+  await replaceChipSet(sql, before, after);
   await upsertChanged(sql, 'transfers', transferChange, (transfer) => ({
     ...transfer,
     manual: transfer.manual ? (1 as const) : (0 as const),

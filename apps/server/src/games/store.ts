@@ -24,7 +24,10 @@ function seatedUserIds(game: Game | undefined): string[] {
 /** Home follows a running game's pot through the game itself; anything else it must read again. */
 function changesHome(before: Game | undefined, after: Game): boolean {
   return (
-    before?.status !== after.status || before.seats !== after.seats || after.status === 'closed'
+    before?.status !== after.status ||
+    before.seats !== after.seats ||
+    before.hostId !== after.hostId ||
+    after.status === 'closed'
   );
 }
 

@@ -1,4 +1,4 @@
-import { type Debt, gameDate, negate, UNFINISHED } from '@homepoker/core';
+import { type Debt, gameDate, leftToPay, negate, UNFINISHED } from '@homepoker/core';
 import type { Sql } from '../db/database.ts';
 import type { Schema } from '../db/schema.ts';
 
@@ -62,6 +62,7 @@ export async function readOpenDebts(sql: Sql, userId: string): Promise<Debt[]> {
       'games.currency',
       'transfers.id as transferId',
       'transfers.amount',
+      'transfers.paidSoFar',
       'transfers.toSeatId',
       'mine.id as mySeatId',
       fn.coalesce('other.userId', 'other.guestId').$notNull().as('personId'),
@@ -86,7 +87,8 @@ export async function readOpenDebts(sql: Sql, userId: string): Promise<Debt[]> {
     timeZone: row.timeZone,
     transferId: row.transferId,
     currency: row.currency,
-    amount: row.toSeatId === row.mySeatId ? row.amount : negate(row.amount),
+    amount: row.toSeatId === row.mySeatId ? leftToPay(row) : negate(leftToPay(row)),
+    paidSoFar: row.paidSoFar,
     person: { id: row.personId, name: row.name, avatarUrl: row.avatarUrl },
   }));
 }

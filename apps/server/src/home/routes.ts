@@ -2,7 +2,7 @@ import { readUser } from '../accounts/users.ts';
 import { readGameLines } from '../games/lines.ts';
 import type { Handlers } from '../http/routes.ts';
 import type { Services } from '../services.ts';
-import { readTablesOf } from '../tables/queries.ts';
+import { readTablesOf } from '../tables/view.ts';
 import { readHomeGames, readOpenDebts } from './queries.ts';
 
 export function homeRoutes({ database, games, linkOrigin }: Services): Handlers<'GET /api/home'> {
@@ -10,7 +10,7 @@ export function homeRoutes({ database, games, linkOrigin }: Services): Handlers<
     'GET /api/home': ({ userId }) =>
       database.read(async (sql) => ({
         user: await readUser(sql, userId),
-        tables: await readTablesOf(sql, userId),
+        tables: await readTablesOf(games, sql, userId),
         games: await readGameLines(games, sql, await readHomeGames(sql, userId), userId),
         debts: await readOpenDebts(sql, userId),
         linkOrigin: linkOrigin(),

@@ -43,34 +43,6 @@ export function readRoster(sql: Sql, tableId: string): Promise<Table['guests']> 
     .execute();
 }
 
-export async function viewTable(
-  sql: Sql,
-  table: Schema['tables'],
-  viewerId: string,
-): Promise<Table> {
-  return {
-    id: table.id,
-    name: table.name,
-    hostId: table.hostId,
-    inviteCode: table.hostId === viewerId ? table.inviteCode : null,
-    members: await readMembers(sql, table.id),
-    guests: await readRoster(sql, table.id),
-  };
-}
-
-export async function readTablesOf(sql: Sql, userId: string): Promise<Table[]> {
-  const rows = await sql
-    .selectFrom('members')
-    .innerJoin('tables', 'tables.id', 'members.tableId')
-    .selectAll('tables')
-    .where('members.userId', '=', userId)
-    .orderBy('members.joinedAt')
-    .execute();
-  const tables: Table[] = [];
-  for (const row of rows) tables.push(await viewTable(sql, row, userId));
-  return tables;
-}
-
 /** Holds the table until the transaction ends. Lock a table before any of its games. */
 export function lockTable(sql: Sql, tableId: string): Promise<Schema['tables'] | undefined> {
   return sql

@@ -6,7 +6,8 @@ import type { Handlers } from '../http/routes.ts';
 import { newId, newInviteCode } from '../secrets.ts';
 import type { Services } from '../services.ts';
 import { addMember, removeMember, replaceTableInvite } from './membership.ts';
-import { lockTable, NO_SUCH_TABLE, readMemberIds, viewTable } from './queries.ts';
+import { lockTable, NO_SUCH_TABLE, readMemberIds } from './queries.ts';
+import { viewTable } from './view.ts';
 
 const LATEST_GAMES = 10;
 
@@ -54,7 +55,7 @@ export function tableRoutes(services: Services): Handlers<TableRoute> {
         };
         await writer.sql.insertInto('tables').values(table).execute();
         await addMember(writer, table.id, userId, now());
-        return viewTable(writer.sql, table, userId);
+        return viewTable(games, writer.sql, table, userId);
       }),
 
     'PATCH /api/tables/:tableId': (request) =>

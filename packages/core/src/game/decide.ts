@@ -1,5 +1,10 @@
+import { type AdjustAction, adjustingRules } from '../ledger/adjusting.ts';
+import { type BoxAction, boxRules } from '../ledger/box.ts';
 import { type LedgerAction, ledgerRules } from '../ledger/recording.ts';
+import { type UndoAction, undoRules } from '../ledger/undo.ts';
 import { type Refusal, refuse } from '../refusal.ts';
+import { type OutlayAction, outlayRules } from '../settlement/outlays.ts';
+import { type PayingAction, payingRules } from '../settlement/paying.ts';
 import { type SettlingAction, settlingRules } from '../settlement/settling.ts';
 import type { Game } from './game.ts';
 import { type CreateGame, createGame, type LifecycleAction, lifecycleRules } from './lifecycle.ts';
@@ -7,14 +12,28 @@ import type { Rule, Rules, Tap } from './rule.ts';
 import { NOT_HOST, type SeatingAction, seatingRules } from './seating.ts';
 import { wrongStatus } from './status.ts';
 
-type GameAction = LifecycleAction | SeatingAction | LedgerAction | SettlingAction;
+type GameAction =
+  | LifecycleAction
+  | SeatingAction
+  | LedgerAction
+  | BoxAction
+  | AdjustAction
+  | UndoAction
+  | OutlayAction
+  | SettlingAction
+  | PayingAction;
 export type Action = CreateGame | GameAction;
 
 const RULES: Rules<GameAction> = {
   ...lifecycleRules,
   ...seatingRules,
   ...ledgerRules,
+  ...boxRules,
+  ...adjustingRules,
+  ...undoRules,
+  ...outlayRules,
   ...settlingRules,
+  ...payingRules,
 };
 
 export const NO_SUCH_GAME: Refusal = refuse(
@@ -31,5 +50,8 @@ export function decide(game: Game | null, action: Action, tap: Tap): Game | Refu
   const rule: Rule<GameAction> = RULES[action.type];
   if (rule.by === 'host' && tap.userId !== game.hostId) return NOT_HOST;
   if (rule.during && !rule.during.includes(game.status)) return wrongStatus(game.status);
+  if (rule.types && !rule.types.includes(game.type)) {
+    return refuse('notAllowed', 'That is not part of this kind of game.');
+  }
   return rule.apply(game, action, tap);
 }

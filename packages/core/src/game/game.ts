@@ -1,14 +1,11 @@
 import type { Entry } from '../ledger/entry.ts';
-import type { Amount } from '../money/amount.ts';
 import type { Transfer } from '../settlement/transfer.ts';
+import type { GameSetup } from './setup.ts';
 import type { GameStatus } from './status.ts';
 
-export const GAME_TYPES = ['cash'] as const;
-export const GAME_MODES = ['ledger'] as const;
+export const BOXES = ['cash', 'paper'] as const;
 export const RSVPS = ['invited', 'yes', 'no', 'maybe'] as const;
 
-export type GameType = (typeof GAME_TYPES)[number];
-export type GameMode = (typeof GAME_MODES)[number];
 export type Rsvp = (typeof RSVPS)[number];
 
 export interface Seat {
@@ -22,18 +19,6 @@ export interface Seat {
   readonly rsvp: Rsvp;
 }
 
-/** What the host chooses on the New game form. Times are epoch milliseconds. */
-export interface GameSetup {
-  readonly tableId: string | null;
-  readonly name: string;
-  readonly type: GameType;
-  readonly mode: GameMode;
-  readonly currency: string;
-  readonly buyIn: Amount;
-  readonly scheduledAt: number | null;
-  readonly timeZone: string;
-}
-
 export interface Game extends GameSetup {
   readonly id: string;
   readonly hostId: string;
@@ -42,6 +27,8 @@ export interface Game extends GameSetup {
   readonly startedAt: number | null;
   /** When play stopped, which is when settling began. */
   readonly endedAt: number | null;
+  /** Whether a Diwali box held cash, or was on paper and so leaves its results to be paid. */
+  readonly box: (typeof BOXES)[number];
   /** In seat order, which breaks every tie. */
   readonly seats: readonly Seat[];
   /** The log, oldest first. It only grows. */

@@ -1,9 +1,11 @@
+import { chipSetupFault } from '../ledger/chips.ts';
 import { buyPlayersIn } from '../ledger/recording.ts';
-import { positiveAmountFault } from '../money/check.ts';
+import { amountFault, positiveAmountFault } from '../money/check.ts';
 import { isRefusal, type Refusal, refuse } from '../refusal.ts';
-import type { Game, GameSetup } from './game.ts';
+import type { Game } from './game.ts';
 import type { Rules, Tap } from './rule.ts';
 import { type Player, seatPlayers } from './seating.ts';
+import type { GameSetup } from './setup.ts';
 import { nextStatus, type StatusEvent } from './status.ts';
 
 export interface CreateGame {
@@ -18,8 +20,23 @@ export type LifecycleAction =
   | { readonly type: 'settle' }
   | { readonly type: 'keepPlaying' };
 
+export function buyInFault({
+  type,
+  buyIn,
+  currency,
+}: Pick<GameSetup, 'type' | 'buyIn' | 'currency'>): Refusal | null {
+  return (type === 'diwali' ? amountFault : positiveAmountFault)(buyIn, currency);
+}
+
+function setupFault(setup: GameSetup): Refusal | null {
+  if (setup.type !== 'cash' && setup.chipsPerBuyIn !== null) {
+    return refuse('invalid', 'Only a cash game has a chip value.');
+  }
+  return buyInFault(setup) ?? chipSetupFault(setup);
+}
+
 export function createGame({ setup, hostName }: CreateGame, tap: Tap): Game | Refusal {
-  const fault = positiveAmountFault(setup.buyIn, setup.currency);
+  const fault = setupFault(setup);
   if (fault) return fault;
   const game: Game = {
     ...setup,
@@ -29,6 +46,7 @@ export function createGame({ setup, hostName }: CreateGame, tap: Tap): Game | Re
     createdAt: tap.at,
     startedAt: null,
     endedAt: null,
+    box: 'cash',
     seats: [],
     entries: [],
     transfers: [],

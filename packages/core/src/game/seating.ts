@@ -1,3 +1,4 @@
+import { seatsNamedBy } from '../ledger/entry.ts';
 import { LIMITS } from '../limits.ts';
 import { isRefusal, type Refusal, refuse } from '../refusal.ts';
 import { findSeat, type Game, type Rsvp, type Seat, seatOfUser } from './game.ts';
@@ -51,7 +52,10 @@ export function removeSeat(game: Game, seatId: string): Game | Refusal {
   const seat = findSeat(game, seatId);
   if (!seat) return game;
   if (seat.userId === game.hostId) return refuse('seatInUse', 'The host keeps a seat.');
-  if (game.entries.some((entry) => entry.seatId === seatId)) {
+  const isNamed =
+    game.entries.some((entry) => seatsNamedBy(entry).includes(seatId)) ||
+    game.transfers.some(({ fromSeatId, toSeatId }) => [fromSeatId, toSeatId].includes(seatId));
+  if (isNamed) {
     return refuse('seatInUse', 'A player with entries in the log stays in the game.');
   }
   return { ...game, seats: game.seats.filter((other) => other !== seat) };

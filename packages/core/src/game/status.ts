@@ -4,7 +4,7 @@ import { type Refusal, refuse } from '../refusal.ts';
 export const GAME_STATUSES = ['scheduled', 'live', 'settling', 'closed', 'cancelled'] as const;
 export type GameStatus = (typeof GAME_STATUSES)[number];
 
-export type StatusEvent = 'start' | 'cancel' | 'settle' | 'keepPlaying' | 'end';
+export type StatusEvent = 'start' | 'cancel' | 'settle' | 'keepPlaying' | 'end' | 'reopen';
 export type StatusTag = 'unfinished' | 'recording';
 
 export const gameStatusMachine = setup({
@@ -16,7 +16,7 @@ export const gameStatusMachine = setup({
     scheduled: { tags: ['unfinished'], on: { start: 'live', cancel: 'cancelled' } },
     live: { tags: ['unfinished', 'recording'], on: { settle: 'settling' } },
     settling: { tags: ['unfinished', 'recording'], on: { keepPlaying: 'live', end: 'closed' } },
-    closed: {},
+    closed: { on: { reopen: 'settling' } },
     cancelled: {},
   },
 });

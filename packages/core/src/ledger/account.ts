@@ -1,13 +1,13 @@
 import { type Amount, plus, ZERO } from '../money/amount.ts';
 import { type Refusal, refuse } from '../refusal.ts';
-import { type Entry, isMoneyIn, isUndone } from './entry.ts';
+import { type Entry, flowOf, isCashOut, isMoneyIn, isUndone } from './entry.ts';
 
 /** One seat's standing, built by posting its entries in order. */
 export interface Account {
   moneyIn: Amount;
   /** A 2× rebuy counts as two. */
   buyIns: number;
-  /** The cash-outs that count: a correction takes the place of the one it names. */
+  /** The money out that counts: a correction takes the place of the cash-out it names. */
   readonly cashOuts: Entry[];
   /** Has chips that nobody has counted. */
   playing: boolean;
@@ -17,20 +17,26 @@ export function emptyAccount(): Account {
   return { moneyIn: ZERO, buyIns: 0, cashOuts: [], playing: false };
 }
 
+export function countsInResult(entry: Entry): boolean {
+  return !isUndone(entry) && (flowOf(entry) === 'in' || flowOf(entry) === 'out');
+}
+
 /** Adds the entry to the account, or says why it cannot follow the ones before it. */
 export function post(account: Account, entry: Entry): Refusal | null {
   if (isMoneyIn(entry)) {
     account.moneyIn = plus(account.moneyIn, entry.amount);
     account.buyIns += entry.multiplier ?? 1;
-    account.playing = true;
+    account.playing = entry.kind !== 'boxIn';
   } else if (entry.replacesId !== null) {
     const index = account.cashOuts.findIndex((cashOut) => cashOut.id === entry.replacesId);
     if (index < 0) {
       return refuse('alreadyCorrected', 'That cash-out has since been corrected or undone.');
     }
     account.cashOuts[index] = entry;
-  } else if (account.buyIns === 0) {
+  } else if (account.buyIns === 0 && entry.kind !== 'boxOut') {
     return refuse('notBoughtIn', 'This player has not bought in.');
+  } else if (!isCashOut(entry)) {
+    account.cashOuts.push(entry);
   } else if (!account.playing) {
     return refuse('alreadyCashedOut', 'This player has cashed out. Correct that cash-out instead.');
   } else {
@@ -45,12 +51,12 @@ export interface Breach {
   readonly refusal: Refusal;
 }
 
-/** The seat's first entry that breaks a rule. New entries and undos both face this check. */
-export function firstBreach(entries: readonly Entry[], seatId: string): Breach | null {
-  const account = emptyAccount();
+/** The first entry of these seats that breaks a rule. New entries and undos both face this check. */
+export function firstBreach(entries: readonly Entry[], seatIds: readonly string[]): Breach | null {
+  const accounts = new Map(seatIds.map((seatId) => [seatId, emptyAccount()]));
   for (const entry of entries) {
-    if (entry.seatId !== seatId || isUndone(entry)) continue;
-    const refusal = post(account, entry);
+    const account = accounts.get(entry.seatId);
+    const refusal = account && countsInResult(entry) && post(account, entry);
     if (refusal) return { entry, refusal };
   }
   return null;

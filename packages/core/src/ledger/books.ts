@@ -1,31 +1,42 @@
 import type { Game, Seat } from '../game/game.ts';
 import { type Amount, minus, sum } from '../money/amount.ts';
-import { type Account, emptyAccount, post } from './account.ts';
-import { isUndone } from './entry.ts';
+import { type Account, countsInResult, emptyAccount, post } from './account.ts';
+import { chipRateOf, chipRounding } from './chips.ts';
+
+/** Money out that is worked out from the entries, not entered. */
+export interface Extra {
+  readonly kind: 'chipRounding';
+  readonly amount: Amount;
+}
 
 export interface PlayerBooks extends Readonly<Account> {
   readonly seat: Seat;
+  readonly extras: readonly Extra[];
+  /** Cash-outs and extras. */
   readonly moneyOut: Amount;
   /** Out less in. While the player is still playing, their chips are not in it. */
   readonly result: Amount;
 }
 
 export interface Books {
-  /** Everyone who bought in, in seat order. */
+  /** Everyone with money in or out, in seat order. */
   readonly players: readonly PlayerBooks[];
   readonly pot: Amount;
   readonly cashedOut: Amount;
-  /** Pot less cash-outs: 0 when the books balance, negative when too much went out. */
+  /** Pot less cash-outs, or what the box holds: 0 when the books balance. */
   readonly onTable: Amount;
 }
+
+type Accounts = ReadonlyMap<string, Account>;
 
 // Games never change in place, so their books are worked out once.
 const booksByGame = new WeakMap<Game, Books>();
 
-function accountsBySeat(game: Game): Map<string, Account> {
+/** In the order that players bought in, which is the same on every device. */
+function accountsBySeat(game: Game): Accounts {
   const accounts = new Map<string, Account>();
   for (const entry of game.entries) {
-    if (isUndone(entry)) continue;
+    if (!countsInResult(entry)) continue;
     const account = accounts.get(entry.seatId) ?? emptyAccount();
     accounts.set(entry.seatId, account);
     post(account, entry);
@@ -33,22 +44,39 @@ function accountsBySeat(game: Game): Map<string, Account> {
   return accounts;
 }
 
+function extrasBySeat(game: Game, accounts: Accounts): ReadonlyMap<string, readonly Extra[]> {
+  const rate = chipRateOf(game);
+  if (!rate) return new Map();
+  const cashOuts = [...accounts.values()].flatMap((account) => account.cashOuts);
+  return new Map(
+    [...chipRounding(cashOuts, rate)]
+      .filter(([, amount]) => amount !== 0)
+      .map(([seatId, amount]) => [seatId, [{ kind: 'chipRounding', amount }]]),
+  );
+}
+
 export function booksOf(game: Game): Books {
   const known = booksByGame.get(game);
   if (known) return known;
 
   const accounts = accountsBySeat(game);
+  const allExtras = extrasBySeat(game, accounts);
   const players = game.seats.flatMap((seat): PlayerBooks[] => {
     const account = accounts.get(seat.id);
     if (!account) return [];
-    const moneyOut = sum(account.cashOuts.map((entry) => entry.amount));
-    return [{ ...account, seat, moneyOut, result: minus(moneyOut, account.moneyIn) }];
+    const extras = allExtras.get(seat.id) ?? [];
+    const moneyOut = sum([...account.cashOuts, ...extras].map(({ amount }) => amount));
+    return [{ ...account, seat, extras, moneyOut, result: minus(moneyOut, account.moneyIn) }];
   });
   const pot = sum(players.map((player) => player.moneyIn));
   const cashedOut = sum(players.map((player) => player.moneyOut));
   const books = { players, pot, cashedOut, onTable: minus(pot, cashedOut) };
   booksByGame.set(game, books);
   return books;
+}
+
+export function playerBooks(game: Game, seatId: string): PlayerBooks | undefined {
+  return booksOf(game).players.find(({ seat }) => seat.id === seatId);
 }
 
 /** A missing cash-out is not a zero, unless the books balance without it. */

@@ -1,11 +1,35 @@
 import type { Tap } from '../game/rule.ts';
 import type { Amount } from '../money/amount.ts';
 
-/** A `cashout` leaves the table; after a `partCashout` the player plays on. */
-export const ENTRY_KINDS = ['buyin', 'rebuy', 'cashout', 'partCashout'] as const;
-export const REBUY_MULTIPLIERS = [1, 2, 4] as const;
+/**
+ * What each kind does. Money `in` and `out` makes a player's result; money `aside` changes only
+ * what they owe; an `event` is there to be seen, and cannot be undone.
+ */
+const FLOWS = {
+  buyin: 'in',
+  rebuy: 'in',
+  /** Leaves the table. */
+  cashout: 'out',
+  /** Plays on. */
+  partCashout: 'out',
+  /** Added to a cash-out to balance the books. The only amount that can be negative. */
+  adjustment: 'out',
+  boxIn: 'in',
+  boxOut: 'out',
+  /** The seat handed money to the target. */
+  payment: 'aside',
+  /** The seat paid for something that the sharers owe. */
+  cost: 'aside',
+  reopen: 'event',
+  /** The seat made the target the host. */
+  handOver: 'event',
+} as const;
 
-export type EntryKind = (typeof ENTRY_KINDS)[number];
+export type EntryKind = keyof typeof FLOWS;
+export type Flow = (typeof FLOWS)[EntryKind];
+export const ENTRY_KINDS = Object.keys(FLOWS) as [EntryKind, ...EntryKind[]];
+
+export const REBUY_MULTIPLIERS = [1, 2, 4] as const;
 export type RebuyMultiplier = (typeof REBUY_MULTIPLIERS)[number];
 
 export interface Entry {
@@ -14,8 +38,17 @@ export interface Entry {
   readonly kind: EntryKind;
   readonly amount: Amount;
   readonly multiplier: RebuyMultiplier | null;
+  /** The chips that a cash-out was counted in. */
+  readonly chips: number | null;
   /** The cash-out that this one corrects. */
   readonly replacesId: string | null;
+  readonly targetSeatId: string | null;
+  /** Who shares a cost, in the seat order that the host saw. */
+  readonly sharerIds: readonly string[];
+  /** What a cost was for. */
+  readonly note: string | null;
+  /** Entries that share one are undone together. */
+  readonly groupId: string | null;
   readonly createdBy: string;
   readonly createdAt: number;
   readonly deviceId: string;
@@ -29,7 +62,12 @@ export function newEntry(tap: Tap, details: EntryDetails): Entry {
   return {
     id: tap.id,
     multiplier: null,
+    chips: null,
     replacesId: null,
+    targetSeatId: null,
+    sharerIds: [],
+    note: null,
+    groupId: null,
     createdBy: tap.userId,
     createdAt: tap.at,
     deviceId: tap.deviceId,
@@ -39,10 +77,29 @@ export function newEntry(tap: Tap, details: EntryDetails): Entry {
   };
 }
 
+export function flowOf(entry: Entry): Flow {
+  return FLOWS[entry.kind];
+}
+
 export function isMoneyIn(entry: Entry): boolean {
-  return entry.kind === 'buyin' || entry.kind === 'rebuy';
+  return flowOf(entry) === 'in';
+}
+
+export function isCashOut(entry: Entry): boolean {
+  return entry.kind === 'cashout' || entry.kind === 'partCashout';
 }
 
 export function isUndone(entry: Entry): boolean {
   return entry.undoneAt !== null;
+}
+
+export function seatsNamedBy({ seatId, targetSeatId, sharerIds }: Entry): string[] {
+  return [seatId, ...(targetSeatId === null ? [] : [targetSeatId]), ...sharerIds];
+}
+
+/** The entry, with any that are undone along with it. */
+export function groupOf(entries: readonly Entry[], entry: Entry): Entry[] {
+  return entry.groupId === null
+    ? [entry]
+    : entries.filter(({ groupId }) => groupId === entry.groupId);
 }

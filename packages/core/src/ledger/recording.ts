@@ -1,47 +1,47 @@
-import { findSeat, type Game } from '../game/game.ts';
+import type { Game } from '../game/game.ts';
 import { partId, type Rules, type Tap } from '../game/rule.ts';
-import { NO_SUCH_SEAT, type Player, seatPlayers } from '../game/seating.ts';
-import { RECORDING } from '../game/status.ts';
-import { LIMITS } from '../limits.ts';
+import { type Player, seatPlayers } from '../game/seating.ts';
+import { RECORDING, UNFINISHED } from '../game/status.ts';
 import { type Amount, times } from '../money/amount.ts';
-import { amountFault, positiveAmountFault } from '../money/check.ts';
-import { formatMoney } from '../money/format.ts';
 import { isRefusal, type Refusal, refuse } from '../refusal.ts';
-import { firstBreach } from './account.ts';
-import { type Entry, isMoneyIn, isUndone, newEntry, type RebuyMultiplier } from './entry.ts';
+import { booksOf } from './books.ts';
+import {
+  chipCountFault,
+  chipRateOf,
+  type ChipSetup,
+  chipSetupFault,
+  chipsToMoney,
+} from './chips.ts';
+import {
+  type Entry,
+  type EntryDetails,
+  isCashOut,
+  isMoneyIn,
+  isUndone,
+  newEntry,
+  type RebuyMultiplier,
+} from './entry.ts';
+import { NO_SUCH_ENTRY, record } from './log.ts';
+
+/** A cash-out as the host saw it: the money, and the chip total if it was counted in chips. */
+export interface Count {
+  readonly amount: Amount;
+  readonly chips?: number;
+}
 
 export type LedgerAction =
   | { readonly type: 'addPlayers'; readonly players: readonly Player[] }
   | { readonly type: 'rebuy'; readonly seatId: string; readonly multiplier: RebuyMultiplier }
   | { readonly type: 'buyIn'; readonly seatId: string; readonly amount: Amount }
-  | {
-      readonly type: 'cashOut';
-      readonly seatId: string;
-      readonly amount: Amount;
-      readonly playsOn: boolean;
-    }
-  | { readonly type: 'correctCashOut'; readonly entryId: string; readonly amount: Amount }
-  | { readonly type: 'undo'; readonly entryId: string };
+  | (Count & { readonly type: 'cashOut'; readonly seatId: string; readonly playsOn: boolean })
+  | (Count & { readonly type: 'correctCashOut'; readonly entryId: string })
+  | (ChipSetup & { readonly type: 'setChips' });
 
-const NO_SUCH_ENTRY = refuse('notFound', 'That entry is not in this game.');
-
-export function record(game: Game, entry: Entry): Game | Refusal {
-  if (!findSeat(game, entry.seatId)) return NO_SUCH_SEAT;
-  if (game.entries.length >= LIMITS.entriesPerGame) {
-    const limit = LIMITS.entriesPerGame.toLocaleString('en-US');
-    return refuse('limit', `A game can have at most ${limit} entries.`);
-  }
-  const check = entry.kind === 'cashout' ? amountFault : positiveAmountFault;
-  const entries = [...game.entries, entry];
-  return (
-    check(entry.amount, game.currency) ??
-    firstBreach(entries, entry.seatId)?.refusal ?? { ...game, entries }
-  );
-}
-
-function hasBoughtIn(game: Game, seatId: string): boolean {
-  return game.entries.some(
-    (entry) => entry.seatId === seatId && isMoneyIn(entry) && !isUndone(entry),
+function boughtIn(game: Game): Set<string> {
+  return new Set(
+    game.entries
+      .filter((entry) => isMoneyIn(entry) && !isUndone(entry))
+      .map(({ seatId }) => seatId),
   );
 }
 
@@ -50,69 +50,84 @@ function recordMoneyIn(
   tap: Tap,
   details: Pick<Entry, 'seatId' | 'amount' | 'multiplier'>,
 ): Game | Refusal {
-  const kind = hasBoughtIn(game, details.seatId) ? 'rebuy' : 'buyin';
+  const kind = boughtIn(game).has(details.seatId) ? 'rebuy' : 'buyin';
   return record(game, newEntry(tap, { ...details, kind }));
 }
 
-/** Seats the players, and gives a first buy-in to each who has none. */
+/** Seats the players, and gives a first buy-in to each who has none. Diwali has no buy-ins. */
 export function buyPlayersIn(game: Game, players: readonly Player[], tap: Tap): Game | Refusal {
-  let next = seatPlayers(game, players, 'yes');
-  for (const [index, { id: seatId }] of players.entries()) {
-    if (isRefusal(next)) break;
-    if (hasBoughtIn(next, seatId)) continue;
-    const id = partId(tap, index);
-    next = record(next, newEntry(tap, { id, seatId, kind: 'buyin', amount: game.buyIn }));
+  const seated = seatPlayers(game, players, 'yes');
+  if (isRefusal(seated) || game.type === 'diwali') return seated;
+  const playing = boughtIn(game);
+  const entries = players.flatMap(({ id: seatId }, index) => {
+    if (playing.has(seatId)) return [];
+    playing.add(seatId);
+    return newEntry(tap, { id: partId(tap, index), seatId, kind: 'buyin', amount: game.buyIn });
+  });
+  return record(seated, ...entries);
+}
+
+function recordCount(
+  game: Game,
+  tap: Tap,
+  { amount, chips }: Count,
+  details: Omit<EntryDetails, 'amount'>,
+): Game | Refusal {
+  if (chips !== undefined) {
+    const fault = chipCountFault(chips);
+    if (fault) return fault;
+    const rate = chipRateOf(game);
+    if (!rate || chipsToMoney(chips, rate) !== amount) {
+      return refuse('outOfDate', 'The chip value has changed. Enter this cash-out again.');
+    }
   }
-  return next;
+  return record(game, newEntry(tap, { ...details, amount, chips: chips ?? null }));
 }
 
-function undo(game: Game, entryId: string, tap: Tap): Game | Refusal {
-  const target = game.entries.find((entry) => entry.id === entryId);
-  if (!target) return NO_SUCH_ENTRY;
-  if (isUndone(target)) return game;
-  const entries = game.entries.map((entry) =>
-    entry === target ? { ...entry, undoneBy: tap.userId, undoneAt: tap.at } : entry,
-  );
-  const blocker = firstBreach(entries, target.seatId)?.entry;
-  if (!blocker) return { ...game, entries };
-  const amount = formatMoney(blocker.amount, game.currency, tap.locale);
-  const what = blocker.replacesId === null ? `cash-out of ${amount}` : `correction to ${amount}`;
-  return refuse('undoBlocked', `Undo this player's ${what} first.`);
+function setChips(game: Game, { chipsPerBuyIn, chipSet }: ChipSetup): Game | Refusal {
+  const counted = (entry: Entry): boolean => entry.chips !== null && !isUndone(entry);
+  if (chipsPerBuyIn !== game.chipsPerBuyIn && game.entries.some(counted)) {
+    return refuse('undoBlocked', 'Undo the cash-outs that were counted in chips first.');
+  }
+  return chipSetupFault({ chipsPerBuyIn, chipSet }) ?? { ...game, chipsPerBuyIn, chipSet };
 }
 
-const hostWhileRecording = { by: 'host', during: RECORDING } as const;
+/** The cash-outs that have been neither corrected nor undone. */
+export function standingCashOuts(game: Game): Entry[] {
+  return booksOf(game).players.flatMap(({ cashOuts }) => cashOuts.filter(isCashOut));
+}
+
+const hostInCashGame = { by: 'host', during: RECORDING, types: ['cash'] } as const;
 
 export const ledgerRules: Rules<LedgerAction> = {
   addPlayers: {
-    ...hostWhileRecording,
+    by: 'host',
+    during: RECORDING,
     apply: (game, { players }, tap) => buyPlayersIn(game, players, tap),
   },
   rebuy: {
-    ...hostWhileRecording,
+    ...hostInCashGame,
     apply: (game, { seatId, multiplier }, tap) =>
       recordMoneyIn(game, tap, { seatId, multiplier, amount: times(game.buyIn, multiplier) }),
   },
   buyIn: {
-    ...hostWhileRecording,
+    ...hostInCashGame,
     apply: (game, { seatId, amount }, tap) =>
       recordMoneyIn(game, tap, { seatId, multiplier: null, amount }),
   },
   cashOut: {
-    ...hostWhileRecording,
-    apply: (game, { seatId, amount, playsOn }, tap) =>
-      record(game, newEntry(tap, { seatId, amount, kind: playsOn ? 'partCashout' : 'cashout' })),
+    ...hostInCashGame,
+    apply: (game, { seatId, playsOn, ...count }, tap) =>
+      recordCount(game, tap, count, { seatId, kind: playsOn ? 'partCashout' : 'cashout' }),
   },
   correctCashOut: {
-    ...hostWhileRecording,
-    apply(game, { entryId, amount }, tap) {
-      const wrong = game.entries.find((entry) => entry.id === entryId && !isMoneyIn(entry));
+    ...hostInCashGame,
+    apply(game, { entryId, ...count }, tap) {
+      const wrong = game.entries.find((entry) => entry.id === entryId && isCashOut(entry));
       if (!wrong) return NO_SUCH_ENTRY;
       const { seatId, kind } = wrong;
-      return record(game, newEntry(tap, { seatId, kind, amount, replacesId: entryId }));
+      return recordCount(game, tap, count, { seatId, kind, replacesId: entryId });
     },
   },
-  undo: {
-    ...hostWhileRecording,
-    apply: (game, { entryId }, tap) => undo(game, entryId, tap),
-  },
+  setChips: { ...hostInCashGame, during: UNFINISHED, apply: setChips },
 };

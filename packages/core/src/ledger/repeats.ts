@@ -1,5 +1,6 @@
-import { type Entry, isUndone } from './entry.ts';
+import { type Entry, type EntryKind, isUndone } from './entry.ts';
 
+const MADE_BY_ONE_TAP: readonly EntryKind[] = ['rebuy', 'boxIn'];
 const DOUBLE_TAP_MS = 2_000;
 const OTHER_DEVICE_MS = 120_000;
 
@@ -11,12 +12,12 @@ export function lastRepeat(entries: readonly Entry[]): Repeat | undefined {
   return last && findRepeats(entries.filter(({ seatId }) => seatId === last.seatId)).get(last.id);
 }
 
-/** The rebuys that may have been entered twice. They count; the host decides whether to undo. */
+/** The rebuys and put-ins that may have been entered twice. They count; the host decides whether to undo. */
 export function findRepeats(entries: readonly Entry[]): Map<string, Repeat> {
   const repeats = new Map<string, Repeat>();
   const latestAlike = new Map<string, Map<string, Entry>>();
   for (const entry of entries) {
-    if (entry.kind !== 'rebuy' || isUndone(entry)) continue;
+    if (!MADE_BY_ONE_TAP.includes(entry.kind) || isUndone(entry)) continue;
     const key = `${entry.seatId} ${entry.amount}`;
     const byDevice = latestAlike.get(key) ?? new Map<string, Entry>();
     for (const earlier of byDevice.values()) {

@@ -1,5 +1,9 @@
 import { findSeat, type Game, gameDate, seatOfUser } from '../game/game.ts';
-import { type Amount, negate, sum } from '../money/amount.ts';
+import { personId } from '../game/last-game.ts';
+import { type Amount, magnitude, minus, negate, plus, sum } from '../money/amount.ts';
+import { groupBy } from './group-by.ts';
+import { type Mark, paidAfter } from './paying.ts';
+import { leftToPay } from './transfer.ts';
 
 /** One open payment, as one of its two people sees it. */
 export interface Debt {
@@ -9,8 +13,9 @@ export interface Debt {
   readonly timeZone: string;
   readonly transferId: string;
   readonly currency: string;
-  /** Above 0 when the viewer is owed. */
+  /** What is left of it: above 0 when the viewer is owed. */
   readonly amount: Amount;
+  readonly paidSoFar: Amount;
   readonly person: {
     readonly id: string;
     readonly name: string;
@@ -31,7 +36,9 @@ export interface DebtTotal {
 export function openDebts(game: Game, viewerId: string): Debt[] {
   const mySeat = seatOfUser(game, viewerId);
   if (game.status !== 'closed' || !mySeat) return [];
-  return game.transfers.flatMap(({ id, fromSeatId, toSeatId, amount, paidAt }): Debt[] => {
+  return game.transfers.flatMap((transfer): Debt[] => {
+    const { id, fromSeatId, toSeatId, paidSoFar, paidAt } = transfer;
+    const amount = leftToPay(transfer);
     const isOwed = toSeatId === mySeat.id;
     const other = findSeat(game, isOwed ? fromSeatId : toSeatId);
     if (paidAt !== null || !other || !(isOwed || fromSeatId === mySeat.id)) return [];
@@ -44,8 +51,9 @@ export function openDebts(game: Game, viewerId: string): Debt[] {
         transferId: id,
         currency: game.currency,
         amount: isOwed ? amount : negate(amount),
+        paidSoFar,
         person: {
-          id: other.userId ?? other.guestId ?? other.id,
+          id: personId(other),
           name: other.name,
           avatarUrl: other.avatarUrl,
         },
@@ -54,14 +62,12 @@ export function openDebts(game: Game, viewerId: string): Debt[] {
   });
 }
 
-function groupBy<Item>(items: readonly Item[], keyOf: (item: Item) => string): [Item, ...Item[]][] {
-  const groups = new Map<string, [Item, ...Item[]]>();
-  for (const item of items) {
-    const group = groups.get(keyOf(item));
-    if (group) group.push(item);
-    else groups.set(keyOf(item), [item]);
-  }
-  return [...groups.values()];
+/** The debt once the mark is applied, or null if nothing is left of it. */
+export function debtAfter(debt: Debt, mark: Mark): Debt | null {
+  const whole = plus(magnitude(debt.amount), debt.paidSoFar);
+  const paidSoFar = paidAfter(mark, whole);
+  const left = minus(whole, paidSoFar);
+  return left > 0 ? { ...debt, paidSoFar, amount: debt.amount > 0 ? left : negate(left) } : null;
 }
 
 /** Nets what two people owe each other across games. Currencies are never added together. */

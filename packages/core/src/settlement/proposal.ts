@@ -1,20 +1,17 @@
 import type { Game } from '../game/game.ts';
 import { booksOf } from '../ledger/books.ts';
 import { type Amount, minus, negate, plus, smaller, ZERO } from '../money/amount.ts';
-import { POINTS } from '../money/currency.ts';
+import { balancesOf } from './balances.ts';
+import { bankerOf, bankerPayments } from './banker.ts';
+import { fewestPayments } from './fewest.ts';
 import { standardPayments } from './standard.ts';
-import type { Balances, Payment } from './transfer.ts';
+import type { Balances, Payment, Plan } from './transfer.ts';
 
 export interface ProposedPayment extends Payment {
   /** The transfer's id, if the host set this payment. */
   readonly manualId: string | null;
   /** A later correction left these two less to settle than this. */
   readonly tooLarge: boolean;
-}
-
-export function balancesOf(game: Game): Map<string, Amount> {
-  if (game.currency === POINTS) return new Map();
-  return new Map(booksOf(game).players.map(({ seat, result }) => [seat.id, result]));
 }
 
 function settleable(balances: Balances, fromSeatId: string, toSeatId: string): Amount {
@@ -28,7 +25,7 @@ interface HostsPayments {
 }
 
 function bookHostsPayments(game: Game, exceptId: string | null): HostsPayments {
-  const remaining = balancesOf(game);
+  const remaining = new Map(balancesOf(game));
   const payments = game.transfers
     .filter(({ id }) => id !== exceptId)
     .map(({ id, fromSeatId, toSeatId, amount }) => {
@@ -51,9 +48,15 @@ export function mostPayable(
   return settleable(bookHostsPayments(game, exceptId).remaining, fromSeatId, toSeatId);
 }
 
+const PLANNERS: Record<Plan, (balances: Balances, bankerSeatId: string) => Payment[]> = {
+  standard: standardPayments,
+  fewest: fewestPayments,
+  banker: bankerPayments,
+};
+
 /** The host's own payments, then the rest worked out around them once the books balance. */
-export function proposePayments(game: Game): ProposedPayment[] {
+export function proposePayments(game: Game, plan: Plan = game.plan): ProposedPayment[] {
   const { payments, remaining } = bookHostsPayments(game, null);
-  const rest = booksOf(game).onTable === 0 ? standardPayments(remaining) : [];
+  const rest = booksOf(game).onTable === 0 ? PLANNERS[plan](remaining, bankerOf(game)) : [];
   return [...payments, ...rest.map((payment) => ({ ...payment, manualId: null, tooLarge: false }))];
 }

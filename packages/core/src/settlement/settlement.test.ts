@@ -65,7 +65,7 @@ describe('the standard proposal', () => {
         );
         const kept = tried.map((edit) => setPayment(...edit)).filter((edit) => !night.try(edit));
         night.end();
-        const left = balancesOf(night.game);
+        const left = new Map(balancesOf(night.game));
         for (const { fromSeatId, toSeatId, amount } of night.game.transfers) {
           left.set(fromSeatId, left.get(fromSeatId) + amount);
           left.set(toSeatId, left.get(toSeatId) - amount);
@@ -151,7 +151,10 @@ describe('after the game', () => {
       night.try({ type: 'markPaid', transferId: id, paid: true }, { by });
     expect(mark(first, 'C').code).toBe('notHost');
     expect(mark(second, 'C')).toBeNull();
-    expect(night.game.transfers).toEqual([first, { ...second, paidAt: night.nowMs }]);
+    expect(night.game.transfers).toEqual([
+      first,
+      { ...second, paidSoFar: second.amount, paidAt: night.nowMs },
+    ]);
     expect(openDebts(night.game, 'D')).toEqual([]);
     expect(night.try({ type: 'rebuy', seatId: 'A', multiplier: 1 }).message).toMatch(/ended/);
   });

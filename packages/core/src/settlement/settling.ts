@@ -1,15 +1,15 @@
-import { type Game, seatOfUser } from '../game/game.ts';
+import type { Game } from '../game/game.ts';
 import { advance } from '../game/lifecycle.ts';
 import { partId, type Rules, type Tap } from '../game/rule.ts';
-import { NOT_HOST } from '../game/seating.ts';
+import { UNFINISHED } from '../game/status.ts';
 import { booksOf } from '../ledger/books.ts';
-import { type Amount, magnitude } from '../money/amount.ts';
+import { type Amount, magnitude, ZERO } from '../money/amount.ts';
 import { positiveAmountFault } from '../money/check.ts';
 import { smallestUnit } from '../money/currency.ts';
 import { formatMoney } from '../money/format.ts';
 import { type Refusal, refuse } from '../refusal.ts';
 import { mostPayable, proposePayments } from './proposal.ts';
-import type { Payment, Transfer } from './transfer.ts';
+import type { Payment, PlanSetup, Transfer } from './transfer.ts';
 
 interface SetPayment extends Payment {
   readonly type: 'setPayment';
@@ -27,13 +27,19 @@ export interface EndGame {
 export type SettlingAction =
   | SetPayment
   | { readonly type: 'clearPayment'; readonly transferId: string }
-  | EndGame
-  | { readonly type: 'markPaid'; readonly transferId: string; readonly paid: boolean };
+  | (PlanSetup & { readonly type: 'setPlan' })
+  | EndGame;
+
+const UNPAID = { paidSoFar: ZERO, paidAt: null };
+
+function resultsOf(game: Game): EndGame['results'] {
+  return booksOf(game).players.map(({ seat, result }) => ({ seatId: seat.id, result }));
+}
 
 export function endGameAsShown(game: Game): EndGame {
   return {
     type: 'endGame',
-    results: booksOf(game).players.map(({ seat, result }) => ({ seatId: seat.id, result })),
+    results: resultsOf(game),
     payments: proposePayments(game).map(({ fromSeatId, toSeatId, amount }) => ({
       fromSeatId,
       toSeatId,
@@ -46,6 +52,7 @@ export function discrepancyFault(game: Game, locale: string): Refusal | null {
   const { onTable } = booksOf(game);
   if (onTable === 0) return null;
   const amount = formatMoney(magnitude(onTable), game.currency, locale);
+  if (game.type === 'diwali') return refuse('booksOff', `The box still holds ${amount}.`);
   return refuse(
     'booksOff',
     `Cash-outs are ${amount} ${onTable < 0 ? 'more' : 'less'} than the pot.`,
@@ -60,7 +67,7 @@ function setPayment(game: Game, action: SetPayment, tap: Tap): Game | Refusal {
     const limit = formatMoney(most, game.currency, tap.locale);
     return refuse('paymentTooLarge', `The most this payment can be is ${limit}.`);
   }
-  const transfer = { id: tap.id, fromSeatId, toSeatId, amount, manual: true, paidAt: null };
+  const transfer = { id: tap.id, fromSeatId, toSeatId, amount, manual: true, ...UNPAID };
   const others = game.transfers.filter(({ id }) => id !== replacesId);
   return (
     positiveAmountFault(amount, game.currency) ?? { ...game, transfers: [...others, transfer] }
@@ -71,7 +78,7 @@ function paymentKey({ fromSeatId, toSeatId, amount }: Payment): string {
   return `${fromSeatId}>${toSeatId}:${amount}`;
 }
 
-function resultsKey({ results }: EndGame): string {
+function resultsKey(results: EndGame['results']): string {
   return results
     .map(({ seatId, result }) => `${seatId}:${result}`)
     .sort()
@@ -79,7 +86,7 @@ function resultsKey({ results }: EndGame): string {
 }
 
 /**
- * Whether the payments bring every balance to 0, each from a loser to a winner. The host's copy
+ * Whether each person pays and receives in all what the proposal has them do. The host's copy
  * may order seats differently from the server's, so its ties can fall another way.
  */
 function settleTheSame(seen: readonly Payment[], proposed: readonly Payment[]): boolean {
@@ -99,7 +106,8 @@ function settleTheSame(seen: readonly Payment[], proposed: readonly Payment[]): 
 function endGame(game: Game, seen: EndGame, tap: Tap): Game | Refusal {
   const discrepancy = discrepancyFault(game, tap.locale);
   if (discrepancy) return discrepancy;
-  const proposed = proposePayments(game);
+  // Each person pays and receives the same in the fewest payments, so that search is not repeated.
+  const proposed = proposePayments(game, game.plan === 'fewest' ? 'standard' : game.plan);
   if (proposed.some((payment) => payment.tooLarge)) {
     return refuse('paymentTooLarge', 'A payment you set is now too large. Change or remove it.');
   }
@@ -108,9 +116,12 @@ function endGame(game: Game, seen: EndGame, tap: Tap): Game | Refusal {
     return shown !== undefined && paymentKey(shown) === paymentKey(transfer);
   });
   const isCurrent =
-    resultsKey(seen) === resultsKey(endGameAsShown(game)) &&
+    resultsKey(seen.results) === resultsKey(resultsOf(game)) &&
     keepsHostsPayments &&
-    seen.payments.every(({ amount }) => amount > 0 && amount % smallestUnit(game.currency) === 0) &&
+    seen.payments.every(
+      ({ fromSeatId, toSeatId, amount }) =>
+        fromSeatId !== toSeatId && amount > 0 && amount % smallestUnit(game.currency) === 0,
+    ) &&
     settleTheSame(seen.payments, proposed);
   if (!isCurrent) {
     return refuse('outOfDate', 'The figures changed on another device. Check them and end again.');
@@ -123,23 +134,10 @@ function endGame(game: Game, seen: EndGame, tap: Tap): Game | Refusal {
         toSeatId,
         amount,
         manual: false,
-        paidAt: null,
+        ...UNPAID,
       },
   );
   return advance(game, 'end', { transfers });
-}
-
-function markPaid(game: Game, transferId: string, paid: boolean, tap: Tap): Game | Refusal {
-  const target = game.transfers.find(({ id }) => id === transferId);
-  if (!target) return refuse('notFound', 'That payment is not in this game.');
-  const mySeatId = seatOfUser(game, tap.userId)?.id;
-  const isMine = target.fromSeatId === mySeatId || target.toSeatId === mySeatId;
-  if (!isMine && tap.userId !== game.hostId) {
-    return NOT_HOST;
-  }
-  if (paid === (target.paidAt !== null)) return game;
-  const marked = { ...target, paidAt: paid ? tap.at : null };
-  return { ...game, transfers: game.transfers.map((other) => (other === target ? marked : other)) };
 }
 
 export const settlingRules: Rules<SettlingAction> = {
@@ -152,10 +150,10 @@ export const settlingRules: Rules<SettlingAction> = {
       transfers: game.transfers.filter(({ id }) => id !== transferId),
     }),
   },
-  endGame: { by: 'host', during: ['settling'], apply: endGame },
-  markPaid: {
-    by: 'anyone',
-    during: ['closed'],
-    apply: (game, { transferId, paid }, tap) => markPaid(game, transferId, paid, tap),
+  setPlan: {
+    by: 'host',
+    during: UNFINISHED,
+    apply: (game, { plan, bankerSeatId }) => ({ ...game, plan, bankerSeatId }),
   },
+  endGame: { by: 'host', during: ['settling'], apply: endGame },
 };

@@ -1,4 +1,4 @@
-import type { Amount } from '../money/amount.ts';
+import { type Amount, minus } from '../money/amount.ts';
 
 export interface Payment {
   readonly fromSeatId: string;
@@ -11,9 +11,23 @@ export interface Transfer extends Payment {
   readonly id: string;
   /** Set by the host, not proposed. */
   readonly manual: boolean;
-  /** Null while the payment is open. */
+  readonly paidSoFar: Amount;
+  /** Null until all of it is paid. */
   readonly paidAt: number | null;
 }
 
 /** What each seat is still to receive (above 0) or pay (below 0), in seat order. */
 export type Balances = ReadonlyMap<string, Amount>;
+
+export const PLANS = ['standard', 'fewest', 'banker'] as const;
+export type Plan = (typeof PLANS)[number];
+
+export interface PlanSetup {
+  readonly plan: Plan;
+  /** The host stands in when this is null, or names someone who is not there. */
+  readonly bankerSeatId: string | null;
+}
+
+export function leftToPay({ amount, paidSoFar }: Pick<Transfer, 'amount' | 'paidSoFar'>): Amount {
+  return minus(amount, paidSoFar);
+}

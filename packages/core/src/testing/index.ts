@@ -1,4 +1,4 @@
-import { decide, endGameAsShown, isRefusal, toAmount } from '../index.ts';
+import { decide, endGameAsShown, isRefusal, PLAIN_SETUP, toAmount } from '../index.ts';
 
 export const SEED = 20_270_106;
 
@@ -9,13 +9,11 @@ export const guest = (name) => ({ id: name, kind: 'guest', name });
 export const member = (name) => ({ id: name, kind: 'member', name });
 
 export const CASH_SETUP = {
+  ...PLAIN_SETUP,
   tableId: null,
   name: 'Thursday game',
-  type: 'cash',
-  mode: 'ledger',
   currency: 'USD',
   buyIn: units(20),
-  scheduledAt: null,
   timeZone: 'UTC',
 };
 

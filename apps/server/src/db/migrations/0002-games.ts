@@ -13,6 +13,10 @@ export const games = statements(`
       check (status in ('scheduled', 'live', 'settling', 'closed', 'cancelled')),
     currency text not null,
     "buyIn" bigint not null check ("buyIn" >= 0),
+    "chipsPerBuyIn" bigint check ("chipsPerBuyIn" > 0),
+    plan text not null check (plan in ('standard', 'fewest', 'banker')),
+    "bankerSeatId" text,
+    box text not null check (box in ('cash', 'paper')),
     "timeZone" text not null,
     "scheduledAt" bigint,
     "createdAt" bigint not null,
@@ -20,6 +24,15 @@ export const games = statements(`
     "endedAt" bigint
   );
   create index "gamesByTable" on games ("tableId", status, "startedAt");
+  create index "gamesByTableAndType" on games ("tableId", type, "startedAt");
+
+  create table "chipKinds" (
+    "gameId" text not null references games (id),
+    position integer not null,
+    colour text not null,
+    value bigint not null check (value > 0),
+    primary key ("gameId", colour)
+  );
 
   create table "gameInvites" (
     "gameId" text not null primary key references games (id),
@@ -46,9 +59,13 @@ export const games = statements(`
     version bigint not null,
     "seatId" text not null,
     kind text not null,
-    amount bigint not null check (amount >= 0),
+    amount bigint not null check (amount >= 0 or kind = 'adjustment'),
     multiplier integer,
+    chips bigint check (chips >= 0),
     "replacesId" text,
+    "targetSeatId" text,
+    note text,
+    "groupId" text,
     "createdBy" text not null references users (id),
     "createdAt" bigint not null,
     "deviceId" text not null,
@@ -56,8 +73,19 @@ export const games = statements(`
     "undoneAt" bigint,
     primary key ("gameId", id),
     foreign key ("gameId", "seatId") references seats ("gameId", id),
+    foreign key ("gameId", "targetSeatId") references seats ("gameId", id),
     foreign key ("gameId", "replacesId") references entries ("gameId", id),
     check (("undoneBy" is null) = ("undoneAt" is null))
+  );
+
+  create table sharers (
+    "gameId" text not null,
+    "entryId" text not null,
+    position integer not null,
+    "seatId" text not null,
+    primary key ("gameId", "entryId", "seatId"),
+    foreign key ("gameId", "entryId") references entries ("gameId", id),
+    foreign key ("gameId", "seatId") references seats ("gameId", id)
   );
 
   create table transfers (
@@ -68,11 +96,13 @@ export const games = statements(`
     "toSeatId" text not null,
     amount bigint not null check (amount > 0),
     manual integer not null check (manual in (0, 1)),
+    "paidSoFar" bigint not null check ("paidSoFar" between 0 and amount),
     "paidAt" bigint,
     primary key ("gameId", id),
     foreign key ("gameId", "fromSeatId") references seats ("gameId", id),
     foreign key ("gameId", "toSeatId") references seats ("gameId", id),
-    check ("fromSeatId" <> "toSeatId")
+    check ("fromSeatId" <> "toSeatId"),
+    check (("paidAt" is null) = ("paidSoFar" < amount))
   );
   create index "openTransfers" on transfers ("gameId") where "paidAt" is null;
 

@@ -1,0 +1,27 @@
+import { booksOf } from '../ledger/books.ts';
+import { type Game, gameDate, type Seat } from './game.ts';
+import { type Player, playerOf } from './seating.ts';
+import { type GameSetup, setupOf } from './setup.ts';
+
+/** What a table remembers of a game, to start the next one from. */
+export interface LastGame {
+  readonly id: string;
+  readonly playedAt: number;
+  readonly setup: GameSetup;
+  readonly players: readonly Player[];
+}
+
+/** The id that this person's seat will have in another game. */
+export function personId({ id, userId, guestId }: Seat): string {
+  return userId ?? guestId ?? id;
+}
+
+export function lastGameOf(game: Game): LastGame {
+  const banker = game.seats.find(({ id }) => id === game.bankerSeatId);
+  return {
+    id: game.id,
+    playedAt: gameDate(game),
+    setup: { ...setupOf(game), bankerSeatId: banker ? personId(banker) : game.bankerSeatId },
+    players: booksOf(game).players.map(({ seat }) => ({ ...playerOf(seat), id: personId(seat) })),
+  };
+}

@@ -1,0 +1,51 @@
+import type { ChipSetup } from '../ledger/chips.ts';
+import type { Amount } from '../money/amount.ts';
+import type { PlanSetup } from '../settlement/transfer.ts';
+
+export const GAME_TYPES = ['cash', 'diwali'] as const;
+export const GAME_MODES = ['ledger'] as const;
+
+export type GameType = (typeof GAME_TYPES)[number];
+export type GameMode = (typeof GAME_MODES)[number];
+
+/** What the host chooses, and a table's next game starts from. Times are epoch milliseconds. */
+export interface GameSetup extends ChipSetup, PlanSetup {
+  readonly tableId: string | null;
+  readonly name: string;
+  readonly type: GameType;
+  readonly mode: GameMode;
+  readonly currency: string;
+  /** 0 in a Diwali game that has none. */
+  readonly buyIn: Amount;
+  readonly scheduledAt: number | null;
+  readonly timeZone: string;
+}
+
+/** What a first game has without being asked. */
+export const PLAIN_SETUP = {
+  type: 'cash',
+  mode: 'ledger',
+  scheduledAt: null,
+  chipsPerBuyIn: null,
+  chipSet: [],
+  plan: 'standard',
+  bankerSeatId: null,
+} as const satisfies Partial<GameSetup>;
+
+/** The set-up alone, out of a game or a line about one. */
+export function setupOf(game: GameSetup): GameSetup {
+  return {
+    tableId: game.tableId,
+    name: game.name,
+    type: game.type,
+    mode: game.mode,
+    currency: game.currency,
+    buyIn: game.buyIn,
+    scheduledAt: game.scheduledAt,
+    timeZone: game.timeZone,
+    chipsPerBuyIn: game.chipsPerBuyIn,
+    chipSet: game.chipSet,
+    plan: game.plan,
+    bankerSeatId: game.bankerSeatId,
+  };
+}

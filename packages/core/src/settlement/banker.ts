@@ -1,0 +1,42 @@
+import { type Game, type Seat, seatOfUser } from '../game/game.ts';
+import { booksOf } from '../ledger/books.ts';
+import { magnitude, minus, sum } from '../money/amount.ts';
+import { balanceLines } from './balances.ts';
+import type { Balances, Payment } from './transfer.ts';
+
+/** Those who are at the game, playing or not. */
+export function seatsPresent(game: Game): Seat[] {
+  return game.seats.filter(({ rsvp, userId }) => rsvp === 'yes' || userId === game.hostId);
+}
+
+export function bankerOf(game: Game): string {
+  const chosen = seatsPresent(game).find(({ id }) => id === game.bankerSeatId);
+  return (chosen ?? seatOfUser(game, game.hostId))?.id ?? game.hostId;
+}
+
+/** Everyone settles with one person: those who owe first, so that the banker has the money. */
+export function bankerPayments(balances: Balances, bankerSeatId: string): Payment[] {
+  const others = [...balances].filter(([seatId]) => seatId !== bankerSeatId);
+  return [
+    ...others
+      .filter(([, balance]) => balance < 0)
+      .map(([id, owed]) => ({ fromSeatId: id, toSeatId: bankerSeatId, amount: magnitude(owed) })),
+    ...others
+      .filter(([, balance]) => balance > 0)
+      .map(([id, amount]) => ({ fromSeatId: bankerSeatId, toSeatId: id, amount })),
+  ];
+}
+
+/** Each player's buy-ins, less what they have already handed this banker. */
+export function upFrontPayments(game: Game, bankerSeatId: string): Payment[] {
+  const received = balanceLines(game).flatMap((line) =>
+    line.kind === 'received' && line.seatId === bankerSeatId ? line.entry : [],
+  );
+  return booksOf(game).players.flatMap(({ seat: { id }, moneyIn }) => {
+    const handed = received.filter(({ seatId }) => seatId === id).map(({ amount }) => amount);
+    const amount = minus(moneyIn, sum(handed));
+    return id !== bankerSeatId && amount > 0
+      ? { fromSeatId: id, toSeatId: bankerSeatId, amount }
+      : [];
+  });
+}
