@@ -81,6 +81,15 @@ export function List({ children }: { readonly children: ReactNode }): ReactEleme
   );
 }
 
+/** Rows in a sheet, lined up with its title. */
+export function SheetList({ children }: { readonly children: ReactNode }): ReactElement {
+  return (
+    <View style={useStyles().flush}>
+      <List>{children}</List>
+    </View>
+  );
+}
+
 const Divider = memo(function Divider(): ReactElement {
   return <View style={useStyles().divider} />;
 });
@@ -110,6 +119,7 @@ const SECTION_HEAD = 32;
 
 const useStyles = themedStyles((theme) => ({
   card: { backgroundColor: theme.card, borderRadius: radius.card },
+  flush: { marginHorizontal: -space.l },
   padded: { padding: space.l },
   divider: { height: 1, marginHorizontal: space.l, backgroundColor: theme.line },
   sectionHead: { minHeight: SECTION_HEAD },

@@ -8,7 +8,7 @@ import {
 } from '@homepoker/core';
 import { locale } from '@/platform/locale';
 import { money } from '@/ui/money';
-import { RSVP_NAMES } from './wording';
+import { PLAN_NAMES, RSVP_NAMES } from './wording';
 
 function names(players: readonly Player[]): string {
   return players.map(({ name }) => name).join(', ');
@@ -51,6 +51,31 @@ export function describeAction(action: Action, game: Game | null): string {
       return `Correct the cash-out for ${whose(action.entryId)} to ${figure(action.amount)}`;
     case 'undo':
       return `Undo an entry for ${whose(action.entryId)}`;
+    case 'setChips':
+      return 'Change the chips';
+    case 'adjust':
+      return `Adjust cash-outs: ${action.adjustments.map(({ seatId, amount }) => `${who(seatId)} ${figure(amount)}`).join(', ')}`;
+    case 'boxIn':
+      return `Put-in of ${figure(action.amount)} for ${who(action.seatId)}`;
+    case 'boxOut':
+      return `Take-out of ${figure(action.amount)} for ${who(action.seatId)}`;
+    case 'setBox':
+      return action.box === 'paper' ? 'The box was on paper' : 'The box held cash';
+    case 'recordPayments':
+      return action.payments
+        .map(
+          ({ fromSeatId, toSeatId, amount }) =>
+            `${who(fromSeatId)} paid ${who(toSeatId)} ${figure(amount)}`,
+        )
+        .join(', ');
+    case 'addCost':
+      return `${action.note ?? 'A shared cost'} of ${figure(action.amount)}, paid by ${who(action.seatId)}`;
+    case 'setPlan':
+      return `Payment plan: ${PLAN_NAMES[action.plan]}`;
+    case 'markPartPaid':
+      return `Mark ${figure(action.paidSoFar)} of a payment paid`;
+    case 'reopen':
+      return 'Reopen the game';
     case 'setPayment':
       return `Payment of ${figure(action.amount)} from ${who(action.fromSeatId)} to ${who(action.toSeatId)}`;
     case 'clearPayment':

@@ -1,6 +1,8 @@
 import {
   type Entry,
   findRepeats,
+  flowOf,
+  groupOf,
   isUndone,
   lastRepeat,
   RECORDING,
@@ -22,8 +24,8 @@ import { radius, size, space, themedStyles, hasLargeText } from '@/ui/theme';
 import { formatInstant } from '@/ui/time';
 import { Touchable } from '@/ui/touchable';
 import { count, dotted } from '@/ui/words';
-import { useCurrentGame } from './current-game';
-import { entryWords } from './wording';
+import { type CurrentGame, useCurrentGame } from './current-game';
+import { entryDetail, type EntryWords, entryWords, groupWords } from './entry-words';
 
 const PAGE = 30;
 
@@ -35,13 +37,15 @@ const REPEAT_WARNINGS: Record<Repeat, string> = {
 /** In one line the words give way, so that a long name never hides the amount. */
 function EntryText({
   entry,
+  says: { words, amount },
   oneLine,
 }: {
   readonly entry: Entry;
+  readonly says: EntryWords;
   readonly oneLine?: boolean;
 }): ReactElement {
   const styles = useStyles();
-  const { game, nameOf } = useCurrentGame();
+  const { game } = useCurrentGame();
   const look = {
     tone: isUndone(entry) ? 'muted' : 'text',
     style: isUndone(entry) && styles.struck,
@@ -49,12 +53,17 @@ function EntryText({
   return (
     <Row gap="none" wrap={!oneLine || hasLargeText()}>
       <Text {...look} numberOfLines={oneLine ? 1 : undefined}>
-        {entryWords(entry, nameOf(entry.seatId))}
+        {words}
       </Text>
       <Text>{'\u00A0'}</Text>
-      <Money {...look} amount={entry.amount} currency={game.currency} />
+      {amount !== null && <Money {...look} amount={amount} currency={game.currency} />}
     </Row>
   );
+}
+
+/** An undo that something blocks is still offered, since its refusal says what to undo first. */
+function offersUndo(entry: Entry, { game, isHost }: CurrentGame): boolean {
+  return isHost && RECORDING.includes(game.status) && !isUndone(entry) && flowOf(entry) !== 'event';
 }
 
 function RepeatWarning({ repeat }: { readonly repeat: Repeat | undefined }): ReactElement | null {
@@ -74,7 +83,12 @@ function LogLine({
   readonly repeat: Repeat | undefined;
 }): ReactElement {
   const styles = useStyles();
-  const { game, isHost, waiting, nameOf, money, attempt } = useCurrentGame();
+  const current = useCurrentGame();
+  const { game, waiting, money, attempt } = current;
+  const says = entryWords(entry, current);
+  const detail = entryDetail(entry, current);
+  const together = groupOf(game.entries, entry).length;
+  const label = together > 1 ? `Undo all ${together}` : 'Undo';
   const [error, setError] = useState<string>();
   const stamp = (userId: string, at: number): string =>
     dotted(
@@ -86,7 +100,8 @@ function LogLine({
   return (
     <Row role="listitem" style={styles.line}>
       <Column grow>
-        <EntryText entry={entry} />
+        <EntryText entry={entry} says={says} />
+        {detail && <Text variant="caption">{detail}</Text>}
         <Text variant="caption" tone="muted">
           Entered by {stamp(entry.createdBy, entry.createdAt)}
         </Text>
@@ -99,11 +114,11 @@ function LogLine({
         {waiting.entryIds.has(entry.id) && <PendingMark />}
         <ErrorText>{isUndone(entry) ? null : error}</ErrorText>
       </Column>
-      {isHost && RECORDING.includes(game.status) && !isUndone(entry) && (
+      {offersUndo(entry, current) && (
         <Button
           kind="quiet"
-          label="Undo"
-          spoken={`Undo: ${entryWords(entry, nameOf(entry.seatId))} ${money(entry.amount)}`}
+          label={label}
+          spoken={`${label}: ${says.words} ${says.amount === null ? '' : money(says.amount)}`}
           onPress={undo}
         />
       )}
@@ -158,7 +173,8 @@ export function LogColumn(): ReactElement {
 /** The last entry, with Undo. Once it is undone it stays here, so that a double tap undoes no more. */
 export function UndoStrip(): ReactElement | null {
   const styles = useStyles();
-  const { game, isHost, act } = useCurrentGame();
+  const current = useCurrentGame();
+  const { game, act } = current;
   const [isOpen, setIsOpen] = useState(false);
   const last = game.entries.at(-1);
   if (!last) return null;
@@ -169,7 +185,7 @@ export function UndoStrip(): ReactElement | null {
           <Icon glyph={ListIcon} tone="muted" />
         </Column>
         <Column grow aria-live="polite">
-          <EntryText oneLine entry={last} />
+          <EntryText oneLine entry={last} says={groupWords(last, current)} />
           <RepeatWarning repeat={lastRepeat(game.entries)} />
         </Column>
         {isUndone(last) && (
@@ -178,7 +194,7 @@ export function UndoStrip(): ReactElement | null {
           </Text>
         )}
       </Touchable>
-      {isHost && !isUndone(last) && (
+      {offersUndo(last, current) && (
         <Button
           kind="quiet"
           icon={Undo2}

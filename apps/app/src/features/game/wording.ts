@@ -1,8 +1,14 @@
-import type { Entry, EntryKind, Game, GameType, Rsvp } from '@homepoker/core';
+import type { Game, GameType, Plan, Rsvp } from '@homepoker/core';
 import { money } from '@/ui/money';
 import { formatDuration } from '@/ui/time';
 
-export const TYPE_NAMES: Record<GameType, string> = { cash: 'Cash' };
+export const TYPE_NAMES: Record<GameType, string> = { cash: 'Cash', diwali: 'Diwali' };
+
+export const PLAN_NAMES: Record<Plan, string> = {
+  standard: 'Standard',
+  fewest: 'Fewest payments',
+  banker: 'Through a banker',
+};
 
 export const RSVP_NAMES: Record<Rsvp, string> = {
   yes: 'Going',
@@ -11,19 +17,8 @@ export const RSVP_NAMES: Record<Rsvp, string> = {
   invited: 'Invited',
 };
 
-const ENTRY_VERBS: Record<EntryKind, string> = {
-  buyin: 'bought in',
-  rebuy: 'rebought',
-  cashout: 'cashed out',
-  partCashout: 'took out',
-};
-
-/** The words before the entry's amount. */
-export function entryWords({ kind, replacesId }: Entry, name: string): string {
-  return replacesId === null ? `${name} ${ENTRY_VERBS[kind]}` : `${name} corrected to`;
-}
-
 export function describeStakes({ type, buyIn, currency }: Game): string {
+  if (type === 'diwali') return 'Diwali box';
   return `${TYPE_NAMES[type]} · ${money(buyIn, currency)} buy-in`;
 }
 

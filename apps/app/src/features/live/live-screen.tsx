@@ -1,6 +1,7 @@
 import { booksOf, magnitude } from '@homepoker/core';
 import UserPlus from 'lucide-react-native/icons/user-plus';
 import { type ReactElement, useState } from 'react';
+import { GameMenu } from '@/features/game-menu/game-menu';
 import { useCurrentGame } from '@/features/game/current-game';
 import { GameTimer } from '@/features/game/game-timer';
 import { LogColumn, UndoStrip } from '@/features/game/log';
@@ -51,7 +52,12 @@ export function LiveScreen(): ReactElement {
     <AppScreen
       title={game.name}
       subtitle={describeStakes(game)}
-      actions={<InviteButton />}
+      actions={
+        <>
+          <InviteButton />
+          <GameMenu />
+        </>
+      }
       aside={isWide && <LogColumn />}
       footer={
         <>

@@ -1,6 +1,7 @@
 import { isRefusal, type Player, playerOf, splitNames } from '@homepoker/core';
 import { type ReactElement, useState } from 'react';
 import { useTable } from '@/data/home';
+import { GameMenu } from '@/features/game-menu/game-menu';
 import { useCurrentGame } from '@/features/game/current-game';
 import { readPlayers, sittingOut, unseated } from '@/features/game/newcomers';
 import { PeoplePicker } from '@/features/game/people-picker';
@@ -74,7 +75,12 @@ function HostLobby(): ReactElement {
     <AppScreen
       title={game.name}
       subtitle={describeStakes(game)}
-      actions={<InviteButton />}
+      actions={
+        <>
+          <InviteButton />
+          <GameMenu />
+        </>
+      }
       aside={
         <>
           <GuestList />

@@ -1,48 +1,64 @@
 import {
   type Amount,
+  buyInFault,
+  chipCountFault,
+  chipRateOf,
+  chipsToMoney,
   formatForTyping,
-  gameDate,
   type GameSetup,
-  type GameSummary,
+  type GameType,
   isRefusal,
+  moneyToChips,
   parseAmount,
-  positiveAmountFault,
+  PLAIN_SETUP,
   type Refusal,
   tidyName,
+  ZERO,
 } from '@homepoker/core';
 import { deviceTimeZone, locale } from '@/platform/locale';
+import type { UsualSetup } from './usual-setup';
 
 export interface GameForm {
   tableId: string | null;
+  type: GameType;
   name: string;
   buyIn: string;
   currency: string;
   scheduledAt: number | null;
 }
 
-/** The stakes of the last game at this table, or of the last one-off. */
+/** The stakes of the last such game. A table's first game of a type keeps only its currency. */
 export function usualStakes(
-  games: readonly GameSummary[],
-  tableId: string | null,
+  usual: UsualSetup,
+  { tableId, type }: Pick<GameForm, 'tableId' | 'type'>,
   ownCurrency: string,
 ): Pick<GameForm, 'buyIn' | 'currency'> {
-  const [last] = games
-    .filter((game) => game.tableId === tableId)
-    .sort((a, b) => gameDate(b) - gameDate(a));
-  return last
-    ? { buyIn: formatForTyping(last.buyIn, locale), currency: last.currency }
-    : { buyIn: '', currency: ownCurrency };
+  const last = usual(tableId, type);
+  return {
+    buyIn: last?.buyIn ? formatForTyping(last.buyIn, locale) : '',
+    currency: (last ?? usual(tableId))?.currency ?? ownCurrency,
+  };
 }
 
-export function readBuyIn({
-  buyIn,
-  currency,
-}: Pick<GameForm, 'buyIn' | 'currency'>): Amount | Refusal {
-  const amount = parseAmount(buyIn, currency, locale);
-  return isRefusal(amount) ? amount : (positiveAmountFault(amount, currency) ?? amount);
+export function readBuyIn(form: Pick<GameForm, 'type' | 'buyIn' | 'currency'>): Amount | Refusal {
+  const isLeftOut = form.type === 'diwali' && form.buyIn.trim() === '';
+  const buyIn = isLeftOut ? ZERO : parseAmount(form.buyIn, form.currency, locale);
+  return isRefusal(buyIn) ? buyIn : (buyInFault({ ...form, buyIn }) ?? buyIn);
 }
 
-export function suggestedName(scheduledAt: number | null): string {
+/** A chip is worth what it was last time, unless the new buy-in is not a whole number of them. */
+export function chipsFor(buyIn: Amount, last: GameSetup | undefined): number | null {
+  const rate = last && chipRateOf(last);
+  if (!rate) return null;
+  const chips = moneyToChips(buyIn, rate);
+  return !chipCountFault(chips, 1) && chipsToMoney(chips, rate) === buyIn ? chips : null;
+}
+
+export function suggestedName({
+  type,
+  scheduledAt,
+}: Pick<GameForm, 'type' | 'scheduledAt'>): string {
+  if (type === 'diwali') return 'Diwali night';
   return `${new Date(scheduledAt || Date.now()).toLocaleDateString('en', { weekday: 'long' })} game`;
 }
 
@@ -52,18 +68,20 @@ export function nextEvening(): number {
   return evening.setHours(20, 0, 0, 0);
 }
 
-export function toSetup(form: GameForm): GameSetup | Refusal {
+/** Whatever the form does not ask for is as it was in the last such game. */
+export function toSetup(form: GameForm, last: GameSetup | undefined): GameSetup | Refusal {
   const buyIn = readBuyIn(form);
   if (isRefusal(buyIn)) return buyIn;
-  const { tableId, currency, scheduledAt } = form;
-  const name = tidyName(form.name) || suggestedName(scheduledAt);
+  const { tableId, type, currency, scheduledAt } = form;
   return {
+    ...PLAIN_SETUP,
+    ...last,
     tableId,
-    name,
-    type: 'cash',
-    mode: 'ledger',
+    name: tidyName(form.name) || suggestedName(form),
+    type,
     currency,
     buyIn,
+    chipsPerBuyIn: chipsFor(buyIn, last),
     scheduledAt,
     timeZone: deviceTimeZone(),
   };

@@ -1,64 +1,71 @@
-import { isRefusal, nameFault } from '@homepoker/core';
+import { GAME_TYPES, isRefusal, nameFault } from '@homepoker/core';
 import { router, useLocalSearchParams } from 'expo-router';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import { type ReactElement, useState } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { act } from '@/data/commands';
-import { useLocalHome, useTables } from '@/data/home';
+import { useTables } from '@/data/home';
 import { useSession, useUser } from '@/data/session';
+import { TYPE_NAMES } from '@/features/game/wording';
 import { CurrencyField } from '@/features/settings/currency-field';
 import { AppScreen } from '@/features/shell/app-screen';
 import { newId } from '@/platform/ids';
 import { Button } from '@/ui/button';
-import { ChipChoice } from '@/ui/choices';
+import { ChipChoice, Segmented } from '@/ui/choices';
 import { Labelled } from '@/ui/field';
 import { FormField } from '@/ui/form-field';
 import { Column } from '@/ui/layout';
-import { money } from '@/ui/money';
-import { type GameForm, readBuyIn, suggestedName, toSetup, usualStakes } from './game-form';
+import { BuyInField } from './buy-in-field';
+import { type GameForm, suggestedName, toSetup, usualStakes } from './game-form';
+import { useUsualSetup } from './usual-setup';
 import { WhenField } from './when-field';
 
 export function NewGameScreen(): ReactElement {
   const { client } = useSession();
   const user = useUser();
   const tables = useTables();
-  const { games } = useLocalHome();
+  const usual = useUsualSetup();
   const params = useLocalSearchParams<{ tableId?: string }>();
   const [gameId] = useState(newId);
   const [showsMore, setShowsMore] = useState(false);
 
-  const firstTableId =
-    params.tableId ?? tables.find(({ hostId }) => hostId === user.id)?.id ?? null;
-  const { control, handleSubmit, setValue, formState } = useForm<GameForm>({
+  const first = {
+    tableId: params.tableId ?? tables.find(({ hostId }) => hostId === user.id)?.id ?? null,
+    type: 'cash',
+  } as const;
+  const { control, handleSubmit, setValue, getValues, formState } = useForm<GameForm>({
     defaultValues: {
-      tableId: firstTableId,
+      ...first,
       name: '',
       scheduledAt: null,
-      ...usualStakes(games, firstTableId, user.currency),
+      ...usualStakes(usual, first, user.currency),
     },
   });
   const { dirtyFields, isSubmitting, isSubmitted } = formState;
-  const [tableId, buyIn, currency, scheduledAt] = useWatch({
+  const [tableId, type, currency, scheduledAt] = useWatch({
     control,
-    name: ['tableId', 'buyIn', 'currency', 'scheduledAt'],
+    name: ['tableId', 'type', 'currency', 'scheduledAt'],
   });
-  const amount = readBuyIn({ buyIn, currency });
 
-  function chooseTable(id: string | null): void {
-    setValue('tableId', id);
-    if (dirtyFields.buyIn || dirtyFields.currency) return;
-    const usual = usualStakes(games, id, user.currency);
-    setValue('buyIn', usual.buyIn);
-    setValue('currency', usual.currency);
+  /** Stakes that the host has not touched follow the table and the type. */
+  function choose(kind: Pick<GameForm, 'tableId' | 'type'>): void {
+    setValue('tableId', kind.tableId);
+    setValue('type', kind.type);
+    const stakes =
+      dirtyFields.buyIn || dirtyFields.currency
+        ? getValues()
+        : usualStakes(usual, kind, user.currency);
+    setValue('currency', stakes.currency);
+    setValue('buyIn', stakes.buyIn, { shouldValidate: isSubmitted });
   }
 
   function chooseCurrency(code: string): void {
     setValue('currency', code, { shouldDirty: true });
-    setValue('buyIn', buyIn, { shouldValidate: isSubmitted });
+    setValue('buyIn', getValues('buyIn'), { shouldValidate: isSubmitted });
   }
 
   const create = handleSubmit(async (form) => {
-    const setup = toSetup(form);
+    const setup = toSetup(form, usual(form.tableId, form.type));
     if (isRefusal(setup)) return;
     if (await act(client, gameId, { type: 'createGame', setup, hostName: user.displayName }))
       router.replace(`/game/${gameId}`);
@@ -72,21 +79,13 @@ export function NewGameScreen(): ReactElement {
       }
     >
       <Column gap="xl">
-        <FormField
-          control={control}
-          name="buyIn"
-          check={(_, form) => [readBuyIn(form)].find(isRefusal) ?? null}
-          label={`Buy-in (${currency})`}
-          hint={
-            isRefusal(amount)
-              ? 'What each player starts with.'
-              : `Everyone starts with ${money(amount, currency)}.`
-          }
-          inputMode="decimal"
-          autoComplete="off"
-          autoFocus={buyIn === ''}
-          onSubmitEditing={() => void create()}
+        <Segmented
+          label="Type of game"
+          options={GAME_TYPES.map((value) => ({ value, label: TYPE_NAMES[value] }))}
+          value={type}
+          onChange={(next) => choose({ tableId, type: next })}
         />
+        <BuyInField control={control} last={usual(tableId, type)} onEnter={create} />
         {tables.length > 0 && (
           <Labelled label="Table">
             <ChipChoice
@@ -96,7 +95,7 @@ export function NewGameScreen(): ReactElement {
                 { value: null, label: 'One-off game' },
               ]}
               value={tableId}
-              onChange={chooseTable}
+              onChange={(next) => choose({ tableId: next, type })}
             />
           </Labelled>
         )}
@@ -109,7 +108,7 @@ export function NewGameScreen(): ReactElement {
               name="name"
               check={(name) => (name.trim() === '' ? null : nameFault(name))}
               label="Name"
-              placeholder={suggestedName(scheduledAt)}
+              placeholder={suggestedName({ type, scheduledAt })}
             />
           </>
         ) : (

@@ -6,6 +6,7 @@ import {
   uncountedPlayers,
 } from '@homepoker/core';
 import { type ReactElement, useEffect, useState } from 'react';
+import { GameMenu } from '@/features/game-menu/game-menu';
 import { useCurrentGame } from '@/features/game/current-game';
 import { UndoStrip } from '@/features/game/log';
 import { describeLength } from '@/features/game/wording';
@@ -95,6 +96,7 @@ export function SettleScreen(): ReactElement {
     <AppScreen
       title="Settle up"
       subtitle={dotted(game.name, describeLength(game))}
+      actions={<GameMenu />}
       aside={<Proposal />}
       footer={
         <>

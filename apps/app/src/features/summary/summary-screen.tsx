@@ -2,6 +2,7 @@ import { booksOf, gameDate, type Transfer } from '@homepoker/core';
 import Check from 'lucide-react-native/icons/check';
 import ListIcon from 'lucide-react-native/icons/list';
 import { type ReactElement, useState } from 'react';
+import { GameMenu } from '@/features/game-menu/game-menu';
 import { useCurrentGame } from '@/features/game/current-game';
 import { LogSheet } from '@/features/game/log';
 import { describeLength } from '@/features/game/wording';
@@ -93,7 +94,10 @@ export function SummaryScreen(): ReactElement {
       title={game.name}
       subtitle={`Ended · ${formatInstant(gameDate(game), 'date', game.timeZone)}`}
       actions={
-        <IconButton label="Open the log" icon={ListIcon} onPress={() => setShowsLog(true)} />
+        <>
+          <IconButton label="Open the log" icon={ListIcon} onPress={() => setShowsLog(true)} />
+          <GameMenu />
+        </>
       }
       aside={<Results />}
       footer={<Button kind="gold" label="Done" onPress={goHome} />}

@@ -1,0 +1,6 @@
+import { handOverItem } from './hand-over';
+import type { MenuItem } from './menu-item';
+import { reopenItem } from './reopen';
+
+/** In the order shown. */
+export const MENU_ITEMS: readonly MenuItem[] = [reopenItem, handOverItem];

@@ -1,0 +1,63 @@
+import { type Amount, type Entry, groupOf, magnitude, sum } from '@homepoker/core';
+import { count } from '@/ui/words';
+import type { CurrentGame } from './current-game';
+
+/** An entry as a sentence. The amount, if it has one, ends it. */
+export interface EntryWords {
+  readonly words: string;
+  readonly amount: Amount | null;
+}
+
+type Naming = Pick<CurrentGame, 'game' | 'nameOf'>;
+
+export function entryWords(entry: Entry, { nameOf }: Naming): EntryWords {
+  const name = nameOf(entry.seatId);
+  const target = nameOf(entry.targetSeatId ?? '');
+  const says = (words: string): EntryWords => ({ words, amount: magnitude(entry.amount) });
+  if (entry.replacesId !== null) return says(`${name} corrected to`);
+  switch (entry.kind) {
+    case 'buyin':
+      return says(`${name} bought in`);
+    case 'rebuy':
+      return says(`${name} rebought`);
+    case 'cashout':
+      return says(`${name} cashed out`);
+    case 'partCashout':
+    case 'boxOut':
+      return says(`${name} took out`);
+    case 'boxIn':
+      return says(`${name} put in`);
+    case 'adjustment':
+      return says(`${name} adjusted ${entry.amount < 0 ? 'down' : 'up'} by`);
+    case 'payment':
+      return says(`${name} paid ${target}`);
+    case 'cost':
+      return says(`${name} paid for ${entry.note ?? 'a shared cost'}:`);
+    case 'reopen':
+      return { words: `${name} reopened the game`, amount: null };
+    case 'handOver':
+      return { words: `${name} handed the game to ${target}`, amount: null };
+  }
+}
+
+/** One sentence for all that an Undo of this entry would take back. */
+export function groupWords(entry: Entry, naming: Naming): EntryWords {
+  const group = groupOf(naming.game.entries, entry);
+  const [first = entry] = group;
+  if (group.length === 1) return entryWords(entry, naming);
+  const total = sum(group.map(({ amount }) => amount));
+  const says = (words: string): EntryWords => ({ words, amount: magnitude(total) });
+  if (first.kind === 'adjustment') {
+    return says(`${count(group.length, 'cash-out')} adjusted ${total < 0 ? 'down' : 'up'} by`);
+  }
+  if (first.kind === 'payment') {
+    return says(`${count(group.length, 'player')} paid ${naming.nameOf(first.targetSeatId ?? '')}`);
+  }
+  return entryWords(first, naming);
+}
+
+/** What the sentence leaves out. */
+export function entryDetail({ chips, sharerIds }: Entry, { nameOf }: Naming): string | null {
+  if (chips !== null) return count(chips, 'chip');
+  return sharerIds.length > 0 ? `Shared by ${sharerIds.map(nameOf).join(', ')}` : null;
+}

@@ -1,0 +1,42 @@
+import { type GameSetup, isRefusal } from '@homepoker/core';
+import type { ReactElement } from 'react';
+import { type Control, useWatch } from 'react-hook-form';
+import { FormField } from '@/ui/form-field';
+import { money } from '@/ui/money';
+import { count } from '@/ui/words';
+import { chipsFor, type GameForm, readBuyIn } from './game-form';
+
+interface BuyInFieldProps {
+  readonly control: Control<GameForm>;
+  readonly last: GameSetup | undefined;
+  readonly onEnter: () => unknown;
+}
+
+export function BuyInField({ control, last, onEnter }: BuyInFieldProps): ReactElement {
+  const [type, buyIn, currency] = useWatch({ control, name: ['type', 'buyIn', 'currency'] });
+  const amount = readBuyIn({ type, buyIn, currency });
+
+  function hint(): string {
+    const figure = isRefusal(amount) || amount === 0 ? null : money(amount, currency);
+    if (type === 'diwali') {
+      return figure ? `One tap puts in ${figure}.` : 'Optional. It sets the quick buttons.';
+    }
+    if (isRefusal(amount)) return 'What each player starts with.';
+    const chips = chipsFor(amount, last);
+    return `Everyone starts with ${figure}${chips === null ? '' : `, as ${count(chips, 'chip')}`}.`;
+  }
+
+  return (
+    <FormField
+      control={control}
+      name="buyIn"
+      check={(_, form) => [readBuyIn(form)].find(isRefusal) ?? null}
+      label={`${type === 'diwali' ? 'Usual put-in' : 'Buy-in'} (${currency})`}
+      hint={hint()}
+      inputMode="decimal"
+      autoComplete="off"
+      autoFocus={buyIn === ''}
+      onSubmitEditing={() => void onEnter()}
+    />
+  );
+}
