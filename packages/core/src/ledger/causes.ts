@@ -1,5 +1,5 @@
 import type { Game } from '../game/game.ts';
-import { type Amount, plus, sum } from '../money/amount.ts';
+import { type Amount, negate, plus, sum } from '../money/amount.ts';
 import { booksOf, uncountedPlayers } from './books.ts';
 import { type Entry, isUndone } from './entry.ts';
 import { standingCashOuts } from './recording.ts';
@@ -40,7 +40,7 @@ export function likelyCauses(game: Game): Cause[] {
   const adjustments = game.entries.filter((one) => one.kind === 'adjustment' && !isUndone(one));
   const last = adjustments.at(-1);
   const lastFix = adjustments.filter(({ groupId }) => groupId === last?.groupId);
-  if (last && sum(lastFix.map(({ amount }) => amount)) === -onTable) {
+  if (last && sum(lastFix.map(({ amount }) => amount)) === negate(onTable)) {
     causes.push({ kind: 'spareAdjustment', entry: last });
   }
 

@@ -11,7 +11,7 @@ type Party = readonly [seatId: string, balance: Amount];
 function takePairs(left: Set<Party>): Party[][] {
   const pairs: Party[][] = [];
   for (const one of left) {
-    const other = [...left].find(([, balance]) => balance === -one[1]);
+    const other = [...left].find(([, balance]) => balance + one[1] === 0);
     if (other && left.delete(one) && left.delete(other)) pairs.push([one, other]);
   }
   return pairs;
@@ -25,7 +25,7 @@ function takeTriples(left: Set<Party>): Party[][] {
     const others = [...left].filter((party) => party !== one);
     const byBalance = new Map<number, Party>(others.map((party) => [party[1], party]));
     for (const two of others) {
-      const three = byBalance.get(-one[1] - two[1]);
+      const three = byBalance.get(-(one[1] + two[1]));
       if (!three || three === two) continue;
       triples.push([one, two, three]);
       for (const party of [one, two, three]) left.delete(party);
