@@ -1,9 +1,10 @@
 import { EventEmitter } from 'node:events';
-import { Kysely, type Transaction } from 'kysely';
+import type { Transaction } from 'kysely';
 import type { Settings } from '../settings.ts';
-import { postgresDialect, sqliteDialect } from './dialects.ts';
-import { migrate } from './migrations/index.ts';
+import type { Engine } from './engine.ts';
+import { openPostgres } from './postgres.ts';
 import type { Schema } from './schema.ts';
+import { openSqlite } from './sqlite.ts';
 
 /** Inside a transaction, use only its handle: the outer one would wait for it forever. */
 export type Sql = Transaction<Schema>;
@@ -19,7 +20,7 @@ export interface Topic {
 
 export interface Writer {
   readonly sql: Sql;
-  /** Tells the live connections, once the change is on disk. */
+  /** Tells every server process, once the change is on disk. */
   announce(kind: Topic['kind'], ids: Iterable<string>): void;
   afterCommit(effect: () => void): void;
 }
@@ -31,34 +32,36 @@ export function isSnapshot(sql: Sql): boolean {
   return snapshots.has(sql);
 }
 
-export class Database {
-  readonly announcements = new EventEmitter<{ topic: [Topic] }>();
-  readonly #kysely: Kysely<Schema>;
+/** After a `gap`, any topic may have been missed. */
+type Announcements = EventEmitter<{ topic: [Topic]; gap: [] }>;
 
-  private constructor(kysely: Kysely<Schema>) {
-    this.#kysely = kysely;
+export class Database {
+  readonly announcements: Announcements;
+  readonly #engine: Engine;
+
+  private constructor(engine: Engine, announcements: Announcements) {
+    this.#engine = engine;
+    this.announcements = announcements;
   }
 
   static async open(
     { databaseUrl, dataDir }: Pick<Settings, 'databaseUrl' | 'dataDir'>,
-    onIdleError: (error: Error) => void,
+    onIdleError: (error: unknown) => void,
   ): Promise<Database> {
-    const dialect = databaseUrl
-      ? postgresDialect(databaseUrl, onIdleError)
-      : sqliteDialect(dataDir);
-    const kysely = new Kysely<Schema>({ dialect });
-    try {
-      await migrate(kysely);
-    } catch (error) {
-      await kysely.destroy();
-      throw error;
-    }
-    return new Database(kysely);
+    const announcements: Announcements = new EventEmitter();
+    const engine = await (databaseUrl
+      ? openPostgres(databaseUrl, {
+          message: (text) => announcements.emit('topic', JSON.parse(text) as Topic),
+          gap: () => announcements.emit('gap'),
+          error: onIdleError,
+        })
+      : openSqlite(dataDir));
+    return new Database(engine, announcements);
   }
 
   /** Every query in `work` sees the same moment. */
   read<Result>(work: (sql: Sql) => Promise<Result>): Promise<Result> {
-    return this.#kysely
+    return this.#engine.kysely
       .transaction()
       .setAccessMode('read only')
       .setIsolationLevel('repeatable read')
@@ -68,25 +71,31 @@ export class Database {
       });
   }
 
-  /** Every write passes through here. It resolves once the transaction is on disk. */
+  /**
+   * Every write passes through here. It resolves once the transaction is on disk. `work` is run
+   * again if its transaction is lost through no fault of its own, so anything else that it does
+   * belongs in `afterCommit`.
+   */
   async write<Result>(work: (writer: Writer) => Promise<Result>): Promise<Result> {
-    const effects: (() => void)[] = [];
-    const topics = new Map<string, Topic>();
-    const result = await this.#kysely.transaction().execute((sql) =>
-      work({
+    const committed = await this.#engine.commit(async (sql) => {
+      const effects: (() => void)[] = [];
+      const topics = new Map<string, Topic>();
+      const result = await work({
         sql,
         afterCommit: (effect) => effects.push(effect),
         announce(kind, ids) {
-          for (const id of ids) topics.set(`${kind} ${id}`, { kind, id });
+          for (const id of ids) topics.set(JSON.stringify({ kind, id }), { kind, id });
         },
-      }),
-    );
-    for (const effect of effects) effect();
-    for (const topic of topics.values()) this.announcements.emit('topic', topic);
-    return result;
+      });
+      if (topics.size > 0) await this.#engine.tellOthers(sql, [...topics.keys()]);
+      return { result, effects, topics };
+    });
+    for (const effect of committed.effects) effect();
+    for (const topic of committed.topics.values()) this.announcements.emit('topic', topic);
+    return committed.result;
   }
 
   close(): Promise<void> {
-    return this.#kysely.destroy();
+    return this.#engine.close();
   }
 }

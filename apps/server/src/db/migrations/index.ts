@@ -1,6 +1,4 @@
-import type { Kysely } from 'kysely';
-import { type Migration, Migrator } from 'kysely/migration';
-import type { Schema } from '../schema.ts';
+import type { Migration } from 'kysely/migration';
 import { accounts } from './0001-accounts.ts';
 import { games } from './0002-games.ts';
 import { push } from './0003-push.ts';
@@ -14,7 +12,7 @@ import { dealer } from './0010-dealer.ts';
 import { rateLimits } from './0011-rate-limits.ts';
 
 /** Append-only once released. They run in the order of their names. */
-const MIGRATIONS: Record<string, Migration> = {
+export const MIGRATIONS: Record<string, Migration> = {
   '0001-accounts': accounts,
   '0002-games': games,
   '0003-push': push,
@@ -27,9 +25,3 @@ const MIGRATIONS: Record<string, Migration> = {
   '0010-dealer': dealer,
   '0011-rate-limits': rateLimits,
 };
-
-export async function migrate(db: Kysely<Schema>): Promise<void> {
-  const provider = { getMigrations: () => Promise.resolve(MIGRATIONS) };
-  const { error } = await new Migrator({ db, provider }).migrateToLatest();
-  if (error) throw error as Error;
-}
