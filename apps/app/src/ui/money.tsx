@@ -10,6 +10,11 @@ export function money(amount: Amount, currency: string): string {
   return formatMoney(amount, currency, locale);
 }
 
+/** A result for use inside a sentence. */
+export function signedMoney(amount: Amount, currency: string): string {
+  return formatSigned(amount, currency, locale);
+}
+
 interface MoneyProps extends Omit<TextProps, 'children'> {
   readonly amount: Amount;
   readonly currency: string;
@@ -30,7 +35,7 @@ export function Money({
   style,
   ...rest
 }: MoneyProps): ReactElement {
-  const text = signed ? formatSigned(amount, currency, locale) : money(amount, currency);
+  const text = signed ? signedMoney(amount, currency) : money(amount, currency);
   // A long figure steps down a size, so that it stays on one line.
   const fitted = variant === 'display' && text.length > 9 ? 'title' : variant;
   return (

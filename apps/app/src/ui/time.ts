@@ -6,6 +6,9 @@ const FORMATS = {
   time: { hour: 'numeric', minute: '2-digit' },
   weekdayTime: { weekday: 'short', hour: 'numeric', minute: '2-digit' },
   dayTime: { weekday: 'short', day: 'numeric', month: 'short', hour: 'numeric', minute: '2-digit' },
+  dayYear: { day: 'numeric', month: 'short', year: 'numeric' },
+  monthYear: { month: 'long', year: 'numeric' },
+  shortMonthYear: { month: 'short', year: 'numeric' },
   month: { month: 'short' },
   dayOfMonth: { day: 'numeric' },
 } as const satisfies Record<string, Intl.DateTimeFormatOptions>;

@@ -7,6 +7,7 @@ import { useUser } from '@/data/session';
 import { GameTimer } from '@/features/game/game-timer';
 import { TYPE_NAMES } from '@/features/game/wording';
 import { RsvpChoice } from '@/features/lobby/rsvp-choice';
+import { Button } from '@/ui/button';
 import { Icon } from '@/ui/icon';
 import { Column, List, Row, Section } from '@/ui/layout';
 import { ListRow } from '@/ui/list-row';
@@ -16,6 +17,8 @@ import { radius, size, space, themedStyles } from '@/ui/theme';
 import { formatInstant } from '@/ui/time';
 import { Touchable } from '@/ui/touchable';
 import { count, dotted } from '@/ui/words';
+
+const RECENT_GAMES = 3;
 
 interface GamesProps {
   readonly games: readonly GameSummary[];
@@ -120,34 +123,39 @@ export function UpcomingGames({ games }: GamesProps): ReactElement | null {
   );
 }
 
+export function ClosedGameRow({ game }: { readonly game: GameSummary }): ReactElement {
+  return (
+    <ListRow
+      leading={<DateTile game={game} />}
+      title={game.name}
+      detail={dotted(count(game.playerCount, 'player'), `${money(game.pot, game.currency)} pot`)}
+      trailing={
+        game.myResult !== null && <Money signed amount={game.myResult} currency={game.currency} />
+      }
+      onPress={() => open(game)}
+    />
+  );
+}
+
+/** The latest few, and the way to the rest. */
 export function ClosedGames({
   games,
-  most,
-}: GamesProps & { readonly most?: number }): ReactElement | null {
+  tableId,
+}: GamesProps & { readonly tableId?: string }): ReactElement | null {
   const closed = games
     .filter(({ status }) => status === 'closed')
     .sort(newestFirst)
-    .slice(0, most);
+    .slice(0, RECENT_GAMES);
   if (closed.length === 0) return null;
+  const openHistory = (): void => router.push({ pathname: '/history', params: { table: tableId } });
   return (
-    <Section title="Recent games">
+    <Section
+      title="Recent games"
+      action={<Button kind="quiet" label="See all" spoken="See all games" onPress={openHistory} />}
+    >
       <List>
         {closed.map((game) => (
-          <ListRow
-            key={game.id}
-            leading={<DateTile game={game} />}
-            title={game.name}
-            detail={dotted(
-              count(game.playerCount, 'player'),
-              `${money(game.pot, game.currency)} pot`,
-            )}
-            trailing={
-              game.myResult !== null && (
-                <Money signed amount={game.myResult} currency={game.currency} />
-              )
-            }
-            onPress={() => open(game)}
-          />
+          <ClosedGameRow key={game.id} game={game} />
         ))}
       </List>
     </Section>

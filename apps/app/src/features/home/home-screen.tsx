@@ -16,8 +16,6 @@ import { Touchable } from '@/ui/touchable';
 import { Debts } from './debts';
 import { ClosedGames, LiveGames, UpcomingGames } from './game-lists';
 
-const RECENT_GAMES = 3;
-
 export function HomeScreen(): ReactElement {
   const user = useUser();
   const query = useHomeQuery();
@@ -44,7 +42,7 @@ export function HomeScreen(): ReactElement {
         !isEmpty && (
           <>
             <TableList tables={tables} onNew={newTable} />
-            <ClosedGames games={games} most={RECENT_GAMES} />
+            <ClosedGames games={games} />
           </>
         )
       }

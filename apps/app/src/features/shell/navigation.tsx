@@ -1,4 +1,6 @@
 import { router, usePathname } from 'expo-router';
+import ChartLine from 'lucide-react-native/icons/chart-line';
+import History from 'lucide-react-native/icons/history';
 import House from 'lucide-react-native/icons/house';
 import Settings from 'lucide-react-native/icons/settings';
 import type { ReactElement } from 'react';
@@ -12,6 +14,8 @@ import { Touchable } from '@/ui/touchable';
 
 export const TABS = [
   { route: 'index', path: '/', label: 'Home', icon: House },
+  { route: 'history', path: '/history', label: 'History', icon: History },
+  { route: 'stats', path: '/stats', label: 'Stats', icon: ChartLine },
   { route: 'settings', path: '/settings', label: 'Settings', icon: Settings },
 ] as const;
 

@@ -12,6 +12,7 @@ import { useUser } from '@/data/session';
 import { ClosedGames, LiveGames, UpcomingGames } from '@/features/home/game-lists';
 import { AppScreen } from '@/features/shell/app-screen';
 import { QueryState } from '@/features/shell/query-state';
+import { TableRecords } from '@/features/stats/lazy';
 import { Button, IconButton } from '@/ui/button';
 import { Card, Section } from '@/ui/layout';
 import { Placeholder } from '@/ui/placeholder';
@@ -93,7 +94,8 @@ function TableDetail({ table }: { readonly table: Table }): ReactElement {
       )}
       <LiveGames games={current} />
       <UpcomingGames games={current} />
-      <ClosedGames games={past} />
+      <TableRecords tableId={table.id} />
+      <ClosedGames games={past} tableId={table.id} />
       {sheet === 'rename' && <RenameTableSheet table={table} onClose={close} />}
       {sheet === 'leave' && <LeaveTableSheet table={table} onClose={close} />}
     </AppScreen>

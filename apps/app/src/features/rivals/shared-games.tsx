@@ -1,0 +1,60 @@
+import { type Finish, finishOf } from '@homepoker/core/stats';
+import type { RouteInput } from '@homepoker/protocol';
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { OlderGames, usePagedGames } from '@/features/history/pages';
+import { QueryState } from '@/features/shell/query-state';
+import { Column, List, Section } from '@/ui/layout';
+import { ListRow } from '@/ui/list-row';
+import { signedMoney } from '@/ui/money';
+import { Text } from '@/ui/text';
+import type { Tone } from '@/ui/theme';
+import { formatInstant } from '@/ui/time';
+import { dotted } from '@/ui/words';
+
+const FINISH_LOOKS: Record<Finish, { readonly word: string; readonly tone: Tone }> = {
+  ahead: { word: 'Ahead', tone: 'up' },
+  behind: { word: 'Behind', tone: 'down' },
+  level: { word: 'Level', tone: 'muted' },
+};
+
+interface SharedGamesProps {
+  readonly input: RouteInput<'GET /api/rivals/:rivalId/games'>;
+  readonly rivalName: string;
+}
+
+export function SharedGames({ input, rivalName }: SharedGamesProps): ReactElement {
+  const query = usePagedGames('GET /api/rivals/:rivalId/games', input);
+  if (!query.data) return <QueryState query={query} />;
+  return (
+    <Section title="Games you both played">
+      <List>
+        {query.data.map((game) => {
+          const { word, tone } = FINISH_LOOKS[finishOf(game)];
+          return (
+            <ListRow
+              key={game.id}
+              title={game.name}
+              detail={dotted(
+                `You ${signedMoney(game.mine, game.currency)}`,
+                `${rivalName} ${signedMoney(game.theirs, game.currency)}`,
+              )}
+              trailing={
+                <Column align="trailing">
+                  <Text variant="label" tone={tone}>
+                    {word}
+                  </Text>
+                  <Text variant="small" tone="muted">
+                    {formatInstant(game.startedAt, 'dayYear', game.timeZone)}
+                  </Text>
+                </Column>
+              }
+              onPress={() => router.push(`/game/${game.id}`)}
+            />
+          );
+        })}
+      </List>
+      <OlderGames query={query} />
+    </Section>
+  );
+}

@@ -1,0 +1,38 @@
+import type { CurrencyStats } from '@homepoker/protocol';
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { locale } from '@/platform/locale';
+import { signedMoney } from '@/ui/money';
+import { count } from '@/ui/words';
+import { formatDay } from './days';
+import { Tile, type TileProps, Tiles } from './tiles';
+
+const HOUR_MS = 3_600_000;
+const numbers = new Intl.NumberFormat(locale);
+const percentages = new Intl.NumberFormat(locale, { style: 'percent' });
+
+export function Figures({ stats }: { readonly stats: CurrencyStats }): ReactElement {
+  const { currency, games, wins, best, worst, hourlyRate, timedMs } = stats;
+  const night = ({ gameId, day, result }: typeof best): Omit<TileProps, 'label'> => ({
+    figure: signedMoney(result, currency),
+    note: formatDay(day, 'dayYear'),
+    onPress: () => router.push(`/game/${gameId}`),
+  });
+  return (
+    <Tiles>
+      <Tile label="Games" figure={numbers.format(games)} />
+      <Tile label="Win rate" figure={percentages.format(wins / games)} note={count(wins, 'win')} />
+      <Tile
+        label="Hourly rate"
+        figure={hourlyRate === null ? '–' : signedMoney(hourlyRate, currency)}
+        note={
+          hourlyRate === null
+            ? 'No timed game'
+            : count(Math.round(timedMs / (HOUR_MS / 10)) / 10, 'hour')
+        }
+      />
+      <Tile label="Best night" {...night(best)} />
+      <Tile label="Worst night" {...night(worst)} />
+    </Tiles>
+  );
+}

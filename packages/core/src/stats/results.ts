@@ -1,0 +1,37 @@
+import { type Game, gameDate } from '../game/game.ts';
+import type { GameType } from '../game/setup.ts';
+import { booksOf } from '../ledger/books.ts';
+import type { Amount } from '../money/amount.ts';
+import { type Day, dayOf } from './day.ts';
+
+/** How one person did in one closed game. Every statistic is made from these. */
+export interface GameResult {
+  readonly gameId: string;
+  /** The user, or the guest on the roster. */
+  readonly personId: string;
+  readonly type: GameType;
+  readonly currency: string;
+  readonly startedAt: number;
+  readonly day: Day;
+  readonly lengthMs: number;
+  readonly result: Amount;
+}
+
+/** Empty unless the game is closed. */
+export function resultsOf(game: Game): GameResult[] {
+  if (game.status !== 'closed') return [];
+  const startedAt = gameDate(game);
+  const night = {
+    gameId: game.id,
+    type: game.type,
+    currency: game.currency,
+    startedAt,
+    day: dayOf(startedAt, game.timeZone),
+    lengthMs: (game.endedAt ?? startedAt) - startedAt,
+  };
+  return booksOf(game).players.map(({ seat, result }) => ({
+    ...night,
+    personId: seat.userId ?? seat.guestId ?? seat.id,
+    result,
+  }));
+}
