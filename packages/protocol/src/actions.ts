@@ -4,18 +4,13 @@ import {
   CHIP_COLOURS,
   GAME_MODES,
   GAME_TYPES,
-  LIMITS,
   PLANS,
   REBUY_MULTIPLIERS,
   RSVPS,
 } from '@homepoker/core';
 import { z } from 'zod';
-import { amount, currency, id, instant, name, reference, timeZone } from './fields.ts';
-
-function perSeat<Item extends z.ZodType>(item: Item, each = 1): z.ZodArray<Item> {
-  const limit = `A game can have at most ${LIMITS.seatsPerGame} seats.`;
-  return z.array(item).max(LIMITS.seatsPerGame * each, limit);
-}
+import { amount, currency, id, instant, name, perSeat, reference, timeZone } from './fields.ts';
+import { tournamentActions, tournamentSetup } from './tournament.ts';
 
 const player = z.object({ id, kind: z.enum(['member', 'guest']), name });
 const players = perSeat(player);
@@ -44,6 +39,7 @@ const setup = z.object({
   buyIn: amount,
   scheduledAt: instant.nullable(),
   timeZone,
+  tournament: tournamentSetup.optional(),
 });
 
 /** A released action never changes meaning: devices may hold it in their outbox for months. */
@@ -67,6 +63,8 @@ export const action = z
     chipSetup.extend({ type: z.literal('setChips') }),
     z.object({ type: z.literal('adjust'), adjustments: perSeat(z.object({ seatId: id, amount })) }),
     z.object({ type: z.literal('undo'), entryId: reference }),
+
+    ...tournamentActions,
 
     z.object({ type: z.literal('boxIn'), seatId: id, amount }),
     z.object({ type: z.literal('boxOut'), seatId: id, amount }),

@@ -1,4 +1,11 @@
-import { type Amount, findCurrency, isTimeZone, nameFault, tidyName } from '@homepoker/core';
+import {
+  type Amount,
+  findCurrency,
+  isTimeZone,
+  LIMITS,
+  nameFault,
+  tidyName,
+} from '@homepoker/core';
 import { z } from 'zod';
 
 /** An id that a device or the server makes. */
@@ -35,6 +42,11 @@ export const currency = z
   .refine((code) => findCurrency(code) !== undefined, 'Expected an ISO 4217 code, or PTS');
 
 export const timeZone = z.string().max(64).refine(isTimeZone, 'Expected an IANA time zone');
+
+export function perSeat<Item extends z.ZodType>(item: Item, each = 1): z.ZodArray<Item> {
+  const limit = `A game can have at most ${LIMITS.seatsPerGame} seats.`;
+  return z.array(item).max(LIMITS.seatsPerGame * each, limit);
+}
 
 export const errorBody = z.object({ code: z.string(), message: z.string() });
 export type ErrorBody = z.infer<typeof errorBody>;

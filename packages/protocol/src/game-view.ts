@@ -14,6 +14,7 @@ import {
 } from '@homepoker/core';
 import { z } from 'zod';
 import { amount, instant, version } from './fields.ts';
+import { tournamentPlay, tournamentSetup } from './tournament.ts';
 
 const text = z.string();
 
@@ -30,6 +31,7 @@ const setup = z.object({
   chipSet: z.array(z.object({ colour: z.enum(CHIP_COLOURS), value: z.int() })).readonly(),
   plan: z.enum(PLANS),
   bankerSeatId: text.nullable(),
+  tournament: tournamentSetup.optional(),
 });
 
 const gameHead = setup.extend({
@@ -82,6 +84,7 @@ const transfer = z.object({
 
 /** The allow-list of what anyone in a game may see of it. */
 const game = gameHead.extend({
+  play: tournamentPlay.optional(),
   seats: z.array(seat).readonly(),
   entries: z.array(entry).readonly(),
   transfers: z.array(transfer).readonly(),

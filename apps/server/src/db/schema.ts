@@ -31,7 +31,9 @@ export interface Schema {
   members: { tableId: string; userId: string; joinedAt: number };
   guests: { id: string; tableId: string | null; name: string; createdAt: number };
 
-  games: Omit<Game, 'seats' | 'entries' | 'transfers' | 'chipSet'> & { version: number };
+  games: Omit<Game, 'seats' | 'entries' | 'transfers' | 'chipSet' | 'tournament' | 'play'> & {
+    version: number;
+  };
   chipKinds: InGame & ChipKind;
   gameInvites: { gameId: string; code: string };
   seats: InGame & { id: string; userId: string | null; guestId: string | null; rsvp: Rsvp };

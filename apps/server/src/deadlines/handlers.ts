@@ -1,7 +1,8 @@
 import type { Services } from '../services.ts';
+import { BLINDS_UP, blindsDeadline } from '../tournaments/blinds-up.ts';
 import type { DeadlineHandler } from './deadlines.ts';
 
 /** What happens at each kind of deadline. */
-export function deadlineHandlers(_services: Services): Record<string, DeadlineHandler> {
-  return {};
+export function deadlineHandlers(services: Services): Record<string, DeadlineHandler> {
+  return { [BLINDS_UP]: blindsDeadline(services) };
 }

@@ -1,7 +1,8 @@
 import { followResults } from '../stats/follower.ts';
+import { blindsFollower } from '../tournaments/blinds-up.ts';
 import type { GameFollower } from './store.ts';
 
 /** What other features keep in step with games. */
-export function gameFollowers(_now: () => number): GameFollower[] {
-  return [followResults];
+export function gameFollowers(now: () => number): GameFollower[] {
+  return [followResults, blindsFollower(now)];
 }

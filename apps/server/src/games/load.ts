@@ -1,6 +1,7 @@
 import type { Entry, Seat } from '@homepoker/core';
 import type { Sql } from '../db/database.ts';
 import type { Schema } from '../db/schema.ts';
+import { loadTournament } from '../tournaments/load.ts';
 import type { StoredGame } from './stored-game.ts';
 
 /** Names live with the user or guest, so that a new name shows in every game. */
@@ -72,6 +73,7 @@ export async function loadGame(
     applied: Object.fromEntries(marks.map(({ outbox, seq }) => [outbox, seq])),
     game: {
       ...head,
+      ...(await loadTournament(sql, head)),
       chipSet,
       seats,
       entries: entries.map(({ gameId: _, position: __, version: ___, ...entry }) => ({

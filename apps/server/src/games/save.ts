@@ -2,6 +2,7 @@ import type { Game } from '@homepoker/core';
 import { sql as raw } from 'kysely';
 import type { Sql } from '../db/database.ts';
 import type { Schema } from '../db/schema.ts';
+import { saveTournament } from '../tournaments/save.ts';
 
 // Well under either database's limit on bound values.
 const ROWS_PER_STATEMENT = 500;
@@ -74,7 +75,16 @@ export async function saveGame(
   after: Game,
   version: number,
 ): Promise<void> {
-  const { id: gameId, seats, entries, transfers, chipSet: _, ...head } = after;
+  const {
+    id: gameId,
+    seats,
+    entries,
+    transfers,
+    chipSet: _,
+    tournament: _setup,
+    play: _play,
+    ...head
+  } = after;
   await (before
     ? sql
         .updateTable('games')
@@ -103,6 +113,7 @@ export async function saveGame(
   }));
   await insertSharers(sql, before, after);
   await replaceChipSet(sql, before, after);
+  await saveTournament(sql, before, after);
   await upsertChanged(sql, 'transfers', transferChange, (transfer) => ({
     ...transfer,
     manual: transfer.manual ? (1 as const) : (0 as const),

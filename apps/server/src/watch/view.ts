@@ -1,4 +1,4 @@
-import type { Entry, Game, Seat, Transfer } from '@homepoker/core';
+import type { Entry, Game, Seat, TournamentPlay, Transfer } from '@homepoker/core';
 import { digest } from '../secrets.ts';
 
 /** Stands in for an account's, seat's or game's id. It is stable under one link and no other. */
@@ -34,6 +34,21 @@ function watchedTransfer(transfer: Transfer, alias: Alias): Transfer {
     manual: transfer.manual,
     paidSoFar: transfer.paidSoFar,
     paidAt: transfer.paidAt,
+  };
+}
+
+function watchedPlay({ clock, entryClosed, draw }: TournamentPlay, alias: Alias): TournamentPlay {
+  return {
+    clock,
+    entryClosed,
+    draw: draw && {
+      chairsPerTable: draw.chairsPerTable,
+      chairs: draw.chairs.map(({ seatId, table, chair }) => ({
+        seatId: alias(seatId),
+        table,
+        chair,
+      })),
+    },
   };
 }
 
@@ -74,6 +89,8 @@ export function watchedGame(game: Game, code: string): Game {
     plan: game.plan,
     bankerSeatId: game.bankerSeatId && alias(game.bankerSeatId),
     box: game.box,
+    tournament: game.tournament,
+    play: game.play && watchedPlay(game.play, alias),
     timeZone: game.timeZone,
     scheduledAt: game.scheduledAt,
     createdAt: game.createdAt,

@@ -2,10 +2,13 @@ import { type AdjustAction, adjustingRules } from '../ledger/adjusting.ts';
 import { type BoxAction, boxRules } from '../ledger/box.ts';
 import { type LedgerAction, ledgerRules } from '../ledger/recording.ts';
 import { type UndoAction, undoRules } from '../ledger/undo.ts';
-import { type Refusal, refuse } from '../refusal.ts';
+import { isRefusal, type Refusal, refuse } from '../refusal.ts';
 import { type OutlayAction, outlayRules } from '../settlement/outlays.ts';
 import { type PayingAction, payingRules } from '../settlement/paying.ts';
 import { type SettlingAction, settlingRules } from '../settlement/settling.ts';
+import { tournamentAftermath } from '../tournament/aftermath.ts';
+import { type DirectingAction, directingRules } from '../tournament/directing.ts';
+import { type PlayingAction, playingRules } from '../tournament/playing.ts';
 import type { Game } from './game.ts';
 import { type CreateGame, createGame, type LifecycleAction, lifecycleRules } from './lifecycle.ts';
 import type { Rule, Rules, Tap } from './rule.ts';
@@ -20,6 +23,8 @@ type GameAction =
   | AdjustAction
   | UndoAction
   | OutlayAction
+  | PlayingAction
+  | DirectingAction
   | SettlingAction
   | PayingAction;
 export type Action = CreateGame | GameAction;
@@ -32,6 +37,8 @@ const RULES: Rules<GameAction> = {
   ...adjustingRules,
   ...undoRules,
   ...outlayRules,
+  ...playingRules,
+  ...directingRules,
   ...settlingRules,
   ...payingRules,
 };
@@ -53,5 +60,7 @@ export function decide(game: Game | null, action: Action, tap: Tap): Game | Refu
   if (rule.types && !rule.types.includes(game.type)) {
     return refuse('notAllowed', 'That is not part of this kind of game.');
   }
-  return rule.apply(game, action, tap);
+  const after = rule.apply(game, action, tap);
+  const hasChanged = !isRefusal(after) && after !== game;
+  return hasChanged && game.tournament ? tournamentAftermath(game, after, tap) : after;
 }

@@ -1,5 +1,6 @@
 import type { Entry } from '../ledger/entry.ts';
 import type { Transfer } from '../settlement/transfer.ts';
+import type { TournamentPlay } from '../tournament/tournament.ts';
 import type { GameSetup } from './setup.ts';
 import type { GameStatus } from './status.ts';
 
@@ -29,6 +30,8 @@ export interface Game extends GameSetup {
   readonly endedAt: number | null;
   /** Whether a Diwali box held cash, or was on paper and so leaves its results to be paid. */
   readonly box: (typeof BOXES)[number];
+  /** Only in a tournament that has started. */
+  readonly play?: TournamentPlay;
   /** In seat order, which breaks every tie. */
   readonly seats: readonly Seat[];
   /** The log, oldest first. It only grows. */

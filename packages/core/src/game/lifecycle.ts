@@ -2,6 +2,7 @@ import { chipSetupFault } from '../ledger/chips.ts';
 import { buyPlayersIn } from '../ledger/recording.ts';
 import { amountFault, positiveAmountFault } from '../money/check.ts';
 import { isRefusal, type Refusal, refuse } from '../refusal.ts';
+import { tournamentFault } from '../tournament/setup-faults.ts';
 import type { Game } from './game.ts';
 import type { Rules, Tap } from './rule.ts';
 import { type Player, seatPlayers } from './seating.ts';
@@ -28,15 +29,23 @@ export function buyInFault({
   return (type === 'diwali' ? amountFault : positiveAmountFault)(buyIn, currency);
 }
 
-function setupFault(setup: GameSetup): Refusal | null {
+function setupFault(setup: GameSetup, locale: string): Refusal | null {
   if (setup.type !== 'cash' && setup.chipsPerBuyIn !== null) {
     return refuse('invalid', 'Only a cash game has a chip value.');
   }
-  return buyInFault(setup) ?? chipSetupFault(setup);
+  const { type, tournament } = setup;
+  if ((type === 'tournament') !== (tournament !== undefined)) {
+    return refuse('invalid', 'A tournament, and no other game, has blinds and prizes.');
+  }
+  return (
+    buyInFault(setup) ??
+    chipSetupFault(setup) ??
+    (tournament ? tournamentFault(tournament, setup, locale) : null)
+  );
 }
 
 export function createGame({ setup, hostName }: CreateGame, tap: Tap): Game | Refusal {
-  const fault = setupFault(setup);
+  const fault = setupFault(setup, tap.locale);
   if (fault) return fault;
   const game: Game = {
     ...setup,

@@ -1,8 +1,9 @@
 import type { ChipSetup } from '../ledger/chips.ts';
 import type { Amount } from '../money/amount.ts';
 import type { PlanSetup } from '../settlement/transfer.ts';
+import type { TournamentSetup } from '../tournament/setup.ts';
 
-export const GAME_TYPES = ['cash', 'diwali'] as const;
+export const GAME_TYPES = ['cash', 'tournament', 'diwali'] as const;
 export const GAME_MODES = ['ledger'] as const;
 
 export type GameType = (typeof GAME_TYPES)[number];
@@ -19,6 +20,8 @@ export interface GameSetup extends ChipSetup, PlanSetup {
   readonly buyIn: Amount;
   readonly scheduledAt: number | null;
   readonly timeZone: string;
+  /** Only in a tournament. */
+  readonly tournament?: TournamentSetup;
 }
 
 /** What a first game has without being asked. */
@@ -47,5 +50,6 @@ export function setupOf(game: GameSetup): GameSetup {
     chipSet: game.chipSet,
     plan: game.plan,
     bankerSeatId: game.bankerSeatId,
+    ...(game.tournament && { tournament: game.tournament }),
   };
 }

@@ -1,11 +1,12 @@
 import type { Game, Seat } from '../game/game.ts';
-import { type Amount, minus, sum } from '../money/amount.ts';
+import { type Amount, minus, plus, sum } from '../money/amount.ts';
+import { standingsOf } from '../tournament/standings.ts';
 import { type Account, countsInResult, emptyAccount, post } from './account.ts';
 import { chipRateOf, chipRounding } from './chips.ts';
 
 /** Money out that is worked out from the entries, not entered. */
 export interface Extra {
-  readonly kind: 'chipRounding';
+  readonly kind: 'chipRounding' | 'prize' | 'bounties';
   readonly amount: Amount;
 }
 
@@ -41,10 +42,27 @@ function accountsBySeat(game: Game): Accounts {
     accounts.set(entry.seatId, account);
     post(account, entry);
   }
+  for (const { seatId, place } of game.tournament ? standingsOf(game).players.values() : []) {
+    const account = accounts.get(seatId);
+    if (account) account.playing = place === null;
+  }
   return accounts;
 }
 
+function winningsBySeat(game: Game): ReadonlyMap<string, readonly Extra[]> {
+  return new Map(
+    [...standingsOf(game).players].map(([seatId, { prize, bountiesWon, ownBounty }]) => {
+      const winnings: Extra[] = [
+        { kind: 'prize', amount: prize },
+        { kind: 'bounties', amount: plus(bountiesWon, ownBounty) },
+      ];
+      return [seatId, winnings.filter(({ amount }) => amount > 0)];
+    }),
+  );
+}
+
 function extrasBySeat(game: Game, accounts: Accounts): ReadonlyMap<string, readonly Extra[]> {
+  if (game.tournament) return winningsBySeat(game);
   const rate = chipRateOf(game);
   if (!rate) return new Map();
   const cashOuts = [...accounts.values()].flatMap((account) => account.cashOuts);

@@ -3,7 +3,8 @@ import type { Amount } from '../money/amount.ts';
 
 /**
  * What each kind does. Money `in` and `out` makes a player's result; money `aside` changes only
- * what they owe; an `event` is there to be seen, and cannot be undone.
+ * what they owe; a tournament's `play` decides its winnings; an `event` is there to be seen, and
+ * cannot be undone.
  */
 const FLOWS = {
   buyin: 'in',
@@ -14,6 +15,14 @@ const FLOWS = {
   partCashout: 'out',
   /** Added to a cash-out to balance the books. The only amount that can be negative. */
   adjustment: 'out',
+  reentry: 'in',
+  addon: 'in',
+  /** Those in one group went out on one hand. */
+  bustout: 'play',
+  /** The seat's share for knocking out the target. */
+  bounty: 'play',
+  /** The seat's share of the prizes that were left. */
+  deal: 'play',
   boxIn: 'in',
   boxOut: 'out',
   /** The seat handed money to the target. */
@@ -38,7 +47,7 @@ export interface Entry {
   readonly kind: EntryKind;
   readonly amount: Amount;
   readonly multiplier: RebuyMultiplier | null;
-  /** The chips that a cash-out was counted in. */
+  /** The chips that a cash-out was counted in, a top-up bought, or a bust-out began with. */
   readonly chips: number | null;
   /** The cash-out that this one corrects. */
   readonly replacesId: string | null;

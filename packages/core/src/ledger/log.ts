@@ -17,7 +17,8 @@ const LOG_FULL = refuse(
 
 function entryAmountFault(entry: Entry, currency: string): Refusal | null {
   const { kind, amount } = entry;
-  if (kind === 'cashout' || flowOf(entry) === 'event') return amountFault(amount, currency);
+  const mayBeZero = kind === 'cashout' || ['play', 'event'].includes(flowOf(entry));
+  if (mayBeZero) return amountFault(amount, currency);
   return positiveAmountFault(kind === 'adjustment' ? magnitude(amount) : amount, currency);
 }
 

@@ -1,5 +1,7 @@
 import { decide, endGameAsShown, isRefusal, PLAIN_SETUP, toAmount } from '../index.ts';
 
+export * from './tournament.ts';
+
 export const SEED = 20_270_106;
 
 /** Whole units to hundredths, for readable examples. */

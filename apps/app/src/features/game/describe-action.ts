@@ -55,6 +55,34 @@ export function describeAction(action: Action, game: Game | null): string {
       return 'Change the chips';
     case 'adjust':
       return `Adjust cash-outs: ${action.adjustments.map(({ seatId, amount }) => `${who(seatId)} ${figure(amount)}`).join(', ')}`;
+    case 'bustOut':
+      return action.out
+        .map(({ seatId, winnerIds }) =>
+          winnerIds.length > 0
+            ? `${winnerIds.map(who).join(' and ')} knocked out ${who(seatId)}`
+            : `Bust out ${who(seatId)}`,
+        )
+        .join(', ');
+    case 'reenter':
+      return `Re-entry for ${who(action.seatId)}`;
+    case 'topUp':
+      return `${action.kind === 'rebuy' ? 'Rebuy' : 'Add-on'} for ${who(action.seatId)}`;
+    case 'deal':
+      return `Deal: ${action.shares.map(({ seatId, amount }) => `${who(seatId)} ${figure(amount)}`).join(', ')}`;
+    case 'pauseClock':
+      return `Pause the clock in level ${action.position.level}`;
+    case 'resumeClock':
+      return 'Resume the clock';
+    case 'moveClock':
+      return `Set the clock in level ${action.position.level}`;
+    case 'closeEntry':
+      return action.closed ? 'Close entry' : 'Open entry again';
+    case 'drawSeats':
+      return 'Draw seats';
+    case 'moveSeats':
+      return `Move ${action.chairs.map(({ seatId, table }) => `${who(seatId)} to table ${table}`).join(', ')}`;
+    case 'setTournament':
+      return 'Change the blinds or prizes';
     case 'boxIn':
       return `Put-in of ${figure(action.amount)} for ${who(action.seatId)}`;
     case 'boxOut':

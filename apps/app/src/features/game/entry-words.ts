@@ -20,6 +20,19 @@ export function entryWords(entry: Entry, { nameOf }: Naming): EntryWords {
       return says(`${name} bought in`);
     case 'rebuy':
       return says(`${name} rebought`);
+    case 'reentry':
+      return says(`${name} re-entered`);
+    case 'addon':
+      return says(`${name} added on`);
+    case 'bustout':
+      return { words: `${name} went out`, amount: null };
+    case 'bounty':
+      return {
+        words: `${name} knocked out ${target}`,
+        amount: entry.amount === 0 ? null : entry.amount,
+      };
+    case 'deal':
+      return says(`${name}'s share of the deal:`);
     case 'cashout':
       return says(`${name} cashed out`);
     case 'partCashout':
@@ -52,6 +65,15 @@ export function groupWords(entry: Entry, naming: Naming): EntryWords {
   }
   if (first.kind === 'payment') {
     return says(`${count(group.length, 'player')} paid ${naming.nameOf(first.targetSeatId ?? '')}`);
+  }
+  if (first.kind === 'deal') return says(`${group.length} players made a deal for`);
+  if (first.kind === 'bustout') {
+    const named = (kind: Entry['kind']): string =>
+      [...new Set(group.filter((each) => each.kind === kind).map(({ seatId }) => seatId))]
+        .map(naming.nameOf)
+        .join(' and ');
+    const [winners, out] = [named('bounty'), named('bustout')];
+    return { words: winners ? `${winners} knocked out ${out}` : `${out} went out`, amount: null };
   }
   return entryWords(first, naming);
 }

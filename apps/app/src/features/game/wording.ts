@@ -2,7 +2,11 @@ import type { Game, GameType, Plan, Rsvp } from '@homepoker/core';
 import { money } from '@/ui/money';
 import { formatDuration } from '@/ui/time';
 
-export const TYPE_NAMES: Record<GameType, string> = { cash: 'Cash', diwali: 'Diwali' };
+export const TYPE_NAMES: Record<GameType, string> = {
+  cash: 'Cash',
+  tournament: 'Tournament',
+  diwali: 'Diwali',
+};
 
 export const PLAN_NAMES: Record<Plan, string> = {
   standard: 'Standard',
@@ -17,8 +21,11 @@ export const RSVP_NAMES: Record<Rsvp, string> = {
   invited: 'Invited',
 };
 
-export function describeStakes({ type, buyIn, currency }: Game): string {
+export function describeStakes({ type, buyIn, currency, tournament }: Game): string {
   if (type === 'diwali') return 'Diwali box';
+  if (tournament?.bounty) {
+    return `${money(buyIn, currency)} entry · ${money(tournament.bounty, currency)} bounty`;
+  }
   return `${TYPE_NAMES[type]} · ${money(buyIn, currency)} buy-in`;
 }
 

@@ -81,7 +81,10 @@ export function NewGameScreen(): ReactElement {
       <Column gap="xl">
         <Segmented
           label="Type of game"
-          options={GAME_TYPES.map((value) => ({ value, label: TYPE_NAMES[value] }))}
+          options={GAME_TYPES.filter((value) => value !== 'tournament').map((value) => ({
+            value,
+            label: TYPE_NAMES[value],
+          }))}
           value={type}
           onChange={(next) => choose({ tableId, type: next })}
         />
