@@ -1,6 +1,4 @@
-import { LIMITS } from '@homepoker/core';
-import Fastify, { type FastifyInstance } from 'fastify';
-import { serializerCompiler, validatorCompiler } from 'fastify-type-provider-zod';
+import type { FastifyInstance } from 'fastify';
 import { accountRoutes } from './accounts/routes.ts';
 import { Database } from './db/database.ts';
 import { deadlineHandlers } from './deadlines/handlers.ts';
@@ -9,14 +7,16 @@ import { gameFollowers } from './games/followers.ts';
 import { gameRoutes } from './games/routes.ts';
 import { GameStore } from './games/store.ts';
 import { homeRoutes } from './home/routes.ts';
-import { handleError } from './http/errors.ts';
+import { startHousekeeping } from './housekeeping.ts';
+import { createApp } from './http/app.ts';
 import { addGuards } from './http/guards.ts';
+import type { LogStream } from './http/logs.ts';
 import { describeApi } from './http/openapi.ts';
 import { addRoutes } from './http/routes.ts';
 import { serveWebApp } from './http/web-app.ts';
 import { inviteRoutes } from './invites/routes.ts';
 import { Hub } from './live/hub.ts';
-import { serveSockets } from './live/sockets.ts';
+import { serveSockets, type SocketLimits } from './live/sockets.ts';
 import type { Services } from './services.ts';
 import type { Settings } from './settings.ts';
 import { tableRoutes } from './tables/routes.ts';
@@ -34,6 +34,8 @@ import { dealerRoutes } from './dealer/routes.ts';
 
 export interface ServerOptions {
   readonly webDir?: string;
+  readonly logStream?: LogStream;
+  readonly socketLimits?: SocketLimits;
   readonly now?: () => number;
   readonly linkOrigin?: () => string | null;
   readonly pushSender?: PushSender;
@@ -51,7 +53,7 @@ export async function buildServer(
   settings: Settings,
   options: ServerOptions = {},
 ): Promise<Server> {
-  const app = Fastify({ bodyLimit: LIMITS.requestBytes, logger: { level: 'warn' } });
+  const app = createApp(settings, options.logStream);
   const logError = (error: unknown): void => app.log.error({ err: error });
   const database = await Database.open(settings, logError);
   const now = options.now ?? Date.now;
@@ -65,19 +67,18 @@ export async function buildServer(
   const hub = new Hub(services, logError);
   const deadlines = new DeadlineSweeper(services, deadlineHandlers(services), logError);
   const pushes = new PushDispatcher(database, options.pushSender ?? byChannel({}), logError);
+  const stopHousekeeping = startHousekeeping(services, logError);
   app.addHook('onClose', async () => {
+    await stopHousekeeping();
     await deadlines.stop();
     await pushes.stop();
     await hub.idle();
     await database.close();
   });
 
-  app.setValidatorCompiler(validatorCompiler);
-  app.setSerializerCompiler(serializerCompiler);
-  app.setErrorHandler(handleError);
   await addGuards(app, settings);
   await describeApi(app);
-  await serveSockets(app, hub);
+  await serveSockets(app, services, hub, options.socketLimits);
   addRoutes(app, services, {
     ...accountRoutes(services),
     ...homeRoutes(services),
@@ -93,7 +94,8 @@ export async function buildServer(
     ...importRoutes(services),
     ...dealerRoutes(services),
     async 'GET /healthz'() {
-      await database.read((sql) => sql.selectFrom('users').select('id').limit(1).execute());
+      // As a write, so that it meets the faults that a write would.
+      await database.write(({ sql }) => sql.selectFrom('users').select('id').limit(1).execute());
       return { ok: true };
     },
   });

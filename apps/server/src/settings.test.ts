@@ -7,6 +7,7 @@ test('the defaults serve this computer only, with no test sign-in', () => {
     host: '127.0.0.1',
     authTest: false,
     databaseUrl: null,
+    trustedProxies: null,
   });
 });
 
@@ -16,6 +17,9 @@ test.each([
   [{ DATABASE_URL: 'mysql://db' }, /DATABASE_URL: Expected a postgres/],
   [{ PUBLIC_URL: 'poker.example.com' }, /PUBLIC_URL/],
   [{ PUBLIC_URL: 'https://example.com/poker' }, /PUBLIC_URL/],
+  [{ TRUST_PROXY: 'true' }, /TRUST_PROXY: Expected your proxies/],
+  [{ TRUST_PROXY: '0.0.0.0/0' }, /TRUST_PROXY/],
+  [{ LOG_LEVEL: 'loud' }, /LOG_LEVEL/],
   [{ AUTH_TEST: '1', HOST: '0.0.0.0' }, /loopback/],
   [{ AUTH_TEST: '1', PUBLIC_URL: 'https://poker.example.com' }, /no PUBLIC_URL/],
 ])('%j is refused', (env, reason) => {

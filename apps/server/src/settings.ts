@@ -4,6 +4,10 @@ import { z } from 'zod';
 
 const LOOPBACK = /^(localhost|127(\.\d{1,3}){3}|::1)$/;
 
+const proxy = z
+  .union([z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6()])
+  .refine((range) => !range.endsWith('/0'));
+
 const environment = z
   .object({
     PORT: z.coerce.number('Expected a port number').int().min(0).max(65_535).default(8080),
@@ -19,6 +23,15 @@ const environment = z
       .regex(/^https?:\/\/[^/?#@\s]+\/?$/, 'Expected an address such as https://poker.example.com')
       .pipe(z.url())
       .optional(),
+    TRUST_PROXY: z
+      .string()
+      .transform((list) => list.split(',').map((item) => item.trim()))
+      .refine(
+        (items) => items.every((item) => proxy.safeParse(item).success),
+        "Expected your proxies' addresses or ranges, such as 127.0.0.1,10.0.0.0/8",
+      )
+      .optional(),
+    LOG_LEVEL: z.enum(['error', 'warn', 'info'], 'Expected error, warn or info').default('warn'),
     AUTH_TEST: z.enum(['0', '1'], 'Expected 1 or 0').default('0'),
   })
   .refine((env) => env.AUTH_TEST === '0' || (LOOPBACK.test(env.HOST) && !env.PUBLIC_URL), {
@@ -32,6 +45,9 @@ export interface Settings {
   readonly dataDir: string;
   readonly databaseUrl: string | null;
   readonly publicOrigin: string | null;
+  /** Only these may say whom a request is from. */
+  readonly trustedProxies: string[] | null;
+  readonly logLevel: 'error' | 'warn' | 'info';
   readonly authTest: boolean;
 }
 
@@ -50,6 +66,8 @@ export function readSettings(env: NodeJS.ProcessEnv): Settings {
     dataDir: DATA_DIR,
     databaseUrl: DATABASE_URL ?? null,
     publicOrigin: PUBLIC_URL ? new URL(PUBLIC_URL).origin : null,
+    trustedProxies: parsed.data.TRUST_PROXY ?? null,
+    logLevel: parsed.data.LOG_LEVEL,
     authTest: AUTH_TEST === '1',
   };
 }

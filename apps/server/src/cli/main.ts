@@ -9,7 +9,10 @@ Settings, read from the environment:
   DATA_DIR      folder for the SQLite database (your user data folder)
   DATABASE_URL  a postgres:// URL, to use PostgreSQL instead
   PUBLIC_URL    the address that people reach the server at
+  TRUST_PROXY   addresses of the proxies whose X-Forwarded-For is believed
+  LOG_LEVEL     error, warn or info, which logs every request (warn)
   AUTH_TEST     1 to sign in with test names; loopback only`;
+const DATA_HELP = '\nIt finds the data by DATA_DIR or DATABASE_URL, as the server does.';
 
 const program = new Command('homepoker')
   .description('A scorekeeper for poker among friends.')
@@ -28,6 +31,23 @@ program
   .description('play recorded Hold’em hands, and print their stacks and options as JSON')
   .argument('<file>', 'one hand a line, as JSON with the field names of the PHH standard')
   .action(async (file: string) => (await import('./replay.ts')).replay(file));
+
+program
+  .command('backup')
+  .description('copy all data to one file, even while servers are running')
+  .argument('<file>', 'the file to make')
+  .addHelpText('after', DATA_HELP)
+  .action(async (file: string) => (await import('./backup.ts')).backupCommand(file));
+
+program
+  .command('restore')
+  .description('load a backup into SQLite or PostgreSQL, with the servers stopped')
+  .argument('<file>', 'a backup, from either database')
+  .option('--replace', 'replace data that is already there, keeping a copy of it')
+  .addHelpText('after', DATA_HELP)
+  .action(async (file: string, options: { replace?: boolean }) =>
+    (await import('./restore.ts')).restoreCommand(file, options),
+  );
 
 try {
   await program.parseAsync();

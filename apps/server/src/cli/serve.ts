@@ -2,11 +2,17 @@ import { existsSync } from 'node:fs';
 import type { AddressInfo } from 'node:net';
 import { networkInterfaces } from 'node:os';
 import { fileURLToPath } from 'node:url';
+import type { FastifyInstance } from 'fastify';
 import { renderUnicodeCompact } from 'uqr';
+import { lockDataFolder } from '../db/folder-lock.ts';
+import { drain } from '../http/shutdown.ts';
 import { buildServer } from '../server.ts';
 import { readSettings, type Settings, StartupError } from '../settings.ts';
+import { explainAs } from './explain.ts';
 
 const WEB_DIR = fileURLToPath(new URL('../../../app/dist/web', import.meta.url));
+
+const cannotStart = explainAs('Home Poker could not start');
 
 function lanAddress(): string {
   const addresses = Object.values(networkInterfaces())
@@ -19,32 +25,44 @@ function lanAddress(): string {
   return address;
 }
 
-function explain(error: unknown, { host, port }: Settings): StartupError {
-  const { code, message } = error as NodeJS.ErrnoException;
-  return new StartupError(
-    code === 'EADDRINUSE'
-      ? `Port ${port} is in use on ${host}. Stop what is using it, or set PORT to another.`
-      : `Home Poker could not start: ${message || code}`,
-  );
+function cannotListen({ host, port }: Settings): (error: unknown) => never {
+  const reasons: Record<string, string> = {
+    EADDRINUSE: `Port ${port} is in use on ${host}. Stop what is using it, or set PORT to another.`,
+    EACCES: `This user may not listen on port ${port}. Set PORT to 1024 or above.`,
+    EADDRNOTAVAIL: `${host} is not an address of this computer. Check HOST.`,
+  };
+  return (error) => {
+    const reason = reasons[(error as NodeJS.ErrnoException).code ?? ''];
+    return cannotStart(reason ? new StartupError(reason) : error);
+  };
+}
+
+async function open(settings: Settings, linkOrigin: () => string | null): Promise<FastifyInstance> {
+  const unlock = settings.databaseUrl ? null : lockDataFolder(settings.dataDir);
+  const { app } = await buildServer(settings, { webDir: WEB_DIR, linkOrigin });
+  process.on('exit', () => unlock?.());
+  return app;
 }
 
 export async function serve({ lan }: { lan?: boolean }): Promise<void> {
   const settings = readSettings({ ...process.env, ...(lan && { HOST: '0.0.0.0' }) });
   if (!existsSync(WEB_DIR)) throw new StartupError('The web app is not built. Run: npm run build');
   const lanHost = lan ? lanAddress() : null;
-  const fail = (error: unknown): never => {
-    throw explain(error, settings);
-  };
+  // A log on a full disk must not take the server down with it.
+  process.stderr.on('error', () => undefined);
 
   let linkOrigin = settings.publicOrigin;
-  const { app } = await buildServer(settings, {
-    webDir: WEB_DIR,
-    linkOrigin: () => linkOrigin,
-  }).catch(fail);
-  const address = await app.listen({ host: settings.host, port: settings.port }).catch(fail);
+  const app = await open(settings, () => linkOrigin).catch(cannotStart);
+  const address = await app
+    .listen({ host: settings.host, port: settings.port })
+    .catch(cannotListen(settings));
   if (lanHost) linkOrigin ??= `http://${lanHost}:${(app.server.address() as AddressInfo).port}`;
-  for (const signal of ['SIGINT', 'SIGTERM']) process.on(signal, () => void app.close());
+  let stopping: Promise<void> | null = null;
+  for (const signal of ['SIGINT', 'SIGTERM'])
+    process.on(signal, () => void (stopping ??= drain(app)));
 
+  if (settings.publicOrigin?.startsWith('https:') && !settings.trustedProxies)
+    app.log.warn('TRUST_PROXY is not set, so everyone behind the proxy shares one rate limit');
   console.log(`Home Poker is running at ${linkOrigin ?? address}`);
   console.log(
     settings.databaseUrl ? 'Its data is in PostgreSQL.' : `Its data is in ${settings.dataDir}`,

@@ -1,5 +1,6 @@
 import type { Game } from '@homepoker/core';
 import type { GameUpdate } from '@homepoker/protocol';
+import { inSameEra } from '../db/eras.ts';
 
 export interface StoredGame {
   readonly game: Game;
@@ -10,11 +11,12 @@ export interface StoredGame {
   readonly applied: Readonly<Record<string, number>>;
 }
 
-/** The whole game, less the entries that a holder of version `since` already has. */
+/** The whole game, less the entries that a holder of version `held` already has. */
 export function updateSince(
   { game, version, entryVersions, applied }: StoredGame,
-  since: number,
+  held: number,
 ): GameUpdate {
+  const since = inSameEra(held, version) ? held : 0;
   const entries = game.entries.filter(
     (_, position) => (entryVersions[position] ?? version) > since,
   );

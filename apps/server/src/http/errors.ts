@@ -1,6 +1,7 @@
-import { LIMITS, type Refusal, type RefusalCode } from '@homepoker/core';
+import type { Refusal, RefusalCode } from '@homepoker/core';
 import type { ErrorBody } from '@homepoker/protocol';
 import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
+import { describeStorageFault } from '../db/faults.ts';
 
 const STATUS: Partial<Record<RefusalCode, number>> = {
   invalid: 400,
@@ -16,23 +17,27 @@ export function sendRefusal(reply: FastifyReply, { code, message }: Refusal): Fa
   return reply.code(STATUS[code] ?? 409).send({ code, message });
 }
 
-function describe(error: FastifyError, status: number): ErrorBody {
-  if (status >= 500) {
-    return { code: 'serverError', message: 'The server could not finish this. Try again.' };
-  }
-  if (status === 413) {
-    return { code: 'limit', message: `A request can be at most ${LIMITS.requestBytes / 1000} kB.` };
-  }
-  return { code: status === 429 ? 'limit' : 'invalid', message: error.message.slice(0, 500) };
-}
-
-export function handleError(
-  error: FastifyError,
-  request: FastifyRequest,
-  reply: FastifyReply,
-): void {
+function answerTo(error: FastifyError, { routeOptions }: FastifyRequest): [number, ErrorBody] {
+  const storageFault = describeStorageFault(error);
+  if (storageFault) return [503, { code: 'unavailable', message: storageFault }];
   const status = error.statusCode ?? 500;
   if (status >= 500)
-    request.log.error({ err: error, route: request.routeOptions.url }, 'request failed');
-  void reply.code(status).send(describe(error, status));
+    return [
+      status,
+      { code: 'serverError', message: 'The server could not finish this. Try again.' },
+    ];
+  if (status === 413) {
+    const message = `A request can be at most ${routeOptions.bodyLimit / 1000} kB.`;
+    return [status, { code: 'limit', message }];
+  }
+  return [
+    status,
+    { code: status === 429 ? 'limit' : 'invalid', message: error.message.slice(0, 500) },
+  ];
+}
+
+export function handleError(error: FastifyError, req: FastifyRequest, reply: FastifyReply): void {
+  const [status, body] = answerTo(error, req);
+  if (status >= 500) req.log.error({ err: error, req }, 'request failed');
+  void reply.code(status).send(body);
 }

@@ -2,7 +2,7 @@
 import { normalizeIP } from '@fastify/rate-limit';
 import { isRefusal } from '@homepoker/core';
 import type { RateLimit } from '@homepoker/protocol';
-import type { FastifyReply } from 'fastify';
+import type { FastifyReply, FastifyRequest } from 'fastify';
 import { digest } from '../secrets.ts';
 import type { Services } from '../services.ts';
 
@@ -18,6 +18,11 @@ type Store = Pick<Services, 'database' | 'now'>;
 
 /** The most calls allowed, by the hash of whose allowance it is. */
 type Allowances = ReadonlyMap<string, number>;
+
+/** An IPv6 household counts as one address. A connection that has already closed has none. */
+export function addressOf({ ip }: FastifyRequest): string {
+  return normalizeIP(ip ?? '');
+}
 
 function allowancesOf(limit: RateLimit, address: string, userId?: string): Allowances {
   const allowances = new Map([[digest(`${limit.name} from ${address}`), limit.perAddress]]);
@@ -93,8 +98,8 @@ export async function limitCalls(
   reply: FastifyReply,
   call: () => Promise<unknown>,
 ): Promise<unknown> {
-  const { ip, caller, log } = reply.request;
-  const allowances = allowancesOf(limit, normalizeIP(ip), caller?.userId);
+  const { caller, log } = reply.request;
+  const allowances = allowancesOf(limit, addressOf(reply.request), caller?.userId);
   const waitMs = await spend(store, allowances, limit.minutes);
   if (waitMs > 0) {
     reply.header('retry-after', Math.ceil(waitMs / 1000));

@@ -1,0 +1,16 @@
+// A device never takes a lower version than it holds, so a restore moves every version into a new
+// era, above all that came before. What a device holds from another era is no base to build on.
+const VERSIONS_PER_ERA = 1_000_000;
+
+function eraOf(version: number): number {
+  return Math.floor(version / VERSIONS_PER_ERA);
+}
+
+export function inSameEra(one: number, other: number): boolean {
+  return eraOf(one) === eraOf(other);
+}
+
+/** Eras count seconds, since a backup cannot know how far versions rose after it was made. */
+export function startOfNewEra(now: number, highestKnownVersion: number): number {
+  return Math.max(Math.floor(now / 1000), eraOf(highestKnownVersion) + 1) * VERSIONS_PER_ERA;
+}
