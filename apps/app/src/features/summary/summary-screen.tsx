@@ -9,6 +9,7 @@ import { describeLength } from '@/features/game/wording';
 import { PaymentRow, paymentWords, viewersFirst } from '@/features/settle/payment-row';
 import { NoPayments } from '@/features/settle/proposal';
 import { Results } from '@/features/settle/results';
+import { ShareResults } from '@/features/share/share-sheet';
 import { AppScreen } from '@/features/shell/app-screen';
 import { goHome } from '@/features/shell/navigation';
 import { PendingMark } from '@/features/shell/sync-status';
@@ -100,7 +101,12 @@ export function SummaryScreen(): ReactElement {
         </>
       }
       aside={<Results />}
-      footer={<Button kind="gold" label="Done" onPress={goHome} />}
+      footer={
+        <Row>
+          <ShareResults />
+          <Button grow kind="gold" label="Done" onPress={goHome} />
+        </Row>
+      }
     >
       <Headline />
       {game.transfers.length === 0 ? (
