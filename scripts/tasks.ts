@@ -65,6 +65,7 @@ const TASKS: Record<string, (args: string[]) => unknown> = {
   unit,
   e2e,
   'check:native': checkNative,
+  'check:ledgers': (args) => run(process.execPath, ['scripts/check-ledgers.ts', ...args]),
   'check:hands': (args) => run(process.execPath, ['scripts/check-hands.ts', ...args]),
   'check:evaluator': () => run(process.execPath, ['scripts/check-evaluator.ts']),
   format: () => run('prettier', ['--write', '--cache', '--log-level=warn', '.']),

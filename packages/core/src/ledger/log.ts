@@ -17,7 +17,8 @@ const LOG_FULL = refuse(
 
 function entryAmountFault(entry: Entry, currency: string): Refusal | null {
   const { kind, amount } = entry;
-  const mayBeZero = kind === 'cashout' || ['play', 'event'].includes(flowOf(entry));
+  const mayBeZero =
+    kind === 'cashout' || kind === 'imported' || ['play', 'event'].includes(flowOf(entry));
   if (mayBeZero) return amountFault(amount, currency);
   return positiveAmountFault(kind === 'adjustment' ? magnitude(amount) : amount, currency);
 }

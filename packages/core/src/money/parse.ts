@@ -11,7 +11,7 @@ const LONGEST_TYPED = 60;
 // Arabic, Persian, Devanagari, Bengali and Thai keyboards type their own digits.
 const OTHER_ZEROS = [0x660, 0x6f0, 0x966, 0x9e6, 0xe50];
 // Thousands, or the lakh and crore grouping, with one separator throughout.
-const GROUPED = /^[1-9]\d{0,2}([., '])(?:(?:\d{3}\1)*|(?:\d{2}\1)*)\d{3}$/;
+export const GROUPED_FIGURE = /^[1-9]\d{0,2}([., '])(?:(?:\d{3}\1)*|(?:\d{2}\1)*)\d{3}$/;
 
 function westernDigit(digit: string): string {
   const code = digit.charCodeAt(0);
@@ -19,24 +19,28 @@ function westernDigit(digit: string): string {
   return zero === undefined ? digit : String(code - zero);
 }
 
-function bareFigure(typed: string, currency: string): string {
-  const word = currency === POINTS ? 'pts|points' : `${currency}|rs\\.?|rp|kr\\.?|zł`;
-  const sign = `(?:[a-z]{0,2}\\p{Sc}|${word})`;
+/** With the digits, spaces and marks of any keyboard turned into ASCII ones. */
+export function westernFigure(typed: string): string {
   return typed
     .normalize('NFKC')
     .replace(/\p{Cf}/gu, '')
     .replace(/\p{Nd}/gu, westernDigit)
     .replace(/[’٬]/g, "'")
     .replace('٫', '.')
-    .trim()
-    .replace(new RegExp(`^\\+?${sign}?\\s*|\\s*${sign}$`, 'giu'), '');
+    .trim();
+}
+
+function bareFigure(typed: string, currency: string): string {
+  const word = currency === POINTS ? 'pts|points' : `${currency}|rs\\.?|rp|kr\\.?|zł`;
+  const sign = `(?:[a-z]{0,2}\\p{Sc}|${word})`;
+  return westernFigure(typed).replace(new RegExp(`^\\+?${sign}?\\s*|\\s*${sign}$`, 'giu'), '');
 }
 
 /** Where the decimals start, or the figure's length if it has none. */
 function decimalMarkAt(figure: string, locale: string): number {
   const last = Math.max(figure.lastIndexOf('.'), figure.lastIndexOf(','));
   if (last < 0) return figure.length;
-  if (!GROUPED.test(figure)) return last;
+  if (!GROUPED_FIGURE.test(figure)) return last;
   const mark = figure.charAt(last);
   const readsTwoWays = figure.indexOf(mark) === last;
   return readsTwoWays && mark === decimalMark(locale) ? last : figure.length;
@@ -54,7 +58,7 @@ export function parseAmount(typed: string, currency: string, locale: string): Am
   const decimals = figure.slice(markAt + 1);
   const mark = figure.charAt(markAt);
   const wholeIsSound =
-    /^\d*$/.test(whole) || (GROUPED.test(whole) && !(mark && whole.includes(mark)));
+    /^\d*$/.test(whole) || (GROUPED_FIGURE.test(whole) && !(mark && whole.includes(mark)));
   if (!wholeIsSound || !/^\d*$/.test(decimals) || whole + decimals === '') return NOT_A_NUMBER;
   if (decimals.length > 2) return refuse('invalid', 'Use at most two decimal places.');
 

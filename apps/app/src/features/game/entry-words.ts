@@ -20,6 +20,8 @@ export function entryWords(entry: Entry, { nameOf }: Naming): EntryWords {
       return says(`${name} bought in`);
     case 'rebuy':
       return says(`${name} rebought`);
+    case 'imported':
+      return says(`Imported: ${name} put in`);
     case 'reentry':
       return says(`${name} re-entered`);
     case 'addon':

@@ -1,0 +1,92 @@
+import { strFromU8, strToU8, unzipSync, zipSync } from 'fflate';
+import readXlsxFile from 'read-excel-file/universal';
+import {
+  IMPORT_LIMITS,
+  MOST_FILLED_ROWS,
+  MOST_ROWS,
+  tooManyColumns,
+  tooManyRows,
+} from '../limits.ts';
+import { Unreadable, unreadable } from '../problem.ts';
+import { type Cell, columnOfLetter, type Grid, isFilled } from './grid.ts';
+
+const NEEDED = /^xl\/(?!drawings|charts|pivot|theme|calcChain|externalLinks).*\.(xml|rels)$/;
+const FILLED_CELL = /<(?:\w+:)?c\s(?:[^<>]*?\s)?r=["']([A-Z]+)(\d+)["'][^<>]*(?<!\/)>/g;
+const ROW_NUMBER = /<(?:\w+:)?row\s(?:[^<>]*?\s)?r=["']([^"']*)/g;
+const MOST_CELLS = 5_000_000;
+const LAST_EXCEL_ROW = 1_048_576;
+
+/** The library fills in every cell up to the furthest one, so a sheet is measured first. */
+function cellsSpanned(xml: string): number {
+  for (const [, row] of xml.matchAll(ROW_NUMBER)) {
+    if (!(Number(row) <= LAST_EXCEL_ROW)) throw tooManyRows();
+  }
+  let width = 0;
+  let lastRow = 0;
+  let filledRows = 0;
+  for (const [, letters = '', digits] of xml.matchAll(FILLED_CELL)) {
+    const row = Number(digits);
+    if (row !== lastRow) filledRows += 1;
+    lastRow = Math.max(lastRow, row);
+    width = Math.max(width, columnOfLetter(letters) + 1);
+    if (filledRows > MOST_FILLED_ROWS || row > MOST_ROWS) throw tooManyRows();
+    if (width > IMPORT_LIMITS.columns) throw tooManyColumns(row);
+  }
+  return width * lastRow;
+}
+
+function unpack(bytes: Uint8Array): Record<string, Uint8Array> {
+  let unpacked = 0;
+  // The sizes are checked before anything is inflated, and no part can outgrow its stated size.
+  unzipSync(bytes, {
+    filter({ name, originalSize }) {
+      if (NEEDED.test(name)) unpacked += originalSize;
+      return false;
+    },
+  });
+  if (unpacked > IMPORT_LIMITS.unpackedBytes) {
+    throw unreadable('A workbook can unpack to at most 50 MB. Save the one sheet as CSV.');
+  }
+  const parts = unzipSync(bytes, { filter: ({ name }) => NEEDED.test(name) });
+  if (!parts['xl/workbook.xml']) {
+    throw unreadable('This is not an .xlsx workbook. Save it as .xlsx or as CSV.');
+  }
+  return parts;
+}
+
+/** Checked and stored uncompressed: the library would inflate in a worker, which phones lack. */
+function repack(bytes: Uint8Array): Uint8Array {
+  const parts = unpack(bytes);
+  let cells = 0;
+  for (const [name, part] of Object.entries(parts)) {
+    const xml = strFromU8(part);
+    if (!xml.includes('sheetData')) continue;
+    cells += cellsSpanned(xml);
+    if (cells > MOST_CELLS) throw unreadable('A workbook can span at most 5,000,000 cells.');
+    // The library reads an error such as #REF! as a blank, which would mean "absent".
+    if (xml.includes(' t="e"')) parts[name] = strToU8(xml.replaceAll(' t="e"', ' t="str"'));
+  }
+  return zipSync(parts, { level: 0 });
+}
+
+function toCell(value: unknown): Cell {
+  if (typeof value === 'number' || typeof value === 'string') return value;
+  if (value instanceof Date) return value.toJSON() ?? '#DATE!';
+  return typeof value === 'boolean' ? String(value) : '';
+}
+
+export async function gridsOfWorkbook(bytes: Uint8Array): Promise<Grid[]> {
+  try {
+    const sheets = await readXlsxFile(repack(bytes).buffer as ArrayBuffer);
+    return sheets.map(({ sheet, data }) => ({
+      name: sheet,
+      separator: null,
+      rows: data
+        .map((values, index) => ({ number: index + 1, cells: values.map(toCell) }))
+        .filter(({ cells }) => cells.some(isFilled)),
+    }));
+  } catch (error) {
+    if (error instanceof Unreadable) throw error;
+    throw unreadable('This workbook is damaged. Open it and save it again, as .xlsx or as CSV.');
+  }
+}

@@ -1,0 +1,79 @@
+import { groupBy } from '@homepoker/core/figures';
+import { isAmount, isBlank } from '../cells/figure.ts';
+import { isSpreadsheetError, NameReader } from '../cells/names.ts';
+import { cellAt, columnLetter, isFilled } from '../grid/grid.ts';
+import { quoted } from '../problem.ts';
+import { moneyByHeading, type MoneyColumns } from '../table/columns.ts';
+import { type Column, mostly, sampleOf, type Table, withRole } from '../table/table.ts';
+import { isTotalLabel, roleOf } from '../table/vocabulary.ts';
+
+export interface PlayerColumns {
+  readonly name: string;
+  readonly money: MoneyColumns;
+}
+
+const OWNED_HEADING = /^(.+?)[\s_:(-]+((?:buy|cash)?[ -]?(?:in|out)|net)\)?$/i;
+
+export function netOnly(net: Column): MoneyColumns {
+  return { in: [], rebuys: [], out: [], net };
+}
+
+/** Each column's owner: the name above "In" and "Out", or the start of a heading like "Asha in". */
+function ownedColumns({ above, columns, header }: Table): { owner: string; column: Column }[] {
+  const names = above.at(-1);
+  if (
+    names &&
+    withRole(columns, 'in', 'net').length > 1 &&
+    withRole(columns, 'in', 'out', 'net').length * 2 >= columns.length
+  ) {
+    let owner = '';
+    return columns.map((column) => ({
+      owner: (owner = String(cellAt(names, column.index)) || owner),
+      column,
+    }));
+  }
+  if (!header) return [];
+  return columns.flatMap((column) => {
+    const [, owner, what = ''] = OWNED_HEADING.exec(String(column.heading).slice(0, 80)) ?? [];
+    const role = roleOf(what);
+    return owner && column.role === null ? { owner, column: { ...column, role } } : [];
+  });
+}
+
+/** The players of a sheet with a row a night. Totals, notes and other side columns are not. */
+export function findPlayerColumns(
+  table: Table,
+  taken: readonly (Column | undefined)[],
+): PlayerColumns[] {
+  const names = new NameReader();
+  const row = table.header?.number ?? 0;
+  const grouped = groupBy(ownedColumns(table), ({ owner }) => owner)
+    .map((owned) => ({
+      owner: owned[0].owner,
+      money: moneyByHeading(owned.map(({ column }) => column)),
+    }))
+    .filter(
+      ({ owner, money }) =>
+        isFilled(owner) &&
+        !isTotalLabel(owner) &&
+        (money.net ?? (money.in.length > 0 && money.out.length > 0)),
+    );
+  if (grouped.length > 1)
+    return grouped.map(({ owner, money }) => ({ name: names.read(owner, row), money }));
+
+  return table.columns.flatMap((column) => {
+    const { heading, index, role } = column;
+    const cells = sampleOf(table.body, index).filter((cell) => !isBlank(cell) && cell !== heading);
+    if (taken.includes(column) || cells.length === 0) return [];
+    const holdsAmounts = mostly(cells, (cell) => isAmount(cell) || isSpreadsheetError(cell));
+    // Nick is also a heading for names, and Win or Cash may be a person.
+    const isPlayer =
+      role === null || role === 'takings' || (role === 'name' && !/s$/i.test(String(heading)));
+    if (!isPlayer || isTotalLabel(heading)) return [];
+    if (holdsAmounts && isFilled(heading))
+      return { name: names.read(heading, row), money: netOnly(column) };
+    const what = isFilled(heading) ? quoted(heading) : columnLetter(index);
+    table.notes.push(`Column ${what} is not a player's, and was left out.`);
+    return [];
+  });
+}

@@ -1,0 +1,126 @@
+import { distinctNames, groupBy } from '@homepoker/core/figures';
+import { parseISO } from 'date-fns/parseISO';
+import { isoDate, readDates } from '../cells/dates.ts';
+import { isSpreadsheetError, textOf } from '../cells/names.ts';
+import { cellAt, isFilled } from '../grid/grid.ts';
+import type { Answers, LedgerGame } from '../ledger.ts';
+import { badCell, unreadable } from '../problem.ts';
+import {
+  askForColumns,
+  chosenColumns,
+  findMoneyColumns,
+  findNameColumn,
+} from '../table/columns.ts';
+import type { Column, Table } from '../table/table.ts';
+import { headingKey } from '../table/vocabulary.ts';
+import { type PlayerRow, readPlayerRows } from './player-rows.ts';
+import { tally } from './tally.ts';
+
+const TIMESTAMP = /^(\d{4}-\d\d-\d\d)[T ](\d\d:[\d:.]+) ?(?:UTC|(Z|[+-]\d\d:?\d\d))?$/;
+
+function headed({ columns }: Table, key: string): Column | undefined {
+  return columns.find(({ heading }) => headingKey(heading) === key);
+}
+
+/** A spreadsheet turns every id that starts with a minus into the same #NAME?. */
+function idOf({ source }: PlayerRow, column: Column | undefined): string {
+  const cell = cellAt(source, column?.index);
+  return isSpreadsheetError(cell) ? '' : textOf(cell);
+}
+
+/** For each row, the first row that it is linked to through ids and nicknames. */
+function firstLinkedRows(links: readonly (readonly string[])[]): number[] {
+  const parents = links.map((_, at) => at);
+  const root = (start: number): number => {
+    let at = start;
+    while (parents[at] !== at) at = parents[at] = parents[parents[at] ?? at] ?? at;
+    return at;
+  };
+  const firstWith = new Map<string, number>();
+  for (const [at, keys] of links.entries()) {
+    for (const key of keys) {
+      const [a, b] = [root(firstWith.get(key) ?? at), root(at)];
+      parents[Math.max(a, b)] = Math.min(a, b);
+      firstWith.set(key, at);
+    }
+  }
+  return links.map((_, at) => root(at));
+}
+
+function startOf(
+  table: Table,
+  rows: readonly PlayerRow[],
+  answers: Answers,
+): Pick<LedgerGame, 'date' | 'startedAt'> {
+  const column =
+    chosenColumns(table, answers.columns?.date)?.[0] ?? headed(table, 'sessionstartat');
+  const cells = rows
+    .map(({ source, row }) => ({ cell: cellAt(source, column?.index), row }))
+    .filter(({ cell }) => isFilled(cell));
+  let startedAt = Infinity;
+  for (const { cell, row } of cells) {
+    const [, day, time, zone = 'Z'] = TIMESTAMP.exec(String(cell)) ?? [];
+    if (!day) {
+      // A spreadsheet has rewritten the times, and only their days can be trusted.
+      const [date = null] = [...readDates(cells, table.grid.separator, answers).values()].sort();
+      return { date, startedAt: null };
+    }
+    const moment = parseISO(`${day}T${time}${zone}`).getTime();
+    if (!(moment >= 0)) throw badCell(cell, 'is not a date.', row);
+    startedAt = Math.min(startedAt, moment);
+  }
+  if (cells.length === 0) return { date: null, startedAt: null };
+  const start = new Date(startedAt);
+  const localDate = isoDate(start.getFullYear(), start.getMonth() + 1, start.getDate());
+  return {
+    startedAt,
+    date: answers.clock === 'local' ? localDate : start.toISOString().slice(0, 10),
+  };
+}
+
+export function readPokerNow(table: Table, answers: Answers): LedgerGame[] {
+  const name = findNameColumn(table, answers.columns);
+  if (!name) throw askForColumns(table, 'no column of names was found.', answers);
+  const id = headed(table, 'playerid');
+  const rows = readPlayerRows(
+    table,
+    { name, id, money: findMoneyColumns(table, name, answers) },
+    answers,
+  );
+  const [first] = rows;
+  if (!first) return [];
+  if (!answers.units) {
+    const example = Math.abs(first.moneyIn ?? first.net) / 100;
+    throw unreadable(
+      'A PokerNow ledger does not say whether its amounts are cents or whole units.',
+      undefined,
+      { kind: 'units', example },
+    );
+  }
+
+  const roots = firstLinkedRows(
+    rows.map((row) => {
+      const keys = [`id ${idOf(row, id)}`, `name ${row.name}`];
+      return answers.keepApart ? [keys.join()] : keys.filter((key) => !key.endsWith(' '));
+    }),
+  );
+  const linked = rows.map((row, at) => ({ ...row, person: String(roots[at]) }));
+  const people = groupBy(linked, ({ person }) => person).map((own) => {
+    const [nickname, ...aliases] = new Set(own.map((row) => row.name).filter(isFilled));
+    const fallback = idOf(own[0], id);
+    if (!nickname && !fallback) throw unreadable('the player has no nickname or id.', own[0].row);
+    return { id: own[0].person, name: nickname ?? fallback, aliases };
+  });
+  const labels = distinctNames(people);
+  const sittings = linked.map((row) => ({ ...row, name: labels.get(row.person) ?? row.name }));
+  const game = tally(sittings, startOf(table, rows, answers), table.notes);
+  return [
+    {
+      ...game,
+      players: game.players.map((player, index) => ({
+        ...player,
+        aliases: people[index]?.aliases ?? [],
+      })),
+    },
+  ];
+}

@@ -1,0 +1,164 @@
+import { type Amount, magnitude, minus, plus, times, ZERO } from '@homepoker/core/figures';
+import { AmountReader, plainAmount } from '../cells/amounts.ts';
+import { unitsClash } from '../cells/currency.ts';
+import { figureOf, isAmount, isBlank } from '../cells/figure.ts';
+import { cellAt, type Row } from '../grid/grid.ts';
+import type { Answers } from '../ledger.ts';
+import { quoted, unreadable } from '../problem.ts';
+import type { MoneyColumns } from '../table/columns.ts';
+import { choiceOf, type Column, sampleOf, type Table } from '../table/table.ts';
+
+/** One player's figures from one row. */
+export interface Result {
+  readonly row: number;
+  readonly moneyIn: Amount | null;
+  readonly net: Amount;
+  /** The currency sign or code beside them. */
+  readonly unit: string;
+  /** What was left blank, and counted as 0. */
+  readonly missing: 'buy-in' | 'cash-out' | null;
+}
+
+const MOST_REBUYS = 30;
+
+export function allColumns(money: MoneyColumns): Column[] {
+  return [...money.in, ...money.rebuys, ...money.out, ...(money.net ? [money.net] : [])];
+}
+
+export function hasFigures(row: Row, columns: readonly Column[]): boolean {
+  return columns.some(({ index }) => isAmount(cellAt(row, index)));
+}
+
+/** Turns the money cells of a row into a net, and checks them against each other. */
+export class ResultReader {
+  readonly #table: Table;
+  readonly #answers: Answers;
+  readonly #amounts: AmountReader;
+  readonly #negatedColumns = new Map<Column, boolean>();
+  #rebuyMeaning: Answers['rebuys'];
+  #unit = '';
+
+  constructor(table: Table, columns: readonly Column[], answers: Answers) {
+    this.#table = table;
+    this.#answers = answers;
+    this.#rebuyMeaning = answers.rebuys;
+    const cells = {
+      rows: table.body,
+      columns: columns.map(({ index }) => index),
+      separator: table.grid.separator,
+    };
+    this.#amounts = new AmountReader(cells, answers);
+  }
+
+  /** Null where every cell is blank. */
+  read(row: Row, money: MoneyColumns): Result | null {
+    this.#unit = '';
+    const moneyIn = this.#moneyIn(row, money);
+    const blankOut =
+      this.#table.layout === 'pokerNow' && money.out.length > 0 && moneyIn !== null ? ZERO : null;
+    const moneyOut = this.#total(row, money.out) ?? blankOut;
+    const stated = money.net ? this.#amount(row, money.net) : null;
+    if (moneyIn === null && moneyOut === null && stated === null) return null;
+
+    const worked = minus(moneyOut ?? ZERO, moneyIn ?? ZERO);
+    const missing = moneyIn === null ? 'buy-in' : moneyOut === null ? 'cash-out' : null;
+    if (stated !== null && missing === null && stated !== worked && money.net) {
+      throw unreadable(
+        `the net of ${this.#shown(stated)} disagrees with the row's other columns, which give ${this.#shown(worked)}.`,
+        row.number,
+        {
+          kind: 'trust',
+          net: { net: choiceOf(money.net) },
+          inAndOut: { in: choiceOf(...money.in), out: choiceOf(...money.out) },
+        },
+      );
+    }
+    const net = stated ?? worked;
+    return {
+      row: row.number,
+      moneyIn: moneyIn !== null && moneyIn + net >= 0 ? moneyIn : null,
+      net,
+      unit: this.#unit,
+      missing: stated === null ? missing : null,
+    };
+  }
+
+  /** Call once every row is read. */
+  noteRounding(): void {
+    const row = this.#amounts.roundedAt;
+    if (row !== null)
+      this.#table.notes.push(`Amounts with more than two decimals were rounded, as in row ${row}.`);
+  }
+
+  #shown(amount: Amount): string {
+    return this.#answers.units === 'cents'
+      ? String(amount)
+      : plainAmount(amount).replace('.00', '');
+  }
+
+  #amount(row: Row, { index }: Column): Amount | null {
+    const amount = this.#amounts.read(cellAt(row, index), row.number);
+    const { unit } = this.#amounts;
+    if (unitsClash(this.#unit, unit))
+      throw unreadable(`the amounts mix ${this.#unit} and ${unit}.`, row.number);
+    this.#unit ||= unit;
+    return amount;
+  }
+
+  #total(row: Row, columns: readonly Column[]): Amount | null {
+    let total: Amount | null = null;
+    for (const column of columns) {
+      const amount = this.#amount(row, column);
+      if (amount === null) continue;
+      if (amount < 0 && (column.role === 'out' || !this.#isNegated(column))) {
+        const cell = quoted(cellAt(row, column.index));
+        throw unreadable(`a buy-in or cash-out cannot be negative, and ${cell} is.`, row.number);
+      }
+      total = plus(total ?? ZERO, magnitude(amount));
+    }
+    return total;
+  }
+
+  /** Some hosts write every buy-in with a minus. */
+  #isNegated(column: Column): boolean {
+    const isNegated =
+      this.#negatedColumns.get(column) ??
+      this.#table.body.every((row) => {
+        const figure = figureOf(cellAt(row, column.index));
+        return !figure || figure.negative || !/[1-9]/.test(figure.digits);
+      });
+    this.#negatedColumns.set(column, isNegated);
+    return isNegated;
+  }
+
+  #moneyIn(row: Row, money: MoneyColumns): Amount | null {
+    const first = this.#total(row, money.in);
+    const rebuys = money.in.length > 0 ? this.#total(row, money.rebuys) : null;
+    if (rebuys === null || rebuys === 0) return first;
+    this.#rebuyMeaning ??= this.#findRebuyMeaning(row, money);
+    if (this.#rebuyMeaning === 'included') return first;
+    if (this.#rebuyMeaning === 'amounts') return plus(first ?? ZERO, rebuys);
+    const count = this.#answers.units === 'cents' ? rebuys : rebuys / 100;
+    if (!Number.isInteger(count) || count > MOST_REBUYS || first === null) {
+      throw unreadable('the rebuys are not a count of buy-ins.', row.number);
+    }
+    return times(first, count + 1);
+  }
+
+  #findRebuyMeaning(row: Row, { rebuys }: MoneyColumns): 'amounts' {
+    const cells = rebuys.flatMap(({ index }) => sampleOf(this.#table.body, index));
+    const couldCount = cells.every(
+      (cell) =>
+        isBlank(cell) ||
+        !isAmount(cell) ||
+        (/^\d+$/.test(String(cell)) && Number(cell) <= MOST_REBUYS),
+    );
+    if (!couldCount) return 'amounts';
+    throw unreadable(
+      'the rebuys can be read as amounts or as a count of buy-ins.',
+      row.number,
+      { kind: 'rebuys' },
+      [{ rebuys: 'amounts' }, { rebuys: 'counts' }, { rebuys: 'included' }],
+    );
+  }
+}

@@ -1,0 +1,154 @@
+import { groupBy } from '@homepoker/core/figures';
+import { readDates } from '../cells/dates.ts';
+import { isAmount } from '../cells/figure.ts';
+import { spellingKey, textOf } from '../cells/names.ts';
+import { type Cell, cellAt, isFilled } from '../grid/grid.ts';
+import type { Answers, LedgerGame } from '../ledger.ts';
+import { unreadable } from '../problem.ts';
+import {
+  askForColumns,
+  findDateColumn,
+  findMoneyColumns,
+  findNameColumn,
+} from '../table/columns.ts';
+import { type Column, type Table, withRole } from '../table/table.ts';
+import { type PlayerRow, readPlayerRows } from './player-rows.ts';
+import { allColumns } from './results.ts';
+import { isBalanced, tally } from './tally.ts';
+
+interface Night {
+  readonly date: string | null;
+  readonly rows: readonly PlayerRow[];
+}
+
+function byColumn(rows: readonly PlayerRow[], { index }: Column): PlayerRow[][] {
+  let last = '';
+  const labelOf = ({ source }: PlayerRow): string => {
+    const label = spellingKey(String(cellAt(source, index)));
+    return (last = label === '' ? last : label);
+  };
+  return groupBy(rows, labelOf);
+}
+
+/** Each row's date. Sheets that write a night's date once mean it for the rows below. */
+function dateCells(rows: readonly PlayerRow[], { index }: Column): Cell[] {
+  const cells = rows.map(({ source, titleDate }) => cellAt(source, index) || titleDate);
+  const isWrittenOnce = !cells.some((cell, at) => isFilled(cell) && cell === cells[at - 1]);
+  let last: Cell = '';
+  let soFar = 0;
+  return rows.map(({ after, net }, at) => {
+    const cell = cells[at] ?? '';
+    const continues = isWrittenOnce
+      ? after === 'none' || soFar !== 0
+      : cells[at + 1] === last && cells[at - 1] === last;
+    const date = isFilled(cell) ? cell : continues ? last : '';
+    soFar = (date === last ? soFar : 0) + net;
+    return (last = date);
+  });
+}
+
+/** Undated rows are one game, unless two signs agree that a block of them starts another. */
+function blocksOf(rows: readonly PlayerRow[]): PlayerRow[][] {
+  let count = 0;
+  const blocks = groupBy(rows, ({ after }) => String(after === 'none' ? count : ++count));
+  const games: { rows: PlayerRow[]; names: Set<string>; total: number }[] = [];
+  for (const block of blocks) {
+    let game = games.at(-1);
+    const signs = [
+      game?.total === 0,
+      block[0]?.after === 'heading',
+      block.some(({ name }) => game?.names.has(name)),
+    ];
+    if (!game || block[0]?.titleDate || signs.filter(Boolean).length >= 2) {
+      games.push((game = { rows: [], names: new Set(), total: 0 }));
+    }
+    for (const row of block) {
+      game.rows.push(row);
+      game.names.add(row.name);
+      game.total += row.net;
+    }
+  }
+  return games.map((game) => game.rows);
+}
+
+function nightsOf(
+  table: Table,
+  rows: readonly PlayerRow[],
+  dateColumn: Column | undefined,
+  answers: Answers,
+): Night[] {
+  const { separator } = table.grid;
+  if (!dateColumn) {
+    const dates = readDates(
+      rows.map(({ titleDate, row }) => ({ cell: titleDate, row: row - 1 })),
+      separator,
+      answers,
+    );
+    return blocksOf(rows).map((block) => ({
+      date: dates.get(block[0]?.titleDate ?? '') ?? null,
+      rows: block,
+    }));
+  }
+  const cells = dateCells(rows, dateColumn);
+  const dates = readDates(
+    rows.map(({ row }, at) => ({ cell: cells[at] ?? '', row })),
+    separator,
+    answers,
+  );
+  const dated = rows.map((row, at) => ({ row, date: dates.get(cells[at] ?? '') ?? null }));
+  return groupBy(dated, ({ date }) => date ?? '').flatMap((group): Night[] => {
+    const [{ date }] = group;
+    const night = group.map(({ row }) => row);
+    if (date !== null) return [{ date, rows: night }];
+    if (dates.size > 0 && !isBalanced(night))
+      throw unreadable('the date is missing.', night[0]?.row);
+    return blocksOf(night).map((block) => ({ date, rows: block }));
+  });
+}
+
+/** Parts a night by a column such as Game or Week, where the books bear that out. */
+function gamesOfNight({ date, rows }: Night, labels: readonly Column[]): PlayerRow[][] {
+  const hasRepeats = new Set(rows.map(({ name }) => name)).size < rows.length;
+  for (const label of labels) {
+    const isNamed = label.role === 'game' || label.role === 'currency';
+    if (!isNamed && (date !== null || !hasRepeats)) continue;
+    const parts = byColumn(rows, label);
+    const whole = parts.filter((part) => part.length > 1 && isBalanced(part));
+    const isLikely = isNamed && date === null && parts.every((part) => part.length > 1);
+    if (parts.length > 1 && (whole.length === parts.length || isLikely)) return parts;
+  }
+  return [[...rows]];
+}
+
+export function readRowPerPlayer(table: Table, answers: Answers): LedgerGame[] {
+  const name = findNameColumn(table, answers.columns);
+  if (!name) throw askForColumns(table, 'no column of names was found.', answers);
+  const money = findMoneyColumns(table, name, answers);
+  const date = findDateColumn(
+    { ...table, columns: table.columns.filter((column) => column !== name) },
+    answers.columns,
+  );
+  const [id] = withRole(table.columns, 'gameId');
+  const rows = readPlayerRows(table, { name, money, date, id }, answers);
+
+  const used = [name, date, ...allColumns(money)];
+  const spare = table.columns.filter((column) => !used.includes(column));
+  const [title] = withRole(spare, 'game');
+  const labels = [
+    ...withRole(spare, 'game', 'currency'),
+    ...spare.filter(({ role }) => role === null || role === 'date'),
+  ];
+  return nightsOf(table, rows, date, answers).flatMap((night) =>
+    (id ? byColumn(night.rows, id) : gamesOfNight(night, labels)).map((game) => {
+      const [label, sourceId] = [title, id].map((column) =>
+        game[0] ? cellAt(game[0].source, column?.index) : '',
+      );
+      const name = label === undefined || isAmount(label) ? null : textOf(label);
+      return tally(
+        game,
+        { date: night.date, name, sourceId: textOf(sourceId ?? '') || null },
+        table.notes,
+      );
+    }),
+  );
+}

@@ -1,0 +1,118 @@
+import { readDates } from './cells/dates.ts';
+import { isPlainlyDate } from './cells/written-date.ts';
+import type { Grid } from './grid/grid.ts';
+import type { OpenFile } from './grid/open.ts';
+import type { Answers, Ledger, LedgerGame } from './ledger.ts';
+import { attempt, type Problem, quoted, Unreadable, unreadable } from './problem.ts';
+import { readSheet } from './read-sheet.ts';
+
+const MOST_NOTES = 8;
+const SUMMARY_SHEET = /summary|total|leaderboard|standings|stats|overview|ranking|template/i;
+
+interface ReadSheet extends Ledger {
+  readonly name: string;
+}
+
+function inSheet(name: string, message: string): string {
+  return `Sheet ${quoted(name)}: ${message}`;
+}
+
+function chosenSheets({ sheets }: OpenFile, answers: Answers): readonly Grid[] {
+  const names = sheets.flatMap(({ name }) => name ?? []);
+  if (!answers.sheets || names.length === 0) return sheets;
+  const unknown = answers.sheets.find((name) => !names.includes(name));
+  if (unknown === undefined)
+    return sheets.filter(({ name }) => answers.sheets?.includes(name ?? ''));
+  throw unreadable(
+    `No sheet is named ${quoted(unknown)}. The sheets are ${names.map(quoted).join(', ')}.`,
+  );
+}
+
+/** A sheet of one night may have its date on its tab. */
+function datedByTabs(sheets: readonly ReadSheet[], answers: Answers): ReadSheet[] {
+  const tabs = sheets.filter(
+    ({ name, games }) => isPlainlyDate(name) && games.every(({ date }) => date === null),
+  );
+  const dates = readDates(
+    tabs.map(({ name }) => ({ cell: name, row: 1 })),
+    null,
+    answers,
+  );
+  return sheets.map((sheet) => {
+    const date = dates.get(sheet.name);
+    return date ? { ...sheet, games: sheet.games.map((game) => ({ ...game, date })) } : sheet;
+  });
+}
+
+/** Two sheets may show the same nights, so all are taken only when their dates differ. */
+function holdDifferentNights(sheets: readonly ReadSheet[]): boolean {
+  const dates = sheets.flatMap(({ games }) => [...new Set(games.map(({ date }) => date))]);
+  return !dates.includes(null) && new Set(dates).size === dates.length;
+}
+
+function readWorkbook(grids: readonly Grid[], answers: Answers): Ledger {
+  const read: ReadSheet[] = [];
+  const leftOut: string[] = [];
+  let firstProblem: Unreadable | undefined;
+  const results = grids.filter(({ name }) => !SUMMARY_SHEET.test(name ?? ''));
+  for (const grid of grids) {
+    const name = grid.name ?? '';
+    const outcome =
+      answers.sheets || results.length === 0 || results.includes(grid)
+        ? readSheet(grid, answers)
+        : null;
+    if (outcome && !(outcome instanceof Unreadable)) {
+      read.push({ ...outcome, name });
+      continue;
+    }
+    leftOut.push(`Sheet ${quoted(name)} was left out.`);
+    if (!outcome) continue;
+    const problem = new Unreadable(inSheet(name, outcome.message), outcome.question);
+    const holdsNoResults =
+      outcome.question?.kind === 'columns' ||
+      !(outcome.question ?? outcome.message.startsWith('Row'));
+    if (answers.sheets || !holdsNoResults) throw problem;
+    firstProblem ??= problem;
+  }
+  if (read.length === 0 && firstProblem) throw firstProblem;
+
+  const sheets = datedByTabs(read, answers);
+  const names = sheets.map(({ name }) => name);
+  if (!answers.sheets && sheets.length > 1 && !holdDifferentNights(sheets)) {
+    const cause = `Several sheets hold results, which may be the same ones: ${names.map(quoted).join(', ')}.`;
+    throw unreadable(cause, undefined, { kind: 'sheets', names });
+  }
+  return {
+    games: sheets.flatMap(({ games }) => games),
+    notes: [
+      ...leftOut,
+      ...sheets.flatMap(({ name, notes }) => notes.map((note) => inSheet(name, note))),
+    ],
+  };
+}
+
+function byDate({ date: a }: LedgerGame, { date: b }: LedgerGame): number {
+  if (a === b) return 0;
+  return b === null || (a !== null && a < b) ? -1 : 1;
+}
+
+/** The games in a file, or the first thing that stops them being read for certain. */
+export function readLedger(file: OpenFile, answers: Answers = {}): Ledger | Problem {
+  const outcome = attempt(() => {
+    const grids = chosenSheets(file, answers);
+    const [only, another] = grids;
+    return only && !another && !isPlainlyDate(only.name ?? '')
+      ? readSheet(only, answers)
+      : readWorkbook(grids, answers);
+  });
+  if (outcome instanceof Unreadable)
+    return { message: outcome.message, question: outcome.question };
+  const more = outcome.notes.length - MOST_NOTES;
+  return {
+    games: [...outcome.games].sort(byDate),
+    notes:
+      more > 1
+        ? [...outcome.notes.slice(0, MOST_NOTES), `There are ${more} more notes like these.`]
+        : outcome.notes,
+  };
+}

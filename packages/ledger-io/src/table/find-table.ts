@@ -1,0 +1,149 @@
+import { isAmount } from '../cells/figure.ts';
+import { isPlainlyDate } from '../cells/written-date.ts';
+import { cellAt, columnLetter, type Grid, isFilled, type Row } from '../grid/grid.ts';
+import type { ColumnChoice } from '../ledger.ts';
+import { IMPORT_LIMITS, tooManyRows } from '../limits.ts';
+import { unreadable } from '../problem.ts';
+import { type Column, type Layout, type Table, withRole } from './table.ts';
+import { headingKey, isGameLabel, roleOf } from './vocabulary.ts';
+
+const ROWS_SEARCHED = 60;
+const HAND_LOG =
+  'This is a PokerNow hand log, not its ledger. In PokerNow, open the Ledger and download that.';
+
+interface Candidate {
+  readonly at: number;
+  readonly layout: Layout;
+  readonly columns: Column[];
+  readonly isDated: boolean;
+}
+
+function columnsOf(header: Row | null, width: number): Column[] {
+  return Array.from({ length: width }, (_, index) => {
+    const heading = header ? cellAt(header, index) : '';
+    return { index, heading, role: roleOf(heading) };
+  });
+}
+
+/** Tables side by side: a column without a heading, and then names, dates or a heading again. */
+function blocksOf(columns: readonly Column[]): Column[][] {
+  const blocks: Column[][] = [];
+  let block: Column[] = [];
+  for (const column of columns) {
+    const { heading, role, index } = column;
+    if (isFilled(heading) && columns[index - 1]?.heading === '') {
+      const headed = block.filter((other) => isFilled(other.heading));
+      const isWhole =
+        (headed.length >= 2 && withRole(headed, 'name').length > 0) ||
+        headed.filter((other) => other.role === null).length >= 2;
+      const isRepeat = role === null && headed.some((other) => other.heading === heading);
+      const next = withRole(columns.slice(index, index + 2), 'name', 'date');
+      const startsTable = next.length > 0 && isFilled(columns[index + 1]?.heading ?? '');
+      if (isWhole && (isRepeat || startsTable)) {
+        blocks.push(block);
+        block = [];
+      }
+    }
+    block.push(column);
+  }
+  return [...blocks, block];
+}
+
+function layoutOf(
+  columns: readonly Column[],
+  next: Row | undefined,
+): Omit<Candidate, 'at' | 'columns'> | null {
+  const headings = columns.map(({ heading }) => heading).filter(isFilled);
+  const below = columns.map(({ index }) => (next ? cellAt(next, index) : ''));
+  const keys = headings.map(headingKey);
+  if (
+    keys.includes('playernickname') ||
+    (keys.includes('playerid') && keys.includes('sessionstartat'))
+  ) {
+    return { layout: 'pokerNow', isDated: true };
+  }
+  const [name] = withRole(columns, 'name');
+  const hasDateHeading = withRole(columns, 'date').length > 0;
+  const isDated = hasDateHeading || below.some(isPlainlyDate);
+  const nights = headings.filter((heading) => isPlainlyDate(heading) || isGameLabel(heading));
+  const hasAmounts = withRole(columns, 'in', 'totalIn', 'out', 'net').length > 0;
+  if (!hasDateHeading && nights.length >= (name && !hasAmounts ? 1 : 2)) {
+    return headings.some(isAmount) ? null : { layout: 'columnPerNight', isDated: true };
+  }
+  // "Players, 6" is a fact above the table, and "Players" over a number is a head count.
+  const isNameColumn =
+    name !== undefined &&
+    !isAmount(columns[columns.indexOf(name) + 1]?.heading ?? '') &&
+    !(/s$/i.test(String(name.heading)) && isAmount(below[columns.indexOf(name)] ?? ''));
+  if (isNameColumn && headings.length >= 2) return { layout: 'rowPerPlayer', isDated };
+  if (nights.length > 0 || headings.length < 2) return null;
+  if (hasDateHeading && headings.length >= 3) return { layout: 'rowPerNight', isDated };
+  const isHeader =
+    !headings.some(isAmount) && below.filter(isAmount).length >= (hasAmounts ? 1 : 2);
+  return isHeader ? { layout: 'rowPerNight', isDated } : null;
+}
+
+function candidatesAt(rows: readonly Row[], at: number, width: number): Candidate[] {
+  return blocksOf(columnsOf(rows[at] ?? null, width)).flatMap((columns) => {
+    const found = layoutOf(columns, rows[at + 1]);
+    return found ? { at, columns, ...found } : [];
+  });
+}
+
+function rowWithHeadings(rows: readonly Row[], choice: ColumnChoice): number {
+  const wanted = Object.values(choice).map(headingKey);
+  const matches = rows.map(
+    ({ cells }) =>
+      cells.filter((cell) => isFilled(cell) && wanted.includes(headingKey(cell))).length,
+  );
+  const most = Math.max(...matches);
+  return most > 0 ? matches.indexOf(most) : -1;
+}
+
+function unknownTable(rows: readonly Row[], named: number, width: number): Candidate {
+  const firstFigures = rows.findIndex(
+    ({ cells }) => cells.filter(isFilled).length > 1 && cells.some(isAmount),
+  );
+  const above = rows[firstFigures - 1];
+  const isHeaded = above !== undefined && above.cells.filter(isFilled).length > 1;
+  const at = named >= 0 ? named : Math.max(firstFigures, 0) - 1;
+  const header = named >= 0 || isHeaded ? (rows[at] ?? null) : null;
+  return { at, layout: 'unknown', columns: columnsOf(header, width), isDated: false };
+}
+
+function signature({ columns }: Candidate): string {
+  return columns.map(({ heading }) => headingKey(heading)).join('');
+}
+
+/** Finds the headings under any titles. Results with dates are preferred to a leaderboard. */
+export function findTable(grid: Grid, choice: ColumnChoice = {}): Table {
+  const top = grid.rows.slice(0, ROWS_SEARCHED);
+  if (top[0]?.cells.map(headingKey).filter(Boolean).sort().join() === 'at,entry,order') {
+    throw unreadable(HAND_LOG);
+  }
+  const width = Math.max(...top.map(({ cells }) => cells.length));
+  const named = rowWithHeadings(top, choice);
+  const candidates: Candidate[] = [];
+  for (let at = 0; at < top.length && !candidates.some(({ isDated }) => isDated); at += 1) {
+    if (named < 0 || at === named) candidates.push(...candidatesAt(top, at, width));
+  }
+  const found =
+    candidates.find(({ isDated }) => isDated) ?? candidates[0] ?? unknownTable(top, named, width);
+  const { at, columns, layout } = found;
+  const header = columns.some(({ heading }) => isFilled(heading)) ? (top[at] ?? null) : null;
+  const body = grid.rows.slice(at + 1);
+  if (body.length > IMPORT_LIMITS.rows) throw tooManyRows();
+
+  const notes: string[] = [];
+  for (const other of candidates.filter((candidate) => candidate !== found && candidate.at <= at)) {
+    const place = `row ${top[other.at]?.number}, column ${columnLetter(other.columns[0]?.index ?? 0)}`;
+    if (other.at === at && signature(other) === signature(found)) {
+      throw unreadable(
+        `another table starts at ${place}. Put each night below the last, not beside it.`,
+        header?.number,
+      );
+    }
+    notes.push(`The table at ${place} was left out.`);
+  }
+  return { grid, layout, above: top.slice(0, header ? at : at + 1), header, columns, body, notes };
+}
