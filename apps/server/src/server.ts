@@ -30,7 +30,9 @@ import { guestRoutes } from './guests/routes.ts';
 import { privacyRoutes } from './privacy/routes.ts';
 import { statsRoutes } from './stats/routes.ts';
 import { importRoutes } from './imports/routes.ts';
+import { grantFreshTurns } from './dealer/deadline.ts';
 import { dealerRoutes } from './dealer/routes.ts';
+import { publicTableRoutes } from './public-tables/routes.ts';
 
 export interface ServerOptions {
   readonly webDir?: string;
@@ -65,6 +67,7 @@ export async function buildServer(
     linkOrigin: options.linkOrigin ?? (() => settings.publicOrigin),
   };
   const hub = new Hub(services, logError);
+  await grantFreshTurns(services);
   const deadlines = new DeadlineSweeper(services, deadlineHandlers(services), logError);
   const pushes = new PushDispatcher(database, options.pushSender ?? byChannel({}), logError);
   const stopHousekeeping = startHousekeeping(services, logError);
@@ -93,6 +96,7 @@ export async function buildServer(
     ...statsRoutes(services),
     ...importRoutes(services),
     ...dealerRoutes(services),
+    ...publicTableRoutes(services),
     async 'GET /healthz'() {
       // As a write, so that it meets the faults that a write would.
       await database.write(({ sql }) => sql.selectFrom('users').select('id').limit(1).execute());

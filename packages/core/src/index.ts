@@ -26,6 +26,7 @@ export * from './money/parse.ts';
 export * from './money/split.ts';
 export * from './names.ts';
 export * from './refusal.ts';
+export * from './play/house-rules.ts';
 export * from './settlement/balances.ts';
 export * from './settlement/banker.ts';
 export * from './settlement/debts.ts';

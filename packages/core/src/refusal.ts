@@ -1,5 +1,6 @@
 export type RefusalCode =
   | 'invalid'
+  | 'illegal'
   | 'limit'
   | 'notFound'
   | 'notHost'

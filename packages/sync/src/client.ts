@@ -1,5 +1,6 @@
 import { type Action, decide, isRefusal, type Refusal, refuse } from '@homepoker/core';
 import type { CommandReply, GameUpdate, ServerMessage } from '@homepoker/protocol';
+import { DealtTables } from './dealt-tables.ts';
 import { Live } from './live.ts';
 import { type NotSaved, Outbox } from './outbox.ts';
 import type { Cancel, Ports } from './ports.ts';
@@ -29,6 +30,7 @@ function ignoreFailure(write: Promise<unknown>): void {
 export class SyncClient {
   readonly userId: string;
   readonly clock: ServerClock;
+  readonly dealt: DealtTables;
   readonly #ports: Ports;
   readonly #outbox: Outbox;
   readonly #views: Views;
@@ -60,7 +62,10 @@ export class SyncClient {
       },
     });
     this.#live = new Live(ports, {
-      opened: () => this.#watches.renew(),
+      opened: () => {
+        this.#watches.renew();
+        this.dealt.renew();
+      },
       reconnected: () => {
         this.#sender.flush();
         this.#emit('home');
@@ -70,6 +75,7 @@ export class SyncClient {
       clockMeasured: (aheadMs) => ignoreFailure(this.clock.correct(aheadMs)),
     });
     this.#watches = new Watches(this.#live, this.#outbox, this.#views);
+    this.dealt = new DealtTables(this.#live);
   }
 
   static async open(ports: Ports, userId: string): Promise<SyncClient> {
@@ -218,6 +224,10 @@ export class SyncClient {
         return ignoreFailure(this.#views.save(message.update.game.id));
       case 'gone':
         return this.#lose(message.gameId);
+      case 'dealt':
+        return this.dealt.receive(message.view);
+      case 'noDealer':
+        return this.dealt.lose(message.dealerId);
       case 'homeChanged':
         return this.#emit('home');
       case 'signedOut':

@@ -10,11 +10,11 @@ import { openSqlite } from './sqlite.ts';
 export type Sql = Transaction<Schema>;
 
 /**
- * What changed: a game, one user's Home or sign-ins, the deadlines (`id` is when the new one is
- * due) or the queue of pushes.
+ * What changed: a game, a dealt table, one user's Home or sign-ins, the deadlines (`id` is when the
+ * new one is due) or the queue of pushes.
  */
 export interface Topic {
-  readonly kind: 'game' | 'home' | 'sessions' | 'deadline' | 'push';
+  readonly kind: 'game' | 'dealer' | 'home' | 'sessions' | 'deadline' | 'push';
   readonly id: string;
 }
 

@@ -1,8 +1,10 @@
+import { dealerDeadline } from '../dealer/deadline.ts';
+import { DEALER } from '../dealer/rooms.ts';
 import type { Services } from '../services.ts';
 import { BLINDS_UP, blindsDeadline } from '../tournaments/blinds-up.ts';
 import type { DeadlineHandler } from './deadlines.ts';
 
 /** What happens at each kind of deadline. */
 export function deadlineHandlers(services: Services): Record<string, DeadlineHandler> {
-  return { [BLINDS_UP]: blindsDeadline(services) };
+  return { [BLINDS_UP]: blindsDeadline(services), [DEALER]: dealerDeadline(services) };
 }

@@ -2,6 +2,7 @@ import { LIMITS } from '@homepoker/core';
 import { type ClientMessage, clientMessage } from '@homepoker/protocol';
 import { authenticate } from '../accounts/sessions.ts';
 import type { Topic } from '../db/database.ts';
+import { Rail } from '../dealer/rail.ts';
 import type { Services } from '../services.ts';
 import { Audience, type Spectator } from '../watch/audience.ts';
 import { type Connection, Groups, send, type Socket } from './connection.ts';
@@ -27,6 +28,7 @@ export class Hub {
   readonly #services: Services;
   readonly #onError: (error: unknown) => void;
   readonly #audience: Audience;
+  readonly #rail: Rail;
   readonly #byUser = new Groups();
   readonly #byGame = new Groups();
   readonly #work = new Set<Promise<unknown>>();
@@ -35,6 +37,7 @@ export class Hub {
     this.#services = services;
     this.#onError = onError;
     this.#audience = new Audience(services);
+    this.#rail = new Rail(services);
     services.database.announcements.on('topic', (topic) => void this.#track(this.#announce(topic)));
   }
 
@@ -131,6 +134,12 @@ export class Hub {
       case 'unwatch':
         watching.delete(message.gameId);
         return this.#byGame.remove(message.gameId, connection);
+      case 'follow':
+        if (await this.#stillSignedIn(connection))
+          await this.#rail.follow(connection, message.dealerId);
+        return;
+      case 'unfollow':
+        return this.#rail.unfollow(connection, message.dealerId);
       case 'ping':
         return this.#answerPing(connection);
     }
@@ -144,6 +153,7 @@ export class Hub {
       const version = await pushGame(this.#services, gameId, [connection]);
       if (version !== null) versions.set(gameId, version);
     }
+    await this.#rail.catchUp(connection);
     send(connection.socket, {
       type: 'pong',
       now: this.#services.now(),
@@ -152,6 +162,7 @@ export class Hub {
   }
 
   async #announce({ kind, id }: Topic): Promise<void> {
+    if (kind === 'dealer') return this.#rail.push(id);
     if (kind === 'game') {
       const watchers = this.#byGame.of(id);
       if (watchers.length > 0) await pushGame(this.#services, id, watchers);
@@ -167,5 +178,6 @@ export class Hub {
     this.#byUser.remove(connection.userId, connection);
     for (const gameId of connection.watching.keys()) this.#byGame.remove(gameId, connection);
     connection.watching.clear();
+    this.#rail.forget(connection);
   }
 }

@@ -18,11 +18,21 @@ export interface SeenCards {
 
 export const BOARD_SIZES: Record<Street, number> = { preflop: 0, flop: 3, turn: 4, river: 5 };
 
-/** Draws without replacement. `randomBelow(n)` must be uniform over 0 to n − 1. */
-export function dealCards(players: number, randomBelow: (bound: number) => number): Deal {
-  const deck = [...DECK];
-  const draw = (count: number): Card[] =>
-    Array.from({ length: count }).flatMap(() => deck.splice(randomBelow(deck.length), 1));
+/** Gives a whole number from 0 to `bound` − 1, each as likely as the next. */
+export type RandomBelow = (bound: number) => number;
+
+/** Draws from these cards, never the same one twice. */
+export function drawFrom(
+  cards: readonly Card[],
+  randomBelow: RandomBelow,
+): (count: number) => Card[] {
+  const left = [...cards];
+  return (count) =>
+    Array.from({ length: count }).flatMap(() => left.splice(randomBelow(left.length), 1));
+}
+
+export function dealCards(players: number, randomBelow: RandomBelow): Deal {
+  const draw = drawFrom(DECK, randomBelow);
   return { holes: Array.from({ length: players }, () => draw(2)), board: draw(BOARD_SIZES.river) };
 }
 

@@ -1,0 +1,93 @@
+import type { Sql, Writer } from '../db/database.ts';
+import { setDeadline } from '../deadlines/deadlines.ts';
+import { loadPublicVenue } from '../public-tables/public-venue.ts';
+import type { Services } from '../services.ts';
+import { type Dealing, type Deals, playForAbsent } from './dealing.ts';
+import type { DealerRow } from './schema.ts';
+import { fromStoredJson, toStoredJson } from './stored-json.ts';
+import type { Venue } from './venue.ts';
+import { nextWait, type Wait } from './waiting.ts';
+
+/** The kind of a dealer's deadline. */
+export const DEALER = 'dealer';
+
+/** A venue and its dealer, as one transaction finds them. No process keeps one beyond that. */
+export interface Room<At extends Venue = Venue> {
+  readonly id: string;
+  readonly version: number;
+  readonly venue: At;
+  readonly deals: Deals;
+  readonly wait: Wait;
+}
+
+export function roomOf<At extends Venue>(row: DealerRow, venue: At): Room<At> {
+  const { id, version, awaits, dueAt } = row;
+  const deals = row.deals ? fromStoredJson<Deals>(row.deals) : { hand: null, previous: null };
+  return { id, version, venue, deals, wait: { awaits, dueAt } };
+}
+
+async function complete(
+  { now }: Services,
+  sql: Sql,
+  row: DealerRow | undefined,
+): Promise<Room | null> {
+  const venue = row && (await loadPublicVenue(sql, row.id, now()));
+  return venue ? roomOf(row, venue) : null;
+}
+
+export async function readRoom(services: Services, sql: Sql, id: string): Promise<Room | null> {
+  const row = await sql.selectFrom('dealers').selectAll().where('id', '=', id).executeTakeFirst();
+  return complete(services, sql, row);
+}
+
+export function lockDealer({ sql }: Writer, id: string): Promise<DealerRow | undefined> {
+  return sql
+    .updateTable('dealers')
+    .set((column) => ({ version: column.ref('version') }))
+    .where('id', '=', id)
+    .returningAll()
+    .executeTakeFirst();
+}
+
+/** Holds the room until the transaction ends. */
+export async function lockRoom(
+  services: Services,
+  writer: Writer,
+  id: string,
+): Promise<Room | null> {
+  return complete(services, writer.sql, await lockDealer(writer, id));
+}
+
+/** Raises a locked dealer's version, sets its deadline and announces it. Returns the version. */
+export async function saveDealer(
+  writer: Writer,
+  id: string,
+  changes: Wait & Partial<Pick<DealerRow, 'deals'>>,
+): Promise<number> {
+  const { version } = await writer.sql
+    .updateTable('dealers')
+    .set((column) => ({ ...changes, version: column('version', '+', 1) }))
+    .where('id', '=', id)
+    .returning('version')
+    .executeTakeFirstOrThrow();
+  await setDeadline(writer, DEALER, id, changes.dueAt);
+  writer.announce('dealer', [id]);
+  return version;
+}
+
+/** Plays any turns of absent players, and writes what a locked room has become. */
+export async function saveRoom(
+  writer: Writer,
+  room: Room,
+  changes: Pick<Dealing, 'table'> & Partial<Dealing>,
+  now: number,
+): Promise<Room> {
+  const { table, deals } = playForAbsent({ deals: room.deals, ...changes }, room.venue.sitters);
+  const venue = await room.venue.save(writer, { table, deals });
+  const wait = nextWait(room.wait, room.venue.table, venue, now);
+  const version = await saveDealer(writer, room.id, {
+    ...wait,
+    ...(deals !== room.deals && { deals: toStoredJson(deals) }),
+  });
+  return { id: room.id, version, venue, deals, wait };
+}

@@ -1,0 +1,7 @@
+export const TURN_MS = 30_000;
+
+/** What a new user starts with, and what a top-up gives. */
+export const PLAY_CHIPS = 10_000;
+
+/** A buy-in, unless the host of a private game chooses otherwise. */
+export const BIG_BLINDS_PER_BUY_IN = 100;
