@@ -47,6 +47,9 @@ const currencyStats = z.object({
   worst: night,
   hourlyRate: amount.nullable(),
   timedMs: z.int(),
+  tournaments: z.int(),
+  cashes: z.int().describe('Tournaments with a prize'),
+  knockouts: z.int(),
   points,
   rivals,
 });

@@ -1,31 +1,31 @@
 import { type Debt, gameDate, leftToPay, negate, UNFINISHED } from '@homepoker/core';
+import type { SelectQueryBuilder } from 'kysely';
 import type { Sql } from '../db/database.ts';
 import type { Schema } from '../db/schema.ts';
+import { readClosedGames } from '../stats/history.ts';
 
 const LATEST_CLOSED = 3;
 
+function openGameIds(
+  sql: Sql,
+  userId: string,
+): SelectQueryBuilder<Schema, 'openSeats', { gameId: string }> {
+  return sql.selectFrom('openSeats').select('gameId').where('userId', '=', userId);
+}
+
 /** Unfinished games at the user's tables or with a seat for them, and their latest closed ones. */
 export async function readHomeGames(sql: Sql, userId: string): Promise<Schema['games'][]> {
-  const seated = sql
-    .selectFrom('seats')
-    .innerJoin('games', 'games.id', 'seats.gameId')
-    .selectAll('games')
-    .where('seats.userId', '=', userId);
-  const atMyTables = sql
-    .selectFrom('members')
-    .innerJoin('games', 'games.tableId', 'members.tableId')
-    .selectAll('games')
-    .where('members.userId', '=', userId);
-  const unfinished = await seated
-    .where('status', 'in', UNFINISHED)
-    .union(atMyTables.where('status', 'in', UNFINISHED))
+  const unfinished = sql.selectFrom('games').selectAll('games').where('status', 'in', UNFINISHED);
+  const current = await unfinished
+    .where('id', 'in', openGameIds(sql, userId))
+    .union(
+      unfinished
+        .innerJoin('members', 'members.tableId', 'games.tableId')
+        .where('members.userId', '=', userId),
+    )
     .execute();
-  const closed = await seated
-    .where('status', '=', 'closed')
-    .orderBy('startedAt', 'desc')
-    .limit(LATEST_CLOSED)
-    .execute();
-  return [...unfinished, ...closed];
+  const closed = await readClosedGames(sql, userId, { limit: LATEST_CLOSED, wholeTableIds: [] });
+  return [...current, ...closed];
 }
 
 /** Core's `openDebts` across all of a user's games, without loading them. */
@@ -70,6 +70,7 @@ export async function readOpenDebts(sql: Sql, userId: string): Promise<Debt[]> {
       'users.avatarUrl',
     ])
     .where('mine.userId', '=', userId)
+    .where('mine.gameId', 'in', openGameIds(sql, userId))
     .where('games.status', '=', 'closed')
     .where('transfers.paidAt', 'is', null)
     .where((where) =>

@@ -8,7 +8,7 @@ import { readRivalries } from './rivals.ts';
 export async function readStats(sql: Sql, userId: string, filter: StatsFilter): Promise<Stats> {
   const results = await sql
     .selectFrom('results as mine')
-    .select(['gameId', 'type', 'currency', 'day', 'lengthMs', 'result'])
+    .select(['gameId', 'type', 'currency', 'day', 'lengthMs', 'result', 'prize', 'knockouts'])
     .where('personId', '=', userId)
     .where(matching('mine', filter))
     .orderBy('startedAt')

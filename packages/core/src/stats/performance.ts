@@ -7,7 +7,7 @@ const HOUR_MS = 3_600_000;
 /** A shorter game was typed in afterwards, so its length says nothing. */
 const SHORTEST_TIMED_MS = 10 * 60_000;
 
-type Played = Pick<GameResult, 'gameId' | 'day' | 'lengthMs' | 'result'>;
+type Played = Omit<GameResult, 'personId' | 'currency' | 'startedAt'>;
 export type NotableNight = Pick<GameResult, 'gameId' | 'day' | 'result'>;
 
 export interface Performance {
@@ -20,6 +20,10 @@ export interface Performance {
   /** Null when no game was timed. */
   readonly hourlyRate: Amount | null;
   readonly timedMs: number;
+  readonly tournaments: number;
+  /** Tournaments with a prize, even one below what they cost. */
+  readonly cashes: number;
+  readonly knockouts: number;
 }
 
 /** One person's results in one currency, oldest first, and at least one. A tie goes to the later night. */
@@ -34,6 +38,9 @@ export function performanceOf(results: readonly Played[], currency: string): Per
     worst: results.reduce((worst, night) => (night.result <= worst.result ? night : worst)),
     hourlyRate: timedMs === 0 ? null : perHour(netOf(timed), timedMs, currency),
     timedMs,
+    tournaments: results.filter(({ type }) => type === 'tournament').length,
+    cashes: results.filter(({ prize }) => prize > 0).length,
+    knockouts: results.reduce((total, { knockouts }) => total + knockouts, 0),
   };
 }
 

@@ -1,7 +1,8 @@
 import { type Game, gameDate } from '../game/game.ts';
 import type { GameType } from '../game/setup.ts';
 import { booksOf } from '../ledger/books.ts';
-import type { Amount } from '../money/amount.ts';
+import { type Amount, ZERO } from '../money/amount.ts';
+import { standingsOf } from '../tournament/standings.ts';
 import { type Day, dayOf } from './day.ts';
 
 /** How one person did in one closed game. Every statistic is made from these. */
@@ -15,6 +16,9 @@ export interface GameResult {
   readonly day: Day;
   readonly lengthMs: number;
   readonly result: Amount;
+  /** A tournament's prize, for a place or from a deal. Bounties are not in it. */
+  readonly prize: Amount;
+  readonly knockouts: number;
 }
 
 /** Empty unless the game is closed. */
@@ -29,9 +33,12 @@ export function resultsOf(game: Game): GameResult[] {
     day: dayOf(startedAt, game.timeZone),
     lengthMs: (game.endedAt ?? startedAt) - startedAt,
   };
+  const standings = game.tournament && standingsOf(game).players;
   return booksOf(game).players.map(({ seat, result }) => ({
     ...night,
     personId: seat.userId ?? seat.guestId ?? seat.id,
     result,
+    prize: standings?.get(seat.id)?.prize ?? ZERO,
+    knockouts: standings?.get(seat.id)?.knockouts ?? 0,
   }));
 }

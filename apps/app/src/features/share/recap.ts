@@ -1,4 +1,11 @@
-import { type Amount, booksOf, gameDate, leftToPay } from '@homepoker/core';
+import {
+  type Amount,
+  booksOf,
+  gameDate,
+  leftToPay,
+  type PlayerBooks,
+  standingsOf,
+} from '@homepoker/core';
 import type { CurrentGame } from '@/features/game/current-game';
 import { describeLength, describeStakes } from '@/features/game/wording';
 import { signedMoney } from '@/ui/money';
@@ -24,18 +31,23 @@ export interface Recap {
 
 export function recapOf({ game, nameOf, money }: CurrentGame): Recap {
   const { players, pot } = booksOf(game);
-  const ranked = [...players].sort((a, b) => b.result - a.result);
+  // A tournament is ranked by who lasted longest, whatever they paid to stay in.
+  const placeOf = ({ seat, result }: PlayerBooks): number =>
+    (game.tournament && standingsOf(game).players.get(seat.id)?.place) ??
+    1 + players.filter((other) => other.result > result).length;
   return {
     title: game.name,
     date: formatInstant(gameDate(game), 'date', game.timeZone),
     stakes: describeStakes(game),
     facts: dotted(count(players.length, 'player'), `${money(pot)} pot`, describeLength(game)),
-    lines: ranked.map(({ seat, result }) => ({
-      place: ranked.findIndex((player) => player.result === result) + 1,
-      name: nameOf(seat.id),
-      result,
-      figure: signedMoney(result, game.currency),
-    })),
+    lines: players
+      .map((player) => ({
+        place: placeOf(player),
+        name: nameOf(player.seat.id),
+        result: player.result,
+        figure: signedMoney(player.result, game.currency),
+      }))
+      .sort((a, b) => a.place - b.place),
     openPayments: game.transfers
       .filter(({ paidAt }) => paidAt === null)
       .map(

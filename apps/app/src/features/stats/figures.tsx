@@ -13,6 +13,7 @@ const percentages = new Intl.NumberFormat(locale, { style: 'percent' });
 
 export function Figures({ stats }: { readonly stats: CurrencyStats }): ReactElement {
   const { currency, games, wins, best, worst, hourlyRate, timedMs } = stats;
+  const { tournaments, cashes, knockouts } = stats;
   const night = ({ gameId, day, result }: typeof best): Omit<TileProps, 'label'> => ({
     figure: signedMoney(result, currency),
     note: formatDay(day, 'dayYear'),
@@ -33,6 +34,14 @@ export function Figures({ stats }: { readonly stats: CurrencyStats }): ReactElem
       />
       <Tile label="Best night" {...night(best)} />
       <Tile label="Worst night" {...night(worst)} />
+      {tournaments > 0 && (
+        <Tile
+          label="Cashes"
+          figure={numbers.format(cashes)}
+          note={`in ${count(tournaments, 'tournament')}`}
+        />
+      )}
+      {tournaments > 0 && <Tile label="Knockouts" figure={numbers.format(knockouts)} />}
     </Tiles>
   );
 }

@@ -12,10 +12,14 @@ export const stats = statements(`
     day text not null,
     "lengthMs" bigint not null,
     result bigint not null,
+    prize bigint not null,
+    knockouts integer not null,
     primary key ("gameId", "personId")
   );
-  create index "resultsByPerson" on results
-    ("personId", "startedAt", "gameId", "tableId", type, currency, day, "lengthMs", result);
+  create index "resultsByPerson" on results (
+    "personId", "startedAt", "gameId",
+    "tableId", type, currency, day, "lengthMs", result, prize, knockouts
+  );
 
   create table standings (
     "tableId" text not null,
@@ -43,5 +47,13 @@ export const stats = statements(`
   create index "rivalriesByUser" on rivalries
     ("userId", "rivalId", currency, "tableId", type, month, games, ahead, behind);
 
+  create table "openSeats" (
+    "userId" text not null references users (id),
+    "gameId" text not null references games (id),
+    primary key ("gameId", "userId")
+  );
+  create index "openSeatsByUser" on "openSeats" ("userId", "gameId");
+
+  create index "gamesByType" on games ("tableId", type, "startedAt");
   create index "gamesByHost" on games ("hostId", status, "startedAt");
 `);
