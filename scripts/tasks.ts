@@ -70,6 +70,11 @@ const TASKS: Record<string, (args: string[]) => unknown> = {
   'check:evaluator': () => run(process.execPath, ['scripts/check-evaluator.ts']),
   format: () => run('prettier', ['--write', '--cache', '--log-level=warn', '.']),
 
+  async 'build:package'() {
+    await build();
+    await (await import('./build-server.ts')).buildServerBundle();
+  },
+
   async start(args) {
     await build();
     process.argv.splice(2, Infinity, 'serve', ...args);
