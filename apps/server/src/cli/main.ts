@@ -1,6 +1,6 @@
 import { Command } from 'commander';
-import { StartupError } from '../settings.ts';
 import { VERSION } from '../version.ts';
+import { addSettleCommand } from './settle-options.ts';
 
 const SETTINGS_HELP = `
 Settings, read from the environment:
@@ -25,6 +25,8 @@ program
   .option('--lan', 'open it to the local network, and print a QR code')
   .addHelpText('after', SETTINGS_HELP)
   .action(async (options: { lan?: boolean }) => (await import('./serve.ts')).serve(options));
+
+addSettleCommand(program);
 
 program
   .command('replay')
@@ -52,6 +54,7 @@ program
 try {
   await program.parseAsync();
 } catch (error) {
+  const { StartupError } = await import('../settings.ts');
   if (!(error instanceof StartupError)) throw error;
   program.error(error.message);
 }
