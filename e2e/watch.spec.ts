@@ -8,8 +8,12 @@ test('a guest follows a game by its watch link, until the host turns it off', as
 }) => {
   const elif = guest('Elif');
   const { id } = await asha.startGame([asha.player, ben.player, elif], atTable);
-  const { code } = await asha.api(`POST /api/games/${id}/watch`);
-  const visitor = await open(null, `/watch/${code}`);
+  const host = await open(asha, `/game/${id}`);
+  const openWatchLink = () => host.tap('More').then(() => host.tap(/^Watch link/));
+  await openWatchLink();
+  await host.tap('Make a watch link');
+  const visitor = await open(null, await host.id('watch link').textContent());
+  await host.tap('Close');
   await expect(visitor.id('pot')).toHaveText('$60');
   await asha.do(id, { type: 'rebuy', seatId: elif.id, multiplier: 1 });
   await expect(visitor.id('player Elif')).toContainText('$40 in');
@@ -34,7 +38,8 @@ test('a guest follows a game by its watch link, until the host turns it off', as
   await visitor.page.reload();
   await inspect(visitor, 'watched payments', 'You pay Asha $30');
 
-  await asha.api(`DELETE /api/games/${id}/watch`);
+  await openWatchLink();
+  await host.tap(/^Turn off/);
   await expect(visitor.text('This link is off')).toBeVisible();
   await expect(visitor.text('Asha')).toHaveCount(0);
 });

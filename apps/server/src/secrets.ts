@@ -30,6 +30,10 @@ export function digest(secret: string): string {
 }
 
 /** The same for a code however it was typed: any case, with or without spaces and dashes. */
+export function tidyCode(typed: string): string {
+  return typed.toUpperCase().replace(/[^A-Z0-9]/g, '');
+}
+
 export function codeDigest(typed: string): string {
-  return digest(typed.toUpperCase().replace(/[^A-Z0-9]/g, ''));
+  return digest(tidyCode(typed));
 }

@@ -5,6 +5,9 @@ import { type Refusal, refuse } from './refusal.ts';
 const UNPRINTABLE = /[\p{Cc}\p{Cs}\u202A-\u202E\u2066-\u2069]/u;
 const VISIBLE = /[\p{L}\p{N}\p{P}\p{S}]/u;
 
+/** The name left on the seats of a deleted account. */
+export const FORMER_PLAYER = 'Former player';
+
 export function tidyName(typed: string): string {
   return typed.normalize('NFC').replace(/\s+/g, ' ').trim();
 }

@@ -77,6 +77,7 @@ export async function saveProfile(
     .updateTable('users')
     .set({ ...profile, hasProfile: 1 })
     .where('id', '=', userId)
+    .where('deletedAt', 'is', null)
     .execute();
   // Seats show the name, so their games have changed too.
   const games = await sql

@@ -22,6 +22,8 @@ export interface Schema {
     hasProfile: Flag;
     adultConfirmedAt: number;
     createdAt: number;
+    /** A deleted account keeps its row, blank, for the seats that it played. */
+    deletedAt?: number | null;
   };
   identities: { provider: string; subject: string; userId: string };
   sessions: { tokenHash: string; userId: string; createdAt: number; expiresAt: number };

@@ -1,4 +1,11 @@
-import { type Game, LIMITS, nameKey, type Refusal, type Seat } from '@homepoker/core';
+import {
+  FORMER_PLAYER,
+  type Game,
+  LIMITS,
+  nameKey,
+  type Refusal,
+  type Seat,
+} from '@homepoker/core';
 import type { Table } from '@homepoker/protocol';
 import type { Sql } from '../db/database.ts';
 import { newId } from '../secrets.ts';
@@ -25,6 +32,19 @@ function matchToRoster(
     if (guestId !== undefined && free.delete(guestId)) matches.set(seat, guestId);
   }
   return matches;
+}
+
+/** A device that was offline may still know a deleted account by its name. */
+async function readDeletedIds(sql: Sql, seats: readonly Seat[]): Promise<string[]> {
+  const userIds = seats.flatMap(({ userId }) => userId ?? []);
+  if (userIds.length === 0) return [];
+  const users = await sql
+    .selectFrom('users')
+    .select('id')
+    .where('id', 'in', userIds)
+    .where('deletedAt', 'is not', null)
+    .execute();
+  return users.map(({ id }) => id);
 }
 
 /**
@@ -57,11 +77,13 @@ export async function admitNewcomers(
   if (strangers.length > 0) {
     if (memberIds.length + roster.length + strangers.length > LIMITS.peoplePerTable)
       return TABLE_FULL;
+    const deletedIds = await readDeletedIds(sql, strangers);
     // A millisecond apart, so that the roster keeps the order they were typed in.
     const rows = strangers.map((seat, index) => {
       const id = newId();
       guestIds.set(seat, id);
-      return { id, tableId, name: seat.name, createdAt: now + index };
+      const name = deletedIds.includes(seat.id) ? FORMER_PLAYER : seat.name;
+      return { id, tableId, name, createdAt: now + index };
     });
     await sql.insertInto('guests').values(rows).execute();
   }

@@ -1,7 +1,47 @@
 import type { guestApi } from '@homepoker/protocol';
+import { asGameHost } from '../games/as-host.ts';
 import type { Handlers } from '../http/routes.ts';
 import type { Services } from '../services.ts';
+import { changeTable } from '../tables/change.ts';
+import { makeClaim, previewClaim } from './claims.ts';
+import { issueGuestCode, readGuestCode } from './codes.ts';
+import { mergeRosterGuests, renameRosterGuest } from './roster.ts';
 
-export function guestRoutes(_services: Services): Handlers<keyof typeof guestApi> {
-  return {};
+export function guestRoutes(services: Services): Handlers<keyof typeof guestApi> {
+  const { database, games } = services;
+  return {
+    'PATCH /api/tables/:tableId/guests/:guestId': (request) =>
+      changeTable(
+        database,
+        request,
+        'host',
+        async (writer) =>
+          (await renameRosterGuest(games, writer, request.params, request.body.name)) ?? {},
+      ),
+
+    'POST /api/tables/:tableId/guests/:guestId/merge': (request) =>
+      changeTable(
+        database,
+        request,
+        'host',
+        async (writer) =>
+          (await mergeRosterGuests(games, writer, request.params, request.body.intoId)) ?? {},
+      ),
+
+    'GET /api/games/:gameId/seats/:seatId/code': (request) =>
+      asGameHost(services, request, ({ sql }, { game }) =>
+        readGuestCode(sql, game, request.params.seatId),
+      ),
+
+    'POST /api/games/:gameId/seats/:seatId/code': (request) =>
+      asGameHost(services, request, ({ sql }, { game }) =>
+        issueGuestCode(sql, game, request.params.seatId, request.body.allNights),
+      ),
+
+    'POST /api/claims/preview': ({ userId, body }) =>
+      database.read((sql) => previewClaim(games, sql, body.code, userId)),
+
+    'POST /api/claims': ({ userId, body }) =>
+      database.write((writer) => makeClaim(games, writer, body.code, userId)),
+  };
 }

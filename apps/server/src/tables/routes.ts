@@ -1,12 +1,11 @@
-import { isRefusal, NOT_HOST, type Refusal, refuse } from '@homepoker/core';
-import type { Writer } from '../db/database.ts';
-import type { Schema } from '../db/schema.ts';
+import { refuse } from '@homepoker/core';
 import { readGameLines } from '../games/lines.ts';
 import type { Handlers } from '../http/routes.ts';
 import { newId, newInviteCode } from '../secrets.ts';
 import type { Services } from '../services.ts';
+import { changeTable } from './change.ts';
 import { addMember, removeMember, replaceTableInvite } from './membership.ts';
-import { lockTable, NO_SUCH_TABLE, readMemberIds } from './queries.ts';
+import { NO_SUCH_TABLE, readMemberIds } from './queries.ts';
 import { viewTable } from './view.ts';
 
 const LATEST_GAMES = 10;
@@ -19,29 +18,8 @@ type TableRoute =
   | 'PUT /api/tables/:tableId/host'
   | 'DELETE /api/tables/:tableId/members/:userId';
 
-interface TableRequest {
-  readonly userId: string;
-  readonly params: { readonly tableId: string };
-}
-
 export function tableRoutes(services: Services): Handlers<TableRoute> {
   const { database, games, now } = services;
-
-  function changeTable<Reply>(
-    { userId, params }: TableRequest,
-    by: 'host' | 'member',
-    change: (writer: Writer, table: Schema['tables']) => Promise<Reply | Refusal>,
-  ): Promise<Reply | Refusal> {
-    return database.write(async (writer) => {
-      const table = await lockTable(writer.sql, params.tableId);
-      const memberIds = await readMemberIds(writer.sql, params.tableId);
-      if (!table || !memberIds.includes(userId)) return NO_SUCH_TABLE;
-      if (by === 'host' && table.hostId !== userId) return NOT_HOST;
-      const outcome = await change(writer, table);
-      if (!isRefusal(outcome)) writer.announce('home', memberIds);
-      return outcome;
-    });
-  }
 
   return {
     'POST /api/tables': ({ userId, body: { name } }) =>
@@ -59,7 +37,7 @@ export function tableRoutes(services: Services): Handlers<TableRoute> {
       }),
 
     'PATCH /api/tables/:tableId': (request) =>
-      changeTable(request, 'host', async ({ sql }, { id }) => {
+      changeTable(database, request, 'host', async ({ sql }, { id }) => {
         await sql.updateTable('tables').set(request.body).where('id', '=', id).execute();
         return {};
       }),
@@ -79,12 +57,12 @@ export function tableRoutes(services: Services): Handlers<TableRoute> {
       }),
 
     'POST /api/tables/:tableId/invite': (request) =>
-      changeTable(request, 'host', async (writer, { id }) => ({
+      changeTable(database, request, 'host', async (writer, { id }) => ({
         code: await replaceTableInvite(writer, id),
       })),
 
     'PUT /api/tables/:tableId/host': (request) =>
-      changeTable(request, 'host', async ({ sql }, { id }) => {
+      changeTable(database, request, 'host', async ({ sql }, { id }) => {
         const hostId = request.body.userId;
         if (!(await readMemberIds(sql, id)).includes(hostId)) {
           return refuse('notAtTable', 'That person is not at this table.');
@@ -96,6 +74,7 @@ export function tableRoutes(services: Services): Handlers<TableRoute> {
     'DELETE /api/tables/:tableId/members/:userId'(request) {
       const removal = { userId: request.params.userId, byId: request.userId };
       return changeTable(
+        database,
         request,
         removal.userId === removal.byId ? 'member' : 'host',
         async (writer, table) => (await removeMember(services, writer, table, removal)) ?? {},

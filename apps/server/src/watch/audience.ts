@@ -1,6 +1,7 @@
 import { type ClientMessage, gameUpdate } from '@homepoker/protocol';
 import { type StoredGame, updateSince } from '../games/stored-game.ts';
 import { Groups, send, type Socket } from '../live/connection.ts';
+import { tidyCode } from '../secrets.ts';
 import type { Services } from '../services.ts';
 import { findWatchedGameId, readWatchCode } from './links.ts';
 import { watchedGame } from './view.ts';
@@ -43,7 +44,7 @@ export class Audience {
   }
 
   async admit(socket: Socket, typedCode: string): Promise<Spectator | null> {
-    const code = typedCode.toUpperCase();
+    const code = tidyCode(typedCode);
     const gameId = await this.#services.database.read((sql) => findWatchedGameId(sql, code));
     if (gameId === null) {
       dismiss(socket);

@@ -1,11 +1,16 @@
+import { router } from 'expo-router';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import KeyRound from 'lucide-react-native/icons/key-round';
 import LogOut from 'lucide-react-native/icons/log-out';
 import QrCode from 'lucide-react-native/icons/qr-code';
+import Ticket from 'lucide-react-native/icons/ticket';
+import UserX from 'lucide-react-native/icons/user-x';
 import { type ReactElement, useState } from 'react';
 import { useStore } from 'zustand';
 import { appearanceStore, chooseAppearance } from '@/data/appearance';
 import { useUser } from '@/data/session';
+import { EnterCodeSheet } from '@/features/guests/enter-code-sheet';
+import { DownloadDataRow } from '@/features/privacy/download-data';
 import { AppScreen } from '@/features/shell/app-screen';
 import { Avatar } from '@/ui/avatar';
 import { Button } from '@/ui/button';
@@ -25,6 +30,7 @@ const APPEARANCES = [
 
 const SHEETS = {
   profile: ProfileSheet,
+  claim: EnterCodeSheet,
   device: AddDeviceSheet,
   key: AccountKeySheet,
   signOut: SignOutSheet,
@@ -60,6 +66,13 @@ export function SettingsScreen(): ReactElement {
           trailing={more}
           onPress={() => setSheet('profile')}
         />
+        <ListRow
+          title="Claim guest games"
+          detail="Enter a code from a host"
+          leading={<Icon glyph={Ticket} tone="muted" />}
+          trailing={more}
+          onPress={() => setSheet('claim')}
+        />
       </List>
       <Section title="Appearance">
         <Segmented
@@ -89,6 +102,17 @@ export function SettingsScreen(): ReactElement {
             title="Sign out"
             leading={<Icon glyph={LogOut} tone="muted" />}
             onPress={() => setSheet('signOut')}
+          />
+        </List>
+      </Section>
+      <Section title="Your data">
+        <List>
+          <DownloadDataRow />
+          <ListRow
+            title="Delete account"
+            leading={<Icon glyph={UserX} tone="muted" />}
+            trailing={more}
+            onPress={() => router.push('/delete-account')}
           />
         </List>
       </Section>

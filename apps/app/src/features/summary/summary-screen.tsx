@@ -6,6 +6,7 @@ import { GameMenu } from '@/features/game-menu/game-menu';
 import { useCurrentGame } from '@/features/game/current-game';
 import { LogSheet } from '@/features/game/log';
 import { describeLength } from '@/features/game/wording';
+import { GuestCodes } from '@/features/guests/guest-codes';
 import { PaymentRow, paymentWords, viewersFirst } from '@/features/settle/payment-row';
 import { NoPayments } from '@/features/settle/proposal';
 import { Results } from '@/features/settle/results';
@@ -100,7 +101,12 @@ export function SummaryScreen(): ReactElement {
           <GameMenu />
         </>
       }
-      aside={<Results />}
+      aside={
+        <>
+          <Results />
+          <GuestCodes />
+        </>
+      }
       footer={
         <Row>
           <ShareResults />

@@ -9,12 +9,13 @@ import { type ReactElement, useState } from 'react';
 import { useHomeQuery, useLocalHome, useTable } from '@/data/home';
 import { useSavedQuery } from '@/data/queries';
 import { useUser } from '@/data/session';
+import { Roster } from '@/features/guests/roster';
 import { ClosedGames, LiveGames, UpcomingGames } from '@/features/home/game-lists';
 import { AppScreen } from '@/features/shell/app-screen';
 import { QueryState } from '@/features/shell/query-state';
 import { TableRecords } from '@/features/stats/lazy';
 import { Button, IconButton } from '@/ui/button';
-import { Card, Section } from '@/ui/layout';
+import { Card } from '@/ui/layout';
 import { Placeholder } from '@/ui/placeholder';
 import { Text } from '@/ui/text';
 import { LeaveTableSheet, Members } from './members';
@@ -63,13 +64,7 @@ function TableDetail({ table }: { readonly table: Table }): ReactElement {
       aside={
         <>
           <Members table={table} />
-          {table.guests.length > 0 && (
-            <Section title="Guests">
-              <Card>
-                <Text>{table.guests.map(({ name }) => name).join(', ')}</Text>
-              </Card>
-            </Section>
-          )}
+          <Roster table={table} />
           <Button
             kind="quiet"
             icon={LogOut}

@@ -1,6 +1,8 @@
+import Eye from 'lucide-react-native/icons/eye';
 import Share2 from 'lucide-react-native/icons/share-2';
 import type { ReactElement } from 'react';
 import { useApiMutation, useApiQuery } from '@/data/queries';
+import type { ClosableProps, MenuItem } from '@/features/game-menu/menu-item';
 import { useCurrentGame } from '@/features/game/current-game';
 import { LocalOnlyNotice, useLink } from '@/features/invites/links';
 import { QueryState } from '@/features/shell/query-state';
@@ -12,7 +14,7 @@ import { QrCode } from '@/ui/qr-code';
 import { Sheet } from '@/ui/sheet';
 import { Text } from '@/ui/text';
 
-export function WatchLinkSheet({ onClose }: { readonly onClose: () => void }): ReactElement {
+function WatchLinkSheet({ onClose }: ClosableProps): ReactElement {
   const { id, name } = useCurrentGame().game;
   const input = { params: { gameId: id } };
   const query = useApiQuery('GET /api/games/:gameId/watch', input);
@@ -80,3 +82,11 @@ export function WatchLinkSheet({ onClose }: { readonly onClose: () => void }): R
     </Sheet>
   );
 }
+
+export const watchLinkItem: MenuItem = {
+  title: 'Watch link',
+  detail: 'Let guests follow the game and see who they pay',
+  icon: Eye,
+  isOffered: ({ isHost }) => isHost,
+  Sheet: WatchLinkSheet,
+};

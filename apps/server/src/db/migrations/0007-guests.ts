@@ -1,3 +1,14 @@
 import { statements } from './statements.ts';
 
-export const guests = statements(``);
+export const guests = statements(`
+  create table "guestCodes" (
+    code text not null primary key,
+    "guestId" text references guests (id) on delete cascade,
+    "gameId" text references games (id) on delete cascade,
+    "claimedBy" text references users (id),
+    check (("guestId" is null) <> ("claimedBy" is null))
+  );
+  create index "guestCodesByGuest" on "guestCodes" ("guestId");
+
+  alter table users add column "deletedAt" bigint;
+`);

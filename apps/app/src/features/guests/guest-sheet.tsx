@@ -1,0 +1,95 @@
+import { distinctNames, nameFault } from '@homepoker/core';
+import type { Table } from '@homepoker/protocol';
+import Merge from 'lucide-react-native/icons/merge';
+import { type ReactElement, useState } from 'react';
+import { useForm } from 'react-hook-form';
+import { useApiMutation } from '@/data/queries';
+import { Button } from '@/ui/button';
+import { ChipChoice } from '@/ui/choices';
+import { ErrorText } from '@/ui/field';
+import { FormField } from '@/ui/form-field';
+import { Sheet } from '@/ui/sheet';
+import { Text } from '@/ui/text';
+
+interface GuestSheetProps {
+  readonly table: Table;
+  readonly guest: Table['guests'][number];
+  readonly onClose: () => void;
+}
+
+function MergeSheet({ table, guest, onClose }: GuestSheetProps): ReactElement {
+  const merge = useApiMutation('POST /api/tables/:tableId/guests/:guestId/merge', onClose);
+  const [intoId, setIntoId] = useState('');
+  const labels = distinctNames(table.guests);
+  const [own, into] = [labels.get(guest.id), labels.get(intoId)];
+  const params = { tableId: table.id, guestId: guest.id };
+  return (
+    <Sheet
+      title={`Who is ${own}?`}
+      onClose={onClose}
+      footer={
+        <>
+          <ErrorText>{merge.error?.message}</ErrorText>
+          <Button
+            kind="danger"
+            label={into ? `Merge into ${into}` : 'Merge'}
+            note="This cannot be undone"
+            disabled={!into}
+            busy={merge.isPending}
+            onPress={() => merge.mutate({ params, body: { intoId } })}
+          />
+        </>
+      }
+    >
+      <Text tone="muted">Their nights and payments move to the name that you choose.</Text>
+      <ChipChoice
+        label="Merge into"
+        options={[...labels].flatMap(([value, label]) =>
+          value === guest.id ? [] : { value, label },
+        )}
+        value={intoId}
+        onChange={(id) => {
+          merge.reset();
+          setIntoId(id);
+        }}
+      />
+    </Sheet>
+  );
+}
+
+export function GuestSheet(props: GuestSheetProps): ReactElement {
+  const { table, guest, onClose } = props;
+  const [isMerging, setIsMerging] = useState(false);
+  const rename = useApiMutation('PATCH /api/tables/:tableId/guests/:guestId', onClose);
+  const { control, handleSubmit } = useForm({ defaultValues: { name: guest.name } });
+  const params = { tableId: table.id, guestId: guest.id };
+  const save = (): void => void handleSubmit((body) => rename.mutate({ params, body }))();
+  if (isMerging) return <MergeSheet {...props} />;
+  return (
+    <Sheet
+      title={guest.name}
+      subtitle="Guest"
+      onClose={onClose}
+      footer={<Button kind="gold" label="Save" busy={rename.isPending} onPress={save} />}
+    >
+      <FormField
+        control={control}
+        name="name"
+        check={nameFault}
+        label="Name"
+        hint="It changes in all their games."
+        autoCapitalize="words"
+        onSubmitEditing={save}
+      />
+      <ErrorText>{rename.error?.message}</ErrorText>
+      {table.guests.length > 1 && (
+        <Button
+          kind="quiet"
+          icon={Merge}
+          label="Merge with another guest"
+          onPress={() => setIsMerging(true)}
+        />
+      )}
+    </Sheet>
+  );
+}

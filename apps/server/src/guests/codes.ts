@@ -1,0 +1,69 @@
+import { findSeat, type Game, isRefusal, type Refusal, refuse } from '@homepoker/core';
+import type { GuestCode } from '@homepoker/protocol';
+import type { Sql } from '../db/database.ts';
+import { inGroupsOfFour, newCode } from '../secrets.ts';
+import { readGuestGameIds } from './queries.ts';
+
+const CODE_LENGTH = 8;
+
+function guestIdOf(game: Game, seatId: string): string | Refusal {
+  if (game.status !== 'closed') return refuse('wrongStatus', 'End the game first.');
+  return findSeat(game, seatId)?.guestId ?? refuse('notFound', "That is not a guest's seat.");
+}
+
+/** Any member may host a game, but only the table's host speaks for its other nights. */
+async function hostsTable(sql: Sql, { tableId, hostId }: Game): Promise<boolean> {
+  const table = await sql
+    .selectFrom('tables')
+    .select('hostId')
+    .where('id', '=', tableId)
+    .executeTakeFirst();
+  return table?.hostId === hostId;
+}
+
+export async function readGuestCode(
+  sql: Sql,
+  game: Game,
+  seatId: string,
+): Promise<GuestCode | Refusal> {
+  const guestId = guestIdOf(game, seatId);
+  if (isRefusal(guestId)) return guestId;
+  const isTableHost = await hostsTable(sql, game);
+  const codes = await sql
+    .selectFrom('guestCodes')
+    .selectAll()
+    .where('guestId', '=', guestId)
+    .execute();
+  const found = codes.find(({ gameId }) => gameId === game.id || (gameId === null && isTableHost));
+  return {
+    code: found ? inGroupsOfFour(found.code) : null,
+    allNights: found?.gameId === null,
+    nights: isTableHost ? (await readGuestGameIds(sql, guestId, 'closed')).length : 1,
+  };
+}
+
+/** A seat has one code at most, so the new one voids any that it overlaps. */
+export async function issueGuestCode(
+  sql: Sql,
+  game: Game,
+  seatId: string,
+  allNights: boolean,
+): Promise<GuestCode | Refusal> {
+  const guestId = guestIdOf(game, seatId);
+  if (isRefusal(guestId)) return guestId;
+  if (allNights && !(await hostsTable(sql, game)))
+    return refuse('notAllowed', "Only a table's host can make a code for all of a guest's nights.");
+  await sql
+    .deleteFrom('guestCodes')
+    .where('guestId', '=', guestId)
+    .$if(!allNights, (codes) =>
+      codes.where((is) => is('gameId', '=', game.id).or('gameId', 'is', null)),
+    )
+    .execute();
+  const gameId = allNights ? null : game.id;
+  await sql
+    .insertInto('guestCodes')
+    .values({ code: newCode(CODE_LENGTH), guestId, gameId, claimedBy: null })
+    .execute();
+  return readGuestCode(sql, game, seatId);
+}

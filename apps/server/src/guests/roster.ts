@@ -1,0 +1,58 @@
+import { type Refusal, refuse } from '@homepoker/core';
+import { mergeGuest, renameGuest } from '@homepoker/core/guests';
+import type { Sql, Writer } from '../db/database.ts';
+import { changeAll, lockGames } from '../games/change-all.ts';
+import type { GameStore } from '../games/store.ts';
+import { dropGuestIfUnseated, readGuest, readGuestGameIds } from './queries.ts';
+
+const NOT_ON_ROSTER = refuse('notFound', "That guest is no longer on this table's roster.");
+
+interface RosterGuest {
+  readonly tableId: string;
+  readonly guestId: string;
+}
+
+async function isOnRoster(sql: Sql, tableId: string, guestId: string): Promise<boolean> {
+  return (await readGuest(sql, guestId))?.tableId === tableId;
+}
+
+export async function renameRosterGuest(
+  games: GameStore,
+  writer: Writer,
+  { tableId, guestId }: RosterGuest,
+  name: string,
+): Promise<Refusal | null> {
+  const { sql } = writer;
+  if (!(await isOnRoster(sql, tableId, guestId))) return NOT_ON_ROSTER;
+  const locked = await lockGames(games, writer, await readGuestGameIds(sql, guestId));
+  await sql.updateTable('guests').set({ name }).where('id', '=', guestId).execute();
+  return changeAll(games, writer, locked, (game) => renameGuest(game, guestId, name));
+}
+
+export async function mergeRosterGuests(
+  games: GameStore,
+  writer: Writer,
+  { tableId, guestId }: RosterGuest,
+  intoId: string,
+): Promise<Refusal | null> {
+  const { sql } = writer;
+  if (guestId === intoId) return refuse('invalid', 'Choose two different guests.');
+  if (!(await isOnRoster(sql, tableId, guestId)) || !(await isOnRoster(sql, tableId, intoId)))
+    return NOT_ON_ROSTER;
+  const locked = await lockGames(games, writer, await readGuestGameIds(sql, guestId));
+  const refusal = await changeAll(games, writer, locked, (game) =>
+    mergeGuest(game, guestId, intoId),
+  );
+  if (refusal) return refusal;
+
+  // A code for one seat follows it. A code for all nights must not grow, so both guests' go.
+  const codes = sql.deleteFrom('guestCodes').where('guestId', 'in', [guestId, intoId]);
+  await codes.where('gameId', 'is', null).execute();
+  await sql
+    .updateTable('guestCodes')
+    .set({ guestId: intoId })
+    .where('guestId', '=', guestId)
+    .execute();
+  await dropGuestIfUnseated(sql, guestId);
+  return null;
+}

@@ -1,0 +1,56 @@
+import { FORMER_PLAYER } from '@homepoker/core';
+import type { Sql, Writer } from '../db/database.ts';
+import { lockGames } from '../games/change-all.ts';
+import { readGuestGameIds } from '../guests/queries.ts';
+import type { Services } from '../services.ts';
+import { leaveGame, leaveTables } from './succession.ts';
+
+/** Tables whose rows go with the account, in an order that their foreign keys allow. */
+const OWN_ROWS = ['deviceLinks', 'mutedPushKinds', 'sessions', 'identities'] as const;
+
+/** An account seated after leaving its table became a guest there, under the account's name. */
+async function eraseStandIns(sql: Sql, userId: string): Promise<string[]> {
+  const seats = sql.selectFrom('seats').select('guestId').where('id', '=', userId);
+  const guests = await sql
+    .updateTable('guests')
+    .set({ name: FORMER_PLAYER })
+    .where('id', 'in', seats)
+    .returning('id')
+    .execute();
+  const gameIds = [];
+  for (const { id } of guests) gameIds.push(...(await readGuestGameIds(sql, id)));
+  return gameIds;
+}
+
+/** The user's row stays, blank, so that every game they played still balances. */
+export async function deleteAccount(
+  services: Services,
+  writer: Writer,
+  userId: string,
+): Promise<void> {
+  const { sql } = writer;
+  await leaveTables(services, writer, userId);
+  await sql
+    .updateTable('users')
+    .set({ displayName: FORMER_PLAYER, avatarUrl: null, deletedAt: services.now() })
+    .where('id', '=', userId)
+    .execute();
+
+  const seats = await sql
+    .selectFrom('seats')
+    .select('gameId')
+    .where('userId', '=', userId)
+    .execute();
+  const gameIds = new Set([
+    ...seats.map(({ gameId }) => gameId),
+    ...(await eraseStandIns(sql, userId)),
+  ]);
+  for (const stored of await lockGames(services.games, writer, [...gameIds])) {
+    const left = await leaveGame(sql, stored.game, userId);
+    // New seats make the store read their names again.
+    await services.games.save(writer, stored, { ...left, seats: [...left.seats] });
+  }
+
+  for (const table of OWN_ROWS) await sql.deleteFrom(table).where('userId', '=', userId).execute();
+  writer.announce('sessions', [userId]);
+}

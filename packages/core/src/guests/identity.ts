@@ -1,0 +1,49 @@
+// Who a guest's seat belongs to. The seat keeps its id, so no entry or payment changes.
+import { type Game, gameDate, type Seat, seatOfUser } from '../game/game.ts';
+import { removeSeat } from '../game/seating.ts';
+import { UNFINISHED } from '../game/status.ts';
+import { isRefusal, type Refusal, refuse } from '../refusal.ts';
+
+export function seatOfGuest(game: Game, guestId: string): Seat | undefined {
+  return game.seats.find((seat) => seat.guestId === guestId);
+}
+
+function changeGuest(game: Game, guestId: string, changes: Partial<Seat>): Game {
+  const seats = game.seats.map((seat) =>
+    seat.guestId === guestId ? { ...seat, ...changes } : seat,
+  );
+  return { ...game, seats };
+}
+
+/** A regular table's games share a name, so the date tells them apart. */
+function nameAndDate(game: Game): string {
+  const date = new Date(gameDate(game)).toLocaleDateString('en-US', {
+    dateStyle: 'medium',
+    timeZone: game.timeZone,
+  });
+  return `${game.name} on ${date}`;
+}
+
+export function renameGuest(game: Game, guestId: string, name: string): Game {
+  return changeGuest(game, guestId, { name });
+}
+
+export function claimGuest(game: Game, guestId: string, userId: string): Game | Refusal {
+  return seatOfUser(game, userId)
+    ? refuse('seatInUse', `You already have a seat in ${nameAndDate(game)}, and cannot hold two.`)
+    : changeGuest(game, guestId, { userId, guestId: null });
+}
+
+/** Once a game is over, a name that was entered twice but played once is no second seat. */
+function withoutIdleSeat(game: Game, seats: readonly Seat[]): Game | undefined {
+  if (UNFINISHED.includes(game.status)) return undefined;
+  return seats.map(({ id }) => removeSeat(game, id)).find((left): left is Game => !isRefusal(left));
+}
+
+export function mergeGuest(game: Game, guestId: string, intoId: string): Game | Refusal {
+  const seats = [guestId, intoId].flatMap((id) => seatOfGuest(game, id) ?? []);
+  const single = seats.length < 2 ? game : withoutIdleSeat(game, seats);
+  return single
+    ? changeGuest(single, guestId, { guestId: intoId })
+    : refuse('seatInUse', `Both have a seat in ${nameAndDate(game)}, so they cannot be merged.`);
+}
