@@ -25,6 +25,22 @@ const before = text
   .optional();
 const next = text.nullable().describe('Pass it as `before` for older games');
 
+const historyLine = gameLine.pick({
+  id: true,
+  tableId: true,
+  name: true,
+  type: true,
+  currency: true,
+  timeZone: true,
+  scheduledAt: true,
+  createdAt: true,
+  startedAt: true,
+  playerCount: true,
+  pot: true,
+  myResult: true,
+});
+export type HistoryLine = z.infer<typeof historyLine>;
+
 const person = z.object({ id: text, name: text, avatarUrl: text.nullable() });
 export type Person = z.infer<typeof person>;
 
@@ -92,7 +108,7 @@ export const statsApi = {
   'GET /api/history': {
     summary: 'List the closed games that you played or hosted, and those of your tables',
     query: z.object({ tableId: tableChoice.optional(), before }),
-    reply: z.object({ games: z.array(gameLine), next }),
+    reply: z.object({ games: z.array(historyLine), next }),
   },
   'GET /api/stats': {
     summary: 'Read your results among friends, for each currency',

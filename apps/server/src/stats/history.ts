@@ -1,7 +1,9 @@
+import { type Amount, ZERO } from '@homepoker/core';
+import type { HistoryLine, RouteInput } from '@homepoker/protocol';
 import type { Sql } from '../db/database.ts';
 import type { Schema } from '../db/schema.ts';
 import { matching } from './filter.ts';
-import { olderThan } from './paging.ts';
+import { olderThan, type Page, PAGE_SIZE, pageOf } from './paging.ts';
 import { NO_TABLE } from './schema.ts';
 
 interface HistoryQuery {
@@ -59,11 +61,47 @@ export async function readClosedGames(
     .execute();
 }
 
-export async function readTableIdsOf(sql: Sql, userId: string): Promise<string[]> {
+async function readTableIdsOf(sql: Sql, userId: string): Promise<string[]> {
   const memberships = await sql
     .selectFrom('members')
     .select('tableId')
     .where('userId', '=', userId)
     .execute();
   return memberships.map(({ tableId }) => tableId);
+}
+
+/** The lines come from the results, so that paging back through years loads no game. */
+export async function readHistory(
+  sql: Sql,
+  userId: string,
+  query: RouteInput<'GET /api/history'>['query'],
+): Promise<Page<HistoryLine>> {
+  const wholeTableIds = await readTableIdsOf(sql, userId);
+  const { games, next } = pageOf(
+    await readClosedGames(sql, userId, { ...query, limit: PAGE_SIZE + 1, wholeTableIds }),
+  );
+  if (games.length === 0) return { games: [], next };
+  const totals = await sql
+    .selectFrom('results')
+    .select(({ fn }) => [
+      'gameId',
+      fn.countAll<number>().as('playerCount'),
+      fn.sum<Amount>('moneyIn').as('pot'),
+      fn.sum<Amount | null>('result').filterWhere('personId', '=', userId).as('myResult'),
+    ])
+    .where(
+      'gameId',
+      'in',
+      games.map(({ id }) => id),
+    )
+    .groupBy('gameId')
+    .execute();
+  const nobodyPlayed = { playerCount: 0, pot: ZERO, myResult: null };
+  return {
+    games: games.map((game) => ({
+      ...game,
+      ...(totals.find(({ gameId }) => gameId === game.id) ?? nobodyPlayed),
+    })),
+    next,
+  };
 }

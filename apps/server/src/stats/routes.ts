@@ -1,24 +1,16 @@
 import type { statsApi } from '@homepoker/protocol';
-import { readGameLines } from '../games/lines.ts';
 import type { Handlers } from '../http/routes.ts';
 import type { Services } from '../services.ts';
 import { NO_SUCH_TABLE, readMemberIds } from '../tables/queries.ts';
-import { readClosedGames, readTableIdsOf } from './history.ts';
-import { PAGE_SIZE, pageOf } from './paging.ts';
+import { readHistory } from './history.ts';
 import { readStats } from './personal.ts';
 import { readHeadToHead, readRivalries, readSharedGames } from './rivals.ts';
 import { readStandings } from './standings.ts';
 
-export function statsRoutes({ database, games }: Services): Handlers<keyof typeof statsApi> {
+export function statsRoutes({ database }: Services): Handlers<keyof typeof statsApi> {
   return {
     'GET /api/history': ({ userId, query }) =>
-      database.read(async (sql) => {
-        const wholeTableIds = await readTableIdsOf(sql, userId);
-        const page = pageOf(
-          await readClosedGames(sql, userId, { ...query, limit: PAGE_SIZE + 1, wholeTableIds }),
-        );
-        return { ...page, games: await readGameLines(games, sql, page.games, userId) };
-      }),
+      database.read((sql) => readHistory(sql, userId, query)),
 
     'GET /api/stats': ({ userId, query }) => database.read((sql) => readStats(sql, userId, query)),
 

@@ -7,7 +7,7 @@ const HOUR_MS = 3_600_000;
 /** A shorter game was typed in afterwards, so its length says nothing. */
 const SHORTEST_TIMED_MS = 10 * 60_000;
 
-type Played = Omit<GameResult, 'personId' | 'currency' | 'startedAt'>;
+type Played = Omit<GameResult, 'personId' | 'currency' | 'startedAt' | 'moneyIn'>;
 export type NotableNight = Pick<GameResult, 'gameId' | 'day' | 'result'>;
 
 export interface Performance {

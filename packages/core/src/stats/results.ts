@@ -15,6 +15,7 @@ export interface GameResult {
   readonly startedAt: number;
   readonly day: Day;
   readonly lengthMs: number;
+  readonly moneyIn: Amount;
   readonly result: Amount;
   /** A tournament's prize, for a place or from a deal. Bounties are not in it. */
   readonly prize: Amount;
@@ -34,9 +35,10 @@ export function resultsOf(game: Game): GameResult[] {
     lengthMs: (game.endedAt ?? startedAt) - startedAt,
   };
   const standings = game.tournament && standingsOf(game).players;
-  return booksOf(game).players.map(({ seat, result }) => ({
+  return booksOf(game).players.map(({ seat, moneyIn, result }) => ({
     ...night,
     personId: seat.userId ?? seat.guestId ?? seat.id,
+    moneyIn,
     result,
     prize: standings?.get(seat.id)?.prize ?? ZERO,
     knockouts: standings?.get(seat.id)?.knockouts ?? 0,

@@ -1,5 +1,5 @@
 import { gameDate } from '@homepoker/core';
-import type { GameLine } from '@homepoker/protocol';
+import type { HistoryLine } from '@homepoker/protocol';
 import { groups } from 'd3-array';
 import { router } from 'expo-router';
 import History from 'lucide-react-native/icons/history';
@@ -45,7 +45,7 @@ function TableFilter(): ReactElement | null {
   );
 }
 
-function Months({ games }: { readonly games: readonly GameLine[] }): ReactElement[] {
+function Months({ games }: { readonly games: readonly HistoryLine[] }): ReactElement[] {
   return groups(games, (game) => formatInstant(gameDate(game), 'monthYear', game.timeZone)).map(
     ([month, inMonth]) => (
       <Section key={month} title={month}>

@@ -1,4 +1,5 @@
 import { gameDate, type GameSummary, RECORDING } from '@homepoker/core';
+import type { HistoryLine } from '@homepoker/protocol';
 import { router } from 'expo-router';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactElement } from 'react';
@@ -24,7 +25,7 @@ interface GamesProps {
   readonly games: readonly GameSummary[];
 }
 
-function open({ id }: GameSummary): void {
+function open({ id }: { readonly id: string }): void {
   router.push(`/game/${id}`);
 }
 
@@ -74,7 +75,7 @@ export function LiveGames({ games }: GamesProps): ReactElement[] {
     ));
 }
 
-export function DateTile({ game }: { readonly game: GameSummary }): ReactElement {
+export function DateTile({ game }: { readonly game: HistoryLine }): ReactElement {
   const date = gameDate(game);
   return (
     <Column align="centred" style={useStyles().dateTile}>
@@ -123,7 +124,7 @@ export function UpcomingGames({ games }: GamesProps): ReactElement | null {
   );
 }
 
-export function ClosedGameRow({ game }: { readonly game: GameSummary }): ReactElement {
+export function ClosedGameRow({ game }: { readonly game: HistoryLine }): ReactElement {
   return (
     <ListRow
       leading={<DateTile game={game} />}

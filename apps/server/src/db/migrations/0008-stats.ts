@@ -11,6 +11,7 @@ export const stats = statements(`
     "startedAt" bigint not null,
     day text not null,
     "lengthMs" bigint not null,
+    "moneyIn" bigint not null,
     result bigint not null,
     prize bigint not null,
     knockouts integer not null,
