@@ -1,4 +1,5 @@
 import type { FastifyInstance } from 'fastify';
+import { serveAppleCallback } from './accounts/apple-browser.ts';
 import { accountRoutes } from './accounts/routes.ts';
 import { Database } from './db/database.ts';
 import { deadlineHandlers } from './deadlines/handlers.ts';
@@ -20,10 +21,11 @@ import { serveSockets, type SocketLimits } from './live/sockets.ts';
 import type { Services } from './services.ts';
 import type { Settings } from './settings.ts';
 import { tableRoutes } from './tables/routes.ts';
+import { serveAssociations } from './phone-apps/associations.ts';
 import { PushDispatcher } from './push/dispatcher.ts';
 import type { PushSender } from './push/push-sender.ts';
 import { pushRoutes } from './push/routes.ts';
-import { byChannel } from './push/senders.ts';
+import { configuredSender } from './push/senders.ts';
 import { watchRoutes } from './watch/routes.ts';
 import { schedulingRoutes } from './scheduling/routes.ts';
 import { guestRoutes } from './guests/routes.ts';
@@ -64,12 +66,14 @@ export async function buildServer(
     database,
     games: new GameStore(gameFollowers(now)),
     now,
+    logError,
     linkOrigin: options.linkOrigin ?? (() => settings.publicOrigin),
   };
   const hub = new Hub(services, logError);
   await grantFreshTurns(services);
   const deadlines = new DeadlineSweeper(services, deadlineHandlers(services), logError);
-  const pushes = new PushDispatcher(database, options.pushSender ?? byChannel({}), logError);
+  const pushSender = options.pushSender ?? configuredSender(settings.phoneApps);
+  const pushes = new PushDispatcher(database, pushSender, logError);
   const stopHousekeeping = startHousekeeping(services, logError);
   app.addHook('onClose', async () => {
     await stopHousekeeping();
@@ -103,6 +107,8 @@ export async function buildServer(
       return { ok: true };
     },
   });
+  await serveAppleCallback(app, services);
+  serveAssociations(app, settings.phoneApps);
   await serveWebApp(app, options.webDir ?? null);
   return { app, services, hub, deadlines, pushes };
 }

@@ -8,6 +8,8 @@ export interface Services {
   readonly database: Database;
   readonly games: GameStore;
   readonly now: () => number;
+  /** For a failure that the work carries on past. */
+  readonly logError: (error: unknown) => void;
   /** Where other people reach this server, if that is known. */
   readonly linkOrigin: () => string | null;
 }

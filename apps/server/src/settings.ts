@@ -1,6 +1,7 @@
 import { describeIssues } from '@homepoker/protocol';
 import envPaths from 'env-paths';
 import { z } from 'zod';
+import { type PhoneAppSettings, phoneAppSettings } from './phone-apps/settings.ts';
 
 const LOOPBACK = /^(localhost|127(\.\d{1,3}){3}|::1)$/;
 
@@ -49,25 +50,32 @@ export interface Settings {
   readonly trustedProxies: string[] | null;
   readonly logLevel: 'error' | 'warn' | 'info';
   readonly authTest: boolean;
+  readonly phoneApps: PhoneAppSettings;
 }
 
 /** A fault that the operator can mend. It is printed without a stack. */
 export class StartupError extends Error {}
 
-export function readSettings(env: NodeJS.ProcessEnv): Settings {
-  const parsed = environment.safeParse(
+function read<Value>(schema: z.ZodType<Value>, env: NodeJS.ProcessEnv): Value {
+  const parsed = schema.safeParse(
     Object.fromEntries(Object.entries(env).filter(([, value]) => value !== '')),
   );
   if (!parsed.success) throw new StartupError(`Bad setting. ${describeIssues(parsed.error)}.`);
-  const { PORT, HOST, DATA_DIR, DATABASE_URL, PUBLIC_URL, AUTH_TEST } = parsed.data;
+  return parsed.data;
+}
+
+export function readSettings(env: NodeJS.ProcessEnv): Settings {
+  const { PORT, HOST, DATA_DIR, DATABASE_URL, PUBLIC_URL, TRUST_PROXY, LOG_LEVEL, AUTH_TEST } =
+    read(environment, env);
   return {
     port: PORT,
     host: HOST,
     dataDir: DATA_DIR,
     databaseUrl: DATABASE_URL ?? null,
     publicOrigin: PUBLIC_URL ? new URL(PUBLIC_URL).origin : null,
-    trustedProxies: parsed.data.TRUST_PROXY ?? null,
-    logLevel: parsed.data.LOG_LEVEL,
+    trustedProxies: TRUST_PROXY ?? null,
+    logLevel: LOG_LEVEL,
     authTest: AUTH_TEST === '1',
+    phoneApps: read(phoneAppSettings, env),
   };
 }

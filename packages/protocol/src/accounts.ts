@@ -18,9 +18,18 @@ export const profile = z.object({ displayName: name, currency });
 /** Anything but `true` is refused with 403. */
 export const ageConfirmation = z.object({ adult: z.unknown().optional() });
 
+export const credential = z.object({
+  provider: z.enum(['apple', 'google']),
+  token: z.string().max(8_192).describe("An identity token, or the ticket of Apple's browser flow"),
+  code: z.string().max(1_000).optional().describe("Apple's authorization code"),
+  name: z.string().max(1_000).optional().describe('The name that Apple gives the first time'),
+  secret: z.string().max(100).optional().describe("The secret of Apple's browser flow"),
+});
+export type Credential = z.infer<typeof credential>;
+
 export const login = ageConfirmation.extend({
+  ...credential.shape,
   provider: z.enum(['apple', 'google', 'key', 'deviceLink']),
-  token: z.string().max(8_192),
 });
 export type Login = z.infer<typeof login>;
 
@@ -30,17 +39,32 @@ export type SignedIn = z.infer<typeof signedIn>;
 export const accountKey = z.object({ key: z.string() });
 export const deviceLink = z.object({ code: z.string(), expiresAt: instant });
 
-const providerState = z.enum(['off', 'test']);
+const providerState = z.enum(['off', 'on', 'test']);
 
 export const signInOptions = z.object({
   apple: providerState,
   google: providerState,
   newKeyAccounts: z.boolean(),
+  appleFlows: z.object({ ios: z.boolean(), browser: z.boolean() }).optional(),
+  googleClient: z
+    .object({ webClientId: z.string(), iosClientId: z.string().optional(), scriptUrl: z.string() })
+    .optional(),
 });
 export type SignInOptions = z.infer<typeof signInOptions>;
 
 export const accountApi = {
   'GET /auth/options': { summary: 'List the ways to sign in', reply: signInOptions },
+  'POST /auth/nonces': {
+    summary: 'Get a nonce for one sign-in with Apple or Google, good for 15 minutes',
+    reply: z.object({ nonce: z.string() }),
+    rateLimit: NEW_SECRETS,
+  },
+  'POST /auth/apple/attempts': {
+    summary: 'Begin signing in with Apple in a browser',
+    body: z.object({ returnTo: z.enum(['web', 'app']) }),
+    reply: z.object({ url: z.string(), secret: z.string() }),
+    rateLimit: NEW_SECRETS,
+  },
   'POST /auth/login': {
     summary: 'Sign in',
     body: login,
@@ -52,6 +76,12 @@ export const accountApi = {
     body: ageConfirmation,
     reply: signedIn.extend(accountKey.shape),
     rateLimit: NEW_ACCOUNTS,
+  },
+  'POST /api/identities': {
+    summary: 'Link an Apple or Google sign-in to this account',
+    body: credential,
+    reply: user,
+    rateLimit: SIGN_IN_TRIES,
   },
   'DELETE /api/session': { summary: 'Sign out', reply: nothing },
   'PUT /api/profile': { summary: 'Set the display name and currency', body: profile, reply: user },

@@ -1,6 +1,7 @@
 export * from './accounts.ts';
 export * from './actions.ts';
 export * from './api.ts';
+export * from './app-links.ts';
 export * from './commands.ts';
 export * from './contract.ts';
 export * from './dealer.ts';

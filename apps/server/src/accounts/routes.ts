@@ -1,27 +1,23 @@
 import { isRefusal, refuse } from '@homepoker/core';
-import type { SignedIn } from '@homepoker/protocol';
+import type { accountApi, SignedIn } from '@homepoker/protocol';
 import type { Sql } from '../db/database.ts';
 import type { Handlers } from '../http/routes.ts';
 import type { Services } from '../services.ts';
+import { beginAppleAttempt } from './apple-browser.ts';
+import { issueNonce } from './attempts.ts';
 import { issueDeviceLink, keyIdentity, newAccountKey, replaceAccountKey } from './keys.ts';
-import { authProviders, signInOptions } from './providers.ts';
+import { linkIdentity } from './linking.ts';
+import { authProviders, identityProviders, signInOptions } from './providers.ts';
 import { closeSession, openSession } from './sessions.ts';
 import { findOrCreateUser, readUser, saveProfile } from './users.ts';
 
 const UNDER_AGE = refuse('underAge', 'Home Poker is only for people aged 18 or over.');
+const NO_KEY_ACCOUNTS = refuse('notAllowed', 'This server does not make accounts with a key.');
 
-type AccountRoute =
-  | 'GET /auth/options'
-  | 'POST /auth/login'
-  | 'POST /auth/key-accounts'
-  | 'DELETE /api/session'
-  | 'PUT /api/profile'
-  | 'POST /api/account-key'
-  | 'POST /api/device-links';
-
-export function accountRoutes(services: Services): Handlers<AccountRoute> {
+export function accountRoutes(services: Services): Handlers<keyof typeof accountApi> {
   const { database, now, settings } = services;
-  const providers = authProviders(services);
+  const identities = identityProviders(services);
+  const providers = authProviders(services, identities);
   const signIn = async (sql: Sql, userId: string): Promise<SignedIn> => ({
     session: await openSession(sql, userId, now()),
     user: await readUser(sql, userId),
@@ -29,6 +25,10 @@ export function accountRoutes(services: Services): Handlers<AccountRoute> {
 
   return {
     'GET /auth/options': () => Promise.resolve(signInOptions(settings)),
+
+    'POST /auth/nonces': async () => ({ nonce: await issueNonce(services) }),
+
+    'POST /auth/apple/attempts': ({ body }) => beginAppleAttempt(services, body.returnTo),
 
     async 'POST /auth/login'({ body }) {
       if (body.adult !== true) return UNDER_AGE;
@@ -38,11 +38,22 @@ export function accountRoutes(services: Services): Handlers<AccountRoute> {
 
     async 'POST /auth/key-accounts'({ body }) {
       if (body.adult !== true) return UNDER_AGE;
+      if (!settings.phoneApps.newKeyAccounts) return NO_KEY_ACCOUNTS;
       const key = newAccountKey();
       return database.write(async ({ sql }) => {
         const userId = await findOrCreateUser(sql, keyIdentity(key), now());
         return { ...(await signIn(sql, userId)), key };
       });
+    },
+
+    async 'POST /api/identities'({ userId, body }) {
+      const identity = await identities[body.provider].identify(body);
+      // A 401 here would tell the app that its own sign-in had ended.
+      if (isRefusal(identity)) return refuse('invalid', identity.message);
+      return database.write(
+        async (writer) =>
+          (await linkIdentity(writer, userId, identity)) ?? readUser(writer.sql, userId),
+      );
     },
 
     async 'DELETE /api/session'(caller) {

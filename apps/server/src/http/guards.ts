@@ -5,19 +5,30 @@ import type { Settings } from '../settings.ts';
 
 export async function addGuards(app: FastifyInstance, settings: Settings): Promise<void> {
   const isHttps = settings.publicOrigin?.startsWith('https:') ?? false;
+  const { google, endpoints } = settings.phoneApps;
+  const { googleWeb } = endpoints;
   await app.register(helmet, {
     contentSecurityPolicy: {
       directives: {
         // Providers host the profile pictures.
         imgSrc: ["'self'", 'data:', 'blob:', 'https:'],
         fontSrc: ["'self'"],
-        styleSrc: ["'self'", "'unsafe-inline'"],
+        styleSrc: ["'self'", "'unsafe-inline'", ...(google ? [`${googleWeb}style`] : [])],
+        ...(google && {
+          scriptSrc: ["'self'", `${googleWeb}client`],
+          frameSrc: [googleWeb],
+          connectSrc: ["'self'", googleWeb],
+        }),
         // On a local network the app is served over plain HTTP.
         upgradeInsecureRequests: null,
       },
     },
     strictTransportSecurity: isHttps && { includeSubDomains: false },
-    crossOriginOpenerPolicy: isHttps,
+    // Google's button checks which site it is on, and answers from a pop-up.
+    referrerPolicy: { policy: google ? 'strict-origin' : 'no-referrer' },
+    crossOriginOpenerPolicy: isHttps && {
+      policy: google ? 'same-origin-allow-popups' : 'same-origin',
+    },
     originAgentCluster: false,
   });
   await app.register(rateLimit, { global: false });

@@ -58,6 +58,7 @@ export class PushDispatcher {
   async stop(): Promise<void> {
     await this.#alarm.stop();
     await Promise.all(this.#inFlight);
+    this.#sender.close?.();
   }
 
   async #round(): Promise<number | null> {

@@ -18,4 +18,5 @@ export interface Push {
 export interface PushSender {
   /** Resolves to `gone` when the token will never work again. Any other failure rejects. */
   send(push: Push): Promise<'sent' | 'gone'>;
+  close?(): void;
 }

@@ -11,6 +11,23 @@ export const push = statements(`
   );
   create index "deadlinesByTime" on deadlines ("tryAt");
 
+  create table "signInAttempts" (
+    "nonceHash" text not null primary key,
+    "expiresAt" bigint not null,
+    "secretHash" text,
+    "returnTo" text check ("returnTo" in ('web', 'app')),
+    "ticketHash" text unique,
+    answer text
+  );
+  create index "signInAttemptsByExpiry" on "signInAttempts" ("expiresAt");
+
+  create table "appleGrants" (
+    "userId" text not null references users (id),
+    "clientId" text not null,
+    "refreshToken" text not null,
+    primary key ("userId", "clientId")
+  );
+
   create table phones (
     "sessionHash" text not null primary key references sessions ("tokenHash") on delete cascade,
     channel text not null check (channel in ('apns', 'apnsSandbox', 'fcm')),
