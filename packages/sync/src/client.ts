@@ -43,6 +43,7 @@ export class SyncClient {
   #stopListening: Cancel | null = null;
   #lastSubmit: Promise<unknown> = Promise.resolve();
   #connection: Connection = 'signedOut';
+  #serverFault: string | null = null;
   #revision = 0;
 
   private constructor(ports: Ports, userId: string) {
@@ -54,6 +55,11 @@ export class SyncClient {
     this.#sender = new Sender(ports, this.#outbox, this.#views, {
       reached: () => this.#setConnection('online'),
       unreachable: () => this.#setConnection('offline'),
+      fault: (message) => {
+        if (message === this.#serverFault) return;
+        this.#serverFault = message;
+        this.#changed();
+      },
       signedOut: () => this.setSession(null),
       replied: (reply) => this.#takeReply(reply),
       settled: ({ receipts }) => {
@@ -90,6 +96,11 @@ export class SyncClient {
 
   get connection(): Connection {
     return this.#connection;
+  }
+
+  /** Why the server, though it answers, is not taking some of the outbox. */
+  get serverFault(): string | null {
+    return this.unsent.length > 0 ? this.#serverFault : null;
   }
 
   /** Rises whenever anything that this client shows has changed. */

@@ -23,9 +23,16 @@ export interface SocketEvents {
   closed(): void;
 }
 
+/** The server's own word on why it did not take a batch. */
+export interface ServerFault {
+  readonly fault: string;
+  /** It can take nothing for now, as with a full disk, whichever games the batch held. */
+  readonly isOutage: boolean;
+}
+
 export interface Transport {
-  /** Rejects on any failure but a 401, a time-out included. */
-  post(batch: CommandBatch, session: string): Promise<CommandReply | 'signedOut'>;
+  /** Rejects on any other failure, a time-out included. */
+  post(batch: CommandBatch, session: string): Promise<CommandReply | ServerFault | 'signedOut'>;
   connect(events: SocketEvents): Socket;
 }
 

@@ -1,40 +1,29 @@
-import { LIMITS } from '@homepoker/core';
-import type { Command, CommandReply } from '@homepoker/protocol';
+import type { CommandReply } from '@homepoker/protocol';
 import { Backoff } from './backoff.ts';
+import { Batches } from './batches.ts';
 import type { Outbox } from './outbox.ts';
 import type { Ports } from './ports.ts';
 import type { Views } from './views.ts';
 
-// A character takes up to three bytes, and the request has a little else in it.
-const BATCH_CHARACTERS = LIMITS.requestBytes / 4;
-
 export interface SenderEvents {
   reached(): void;
   unreachable(): void;
+  /** Why the server is not taking some commands, or null once it takes them all. */
+  fault(message: string | null): void;
   signedOut(): void;
   /** Takes the reply's games in. The commands stay queued if it rejects. */
   replied(reply: CommandReply): Promise<void>;
   settled(reply: CommandReply): void;
 }
 
-function nextBatch(queue: readonly Command[]): Command[] {
-  const batch: Command[] = [];
-  let characters = 0;
-  for (const command of queue.slice(0, LIMITS.commandsPerRequest)) {
-    characters += JSON.stringify(command).length;
-    if (batch.length > 0 && characters > BATCH_CHARACTERS) break;
-    batch.push(command);
-  }
-  return batch;
-}
-
-/** Sends the outbox from its head, one request at a time, until every command has an answer. */
+/** Sends the outbox, one request at a time, until every command has an answer. */
 export class Sender {
   readonly #ports: Ports;
   readonly #outbox: Outbox;
   readonly #views: Views;
   readonly #events: SenderEvents;
   readonly #backoff: Backoff;
+  readonly #batches = new Batches();
   #session: string | null = null;
   #isSending = false;
 
@@ -67,7 +56,7 @@ export class Sender {
   }
 
   async #sendBatch(session: string): Promise<boolean> {
-    const commands = nextBatch(this.#outbox.commands);
+    const commands = this.#batches.next(this.#outbox.commands);
     const have = Object.fromEntries(
       commands.map(({ gameId }) => [gameId, this.#views.versionOf(gameId)]),
     );
@@ -85,6 +74,13 @@ export class Sender {
       return true;
     }
     this.#events.reached();
+    if ('fault' in reply) {
+      if (!reply.isOutage) this.#batches.failed(commands);
+      this.#events.fault(reply.fault);
+      return false;
+    }
+    this.#batches.wentThrough(commands);
+    if (!this.#batches.hasSuspects) this.#events.fault(null);
     await this.#events.replied(reply);
     await this.#outbox.settle(reply.receipts);
     this.#events.settled(reply);

@@ -9,8 +9,9 @@ import { ApiError, request } from './api';
 const transport: Transport = {
   post: (body, session) =>
     request('POST /api/commands', { body }, session).catch((error: unknown) => {
-      if (error instanceof ApiError && error.status === 401) return 'signedOut';
-      throw error;
+      if (!(error instanceof ApiError) || error.status === 0) throw error;
+      if (error.status === 401) return 'signedOut';
+      return { fault: error.message, isOutage: error.status === 503 };
     }),
 
   connect(events) {

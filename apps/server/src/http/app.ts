@@ -15,6 +15,8 @@ export function createApp(
   const app = Fastify({
     bodyLimit: LIMITS.requestBytes,
     requestTimeout: REQUEST_WITHIN_MS,
+    // While it drains, a request on an open connection is still answered.
+    return503OnClosing: false,
     trustProxy: settings.trustedProxies ?? false,
     ...logOptions(settings, logStream),
   });

@@ -150,10 +150,11 @@ export class Hub {
     if (!(await this.#stillSignedIn(connection))) return;
     const versions = new Map<string, number>();
     for (const gameId of connection.watching.keys()) {
-      const version = await pushGame(this.#services, gameId, [connection]);
-      if (version !== null) versions.set(gameId, version);
+      // One game that fails must not make the whole connection look dead.
+      const version = await pushGame(this.#services, gameId, [connection]).catch(this.#onError);
+      if (typeof version === 'number') versions.set(gameId, version);
     }
-    await this.#rail.catchUp(connection);
+    await this.#rail.catchUp(connection).catch(this.#onError);
     send(connection.socket, {
       type: 'pong',
       now: this.#services.now(),

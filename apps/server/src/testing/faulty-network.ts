@@ -2,6 +2,8 @@ import { drain } from '@homepoker/sync/testing';
 
 /** Holds every message between devices and the real server until a test delivers, repeats or loses it. */
 export class FaultyNetwork {
+  /** Otherwise a 5xx fails the test. */
+  expectsFaults = false;
   #server;
   #inFlight = [];
   #sockets = new Set();
@@ -23,6 +25,8 @@ export class FaultyNetwork {
             session,
             body: batch,
           });
+          if (status >= 500 && this.expectsFaults)
+            return resolve({ fault: body.message, isOutage: status === 503 });
           if (status !== 200 && status !== 401) throw new Error(`${status}: ${body.message}`);
           this.#send(() => resolve(status === 401 ? 'signedOut' : body), timeOut);
         }, timeOut);

@@ -1,5 +1,5 @@
 import { execFileSync } from 'node:child_process';
-import { chownSync, mkdtempSync, rmSync } from 'node:fs';
+import { chownSync, existsSync, mkdtempSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { findPostgres } from '../../../../scripts/programs.ts';
@@ -27,18 +27,23 @@ export function startPostgres() {
     '--locale=C',
     '--no-sync',
   );
-  run(
-    'pg_ctl',
-    '-l',
-    'log',
-    '-o',
-    `-k ${folder} -c listen_addresses= -c max_connections=300`,
-    'start',
-  );
+  const start = () =>
+    run(
+      'pg_ctl',
+      '-l',
+      'log',
+      '-o',
+      `-k ${folder} -c listen_addresses= -c max_connections=300`,
+      'start',
+    );
+  const crash = () => run('pg_ctl', '-m', 'immediate', 'stop');
+  start();
   return {
     url: `postgres://postgres@localhost/postgres?host=${encodeURIComponent(folder)}`,
+    start,
+    crash,
     stop: () => {
-      run('pg_ctl', '-m', 'immediate', 'stop');
+      if (existsSync(join(folder, 'data/postmaster.pid'))) crash();
       rmSync(folder, { recursive: true });
     },
   };

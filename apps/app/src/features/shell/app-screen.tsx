@@ -5,8 +5,9 @@ import { Screen, type ScreenProps } from '@/ui/screen';
 import { useIsWide } from '@/ui/theme';
 import { CurrentToast } from '@/ui/toast';
 import { goBack, TabBar } from './navigation';
+import { NewReleaseNotice } from './new-release';
 import { NotSavedNotice } from './not-saved';
-import { ConnectionBadge, SignedOutNotice } from './sync-status';
+import { ConnectionBadge, ServerFaultNotice, SignedOutNotice } from './sync-status';
 
 interface AppScreenProps extends Omit<ScreenProps, 'onBack' | 'tabs' | 'notices'> {
   /** A screen of the tab bar, which has no Back. */
@@ -34,7 +35,9 @@ export function AppScreen({ isTab, actions, ...screen }: AppScreenProps): ReactE
       notices={
         isFocused && (
           <>
+            {isTab && <NewReleaseNotice />}
             <SignedOutNotice />
+            <ServerFaultNotice />
             <NotSavedNotice />
             <CurrentToast />
           </>

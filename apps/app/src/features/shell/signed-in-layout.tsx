@@ -10,6 +10,7 @@ import { ProfileSetupScreen } from '@/features/sign-in/profile-setup-screen';
 import { SignInScreen } from '@/features/sign-in/sign-in-screen';
 import { useIsWide } from '@/ui/theme';
 import { SideBar, TABS } from './navigation';
+import { ReleaseLookout } from './new-release';
 
 /** Sign-in takes the place of whatever was asked for, so that an invite link outlasts it. */
 export function SignedInLayout(): ReactElement | null {
@@ -56,6 +57,7 @@ function Screens(): ReactElement {
   useFollowHome();
   return (
     <View style={styles.frame}>
+      <ReleaseLookout />
       {isWide && <SideBar />}
       <View style={styles.screens}>
         <Stack screenOptions={{ headerShown: false }}>
