@@ -1,4 +1,4 @@
-import { type Amount, minus } from '@homepoker/core/figures';
+import { type Amount, minus, negate, ZERO } from '@homepoker/core/figures';
 import Papa from 'papaparse';
 import { plainAmount } from './cells/amounts.ts';
 import type { DecimalMark } from './cells/figure.ts';
@@ -21,6 +21,12 @@ const HEADINGS = ['Date', 'Game', 'Name', 'Buy-in', 'Cash-out', 'Net', 'Currency
 // Without it, Excel reads the file in the computer's old code page.
 const BYTE_ORDER_MARK = '\uFEFF';
 
+/** An adjustment can take a cash-out below 0. That is written as more put in, for the same net. */
+function figuresOf(moneyIn: Amount, moneyOut: Amount): Amount[] {
+  const net = minus(moneyOut, moneyIn);
+  return moneyOut < 0 ? [negate(net), ZERO, net] : [moneyIn, moneyOut, net];
+}
+
 /** A row a player and game. Where decimals follow a comma, Excel expects semicolons. */
 export function writeLedger(games: readonly ExportedGame[], decimalMark: DecimalMark): string {
   const figure = (amount: Amount): string => plainAmount(amount).replace('.', decimalMark);
@@ -29,7 +35,7 @@ export function writeLedger(games: readonly ExportedGame[], decimalMark: Decimal
       date,
       guardText(gameName),
       guardText(name),
-      ...[moneyIn, moneyOut, minus(moneyOut, moneyIn)].map(figure),
+      ...figuresOf(moneyIn, moneyOut).map(figure),
       currency,
       guardText(id),
     ]),

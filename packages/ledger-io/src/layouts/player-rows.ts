@@ -113,6 +113,8 @@ export function readPlayerRows(table: Table, columns: RowColumns, answers: Answe
     after = 'none';
     titleDate = '';
   }
+  const nameless = rows.length === 0 && table.body.find((row) => hasFigures(row, figures));
+  if (nameless) throw unreadable("there are figures, but no player's name.", nameless.number);
   results.noteRounding();
   return rows;
 }

@@ -18,9 +18,10 @@ function addTo(totals: Map<string, number>, sittings: readonly Sitting[]): void 
   for (const { name, net } of sittings) totals.set(name, (totals.get(name) ?? 0) + net);
 }
 
-/** Drops unlabelled rows that add up all the nights, those so far, or those since the last total. */
+/** Drops rows without a date that add up all the nights, those so far, or those since the last total. */
 function withoutTotals(nights: readonly WrittenNight[], notes: string[]): WrittenNight[] {
-  const isLabelled = ({ date, label }: WrittenNight): boolean => isFilled(date) || isFilled(label);
+  const isLabelled = ({ date, label }: WrittenNight): boolean =>
+    isFilled(date) ? writtenDate(date) !== null : isFilled(label);
   const [all, soFar, since] = [
     new Map<string, number>(),
     new Map<string, number>(),

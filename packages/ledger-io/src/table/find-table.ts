@@ -70,11 +70,14 @@ function layoutOf(
   if (!hasDateHeading && nights.length >= (name && !hasAmounts ? 1 : 2)) {
     return headings.some(isAmount) ? null : { layout: 'columnPerNight', isDated: true };
   }
-  // "Players, 6" is a fact above the table, and "Players" over a number is a head count.
+  // "Players, 6" is a fact above the table. Over a number, "Players" is a count and Nick a player.
+  const nameAt = name ? columns.indexOf(name) : -1;
+  const firstName = below[nameAt] ?? '';
+  const isOverNames = isFilled(firstName) && !isAmount(firstName);
   const isNameColumn =
     name !== undefined &&
-    !isAmount(columns[columns.indexOf(name) + 1]?.heading ?? '') &&
-    !(/s$/i.test(String(name.heading)) && isAmount(below[columns.indexOf(name)] ?? ''));
+    !isAmount(columns[nameAt + 1]?.heading ?? '') &&
+    (isOverNames || withRole(columns, 'out', 'net').length > 0);
   if (isNameColumn && headings.length >= 2) return { layout: 'rowPerPlayer', isDated };
   if (nights.length > 0 || headings.length < 2) return null;
   if (hasDateHeading && headings.length >= 3) return { layout: 'rowPerNight', isDated };

@@ -30,12 +30,12 @@ const HEADINGS = {
   takings: `winnings won win gain gains earnings amount balance score points chips final end ending
     finalchips chipcount cash prize return gewinn saldo bilanz ganancia winst`,
   loss: 'loss losses lost verlust',
-  total: `total totals sum subtotal grandtotal gesamt summe insgesamt somme totale totaal suma soma
+  total: `total totals sum subtotal grandtotal gesamt summe insgesamt somme totale totaal
     итого всего कुल 合计 总计 合計 합계`,
   currency: 'currency ccy wahrung devise moneda',
-  side: `note notes comment comments remark remarks location venue place where host hostedby check checksum
-    sumcheck diff difference discrepancy error variance delta pot potsize totalpot stakes blinds hours
-    duration time year month season type gametype table winner loser biggestwinner average avg count
+  side: `note notes comment comments remark remarks location venue place where hostedby check checksum
+    sumcheck diff difference discrepancy error variance pot potsize totalpot stakes blinds hours
+    duration time year month season type gametype table biggestwinner average avg count
     noofplayers numberofplayers numplayers ofplayers attendance rank no nr id # paid settled roi
     cumulative runningtotal playerid ort notiz bemerkung`,
 } as const;

@@ -1,0 +1,4 @@
+// Between ledgers and the product's games. Kept apart, since reading a file needs no game rules.
+export * from './build.ts';
+export * from './exported.ts';
+export * from './keys.ts';

@@ -1,0 +1,34 @@
+import { sha256 } from '@noble/hashes/sha2.js';
+import { bytesToHex, utf8ToBytes } from '@noble/hashes/utils.js';
+import { spellingKey } from '../cells/names.ts';
+import type { LedgerGame } from '../ledger.ts';
+
+const KEY_BYTES = 12;
+
+function digest(text: string): string {
+  return bytesToHex(sha256(utf8ToBytes(text)).subarray(0, KEY_BYTES));
+}
+
+/** Stands for a name in the matches that a table remembers, so that the server keeps no copy of it. */
+export function nameDigest(name: string): string {
+  return digest(spellingKey(name));
+}
+
+/**
+ * A key for each game of one file, which is the same when the night turns up again: in the same
+ * file, in that file saved another way, or in a season that has grown since.
+ */
+export function gameKeys(games: readonly LedgerGame[]): string[] {
+  const seen = new Map<string, number>();
+  return games.map(({ sourceId, startedAt, date, players }) => {
+    const nets = players.map(({ name, net }) => `${spellingKey(name)}\t${net}`).sort();
+    // A PokerNow game is known by its first moment, whatever units and names it is given.
+    const key = digest(
+      sourceId ?? (startedAt === null ? [date, ...nets].join('\n') : String(startedAt)),
+    );
+    // Two games in one night can end alike.
+    const count = seen.get(key) ?? 0;
+    seen.set(key, count + 1);
+    return count === 0 ? key : digest(`${key} ${count}`);
+  });
+}

@@ -1,0 +1,223 @@
+import { describe, expect, test } from 'vitest';
+import { read, summary } from '../testing/index.ts';
+
+const ONE = ['Kim 30, Lou -30'];
+const TWO = ['2025-05-16: Kim 30, Lou -30', '2025-05-23: Kim -5, Lou 5'];
+const TWO_UNDATED = ['Kim 30, Lou -30', 'Kim -5, Lou 5'];
+const lines = (text) => text.replaceAll(' / ', '\n');
+
+describe('a row a player', () => {
+  test.each([
+    [
+      'titles and totals',
+      'Friday; the usual / Players:,2 / ,, / Player,Buy In ($),Cash Out ($) / Kim,20,50 / Lou,30,0 / TOTAL:,50,50 / ,50,50',
+      ONE,
+    ],
+    ['a name twice, in another case', 'name,in,out / Kim,10,0 / Lou,30,0 /  KIM ,10,50', ONE],
+    ['a blank cash-out that balances', 'Name,In,Out / Kim,20,50 / Lou,30, / Max,,', ONE],
+    ['buy-ins with a minus', 'Name,In,Out / Kim,-20,50 / Lou,-30,0', ONE],
+    ['rebuys as amounts', 'Name,Buy-in,Rebuys,Out / Kim,10,,40 / Lou,10,20,0', ONE],
+    ['rebuys as a count', 'Name,Buy-in,Rebuys,Out / Kim,10,0,40 / Lou,10,2,0', ONE],
+    [
+      'a total beside its parts',
+      'Name,Buy-in,Rebuys,Total in,Out / Kim,10,0,10,40 / Lou,10,2,30,0',
+      ONE,
+    ],
+    ['numbered buy-ins', 'Name,Buy-in 1,Buy-in 2,Out / Kim,20,,50 / Lou,20,10,0', ONE],
+    ['winnings that are cash-outs', 'Name,Buy-in,Winnings / Kim,20,50 / Lou,30,0', ONE],
+    ['winnings that are nets', 'Name,Buy-in,Winnings / Kim,20,30 / Lou,30,-30', ONE],
+    ['no headings', 'Kim\t30 / Lou\t-30', ONE],
+    ['no heading over the names', ',Buy-in,Cash-out / Kim,20,50 / Lou,30,0', ONE],
+    ['a Markdown table', '| Name | +/- | / |---|---| / | Kim | +30 | / | Lou | -30 |', ONE],
+    ['spaces before quotes', 'Name, In, Out / Kim, "1,000", "1,030" / Lou, 30, 0', ONE],
+    [
+      'a leaderboard beside it',
+      'Date,Name,Net,,Name,Total / 5/16/25,Kim,30,,Kim,25 / 5/16/25,Lou,-30,,Lou,-25 / 5/23/25,Kim,-5 / 5/23/25,Lou,5',
+      TWO,
+    ],
+    [
+      'a leaderboard above it',
+      'Name,Net / Kim,25 / Lou,-25 /  / Date,Name,Net / 5/16/25,Kim,30 / 5/16/25,Lou,-30 / 5/23/25,Kim,-5 / 5/23/25,Lou,5',
+      TWO,
+    ],
+    [
+      'a leaderboard below it',
+      'Name,Net,Date / Kim,30,5/16/25 / Lou,-30,5/16/25 / Kim,-5,5/23/25 / Lou,5,5/23/25 / Player,Total / Kim,25 / Lou,-25',
+      TWO,
+    ],
+    [
+      'each date written once',
+      'Date,Name,Net / 5/23/25,Kim,-5 / ,Lou,5 / 5/23/25 Total,,0 / 5/16/25,Kim,30 / ,Lou,-30',
+      TWO,
+    ],
+    [
+      'dates under an unknown heading',
+      'Päivä,Name,Net / 16.5.2025,Kim,30 / 16.5.2025,Lou,-30 / 23.5.2025,Kim,-5 / 23.5.2025,Lou,5',
+      TWO,
+    ],
+    [
+      'a block under each date',
+      '16 May 2025 / Name,Net / Kim,30 / Lou,-30 /  / Date:,23 May 2025 / Name,Net / Kim,-5 / Lou,5',
+      TWO,
+    ],
+    ['blocks without dates', 'Name,Net / Kim,30 / Lou,-30 /  / Kim,-5 / Lou,5', TWO_UNDATED],
+    ['numbered games', 'Viikko,Name,Net / 1,Kim,30 / 1,Lou,-30 / 2,Kim,-5 / 2,Lou,5', TWO_UNDATED],
+    [
+      'two games on one date',
+      'Date,Game,Name,Net / 5/16/25,1,Kim,30 / 5/16/25,1,Lou,-30 / 5/16/25,2,Kim,-5 / 5/16/25,2,Lou,5',
+      TWO_UNDATED.map((game) => `2025-05-16: ${game}`),
+    ],
+    [
+      'players named like totals',
+      'Name,Net / Total Recall,30 / Max,-30',
+      ['Total Recall 30, Max -30'],
+    ],
+  ])('with %s', async (_, file, games) => {
+    expect(await summary(lines(file))).toEqual(games);
+  });
+
+  test.each([
+    [
+      'Name,In,Out,Net / Kim,20,50,30 / Lou,30,0,-20',
+      "Row 3: the net of -20 disagrees with the row's other columns, which give -30.",
+    ],
+    ['Name,In,Out / Kim,1,000,50', 'Row 2: there are more figures than headings.'],
+    ['Name,In,Out / Kim,20,50 / Lou,-30,0', 'Row 3: a buy-in or cash-out cannot be negative'],
+    ['Name,In,Out / Kim,20,50 / "Lou,30,0 / Max,1,1', 'Row 3: a quotation mark is not closed'],
+    ['Name,Net,,Name,Net / Kim,0,,Kim,0', 'Row 1: another table starts at row 1, column D.'],
+    ['Kim,20,50 / Lou,30,0', 'Row 1: no column of nets'],
+    ['Name,Owes / Kim,-30 / Lou,30', 'Row 1: no column of nets'],
+    ['Date,Kuka,Sisään,Ulos / 5/16/25,Kim,-20,50 / 5/16/25,Lou,-30,0', 'Row 1: this is neither'],
+    ['Date,Name,Net / 5/16/25,Kim,30 / 5/16/25,Lou,-20 / ,Max,-10', 'Row 4: the date is missing.'],
+  ])('%s is refused', async (file, message) => {
+    expect(await summary(lines(file))).toMatch(message);
+  });
+
+  test('the host can say which columns to trust, and which are which', async () => {
+    const file = lines('Name,In,Out,Net / Kim,20,50,25 / Lou,30,0,-25');
+    const { net, inAndOut } = (await read(file)).question;
+    expect(await summary(file, { columns: net })).toEqual(['Kim 25, Lou -25']);
+    expect(await summary(file, { columns: inAndOut })).toEqual(ONE);
+    expect(
+      await summary(lines('Kuka,A,B / Kim,20,50 / Lou,30,0'), {
+        columns: { name: 'kuka', in: 'A', out: 'B' },
+      }),
+    ).toEqual(ONE);
+    expect(
+      await summary(lines('Kim,20,50 / Lou,30,0'), { columns: { name: 'A', in: 'B', out: 'C' } }),
+    ).toEqual(ONE);
+    expect(await summary(file, { columns: { net: 'Gain' } })).toMatch('No column is headed "Gain"');
+  });
+
+  test('what keeps a game from balancing is pointed out', async () => {
+    expect((await read(lines('Name,In,Out / Kim,20,5 / Lou,30, / ,5,9'))).notes).toEqual([
+      'Row 4 has no name, and was left out.',
+      'Row 3 has no cash-out for Lou.',
+    ]);
+  });
+});
+
+describe('a row a night, or a column a night', () => {
+  test.each([
+    [
+      'side columns',
+      'Date,Host,Players,Kim,Lou,Max,Total,Notes / 5/16/25,Kim,2,30,-30,,0,late / 5/23/25,Lou,2,-5,5,x,0,',
+    ],
+    [
+      'summary rows',
+      'Date,Kim,Lou / Total,25,-25 / 5/16/25,30,-30 / 5/23/25,-5,5 / 5/30/25,, / Yhteensä,25,-25 / ,25,-25 / Games played,2,2 / Win rate,50%,50%',
+    ],
+    ['an empty corner', ',Kim,Lou / 5/16/25,30,-30 / 5/23/25,-5,5'],
+    ['a column of other figures', 'Date,Kim,Lou,Beers / 5/16/25,30,-30,6 / 5/23/25,-5,5,4'],
+    [
+      'running totals beside it',
+      'Date,Kim,Lou,,Kim,Lou / 5/16/25,30,-30,,30,-30 / 5/23/25,-5,5,,25,-25',
+    ],
+    [
+      'a second season in another order',
+      'Date,Kim,Lou,Max / 5/16/25,30,-30, /  / Date,Max,Kim,Lou / 5/23/25,,-5,5',
+    ],
+    [
+      'In and Out under each name',
+      ',Kim,,Lou, / Date,In,Out,In,Out / 5/16/25,20,50,30,0 / 5/23/25,20,15,20,25',
+    ],
+    [
+      'In and Out after each name',
+      'Date,Kim in,Kim out,Lou buy-in,Lou cash-out / 5/16/25,20,50,30,0 / 5/23/25,20,15,20,25',
+    ],
+    [
+      'nights across the top',
+      'Player,16-May-25,23-May-25,Total / Kim,30,-5,25 / Lou,-30,5,-25 / Total,0,0,0',
+    ],
+  ])('with %s', async (_, file) => {
+    expect(await summary(lines(file))).toEqual(TWO);
+  });
+
+  test('a blank is absent, 0 played, and Nick is a player', async () => {
+    expect(await summary(lines('Date,Nick,Lou,Max / 5/16/25,0,,0'))).toEqual([
+      '2025-05-16: Nick 0, Max 0',
+    ]);
+  });
+
+  test('a night that does not balance, or has no date, is kept', async () => {
+    expect(await summary(lines('Date,Kim,Lou / 5/16/25,30,-20 / ,-5,5'))).toEqual([
+      '2025-05-16: Kim 30, Lou -20',
+      'Kim -5, Lou 5',
+    ]);
+  });
+
+  test.each([
+    ['Date,Kim,Lou / 5/16/25,30,-30 / 5/23/25,lots,5', 'Row 3: "lots" is not an amount.'],
+    ['Date,Kim,Lou / 5/16/25,30,-30 / Easter,-5,5', 'Row 3: "Easter" is not a date.'],
+    ['Date,Kim,Lou,kim / 5/16/25,30,-60,30', 'Row 2: two columns are headed "Kim"'],
+  ])('%s is refused', async (file, message) => {
+    expect(await summary(lines(file))).toMatch(message);
+  });
+});
+
+describe('a PokerNow ledger', () => {
+  const HEADINGS =
+    'player_nickname,player_id,session_start_at,session_end_at,buy_in,buy_out,stack,net';
+  const ledger = (rows) => lines(`${HEADINGS} / ${rows}`);
+  const CHAIN = ledger(
+    'Kim,a,2025-05-17T01:00:00.000Z,,1000,,4000,3000 / Total,b,,,2500,0,0,-2500 / kimmy,a,2025-05-16T23:30:00Z,,1000,500,0,-500 / Kimmy,c,,,500,200,300,0',
+  );
+
+  test('needs its units, and joins rows through ids and nicknames', async () => {
+    expect(await read(CHAIN)).toMatchObject({ question: { kind: 'units', example: 1000 } });
+    expect(await summary(CHAIN, { units: 'whole' })).toEqual(['2025-05-16: Kim 2500, Total -2500']);
+    expect((await read(CHAIN, { units: 'cents' })).games[0].players[0]).toEqual({
+      name: 'Kim',
+      aliases: ['kimmy'],
+      moneyIn: 2500,
+      net: 2500,
+    });
+    expect(await summary(CHAIN, { units: 'cents', keepApart: true })).toEqual([
+      '2025-05-16: Kim 30, Total -25, kimmy -5, kimmy (2) 0',
+    ]);
+  });
+
+  test('keeps apart players whose ids a spreadsheet has ruined', async () => {
+    const file = ledger(
+      'Kim,#NAME?,5/16/2025 20:01,,20,,50,30 / Lou,#NAME?,5/16/2025 20:02,,30,0,0,-30',
+    );
+    expect(await summary(file, { units: 'whole' })).toEqual([TWO[0]]);
+  });
+
+  test('refuses a wrong net unless told what to trust', async () => {
+    const file = ledger('Kim,a,,,20,10,40,99 / Lou,b,,,30,,,-99');
+    expect(await summary(file, { units: 'whole' })).toMatch('Row 2: the net of 99');
+    expect(
+      await summary(file, { units: 'whole', columns: { in: 'buy_in', out: 'buy_out' } }),
+    ).toEqual(ONE);
+    expect(await summary(file, { units: 'whole', columns: { net: 'net' } })).toEqual([
+      'Kim 99, Lou -99',
+    ]);
+  });
+
+  test('is not its hand log', async () => {
+    expect(
+      await summary('entry,at,order\n"-- starting hand #1 --",2025-05-16T20:00:00.000Z,1'),
+    ).toMatch('hand log');
+  });
+});
