@@ -31,6 +31,7 @@ export * from './settlement/balances.ts';
 export * from './settlement/banker.ts';
 export * from './settlement/debts.ts';
 export * from './settlement/fewest.ts';
+export * from './settlement/handle.ts';
 export * from './settlement/outlays.ts';
 export * from './settlement/paying.ts';
 export * from './settlement/proposal.ts';

@@ -12,13 +12,17 @@ export function tidyName(typed: string): string {
   return typed.normalize('NFC').replace(/\s+/g, ' ').trim();
 }
 
+export function isPrintable(text: string): boolean {
+  return !UNPRINTABLE.test(text);
+}
+
 export function nameFault(typed: string): Refusal | null {
   const name = tidyName(typed);
   if (!VISIBLE.test(name)) return refuse('invalid', 'Enter a name.');
   if (Array.from(name).length > LIMITS.nameCharacters) {
     return refuse('limit', `A name can have at most ${LIMITS.nameCharacters} characters.`);
   }
-  if (UNPRINTABLE.test(name)) return refuse('invalid', 'A name cannot hold control characters.');
+  if (!isPrintable(name)) return refuse('invalid', 'A name cannot hold control characters.');
   return null;
 }
 

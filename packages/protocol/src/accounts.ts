@@ -1,3 +1,4 @@
+import { handleFault, tidyName } from '@homepoker/core';
 import { z } from 'zod';
 import type { Contracts } from './contract.ts';
 import { currency, instant, name, nothing } from './fields.ts';
@@ -8,12 +9,28 @@ export const user = z.object({
   displayName: z.string(),
   avatarUrl: z.string().nullable(),
   currency: z.string(),
+  paymentHandle: z.string().nullable(),
   hasProfile: z.boolean().describe('False until the user has chosen a name and a currency'),
   providers: z.array(z.string()),
 });
 export type User = z.infer<typeof user>;
 
-export const profile = z.object({ displayName: name, currency });
+const paymentHandle = z
+  .string()
+  .superRefine((typed, context) => {
+    const fault = handleFault(typed);
+    if (fault) context.addIssue(fault.message);
+  })
+  .nullable()
+  .overwrite((typed) => tidyName(typed ?? '') || null)
+  .describe('Text for payers to copy. Left as it is when missing.');
+
+export const profile = z.object({
+  displayName: name,
+  currency,
+  paymentHandle: paymentHandle.optional(),
+});
+export type Profile = z.infer<typeof profile>;
 
 /** Anything but `true` is refused with 403. */
 export const ageConfirmation = z.object({ adult: z.unknown().optional() });
@@ -84,7 +101,11 @@ export const accountApi = {
     rateLimit: SIGN_IN_TRIES,
   },
   'DELETE /api/session': { summary: 'Sign out', reply: nothing },
-  'PUT /api/profile': { summary: 'Set the display name and currency', body: profile, reply: user },
+  'PUT /api/profile': {
+    summary: 'Set the display name, currency and payment handle',
+    body: profile,
+    reply: user,
+  },
   'POST /api/account-key': {
     summary: 'Make a new account key, voiding the old',
     reply: accountKey,

@@ -22,6 +22,9 @@ export const home = z.object({
   tables: z.array(table),
   games: z.array(gameLine).describe('Every unfinished game, and the latest few that closed'),
   debts: z.array(debt),
+  handles: z
+    .array(z.object({ userId: z.string(), handle: z.string() }))
+    .describe('The payment handles of those whom the user owes'),
   linkOrigin: z.string().nullable().describe('Where other people reach this server, if it knows'),
 });
 export type Home = z.infer<typeof home>;

@@ -1,4 +1,4 @@
-import type { User } from '@homepoker/protocol';
+import type { Profile, User } from '@homepoker/protocol';
 import type { Sql, Writer } from '../db/database.ts';
 import { newId } from '../secrets.ts';
 
@@ -10,7 +10,7 @@ export interface Identity {
 }
 
 export async function readUser(sql: Sql, userId: string): Promise<User> {
-  const { id, displayName, avatarUrl, currency, hasProfile } = await sql
+  const { id, displayName, avatarUrl, currency, paymentHandle, hasProfile } = await sql
     .selectFrom('users')
     .selectAll()
     .where('id', '=', userId)
@@ -22,7 +22,15 @@ export async function readUser(sql: Sql, userId: string): Promise<User> {
     .orderBy('provider')
     .execute();
   const providers = identities.map(({ provider }) => provider);
-  return { id, displayName, avatarUrl, currency, hasProfile: hasProfile === 1, providers };
+  return {
+    id,
+    displayName,
+    avatarUrl,
+    currency,
+    paymentHandle,
+    hasProfile: hasProfile === 1,
+    providers,
+  };
 }
 
 export async function findUserId(
@@ -67,11 +75,7 @@ export async function findOrCreateUser(sql: Sql, identity: Identity, now: number
   return userId;
 }
 
-export async function saveProfile(
-  writer: Writer,
-  userId: string,
-  profile: Pick<User, 'displayName' | 'currency'>,
-): Promise<void> {
+export async function saveProfile(writer: Writer, userId: string, profile: Profile): Promise<void> {
   const { sql } = writer;
   await sql
     .updateTable('users')

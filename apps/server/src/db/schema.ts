@@ -19,6 +19,7 @@ export interface Schema {
     displayName: string;
     avatarUrl: string | null;
     currency: string;
+    paymentHandle: string | null;
     hasProfile: Flag;
     adultConfirmedAt: number;
     createdAt: number;

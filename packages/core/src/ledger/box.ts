@@ -20,6 +20,15 @@ export function quickAmounts({ buyIn, entries }: Game): Amount[] {
   return [...new Set(putIns.map(({ amount }) => amount))].slice(0, REBUY_MULTIPLIERS.length);
 }
 
+/** Who has a row in the live game. In Diwali, that includes those yet to put anything in. */
+export function seatsInPlay(game: Game): string[] {
+  const seats =
+    game.type === 'diwali'
+      ? game.seats.filter(({ rsvp }) => rsvp === 'yes')
+      : booksOf(game).players.map(({ seat }) => seat);
+  return seats.map(({ id }) => id);
+}
+
 const hostInDiwali = { by: 'host', during: RECORDING, types: ['diwali'] } as const;
 
 export const boxRules: Rules<BoxAction> = {

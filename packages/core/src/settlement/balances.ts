@@ -78,3 +78,12 @@ export function balancesOf(game: Game): Balances {
   balancesByGame.set(game, balances);
   return balances;
 }
+
+/** The seat's balance, once the payments marked paid since the end are counted. */
+export function balanceLeft(game: Game, seatId: string): Amount {
+  const marked = game.transfers.flatMap(({ fromSeatId, toSeatId, paidSoFar }) => {
+    if (fromSeatId === seatId) return paidSoFar;
+    return toSeatId === seatId ? negate(paidSoFar) : [];
+  });
+  return sum([balancesOf(game).get(seatId) ?? ZERO, ...marked]);
+}

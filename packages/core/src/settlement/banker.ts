@@ -1,7 +1,7 @@
 import { type Game, type Seat, seatOfUser } from '../game/game.ts';
-import { booksOf } from '../ledger/books.ts';
+import { booksOf, playerBooks } from '../ledger/books.ts';
 import { magnitude, minus, sum } from '../money/amount.ts';
-import { balanceLines } from './balances.ts';
+import { balanceLeft, balanceLines } from './balances.ts';
 import type { Balances, Payment } from './transfer.ts';
 
 /** Those who are at the game, playing or not. */
@@ -25,6 +25,16 @@ export function bankerPayments(balances: Balances, bankerSeatId: string): Paymen
       .filter(([, balance]) => balance > 0)
       .map(([id, amount]) => ({ fromSeatId: bankerSeatId, toSeatId: id, amount })),
   ];
+}
+
+/** The payment that would square someone who has cashed out. The banker is its likely other end. */
+export function settlingNow(game: Game, seatId: string): Partial<Payment> | null {
+  const balance = balanceLeft(game, seatId);
+  if (balance === 0 || playerBooks(game, seatId)?.playing) return null;
+  const other = [bankerOf(game)].find((id) => id !== seatId);
+  return balance < 0
+    ? { fromSeatId: seatId, toSeatId: other, amount: magnitude(balance) }
+    : { fromSeatId: other, toSeatId: seatId, amount: balance };
 }
 
 /** Each player's buy-ins, less what they have already handed this banker. */

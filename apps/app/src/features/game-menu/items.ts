@@ -1,7 +1,15 @@
 import { watchLinkItem } from '@/features/watch/watch-link-sheet';
+import { chipsItem } from '@/features/chip-count/chips-sheet';
+import { outlayItems } from '@/features/outlays/menu-items';
 import { handOverItem } from './hand-over';
 import type { MenuItem } from './menu-item';
 import { reopenItem } from './reopen';
 
 /** In the order shown. */
-export const MENU_ITEMS: readonly MenuItem[] = [watchLinkItem, reopenItem, handOverItem];
+export const MENU_ITEMS: readonly MenuItem[] = [
+  ...outlayItems,
+  chipsItem,
+  watchLinkItem,
+  reopenItem,
+  handOverItem,
+];

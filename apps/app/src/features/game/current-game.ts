@@ -20,7 +20,11 @@ export interface CurrentGame {
   readonly isHost: boolean;
   readonly mySeat: Seat | undefined;
   /** What to mark as Pending. Empty while the server is keeping up. */
-  readonly waiting: { readonly entryIds: ReadonlySet<string>; readonly actions: readonly Action[] };
+  readonly waiting: {
+    readonly entryIds: ReadonlySet<string>;
+    readonly seatIds: ReadonlySet<string>;
+    readonly actions: readonly Action[];
+  };
   readonly nameOf: (seatId: string) => string;
   readonly money: (amount: Amount) => string;
   /** Why the action would be refused now. Buttons are enabled by this. */
@@ -31,7 +35,19 @@ export interface CurrentGame {
   readonly attempt: (action: Action) => Promise<Refusal | null>;
 }
 
-const NOTHING_WAITING: CurrentGame['waiting'] = { entryIds: new Set(), actions: [] };
+const NOTHING_WAITING: CurrentGame['waiting'] = {
+  entryIds: new Set(),
+  seatIds: new Set(),
+  actions: [],
+};
+
+function waitingIn(game: Game, local: LocalGame): CurrentGame['waiting'] {
+  const entryIds = pendingEntryIds(local);
+  const seatIds = new Set(
+    game.entries.filter(({ id }) => entryIds.has(id)).map(({ seatId }) => seatId),
+  );
+  return { entryIds, seatIds, actions: local.pending.map(({ action }) => action) };
+}
 
 export const CurrentGameContext = createContext<CurrentGame | null>(null);
 
@@ -51,9 +67,7 @@ export function useCurrentGameValue(game: Game, local: LocalGame): CurrentGame {
     game,
     isHost: game.hostId === client.userId,
     mySeat: seatOfUser(game, client.userId),
-    waiting: isWaiting
-      ? { entryIds: pendingEntryIds(local), actions: local.pending.map(({ action }) => action) }
-      : NOTHING_WAITING,
+    waiting: isWaiting ? waitingIn(game, local) : NOTHING_WAITING,
     nameOf: (seatId) => names.get(seatId) ?? 'A player',
     money: (amount) => money(amount, game.currency),
     check: (action) => client.check(id, action),

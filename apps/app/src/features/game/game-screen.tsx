@@ -1,4 +1,10 @@
-import { type Game, type GameStatus, gameStatusMachine, statusSnapshot } from '@homepoker/core';
+import {
+  type Game,
+  type GameStatus,
+  gameStatusMachine,
+  type GameType,
+  statusSnapshot,
+} from '@homepoker/core';
 import type { LocalGame } from '@homepoker/sync';
 import { useMachine } from '@xstate/react';
 import { useLocalSearchParams } from 'expo-router';
@@ -7,7 +13,8 @@ import CloudOff from 'lucide-react-native/icons/cloud-off';
 import SearchX from 'lucide-react-native/icons/search-x';
 import { type ComponentType, type ReactElement, useEffect } from 'react';
 import { useSession, useSync } from '@/data/session';
-import { LiveScreen } from '@/features/live/live-screen';
+import { DiwaliScreen } from '@/features/diwali/diwali-screen';
+import { CashScreen } from '@/features/live/cash-screen';
 import { LobbyScreen } from '@/features/lobby/lobby-screen';
 import { SettleScreen } from '@/features/settle/settle-screen';
 import { AppScreen } from '@/features/shell/app-screen';
@@ -15,6 +22,12 @@ import { SummaryScreen } from '@/features/summary/summary-screen';
 import { useKeepAwake } from '@/platform/keep-awake';
 import { Loading, Placeholder } from '@/ui/placeholder';
 import { CurrentGameContext, useCurrentGame, useCurrentGameValue } from './current-game';
+
+const LIVE_SCREENS: Record<GameType, ComponentType> = {
+  cash: CashScreen,
+  tournament: CashScreen,
+  diwali: DiwaliScreen,
+};
 
 const SCREENS: Record<GameStatus, ComponentType> = {
   scheduled: LobbyScreen,
@@ -54,6 +67,11 @@ function StatusScreen({
       <Shown />
     </CurrentGameContext>
   );
+}
+
+function LiveScreen(): ReactElement {
+  const Shown = LIVE_SCREENS[useCurrentGame().game.type];
+  return <Shown />;
 }
 
 function StayAwake(): null {

@@ -13,9 +13,10 @@ import { type ReactElement, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { act } from '@/data/commands';
 import { useSession, useUser } from '@/data/session';
+import { PaymentHandle, usePaymentHandle } from '@/features/summary/payment-handle';
 import { Avatar } from '@/ui/avatar';
 import { Button } from '@/ui/button';
-import { Column, List, Row } from '@/ui/layout';
+import { Column, List, Row, SheetList } from '@/ui/layout';
 import { ListRow } from '@/ui/list-row';
 import { Money, money } from '@/ui/money';
 import { Sheet } from '@/ui/sheet';
@@ -24,7 +25,7 @@ import { Text } from '@/ui/text';
 import { space } from '@/ui/theme';
 import { formatInstant } from '@/ui/time';
 import { showToast } from '@/ui/toast';
-import { count } from '@/ui/words';
+import { count, dotted } from '@/ui/words';
 
 function sentence({
   person,
@@ -38,10 +39,17 @@ function sentence({
   ];
 }
 
+/** Undoing puts each payment back to the part that was paid before. */
 async function mark(client: SyncClient, lines: readonly Debt[], paid: boolean): Promise<boolean> {
   const marked = await Promise.all(
-    lines.map(({ gameId, transferId }) =>
-      act(client, gameId, { type: 'markPaid', transferId, paid }),
+    lines.map(({ gameId, transferId, paidSoFar }) =>
+      act(
+        client,
+        gameId,
+        paid
+          ? { type: 'markPaid', transferId, paid }
+          : { type: 'markPartPaid', transferId, paidSoFar },
+      ),
     ),
   );
   return marked.every(Boolean);
@@ -79,6 +87,7 @@ function DebtRow({ debt }: { readonly debt: PersonDebt }): ReactElement {
   const { person, lines } = debt;
   const [words, figure] = sentence(debt);
   const only = lines.length === 1 ? lines[0] : undefined;
+  const handle = usePaymentHandle(debt.amount < 0 ? person.id : null);
   const openGame = ({ gameId }: Debt): void => {
     setIsOpen(false);
     router.push(`/game/${gameId}`);
@@ -108,7 +117,7 @@ function DebtRow({ debt }: { readonly debt: PersonDebt }): ReactElement {
             ? formatInstant(only.playedAt, 'day', only.timeZone)
             : count(new Set(lines.map(({ gameId }) => gameId)).size, 'game')
         }
-        onPress={() => (only ? openGame(only) : setIsOpen(true))}
+        onPress={() => (only && !handle ? openGame(only) : setIsOpen(true))}
         actions={
           <Steady>
             <Button
@@ -122,16 +131,23 @@ function DebtRow({ debt }: { readonly debt: PersonDebt }): ReactElement {
       />
       {isOpen && (
         <Sheet title={words + figure} onClose={() => setIsOpen(false)}>
-          <List>
+          {handle && (
+            <PaymentHandle name={person.name} handle={handle} amount={magnitude(debt.amount)} />
+          )}
+          <SheetList>
             {lines.map((line) => (
               <ListRow
                 key={line.gameId + line.transferId}
                 title={sentence(line).join('')}
-                detail={`${line.gameName} · ${formatInstant(line.playedAt, 'day', line.timeZone)}`}
+                detail={dotted(
+                  line.gameName,
+                  formatInstant(line.playedAt, 'day', line.timeZone),
+                  line.paidSoFar > 0 && `${money(line.paidSoFar, line.currency)} already paid`,
+                )}
                 onPress={() => openGame(line)}
               />
             ))}
-          </List>
+          </SheetList>
         </Sheet>
       )}
     </>

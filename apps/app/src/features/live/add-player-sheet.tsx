@@ -1,5 +1,5 @@
-import { booksOf, isRefusal, type Player, type Refusal, refuse } from '@homepoker/core';
-import { type ReactElement, useRef, useState } from 'react';
+import { isRefusal, type Player, type Refusal, refuse, seatsInPlay } from '@homepoker/core';
+import { type ReactElement, useState } from 'react';
 import { useTable } from '@/data/home';
 import { useCurrentGame } from '@/features/game/current-game';
 import { readPlayers, sittingOut } from '@/features/game/newcomers';
@@ -7,38 +7,32 @@ import { PeoplePicker } from '@/features/game/people-picker';
 import { Button } from '@/ui/button';
 import { Field } from '@/ui/field';
 import { Sheet } from '@/ui/sheet';
+import { useSave } from '@/ui/use-save';
 
 const NOBODY = refuse('invalid', 'Enter a name.');
 
 export function AddPlayerSheet({ onClose }: { readonly onClose: () => void }): ReactElement {
   const { game, money, attempt } = useCurrentGame();
-  const people = sittingOut(
-    game,
-    useTable(game.tableId),
-    new Set(booksOf(game).players.map(({ seat }) => seat.id)),
-  );
+  const people = sittingOut(game, useTable(game.tableId), new Set(seatsInPlay(game)));
   const [typed, setTyped] = useState('');
-  const [error, setError] = useState<string>();
-  const isSaving = useRef(false);
+  const { error, run } = useSave();
+  const buysIn = game.type !== 'diwali';
 
   async function add(players: Player[] | Refusal): Promise<void> {
-    if (isSaving.current) return;
-    if (isRefusal(players) || players.length === 0)
-      return setError((isRefusal(players) ? players : NOBODY).message);
-    isSaving.current = true;
-    const refusal = await attempt({ type: 'addPlayers', players });
-    isSaving.current = refusal === null;
-    if (refusal) setError(refusal.message);
-    else onClose();
+    const isAdded = await run(() => {
+      if (isRefusal(players)) return players;
+      return players.length === 0 ? NOBODY : attempt({ type: 'addPlayers', players });
+    });
+    if (isAdded) onClose();
   }
 
   const addTyped = (): void => void add(readPlayers(typed, people));
   return (
     <Sheet
       title="Add player"
-      subtitle={`They buy in for ${money(game.buyIn)}`}
+      subtitle={buysIn ? `They buy in for ${money(game.buyIn)}` : undefined}
       onClose={onClose}
-      footer={<Button kind="gold" label="Add and buy in" onPress={addTyped} />}
+      footer={<Button kind="gold" label={buysIn ? 'Add and buy in' : 'Add'} onPress={addTyped} />}
     >
       <PeoplePicker people={people} search={typed} onPick={(player) => add([player])} />
       <Field

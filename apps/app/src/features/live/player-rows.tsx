@@ -2,6 +2,7 @@ import {
   type Amount,
   booksOf,
   type Game,
+  isMoneyIn,
   REBUY_MULTIPLIERS,
   type RebuyMultiplier,
   times,
@@ -70,7 +71,7 @@ const PlayerRow = memo(function PlayerRow(props: PlayerRowProps): ReactElement {
         </Row>
       }
       trailing={result !== null && <Money signed amount={result} currency={currency} />}
-      onPress={rebuys === null ? undefined : () => onOpen(seatId)}
+      onPress={() => onOpen(seatId)}
       actions={
         rebuys !== null &&
         result === null && (
@@ -98,16 +99,13 @@ const PlayerRow = memo(function PlayerRow(props: PlayerRowProps): ReactElement {
   );
 });
 
-/** A row for everyone with an entry. One whose buy-in was undone keeps it, so that no row moves. */
+/** A row for everyone who bought in. One whose buy-in was undone keeps it, so that no row moves. */
 export function PlayerRows({ onOpen }: Pick<PlayerRowProps, 'onOpen'>): ReactElement {
   const { game, isHost, mySeat, waiting, nameOf, act, check } = useCurrentGame();
   const { buyIn, currency } = game;
   const books = new Map(booksOf(game).players.map((player) => [player.seat.id, player]));
   const seats = new Map(game.seats.map((seat) => [seat.id, seat]));
-  const seatIds = [...new Set(game.entries.map(({ seatId }) => seatId))];
-  const pendingSeatIds = new Set(
-    game.entries.filter(({ id }) => waiting.entryIds.has(id)).map(({ seatId }) => seatId),
-  );
+  const seatIds = [...new Set(game.entries.filter(isMoneyIn).map(({ seatId }) => seatId))];
   // Whether a rebuy is accepted does not depend on who it is for.
   const rebuys = isHost
     ? REBUY_MULTIPLIERS.filter(
@@ -130,7 +128,7 @@ export function PlayerRows({ onOpen }: Pick<PlayerRowProps, 'onOpen'>): ReactEle
             buyIns={player?.buyIns ?? 0}
             moneyOut={player?.cashOuts.length ? player.moneyOut : null}
             result={player && !player.playing ? player.result : null}
-            isPending={pendingSeatIds.has(seatId)}
+            isPending={waiting.seatIds.has(seatId)}
           />
         );
       })}

@@ -91,7 +91,9 @@ function HostLobby(): ReactElement {
         <Button
           kind="gold"
           label="Start"
-          note={`${count(playing, 'player')}, ${money(game.buyIn)} each`}
+          note={
+            count(playing, 'player') + (game.type === 'diwali' ? '' : `, ${money(game.buyIn)} each`)
+          }
           onPress={start}
         />
       }

@@ -1,4 +1,4 @@
-import { nameFault } from '@homepoker/core';
+import { handleFault, nameFault } from '@homepoker/core';
 import type { User } from '@homepoker/protocol';
 import type { ReactElement } from 'react';
 import { Controller, useForm } from 'react-hook-form';
@@ -9,7 +9,8 @@ import { FormField } from '@/ui/form-field';
 import { Column } from '@/ui/layout';
 import { CurrencyField } from './currency-field';
 
-type Profile = Pick<User, 'displayName' | 'currency'>;
+/** A new user is not asked for a handle. */
+type Profile = Pick<User, 'displayName' | 'currency'> & { paymentHandle?: string };
 
 export interface ProfileForm {
   readonly fields: ReactElement;
@@ -44,6 +45,19 @@ export function useProfileForm(defaultValues: Profile, onSaved?: () => void): Pr
           name="currency"
           render={({ field }) => <CurrencyField value={field.value} onChange={field.onChange} />}
         />
+        {defaultValues.paymentHandle !== undefined && (
+          <FormField
+            control={control}
+            name="paymentHandle"
+            check={handleFault}
+            label="Payment handle"
+            placeholder="UPI id, Venmo name or IBAN"
+            hint="Optional. Only people who owe you see it, as text to copy."
+            autoComplete="off"
+            autoCapitalize="none"
+            onSubmitEditing={save}
+          />
+        )}
         <ErrorText>{change.error?.message}</ErrorText>
       </Column>
     ),

@@ -37,8 +37,11 @@ const SHEETS = {
 };
 
 function ProfileSheet({ onClose }: { readonly onClose: () => void }): ReactElement {
-  const { displayName, currency } = useUser();
-  const form = useProfileForm({ displayName, currency }, onClose);
+  const { displayName, currency, paymentHandle } = useUser();
+  const form = useProfileForm(
+    { displayName, currency, paymentHandle: paymentHandle ?? '' },
+    onClose,
+  );
   return (
     <Sheet
       title="Your profile"

@@ -1,10 +1,12 @@
 import { booksOf, magnitude, type PlayerBooks } from '@homepoker/core';
 import { type ReactElement, useState } from 'react';
+import { CountPad } from '@/features/chip-count/count-pad';
+import { useCount } from '@/features/chip-count/use-count';
 import { useCurrentGame } from '@/features/game/current-game';
-import { AmountPad, useTypedAmount } from '@/ui/amount-pad';
 import { Button } from '@/ui/button';
 import { Row } from '@/ui/layout';
 import { Sheet } from '@/ui/sheet';
+import { DOUBLE_TAP_MS } from '@/ui/steady';
 import { dotted } from '@/ui/words';
 
 let gameToCount: string | null = null;
@@ -56,9 +58,14 @@ function PlayerCount({ player, after, onSkip, onClose }: PlayerCountProps): Reac
   const { game, nameOf, money, attempt } = useCurrentGame();
   const { onTable } = booksOf(game);
   const seatId = player.seat.id;
-  const typed = useTypedAmount(game.currency, after === 0 && onTable > 0 ? onTable : null);
+  const typed = useCount(game, after === 0 && onTable > 0 ? onTable : null);
   const save = (): Promise<boolean> =>
-    typed.submit((amount) => attempt({ type: 'cashOut', seatId, amount, playsOn: false }));
+    typed.submit((counted) => attempt({ type: 'cashOut', seatId, ...counted, playsOn: false }));
+  // A double Enter on the player before must not accept the offered amount unseen.
+  const [shownAt] = useState(Date.now);
+  const saveByKey = (): unknown =>
+    (typed.way !== 'money' || typed.money.text !== '' || Date.now() - shownAt > DOUBLE_TAP_MS) &&
+    save();
   return (
     <Sheet
       title={`Cash out ${nameOf(seatId)}`}
@@ -74,11 +81,11 @@ function PlayerCount({ player, after, onSkip, onClose }: PlayerCountProps): Reac
         </Row>
       }
     >
-      <AmountPad
+      <CountPad
         label="Cash-out"
         typed={typed}
         hint={`${onTable < 0 ? 'Over the pot by' : 'Left to count:'} ${money(magnitude(onTable))}`}
-        onEnter={save}
+        onEnter={saveByKey}
       />
     </Sheet>
   );

@@ -9,10 +9,10 @@ import {
 } from '@homepoker/core';
 import { type ReactElement, useState } from 'react';
 import { useCurrentGame } from '@/features/game/current-game';
+import { PersonChoice } from '@/features/game/person-choice';
 import { locale } from '@/platform/locale';
 import { Button } from '@/ui/button';
-import { ChipChoice, type Option } from '@/ui/choices';
-import { Field, Labelled } from '@/ui/field';
+import { Field } from '@/ui/field';
 import { Sheet } from '@/ui/sheet';
 
 interface PaymentSheetProps {
@@ -23,7 +23,15 @@ interface PaymentSheetProps {
 export function PaymentSheet({ payment, onClose }: PaymentSheetProps): ReactElement {
   const { game, nameOf, money, act, attempt, check } = useCurrentGame();
   const { manualId } = payment;
-  const [pair, setPair] = useState({ fromSeatId: payment.fromSeatId, toSeatId: payment.toSeatId });
+  const people = (sign: 1 | -1): string[] =>
+    [...balancesOf(game)].flatMap(([id, balance]) => (Math.sign(balance) === sign ? id : []));
+  // A banker pays or is paid whatever their own balance; a payment set by hand cannot do that.
+  const among = (seatIds: string[], id: string): string =>
+    seatIds.includes(id) ? id : (seatIds[0] ?? id);
+  const [pair, setPair] = useState({
+    fromSeatId: among(people(-1), payment.fromSeatId),
+    toSeatId: among(people(1), payment.toSeatId),
+  });
   const [typed, setTyped] = useState(formatForTyping(payment.amount, locale));
   const [failure, setFailure] = useState<string>();
   const [isSaving, setIsSaving] = useState(false);
@@ -33,11 +41,6 @@ export function PaymentSheet({ payment, onClose }: PaymentSheetProps): ReactElem
     ? amount
     : ({ type: 'setPayment', ...pair, amount, replacesId: manualId } as const);
   const refusal = isRefusal(action) ? action : check(action);
-  const people = (sign: 1 | -1): Option<string>[] =>
-    [...balancesOf(game)]
-      .filter(([, balance]) => Math.sign(balance) === sign)
-      .map(([value]) => ({ value, label: nameOf(value) }));
-
   function choose(change: Partial<typeof pair>): void {
     const next = { ...pair, ...change };
     setPair(next);
@@ -79,22 +82,18 @@ export function PaymentSheet({ payment, onClose }: PaymentSheetProps): ReactElem
         </>
       }
     >
-      <Labelled label="Who pays">
-        <ChipChoice
-          label="Who pays"
-          options={people(-1)}
-          value={pair.fromSeatId}
-          onChange={(fromSeatId) => choose({ fromSeatId })}
-        />
-      </Labelled>
-      <Labelled label="Who is paid">
-        <ChipChoice
-          label="Who is paid"
-          options={people(1)}
-          value={pair.toSeatId}
-          onChange={(toSeatId) => choose({ toSeatId })}
-        />
-      </Labelled>
+      <PersonChoice
+        label="Who pays"
+        seatIds={people(-1)}
+        value={pair.fromSeatId}
+        onChange={(fromSeatId) => choose({ fromSeatId })}
+      />
+      <PersonChoice
+        label="Who is paid"
+        seatIds={people(1)}
+        value={pair.toSeatId}
+        onChange={(toSeatId) => choose({ toSeatId })}
+      />
       <Field
         label="Amount"
         inputMode="decimal"

@@ -1,7 +1,8 @@
 import { booksOf, magnitude, type PlayerBooks, uncountedPlayers } from '@homepoker/core';
-import type { ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 import { View } from 'react-native';
 import { useCurrentGame } from '@/features/game/current-game';
+import { PlayerSheet } from '@/features/player/player-sheet';
 import { PendingMark } from '@/features/shell/sync-status';
 import { Card, Column, Section } from '@/ui/layout';
 import { Money } from '@/ui/money';
@@ -28,13 +29,9 @@ function Bar({ share }: { readonly share: number }): ReactElement {
   );
 }
 
-interface ResultsProps {
-  /** Makes each row open that player's entries. */
-  readonly onOpen?: (seatId: string) => void;
-}
-
 /** Each player's result, winners first once everyone is counted. */
-export function Results({ onOpen }: ResultsProps): ReactElement {
+export function Results(): ReactElement {
+  const [openSeatId, setOpenSeatId] = useState<string | null>(null);
   const styles = useStyles();
   const { game, waiting, nameOf, money } = useCurrentGame();
   const books = booksOf(game);
@@ -45,10 +42,6 @@ export function Results({ onOpen }: ResultsProps): ReactElement {
     1,
     ...players.map((player) => (uncounted.has(player) ? 0 : Math.abs(player.result))),
   );
-  const pendingSeatIds = new Set(
-    game.entries.filter(({ id }) => waiting.entryIds.has(id)).map(({ seatId }) => seatId),
-  );
-
   const showsBars =
     !hasLargeText() &&
     players.every(({ result }) => money(magnitude(result)).length <= LONGEST_BESIDE_BAR);
@@ -63,7 +56,7 @@ export function Results({ onOpen }: ResultsProps): ReactElement {
             !uncounted.has(player) && `${money(player.moneyOut)} out`,
           )}
         </Text>
-        {pendingSeatIds.has(player.seat.id) && <PendingMark />}
+        {waiting.seatIds.has(player.seat.id) && <PendingMark />}
       </Column>
       {uncounted.has(player) ? (
         <Text variant="label" tone="accent">
@@ -82,20 +75,20 @@ export function Results({ onOpen }: ResultsProps): ReactElement {
     <Section title="Results">
       <Card gap="none" style={styles.card}>
         {players.length === 0 && <Text tone="muted">Nobody bought in.</Text>}
-        {players.map((player) => {
-          const { id } = player.seat;
-          const row = {
-            testID: `result ${nameOf(id)}`,
-            style: styles.row,
-            children: cells(player),
-          };
-          return onOpen ? (
-            <Touchable key={id} {...row} onPress={() => onOpen(id)} />
-          ) : (
-            <View key={id} {...row} />
-          );
-        })}
+        {players.map((player) => (
+          <Touchable
+            key={player.seat.id}
+            testID={`result ${nameOf(player.seat.id)}`}
+            style={styles.row}
+            onPress={() => setOpenSeatId(player.seat.id)}
+          >
+            {cells(player)}
+          </Touchable>
+        ))}
       </Card>
+      {openSeatId && (
+        <PlayerSheet seatId={openSeatId} startAt="boxOut" onClose={() => setOpenSeatId(null)} />
+      )}
     </Section>
   );
 }

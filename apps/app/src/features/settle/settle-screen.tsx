@@ -1,52 +1,21 @@
-import {
-  booksOf,
-  discrepancyFault,
-  type EndGame,
-  endGameAsShown,
-  uncountedPlayers,
-} from '@homepoker/core';
+import { booksOf, type EndGame, endGameAsShown, uncountedPlayers } from '@homepoker/core';
 import { type ReactElement, useEffect, useState } from 'react';
 import { GameMenu } from '@/features/game-menu/game-menu';
 import { useCurrentGame } from '@/features/game/current-game';
 import { UndoStrip } from '@/features/game/log';
 import { describeLength } from '@/features/game/wording';
-import { PlayerSheet } from '@/features/live/player-sheet';
+import { OutlayList } from '@/features/outlays/outlay-list';
+import { MyBalance } from '@/features/player/my-balance';
 import { AppScreen } from '@/features/shell/app-screen';
-import { locale } from '@/platform/locale';
 import { Button } from '@/ui/button';
 import { ConfirmSheet } from '@/ui/confirm-sheet';
 import { Row } from '@/ui/layout';
-import { Notice } from '@/ui/notice';
 import { hideToast, showToast } from '@/ui/toast';
 import { count, dotted } from '@/ui/words';
+import { BooksNotice } from './books-notice';
 import { countChipsNext, CountSheet, shouldCountChips } from './count-sheet';
 import { Proposal } from './proposal';
 import { Results } from './results';
-
-function BooksNotice(): ReactElement {
-  const { game, isHost, money } = useCurrentGame();
-  const books = booksOf(game);
-  const totals = `${money(books.pot)} in, ${money(books.cashedOut)} out`;
-  const fault = discrepancyFault(game, locale);
-  const missing = uncountedPlayers(books).length;
-  if (!fault) return <Notice tone="up" title="The books balance" detail={totals} />;
-  if (missing > 0 && books.onTable > 0) {
-    return (
-      <Notice
-        tone="pending"
-        title={`${money(books.onTable)} left to count`}
-        detail={`${count(missing, 'cash-out')} to go · ${totals}`}
-      />
-    );
-  }
-  return (
-    <Notice
-      tone="down"
-      title={fault.message}
-      detail={`${totals}.${isHost ? ' Tap a player to correct a cash-out.' : ''}`}
-    />
-  );
-}
 
 function EndGameSheet({
   shown,
@@ -78,7 +47,6 @@ export function SettleScreen(): ReactElement {
   const books = booksOf(game);
   const uncounted = uncountedPlayers(books);
   const [isCounting, setIsCounting] = useState(() => shouldCountChips(game.id));
-  const [openSeatId, setOpenSeatId] = useState<string | null>(null);
   const [ending, setEnding] = useState<EndGame | null>(null);
   useEffect(() => countChipsNext(null), []);
   if (isCounting && uncounted.length === 0) setIsCounting(false);
@@ -97,7 +65,12 @@ export function SettleScreen(): ReactElement {
       title="Settle up"
       subtitle={dotted(game.name, describeLength(game))}
       actions={<GameMenu />}
-      aside={<Proposal />}
+      aside={
+        <>
+          <Proposal />
+          <OutlayList />
+        </>
+      }
       footer={
         <>
           <UndoStrip />
@@ -120,12 +93,10 @@ export function SettleScreen(): ReactElement {
       }
     >
       <BooksNotice />
-      <Results onOpen={isHost ? setOpenSeatId : undefined} />
+      {!isHost && <MyBalance />}
+      <Results />
       {isHost && isCounting && (
         <CountSheet uncounted={uncounted} onClose={() => setIsCounting(false)} />
-      )}
-      {isHost && openSeatId && (
-        <PlayerSheet seatId={openSeatId} onClose={() => setOpenSeatId(null)} />
       )}
       {ending && <EndGameSheet shown={ending} onClose={() => setEnding(null)} />}
     </AppScreen>

@@ -1,5 +1,4 @@
-import { booksOf, gameDate, type Transfer } from '@homepoker/core';
-import Check from 'lucide-react-native/icons/check';
+import { booksOf, gameDate } from '@homepoker/core';
 import ListIcon from 'lucide-react-native/icons/list';
 import { type ReactElement, useState } from 'react';
 import { GameMenu } from '@/features/game-menu/game-menu';
@@ -7,21 +6,21 @@ import { useCurrentGame } from '@/features/game/current-game';
 import { LogSheet } from '@/features/game/log';
 import { describeLength } from '@/features/game/wording';
 import { GuestCodes } from '@/features/guests/guest-codes';
-import { PaymentRow, paymentWords, viewersFirst } from '@/features/settle/payment-row';
+import { OutlayList } from '@/features/outlays/outlay-list';
+import { MyBalance } from '@/features/player/my-balance';
+import { viewersFirst } from '@/features/settle/payment-row';
 import { NoPayments } from '@/features/settle/proposal';
 import { Results } from '@/features/settle/results';
 import { ShareResults } from '@/features/share/share-sheet';
 import { AppScreen } from '@/features/shell/app-screen';
 import { goHome } from '@/features/shell/navigation';
-import { PendingMark } from '@/features/shell/sync-status';
 import { Button, IconButton } from '@/ui/button';
-import { Icon } from '@/ui/icon';
 import { Column, List, Row, Section } from '@/ui/layout';
 import { Money } from '@/ui/money';
-import { noteUncovered, Steady } from '@/ui/steady';
 import { Text } from '@/ui/text';
 import { formatInstant } from '@/ui/time';
 import { count, dotted } from '@/ui/words';
+import { TransferRow } from './transfer-row';
 
 function Headline(): ReactElement {
   const { game, mySeat, money } = useCurrentGame();
@@ -45,48 +44,6 @@ function Headline(): ReactElement {
   );
 }
 
-function TransferRow({ transfer }: { readonly transfer: Transfer }): ReactElement {
-  const current = useCurrentGame();
-  const { waiting, money, act, check } = current;
-  const isPaid = transfer.paidAt !== null;
-  const flip = { type: 'markPaid', transferId: transfer.id, paid: !isPaid } as const;
-  const label = isPaid ? 'Mark unpaid' : 'Mark paid';
-  const sentence = [...paymentWords(transfer, current), money(transfer.amount)].join(' ');
-  return (
-    <PaymentRow
-      withAmount
-      payment={transfer}
-      detail={
-        <Row wrap gap="xs">
-          {isPaid && <Icon glyph={Check} tone="up" size={16} />}
-          <Text variant="caption" tone={isPaid ? 'up' : 'muted'}>
-            {isPaid ? 'Paid' : 'Open'}
-          </Text>
-          {waiting.actions.some(
-            (action) => action.type === 'markPaid' && action.transferId === transfer.id,
-          ) && <PendingMark />}
-        </Row>
-      }
-      actions={
-        !check(flip) && (
-          <Steady>
-            <Button
-              compact
-              kind={isPaid ? 'quiet' : 'plain'}
-              label={label}
-              spoken={`${label}: ${sentence}`}
-              onPress={() => {
-                noteUncovered();
-                return act(flip);
-              }}
-            />
-          </Steady>
-        )
-      }
-    />
-  );
-}
-
 export function SummaryScreen(): ReactElement {
   const { game, mySeat } = useCurrentGame();
   const [showsLog, setShowsLog] = useState(false);
@@ -103,7 +60,10 @@ export function SummaryScreen(): ReactElement {
       }
       aside={
         <>
-          <Results />
+          <>
+            <Results />
+            <OutlayList />
+          </>
           <GuestCodes />
         </>
       }
@@ -115,6 +75,7 @@ export function SummaryScreen(): ReactElement {
       }
     >
       <Headline />
+      <MyBalance />
       {game.transfers.length === 0 ? (
         <NoPayments />
       ) : (

@@ -43,7 +43,7 @@ export function WatchedGame({ game, clock, mySeatId, children }: WatchedGameProp
       game,
       isHost: false,
       mySeat: findSeat(game, mySeatId ?? ''),
-      waiting: { entryIds: new Set(), actions: [] },
+      waiting: { entryIds: new Set(), seatIds: new Set(), actions: [] },
       nameOf: (seatId) => names.get(seatId) ?? 'A player',
       money: (amount) => money(amount, game.currency),
       check: () => NOT_HOST,

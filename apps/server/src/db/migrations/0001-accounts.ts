@@ -6,6 +6,7 @@ export const accounts = statements(`
     "displayName" text not null,
     "avatarUrl" text,
     currency text not null,
+    "paymentHandle" text,
     "hasProfile" integer not null check ("hasProfile" in (0, 1)),
     "adultConfirmedAt" bigint not null,
     "createdAt" bigint not null

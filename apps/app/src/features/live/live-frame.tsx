@@ -1,6 +1,6 @@
-import { booksOf, magnitude } from '@homepoker/core';
+import type { Amount } from '@homepoker/core';
 import UserPlus from 'lucide-react-native/icons/user-plus';
-import { type ReactElement, useState } from 'react';
+import { type ReactElement, type ReactNode, useState } from 'react';
 import { GameMenu } from '@/features/game-menu/game-menu';
 import { useCurrentGame } from '@/features/game/current-game';
 import { GameTimer } from '@/features/game/game-timer';
@@ -15,34 +15,39 @@ import { Money } from '@/ui/money';
 import { Text } from '@/ui/text';
 import { useIsWide } from '@/ui/theme';
 import { AddPlayerSheet } from './add-player-sheet';
-import { PlayerRows } from './player-rows';
-import { PlayerSheet } from './player-sheet';
 
-function Pot(): ReactElement {
-  const { game, money } = useCurrentGame();
-  const { pot, onTable } = booksOf(game);
+interface LiveFigureProps {
+  readonly label: string;
+  readonly amount: Amount;
+  readonly detail: string;
+  readonly isAmiss?: boolean;
+}
+
+/** The game's one big figure, beside its timer. */
+export function LiveFigure({ label, amount, detail, isAmiss }: LiveFigureProps): ReactElement {
+  const { game } = useCurrentGame();
   return (
     <Row wrap spread style={{ alignItems: 'flex-end' }}>
       <Column>
         <Text variant="caption" tone="muted">
-          Pot
+          {label}
         </Text>
-        <Money testID="pot" variant="display" amount={pot} currency={game.currency} />
+        <Money testID="pot" variant="display" amount={amount} currency={game.currency} />
       </Column>
-      <Column align="trailing" style={{ flexGrow: 1, paddingBottom: 6 }}>
+      <Column align="trailing" style={{ flexGrow: 1, flexShrink: 1, paddingBottom: 6 }}>
         <GameTimer game={game} variant="heading" />
-        <Text variant="caption" tone={onTable < 0 ? 'down' : 'muted'}>
-          {money(magnitude(onTable))} {onTable < 0 ? 'more out than in' : 'on the table'}
+        <Text variant="caption" tone={isAmiss ? 'down' : 'muted'} style={{ textAlign: 'right' }}>
+          {detail}
         </Text>
       </Column>
     </Row>
   );
 }
 
-export function LiveScreen(): ReactElement {
+/** The header, log and footer of a game being played. */
+export function LiveFrame({ children }: { readonly children: ReactNode }): ReactElement {
   const { game, isHost, act } = useCurrentGame();
   const isWide = useIsWide();
-  const [openSeatId, setOpenSeatId] = useState<string | null>(null);
   const [isAdding, setIsAdding] = useState(false);
   const settle = (): Promise<boolean> => {
     countChipsNext(game.id);
@@ -71,11 +76,7 @@ export function LiveScreen(): ReactElement {
         </>
       }
     >
-      <Pot />
-      <PlayerRows onOpen={setOpenSeatId} />
-      {isHost && openSeatId && (
-        <PlayerSheet seatId={openSeatId} onClose={() => setOpenSeatId(null)} />
-      )}
+      {children}
       {isHost && isAdding && <AddPlayerSheet onClose={() => setIsAdding(false)} />}
     </AppScreen>
   );

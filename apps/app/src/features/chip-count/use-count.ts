@@ -1,0 +1,93 @@
+import {
+  type Amount,
+  type ChipColour,
+  chipCountFault,
+  type ChipKind,
+  type ChipRate,
+  chipRateOf,
+  chipsToMoney,
+  type Count,
+  type Game,
+  isRefusal,
+  type Refusal,
+  refuse,
+} from '@homepoker/core';
+import { useState } from 'react';
+import { type TypedAmount, useTypedAmount } from '@/ui/amount-pad';
+import { useSave } from '@/ui/use-save';
+import { parseChips } from './parse-chips';
+
+export type CountWay = 'money' | 'total' | 'colours';
+export type ChipTexts = Readonly<Partial<Record<ChipColour | 'total', string>>>;
+
+/** A cash-out being entered, in whichever way the host counts. */
+export interface TypedCount {
+  readonly way: CountWay;
+  readonly ways: readonly CountWay[];
+  readonly setWay: (way: CountWay) => void;
+  readonly money: TypedAmount;
+  readonly texts: ChipTexts;
+  readonly setText: (key: keyof ChipTexts, text: string) => void;
+  /** In the chip ways. */
+  readonly counted: Required<Count> | Refusal;
+  readonly error: string | null;
+  readonly submit: (save: (count: Count) => Promise<Refusal | null>) => Promise<boolean>;
+}
+
+// The next player is counted the way the last one was.
+let lastWay: CountWay = 'total';
+
+function totalByColour(texts: ChipTexts, chipSet: readonly ChipKind[]): number | Refusal {
+  const typed = chipSet.filter(({ colour }) => texts[colour]);
+  if (typed.length === 0) return refuse('invalid', 'Count at least one colour.');
+  let total = 0;
+  for (const { colour, value } of typed) {
+    const pieces = parseChips(texts[colour] ?? '');
+    if (isRefusal(pieces)) return pieces;
+    total += pieces * value;
+  }
+  return chipCountFault(total) ?? total;
+}
+
+function valued(chips: number | Refusal, rate: ChipRate | null): Required<Count> | Refusal {
+  if (isRefusal(chips)) return chips;
+  return rate
+    ? { chips, amount: chipsToMoney(chips, rate) }
+    : refuse('invalid', 'Set a chip value.');
+}
+
+export function useCount(game: Game, offered: Amount | null): TypedCount {
+  const rate = chipRateOf(game);
+  const ways: CountWay[] = ['money'];
+  if (rate) ways.push('total');
+  if (rate && game.chipSet.length > 0) ways.push('colours');
+  const [wanted, setWanted] = useState(lastWay);
+  const way = ways.includes(wanted) ? wanted : (ways.at(-1) ?? 'money');
+  const money = useTypedAmount(game.currency, offered);
+  const [texts, setTexts] = useState<ChipTexts>({});
+  const { error, clearError, run } = useSave();
+  const chips =
+    way === 'colours' ? totalByColour(texts, game.chipSet) : parseChips(texts.total ?? '');
+  const counted = valued(chips, rate);
+  return {
+    way,
+    ways,
+    money,
+    texts,
+    counted,
+    error,
+    setWay(next) {
+      lastWay = next;
+      setWanted(next);
+      clearError();
+    },
+    setText(key, text) {
+      setTexts({ ...texts, [key]: text });
+      clearError();
+    },
+    submit: (save) =>
+      way === 'money'
+        ? money.submit((amount) => save({ amount }))
+        : run(() => (isRefusal(counted) ? counted : save(counted))),
+  };
+}
