@@ -9,6 +9,7 @@ import {
   RSVPS,
 } from '@homepoker/core';
 import { z } from 'zod';
+import { holdemSetup, tableActions } from './felt.ts';
 import { amount, currency, id, instant, name, perSeat, reference, timeZone } from './fields.ts';
 import { tournamentActions, tournamentSetup } from './tournament.ts';
 
@@ -40,6 +41,7 @@ const setup = z.object({
   scheduledAt: instant.nullable(),
   timeZone,
   tournament: tournamentSetup.optional(),
+  holdem: holdemSetup.optional(),
 });
 
 /** A released action never changes meaning: devices may hold it in their outbox for months. */
@@ -65,6 +67,7 @@ export const action = z
     z.object({ type: z.literal('undo'), entryId: reference }),
 
     ...tournamentActions,
+    ...tableActions,
 
     z.object({ type: z.literal('boxIn'), seatId: id, amount }),
     z.object({ type: z.literal('boxOut'), seatId: id, amount }),

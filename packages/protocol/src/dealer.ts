@@ -1,7 +1,7 @@
 import { DECK, type SeenCards } from '@homepoker/holdem/cards';
 import { z } from 'zod';
 import type { Contracts } from './contract.ts';
-import { instant, nothing, version } from './fields.ts';
+import { gameParams, instant, nothing, version } from './fields.ts';
 import { holdemTable, move, stakes, tableHand, turn } from './holdem.ts';
 
 /** A dealt game's id, or a public table's number. */
@@ -49,7 +49,7 @@ const publicLobby = z.object({
 });
 export type PublicLobby = z.infer<typeof publicLobby>;
 
-const publicStats = z.object({
+export const publicStats = z.object({
   hands: z.int(),
   handsWon: z.int(),
   net: z.int(),
@@ -82,6 +82,11 @@ export const dealerApi = {
     summary: 'Read the last finished hand, with the cards that you saw',
     params: dealerParams,
     reply: z.object({ hand: tableHand, cards: seenCards }),
+  },
+  'GET /api/games/:gameId/hands': {
+    summary: 'Read the hands that you played in a dealt game, as a PHH file',
+    params: gameParams,
+    reply: z.object({ hands: z.int(), phh: z.string() }),
   },
 
   'GET /api/public': { summary: 'Read your play chips and the open tables', reply: publicLobby },

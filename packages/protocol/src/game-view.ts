@@ -13,6 +13,7 @@ import {
   RSVPS,
 } from '@homepoker/core';
 import { z } from 'zod';
+import { felt, holdemSetup } from './felt.ts';
 import { amount, instant, version } from './fields.ts';
 import { tournamentPlay, tournamentSetup } from './tournament.ts';
 
@@ -32,6 +33,7 @@ const setup = z.object({
   plan: z.enum(PLANS),
   bankerSeatId: text.nullable(),
   tournament: tournamentSetup.optional(),
+  holdem: holdemSetup.optional(),
 });
 
 const gameHead = setup.extend({
@@ -85,6 +87,7 @@ const transfer = z.object({
 /** The allow-list of what anyone in a game may see of it. */
 const game = gameHead.extend({
   play: tournamentPlay.optional(),
+  felt: felt.optional(),
   seats: z.array(seat).readonly(),
   entries: z.array(entry).readonly(),
   transfers: z.array(transfer).readonly(),

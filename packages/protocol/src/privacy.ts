@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { user } from './accounts.ts';
 import type { Contracts } from './contract.ts';
+import { publicStats } from './dealer.ts';
 import { id, instant, nothing } from './fields.ts';
 import { gameUpdate } from './game-view.ts';
 
@@ -16,6 +17,8 @@ export const privacyApi = {
       account: user.extend({ createdAt: instant, adultConfirmedAt: instant }),
       identities: z.array(z.object({ provider: z.string(), subject: z.string() })),
       signIns: z.array(z.object({ createdAt: instant, expiresAt: instant })),
+      playChips: z.int(),
+      publicStats,
       mutedNotifications: z.array(z.string()),
       tables: z.array(
         z.object({ id: z.string(), name: z.string(), isHost: z.boolean(), joinedAt: instant }),

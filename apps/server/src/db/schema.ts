@@ -34,7 +34,10 @@ export interface Schema {
   members: { tableId: string; userId: string; joinedAt: number };
   guests: { id: string; tableId: string | null; name: string; createdAt: number };
 
-  games: Omit<Game, 'seats' | 'entries' | 'transfers' | 'chipSet' | 'tournament' | 'play'> & {
+  games: Omit<
+    Game,
+    'seats' | 'entries' | 'transfers' | 'chipSet' | 'tournament' | 'play' | 'holdem' | 'felt'
+  > & {
     version: number;
   };
   chipKinds: InGame & ChipKind;

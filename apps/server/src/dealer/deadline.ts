@@ -10,7 +10,8 @@ import { lockRoom, readRoom, type Room, saveDealer, saveRoom } from './rooms.ts'
 import { cardsFor } from './view.ts';
 import { NO_WAIT } from './waiting.ts';
 
-function takeTurn({ venue: { table }, deals, wait }: Room, seatId: string): Dealing {
+function takeTurn({ venue, deals, wait }: Room, seatId: string): Dealing {
+  const { table } = venue.scene;
   const dealing = { table, deals };
   if (wait.awaits !== 'bot' || !table.hand || !deals.hand) return timeOut(dealing, seatId);
   const seen = cardsFor(table.hand, deals.hand, seatId);
@@ -18,13 +19,15 @@ function takeTurn({ venue: { table }, deals, wait }: Room, seatId: string): Deal
 }
 
 async function act(writer: Writer, room: Room, now: number): Promise<void> {
-  const seatId = seatToAct(room.venue.table);
+  const seatId = seatToAct(room.venue.scene.table);
   if (seatId !== null) {
     await saveRoom(writer, { ...room, wait: NO_WAIT }, takeTurn(room, seatId), now);
     return;
   }
-  const venue = room.venue.betweenHands();
-  const next = canDeal(venue) ? deal(venue, room.deals, randomInt) : { table: venue.table };
+  const venue = room.venue.betweenHands(room.wait.awaits === 'recheck');
+  const next = canDeal(venue.scene)
+    ? deal(venue.scene, room.deals, randomInt)
+    : { table: venue.scene.table };
   await saveRoom(writer, { ...room, venue, wait: NO_WAIT }, next, now);
 }
 

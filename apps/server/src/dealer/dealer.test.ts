@@ -70,7 +70,7 @@ test('no viewer’s bytes, and no bot’s move, depend on cards hidden from them
       const sitters = seatIds.map((seatId) => ({ seatId, userId: seatId }));
       const userId = seatIds[viewer] ?? 'onlooker';
       const bytes = (dealing) => {
-        const venue = { table: dealing.table, sitters, rules };
+        const venue = { scene: { table: dealing.table, sitters, rules } };
         const { betting } = dealing.table.hand;
         const bot =
           betting.toAct === viewer &&

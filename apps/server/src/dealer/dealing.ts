@@ -15,7 +15,7 @@ import {
   tableSeat,
 } from '@homepoker/holdem';
 import { type Deal, dealCards, type RandomBelow, winnersOf } from '@homepoker/holdem/cards';
-import type { Sitter, Venue } from './venue.ts';
+import type { Scene, Sitter } from './venue.ts';
 
 const TIMEOUTS_TO_SIT_OUT = 2;
 
@@ -43,7 +43,7 @@ function withShowdown({ table, deals }: Dealing): Dealing {
 }
 
 /** Bots and absent players do not play on by themselves. */
-export function canDeal({ table, sitters, rules, isOpen }: Venue): boolean {
+export function canDeal({ table, sitters, rules, isOpen }: Scene): boolean {
   const lineup = isOpen && !runningHand(table) ? nextLineup(table, rules) : null;
   return sitters.some(
     ({ seatId, isBot }) =>
@@ -51,8 +51,8 @@ export function canDeal({ table, sitters, rules, isOpen }: Venue): boolean {
   );
 }
 
-export function deal(venue: Venue, deals: Deals, randomBelow: RandomBelow): Dealing {
-  const table = certain(dealHand(venue.table, venue.rules));
+export function deal(scene: Scene, deals: Deals, randomBelow: RandomBelow): Dealing {
+  const table = certain(dealHand(scene.table, scene.rules));
   const hand = dealCards(table.hand?.seatIds.length ?? 0, randomBelow);
   return withShowdown({ table, deals: { hand, previous: deals.hand } });
 }

@@ -1,8 +1,11 @@
+import { isPublicTableId } from '@homepoker/core';
+import { isSameTurn, turnOf } from '@homepoker/holdem';
 import type { Sql, Writer } from '../db/database.ts';
 import { setDeadline } from '../deadlines/deadlines.ts';
 import { loadPublicVenue } from '../public-tables/public-venue.ts';
 import type { Services } from '../services.ts';
 import { type Dealing, type Deals, playForAbsent } from './dealing.ts';
+import { GameVenue } from './game-venue.ts';
 import type { DealerRow } from './schema.ts';
 import { fromStoredJson, toStoredJson } from './stored-json.ts';
 import type { Venue } from './venue.ts';
@@ -27,12 +30,16 @@ export function roomOf<At extends Venue>(row: DealerRow, venue: At): Room<At> {
 }
 
 async function complete(
-  { now }: Services,
+  { games, now }: Services,
   sql: Sql,
   row: DealerRow | undefined,
 ): Promise<Room | null> {
-  const venue = row && (await loadPublicVenue(sql, row.id, now()));
-  return venue ? roomOf(row, venue) : null;
+  if (!row) return null;
+  const stored = isPublicTableId(row.id) ? null : await games.read(sql, row.id);
+  const venue = stored
+    ? new GameVenue(games, stored, now())
+    : await loadPublicVenue(sql, row.id, now());
+  return venue && roomOf<Venue>(row, venue);
 }
 
 export async function readRoom(services: Services, sql: Sql, id: string): Promise<Room | null> {
@@ -49,12 +56,13 @@ export function lockDealer({ sql }: Writer, id: string): Promise<DealerRow | und
     .executeTakeFirst();
 }
 
-/** Holds the room until the transaction ends. */
+/** Holds the room until the transaction ends. A game is locked before its dealer. */
 export async function lockRoom(
   services: Services,
   writer: Writer,
   id: string,
 ): Promise<Room | null> {
+  if (!isPublicTableId(id)) await services.games.lock(writer, id);
   return complete(services, writer.sql, await lockDealer(writer, id));
 }
 
@@ -82,9 +90,13 @@ export async function saveRoom(
   changes: Pick<Dealing, 'table'> & Partial<Dealing>,
   now: number,
 ): Promise<Room> {
-  const { table, deals } = playForAbsent({ deals: room.deals, ...changes }, room.venue.sitters);
+  const { table, deals } = playForAbsent(
+    { deals: room.deals, ...changes },
+    room.venue.scene.sitters,
+  );
   const venue = await room.venue.save(writer, { table, deals });
-  const wait = nextWait(room.wait, room.venue.table, venue, now);
+  const hasMovedOn = !isSameTurn(turnOf(room.venue.scene.table), turnOf(table));
+  const wait = nextWait(room.wait, hasMovedOn, venue.scene, now);
   const version = await saveDealer(writer, room.id, {
     ...wait,
     ...(deals !== room.deals && { deals: toStoredJson(deals) }),

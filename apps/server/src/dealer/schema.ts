@@ -1,5 +1,7 @@
+import type { Flag } from '../db/schema.ts';
+
 /** What a dealer's deadline is for. */
-export type Awaited = 'player' | 'bot' | 'nextHand' | 'absentees';
+export type Awaited = 'player' | 'bot' | 'nextHand' | 'recheck';
 
 /** One for each public table and each dealt game, under the same id. */
 export interface DealerRow {
@@ -14,5 +16,16 @@ export interface DealerRow {
 declare module '../db/schema.ts' {
   interface Schema {
     dealers: DealerRow;
+    /** A chips or dealt game's set-up, and its `Felt` as JSON once it has started. */
+    felts: {
+      gameId: string;
+      small: number | null;
+      big: number | null;
+      ante: number | null;
+      ownPhones: Flag;
+      state: string | null;
+    };
+    /** A dealt game's finished hands, as JSON with every card. */
+    dealtHands: { gameId: string; handNo: number; endedAt: number; record: string };
   }
 }

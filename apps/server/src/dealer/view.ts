@@ -10,11 +10,11 @@ export function cardsFor(hand: TableHand, deal: Deal, seatId: string | null): Se
 }
 
 export function sharedViewOf({ id, version, venue, deals, wait }: Room): DealtView['shared'] {
-  const { table, sitters } = venue;
+  const { table, sitters } = venue.scene;
   return {
     id,
     version,
-    stakes: venue.rules.stakes,
+    stakes: venue.scene.rules.stakes,
     // The hand before is sent only on request.
     table: { ...table, previous: null },
     cards: table.hand && deals.hand && cardsFor(table.hand, deals.hand, null),
@@ -27,7 +27,7 @@ export function sharedViewOf({ id, version, venue, deals, wait }: Room): DealtVi
 export function ownViewOf({ venue, deals }: Room, userId: string): DealtView['own'] {
   const seatId = sitterOf(venue, userId)?.seatId;
   if (seatId === undefined) return null;
-  const player = venue.table.hand?.seatIds.indexOf(seatId) ?? -1;
+  const player = venue.scene.table.hand?.seatIds.indexOf(seatId) ?? -1;
   return { seatId, cards: deals.hand?.holes[player] ?? null };
 }
 

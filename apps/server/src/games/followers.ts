@@ -1,3 +1,4 @@
+import { dealerFollower } from '../dealer/follower.ts';
 import { followOpenSeats } from '../home/open-seats.ts';
 import { followResults } from '../stats/follower.ts';
 import { blindsFollower } from '../tournaments/blinds-up.ts';
@@ -5,5 +6,5 @@ import type { GameFollower } from './store.ts';
 
 /** What other features keep in step with games. */
 export function gameFollowers(now: () => number): GameFollower[] {
-  return [followResults, followOpenSeats, blindsFollower(now)];
+  return [followResults, followOpenSeats, blindsFollower(now), dealerFollower(now)];
 }

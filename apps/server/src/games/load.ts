@@ -1,6 +1,7 @@
 import type { Entry, Seat } from '@homepoker/core';
 import type { Sql } from '../db/database.ts';
 import type { Schema } from '../db/schema.ts';
+import { loadFelt } from '../dealer/felts.ts';
 import { loadTournament } from '../tournaments/load.ts';
 import type { StoredGame } from './stored-game.ts';
 
@@ -74,6 +75,7 @@ export async function loadGame(
     game: {
       ...head,
       ...(await loadTournament(sql, head)),
+      ...(await loadFelt(sql, head)),
       chipSet,
       seats,
       entries: entries.map(({ gameId: _, position: __, version: ___, ...entry }) => ({

@@ -2,6 +2,7 @@ import type { Game } from '@homepoker/core';
 import { sql as raw } from 'kysely';
 import type { Sql } from '../db/database.ts';
 import type { Schema } from '../db/schema.ts';
+import { saveFelt } from '../dealer/felts.ts';
 import { saveTournament } from '../tournaments/save.ts';
 
 // Well under either database's limit on bound values.
@@ -83,6 +84,8 @@ export async function saveGame(
     chipSet: _,
     tournament: _setup,
     play: _play,
+    holdem: _holdem,
+    felt: _felt,
     ...head
   } = after;
   await (before
@@ -114,6 +117,7 @@ export async function saveGame(
   await insertSharers(sql, before, after);
   await replaceChipSet(sql, before, after);
   await saveTournament(sql, before, after);
+  await saveFelt(sql, before, after);
   await upsertChanged(sql, 'transfers', transferChange, (transfer) => ({
     ...transfer,
     manual: transfer.manual ? (1 as const) : (0 as const),

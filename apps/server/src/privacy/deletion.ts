@@ -2,11 +2,18 @@ import { FORMER_PLAYER } from '@homepoker/core';
 import type { Sql, Writer } from '../db/database.ts';
 import { lockGames } from '../games/change-all.ts';
 import { readGuestGameIds } from '../guests/queries.ts';
+import { leaveAnyTable } from '../public-tables/seating.ts';
 import type { Services } from '../services.ts';
 import { leaveGame, leaveTables } from './succession.ts';
 
 /** Tables whose rows go with the account, in an order that their foreign keys allow. */
-const OWN_ROWS = ['deviceLinks', 'mutedPushKinds', 'sessions', 'identities'] as const;
+const OWN_ROWS = [
+  'deviceLinks',
+  'mutedPushKinds',
+  'publicResults',
+  'sessions',
+  'identities',
+] as const;
 
 /** An account seated after leaving its table became a guest there, under the account's name. */
 async function eraseStandIns(sql: Sql, userId: string): Promise<string[]> {
@@ -51,6 +58,7 @@ export async function deleteAccount(
     await services.games.save(writer, stored, { ...left, seats: [...left.seats] });
   }
 
+  await leaveAnyTable(writer, userId, services.now());
   for (const table of OWN_ROWS) await sql.deleteFrom(table).where('userId', '=', userId).execute();
   writer.announce('sessions', [userId]);
 }

@@ -3,6 +3,8 @@ import type { RouteReply } from '@homepoker/protocol';
 import { readUser } from '../accounts/users.ts';
 import type { Sql } from '../db/database.ts';
 import { loadGame } from '../games/load.ts';
+import { readPublicStats } from '../public-tables/results.ts';
+import { readWallet } from '../public-tables/wallets.ts';
 
 export const GAMES_A_PAGE = 50;
 
@@ -43,6 +45,8 @@ export async function readMyData(
       .select(['createdAt', 'expiresAt'])
       .where('userId', '=', userId)
       .execute(),
+    playChips: (await readWallet(sql, userId)).chips,
+    publicStats: await readPublicStats(sql, userId),
     mutedNotifications: muted.map(({ kind }) => kind),
     tables: tables.map(({ hostId, ...table }) => ({ ...table, isHost: hostId === userId })),
   };

@@ -1,16 +1,8 @@
 import { BIG_BLINDS_PER_BUY_IN } from '@homepoker/core';
-import {
-  addChips,
-  type DealRules,
-  isInHand,
-  setSittingOut,
-  standUp,
-  type Table,
-  tableSeat,
-} from '@homepoker/holdem';
+import { addChips, isInHand, setSittingOut, standUp, tableSeat } from '@homepoker/holdem';
 import type { Sql, Writer } from '../db/database.ts';
 import { certain, type Dealing } from '../dealer/dealing.ts';
-import type { Sitter, Venue } from '../dealer/venue.ts';
+import type { Scene, Venue } from '../dealer/venue.ts';
 import { recordResults } from './results.ts';
 import { loadTable, type SavedTable, saveTable } from './table-rows.ts';
 import { addToWallet } from './wallets.ts';
@@ -21,28 +13,22 @@ export const BOTS: readonly string[] = ['Bot Ada', 'Bot Max', 'Bot Zoe'];
 const LONGEST_ABSENCE_MS = 5 * 60_000;
 
 export class PublicVenue implements Venue {
-  readonly table: Table;
-  readonly sitters: readonly Sitter[];
-  readonly rules: DealRules;
-  readonly isOpen = true;
+  readonly scene: Scene;
   readonly #saved: SavedTable;
   readonly #now: number;
 
   constructor(saved: SavedTable, now: number, table = saved.table, sitters = saved.sitters) {
+    const { smallBlind: small, bigBlind: big } = saved.head;
+    const rules = { stakes: { small, big, ante: 0, bigBlindAnte: false }, dealsInEveryone: false };
+    const awaySince = saved.seatRows.flatMap(({ sittingOutSince }) => sittingOutSince ?? []);
+    const recheckAt = awaySince.length > 0 ? Math.min(...awaySince) + LONGEST_ABSENCE_MS : null;
+    this.scene = { table, sitters, rules, isOpen: true, recheckAt };
     this.#saved = saved;
     this.#now = now;
-    this.table = table;
-    this.sitters = sitters;
-    const { smallBlind: small, bigBlind: big } = saved.head;
-    this.rules = { stakes: { small, big, ante: 0, bigBlindAnte: false }, dealsInEveryone: false };
   }
 
   get buyIn(): number {
-    return BIG_BLINDS_PER_BUY_IN * this.rules.stakes.big;
-  }
-
-  get hasAbsentees(): boolean {
-    return this.table.seats.some(({ sittingOut }) => sittingOut);
+    return BIG_BLINDS_PER_BUY_IN * this.scene.rules.stakes.big;
   }
 
   async viewers(_sql: Sql, userIds: readonly string[]): Promise<ReadonlySet<string>> {
@@ -51,20 +37,20 @@ export class PublicVenue implements Venue {
 
   /** The caller has checked that a seat is free. */
   withSitter(seatId: string, userId: string | null, chips: number): PublicVenue {
-    const others = this.sitters.filter((sitter) => sitter.seatId !== seatId);
+    const others = this.scene.sitters.filter((sitter) => sitter.seatId !== seatId);
     const sitter = { seatId, userId, isBot: userId === null, isLeaving: false };
-    const table = certain(addChips(this.table, seatId, chips));
+    const table = certain(addChips(this.scene.table, seatId, chips));
     return new PublicVenue(this.#saved, this.#now, table, [...others, sitter]);
   }
 
   withLeaver(seatId: string): PublicVenue {
-    const sitters = this.sitters.map((sitter) =>
+    const sitters = this.scene.sitters.map((sitter) =>
       sitter.seatId === seatId ? { ...sitter, isLeaving: true } : sitter,
     );
     return new PublicVenue(
       this.#saved,
       this.#now,
-      setSittingOut(this.table, seatId, true),
+      setSittingOut(this.scene.table, seatId, true),
       sitters,
     );
   }
@@ -73,7 +59,7 @@ export class PublicVenue implements Venue {
   withBots(): PublicVenue {
     return (this.#saved.head.id === PRACTICE_TABLE_ID ? BOTS : []).reduce<PublicVenue>(
       (venue, bot) =>
-        venue.withSitter(bot, null, this.buyIn - (tableSeat(this.table, bot)?.stack ?? 0)),
+        venue.withSitter(bot, null, this.buyIn - (tableSeat(this.scene.table, bot)?.stack ?? 0)),
       this,
     );
   }
@@ -88,17 +74,17 @@ export class PublicVenue implements Venue {
 
   async save({ sql }: Writer, dealing: Dealing): Promise<PublicVenue> {
     const now = this.#now;
-    await recordResults(sql, this.table, dealing.table, this.sitters, now);
+    await recordResults(sql, this.scene.table, dealing.table, this.scene.sitters, now);
 
     let { table } = dealing;
-    for (const { seatId, userId, isLeaving } of this.sitters) {
+    for (const { seatId, userId, isLeaving } of this.scene.sitters) {
       if (!isLeaving || userId === null || isInHand(table.hand, seatId)) continue;
       await addToWallet(sql, userId, tableSeat(table, seatId)?.stack ?? 0);
       await sql.deleteFrom('publicSeats').where('userId', '=', userId).execute();
       table = certain(standUp(table, seatId));
     }
 
-    return new PublicVenue(await saveTable(sql, this.#saved, table, this.sitters, now), now);
+    return new PublicVenue(await saveTable(sql, this.#saved, table, this.scene.sitters, now), now);
   }
 }
 

@@ -1,4 +1,4 @@
-import { type Refusal, refuse } from '@homepoker/core';
+import { isPublicTableId, type Refusal, refuse } from '@homepoker/core';
 import { MOST_PLAYERS } from '@homepoker/holdem';
 import type { Writer } from '../db/database.ts';
 import { lockDealer, type Room, roomOf, saveRoom } from '../dealer/rooms.ts';
@@ -15,9 +15,9 @@ async function lockTable(
   id: string,
   now: number,
 ): Promise<Room<PublicVenue> | null> {
-  const row = await lockDealer(writer, id);
+  const row = isPublicTableId(id) && (await lockDealer(writer, id));
   const venue = row && (await loadPublicVenue(writer.sql, id, now));
-  return venue ? roomOf(row, venue) : null;
+  return row && venue ? roomOf(row, venue) : null;
 }
 
 export async function sit(
@@ -35,7 +35,7 @@ export async function sit(
     return refuse('seatInUse', 'You have a seat at another table. Leave that one first.');
   }
   if (wallet.chips === 0) return refuse('limit', 'You have no play chips left.');
-  const { seats, hand, previous } = room.venue.table;
+  const { seats, hand, previous } = room.venue.scene.table;
   if (seats.length === MOST_PLAYERS) return refuse('limit', 'That table has just filled up.');
 
   const chips = Math.min(wallet.chips, room.venue.buyIn);
@@ -48,10 +48,10 @@ export async function sit(
   ];
   const ready = seats.length === 0 ? room.venue.withBots() : room.venue;
   const venue = ready.withSitter(newNickname(taken), userId, chips);
-  if (venue.table.seats.length === MOST_PLAYERS) {
-    await openTableAfter(sql, tableId, venue.rules.stakes);
+  if (venue.scene.table.seats.length === MOST_PLAYERS) {
+    await openTableAfter(sql, tableId, venue.scene.rules.stakes);
   }
-  return saveRoom(writer, { ...room, venue }, { table: venue.table }, now);
+  return saveRoom(writer, { ...room, venue }, { table: venue.scene.table }, now);
 }
 
 export async function leave(
@@ -65,5 +65,10 @@ export async function leave(
   const sitter = sitterOf(room.venue, userId);
   if (!sitter) return room;
   const venue = room.venue.withLeaver(sitter.seatId);
-  return saveRoom(writer, { ...room, venue }, { table: venue.table }, now);
+  return saveRoom(writer, { ...room, venue }, { table: venue.scene.table }, now);
+}
+
+export async function leaveAnyTable(writer: Writer, userId: string, now: number): Promise<void> {
+  const tableId = await readSeatTableId(writer.sql, userId);
+  if (tableId !== null) await leave(writer, tableId, userId, now);
 }

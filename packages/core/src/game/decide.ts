@@ -2,6 +2,8 @@ import { type AdjustAction, adjustingRules } from '../ledger/adjusting.ts';
 import { type BoxAction, boxRules } from '../ledger/box.ts';
 import { type LedgerAction, ledgerRules } from '../ledger/recording.ts';
 import { type UndoAction, undoRules } from '../ledger/undo.ts';
+import { feltAftermath } from '../play/aftermath.ts';
+import { type TableAction, tableRules } from '../play/table-actions.ts';
 import { isRefusal, type Refusal, refuse } from '../refusal.ts';
 import { type OutlayAction, outlayRules } from '../settlement/outlays.ts';
 import { type PayingAction, payingRules } from '../settlement/paying.ts';
@@ -25,6 +27,7 @@ type GameAction =
   | OutlayAction
   | PlayingAction
   | DirectingAction
+  | TableAction
   | SettlingAction
   | PayingAction;
 export type Action = CreateGame | GameAction;
@@ -39,6 +42,7 @@ const RULES: Rules<GameAction> = {
   ...outlayRules,
   ...playingRules,
   ...directingRules,
+  ...tableRules,
   ...settlingRules,
   ...payingRules,
 };
@@ -57,10 +61,11 @@ export function decide(game: Game | null, action: Action, tap: Tap): Game | Refu
   const rule: Rule<GameAction> = RULES[action.type];
   if (rule.by === 'host' && tap.userId !== game.hostId) return NOT_HOST;
   if (rule.during && !rule.during.includes(game.status)) return wrongStatus(game.status);
-  if (rule.types && !rule.types.includes(game.type)) {
+  if (rule.types?.includes(game.type) === false || rule.modes?.includes(game.mode) === false) {
     return refuse('notAllowed', 'That is not part of this kind of game.');
   }
-  const after = rule.apply(game, action, tap);
-  const hasChanged = !isRefusal(after) && after !== game;
-  return hasChanged && game.tournament ? tournamentAftermath(game, after, tap) : after;
+  const applied = rule.apply(game, action, tap);
+  if (isRefusal(applied) || applied === game) return applied;
+  const after = game.holdem ? feltAftermath(game, applied, action.type, tap) : applied;
+  return !isRefusal(after) && game.tournament ? tournamentAftermath(game, after, tap) : after;
 }

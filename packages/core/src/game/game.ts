@@ -1,4 +1,5 @@
 import type { Entry } from '../ledger/entry.ts';
+import type { Felt } from '../play/felt.ts';
 import type { Transfer } from '../settlement/transfer.ts';
 import type { TournamentPlay } from '../tournament/tournament.ts';
 import type { GameSetup } from './setup.ts';
@@ -32,6 +33,8 @@ export interface Game extends GameSetup {
   readonly box: (typeof BOXES)[number];
   /** Only in a tournament that has started. */
   readonly play?: TournamentPlay;
+  /** Only in a chips or dealt game that has started. */
+  readonly felt?: Felt;
   /** In seat order, which breaks every tie. */
   readonly seats: readonly Seat[];
   /** The log, oldest first. It only grows. */

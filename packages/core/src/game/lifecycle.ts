@@ -1,6 +1,7 @@
 import { chipSetupFault } from '../ledger/chips.ts';
 import { buyPlayersIn } from '../ledger/recording.ts';
 import { amountFault, positiveAmountFault } from '../money/check.ts';
+import { modeFault } from '../play/felt.ts';
 import { isRefusal, type Refusal, refuse } from '../refusal.ts';
 import { tournamentFault } from '../tournament/setup-faults.ts';
 import type { Game } from './game.ts';
@@ -40,6 +41,7 @@ function setupFault(setup: GameSetup, locale: string): Refusal | null {
   return (
     buyInFault(setup) ??
     chipSetupFault(setup) ??
+    modeFault(setup) ??
     (tournament ? tournamentFault(tournament, setup, locale) : null)
   );
 }

@@ -1,6 +1,6 @@
 import type { Refusal } from '../refusal.ts';
 import type { Game } from './game.ts';
-import type { GameType } from './setup.ts';
+import type { GameMode, GameType } from './setup.ts';
 import type { GameStatus } from './status.ts';
 
 /** Everything about a tap besides what it asks for. */
@@ -21,6 +21,8 @@ export interface Rule<Action> {
   readonly during?: readonly GameStatus[];
   /** Left out where it suits every type of game. */
   readonly types?: readonly GameType[];
+  /** Left out where it suits every mode of play. */
+  readonly modes?: readonly GameMode[];
   /** Returns the same game when it is already as asked. Changed parts are new objects. */
   apply(game: Game, action: Action, tap: Tap): Game | Refusal;
 }

@@ -1,10 +1,11 @@
 import type { ChipSetup } from '../ledger/chips.ts';
 import type { Amount } from '../money/amount.ts';
+import type { HoldemSetup } from '../play/felt.ts';
 import type { PlanSetup } from '../settlement/transfer.ts';
 import type { TournamentSetup } from '../tournament/setup.ts';
 
 export const GAME_TYPES = ['cash', 'tournament', 'diwali'] as const;
-export const GAME_MODES = ['ledger'] as const;
+export const GAME_MODES = ['ledger', 'chips', 'dealt'] as const;
 
 export type GameType = (typeof GAME_TYPES)[number];
 export type GameMode = (typeof GAME_MODES)[number];
@@ -22,6 +23,8 @@ export interface GameSetup extends ChipSetup, PlanSetup {
   readonly timeZone: string;
   /** Only in a tournament. */
   readonly tournament?: TournamentSetup;
+  /** Only in a chips or dealt game. */
+  readonly holdem?: HoldemSetup;
 }
 
 /** What a first game has without being asked. */
@@ -51,5 +54,6 @@ export function setupOf(game: GameSetup): GameSetup {
     plan: game.plan,
     bankerSeatId: game.bankerSeatId,
     ...(game.tournament && { tournament: game.tournament }),
+    ...(game.holdem && { holdem: game.holdem }),
   };
 }

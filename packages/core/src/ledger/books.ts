@@ -64,7 +64,8 @@ function winningsBySeat(game: Game): ReadonlyMap<string, readonly Extra[]> {
 function extrasBySeat(game: Game, accounts: Accounts): ReadonlyMap<string, readonly Extra[]> {
   if (game.tournament) return winningsBySeat(game);
   const rate = chipRateOf(game);
-  if (!rate) return new Map();
+  // Where the app is the chips, its last cash-outs already take up the rounding.
+  if (!rate || game.mode !== 'ledger') return new Map();
   const cashOuts = [...accounts.values()].flatMap((account) => account.cashOuts);
   return new Map(
     [...chipRounding(cashOuts, rate)]

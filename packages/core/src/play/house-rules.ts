@@ -5,3 +5,8 @@ export const PLAY_CHIPS = 10_000;
 
 /** A buy-in, unless the host of a private game chooses otherwise. */
 export const BIG_BLINDS_PER_BUY_IN = 100;
+
+/** A public table's id is its number, which is shorter than any game's id. */
+export function isPublicTableId(id: string): boolean {
+  return /^\d{1,7}$/.test(id);
+}

@@ -1,5 +1,6 @@
 import { decide, endGameAsShown, isRefusal, PLAIN_SETUP, toAmount } from '../index.ts';
 
+export * from './felt.ts';
 export * from './tournament.ts';
 
 export const SEED = 20_270_106;

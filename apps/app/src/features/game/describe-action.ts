@@ -83,6 +83,27 @@ export function describeAction(action: Action, game: Game | null): string {
       return `Move ${action.chairs.map(({ seatId, table }) => `${who(seatId)} to table ${table}`).join(', ')}`;
     case 'setTournament':
       return 'Change the blinds or prizes';
+    case 'dealHand':
+      return `Deal hand ${action.handNo + 1}`;
+    case 'playMove': {
+      const { move } = action;
+      const made = move.kind === 'raise' ? `bet ${move.to}` : move.kind;
+      return `Hand ${action.handNo}: ${made} for ${who(action.seatId)}`;
+    }
+    case 'awardPots':
+      return `Hand ${action.handNo}: won by ${action.potWinners.flat().map(who).join(', ')}`;
+    case 'takeBack':
+      return `Take back a step of hand ${action.handNo}`;
+    case 'sitOut':
+      return `${action.sittingOut ? 'Sit out' : 'Deal in'} ${who(action.seatId)}`;
+    case 'arrangeSeats':
+      return `Seat in order: ${action.seatIds.map(who).join(', ')}`;
+    case 'cashOutStack':
+      return `Cash out ${who(action.seatId)}`;
+    case 'pauseDealing':
+      return action.paused ? 'Pause dealing' : 'Deal on';
+    case 'setHoldem':
+      return 'Change the blinds, or who acts';
     case 'boxIn':
       return `Put-in of ${figure(action.amount)} for ${who(action.seatId)}`;
     case 'boxOut':

@@ -5,8 +5,25 @@ export const dealer = statements(`
     id text not null primary key,
     version bigint not null default 0,
     deals text,
-    awaits text check (awaits in ('player', 'bot', 'nextHand', 'absentees')),
+    awaits text check (awaits in ('player', 'bot', 'nextHand', 'recheck')),
     "dueAt" bigint
+  );
+
+  create table felts (
+    "gameId" text not null primary key references games (id),
+    small bigint check (small > 0),
+    big bigint check (big >= small),
+    ante bigint check (ante >= 0),
+    "ownPhones" integer not null check ("ownPhones" in (0, 1)),
+    state text
+  );
+
+  create table "dealtHands" (
+    "gameId" text not null references games (id),
+    "handNo" integer not null,
+    "endedAt" bigint not null,
+    record text not null,
+    primary key ("gameId", "handNo")
   );
 
   create table "publicTables" (
