@@ -59,6 +59,12 @@ function checkNative(): void {
   run('expo', ['export', '--platform=ios', '--platform=android', '--output-dir=dist/native'], APP);
 }
 
+async function launch(command: string, args: string[]): Promise<void> {
+  await build();
+  process.argv.splice(2, Infinity, command, ...args);
+  await import('../apps/server/src/cli/main.ts');
+}
+
 const TASKS: Record<string, (args: string[]) => unknown> = {
   build,
   lint,
@@ -75,10 +81,13 @@ const TASKS: Record<string, (args: string[]) => unknown> = {
     await (await import('./build-server.ts')).buildServerBundle();
   },
 
-  async start(args) {
+  start: (args) => launch('serve', args),
+  demo: (args) => launch('demo', args),
+
+  async screenshots() {
+    requireChromium();
     await build();
-    process.argv.splice(2, Infinity, 'serve', ...args);
-    await import('../apps/server/src/cli/main.ts');
+    run(process.execPath, ['e2e/screenshots.ts']);
   },
 
   async test() {

@@ -24,9 +24,9 @@ export class TestServer {
   }
 
   /** Starts it, on the same port if it ran before. */
-  async start() {
+  async start(subcommand = 'serve') {
     const PORT = this.url ? new URL(this.url).port : '0';
-    this.#process = spawn(process.execPath, [this.#command, 'serve'], {
+    this.#process = spawn(process.execPath, [this.#command, subcommand], {
       env: { ...this.#env, PORT },
       stdio: ['ignore', 'pipe', 'pipe'],
     });

@@ -29,6 +29,12 @@ program
 addSettleCommand(program);
 
 program
+  .command('demo')
+  .description('serve a made-up year of games from a throw-away database, on this computer only')
+  .addHelpText('after', '\nIt listens on PORT, or else on a free port. It reads no other setting.')
+  .action(async () => (await import('./demo.ts')).demo());
+
+program
   .command('replay')
   .description('play recorded Hold’em hands, and print their stacks and options as JSON')
   .argument('<file>', 'one hand a line, as JSON with the field names of the PHH standard')

@@ -25,7 +25,12 @@ function lanAddress(): string {
   return address;
 }
 
-function cannotListen({ host, port }: Settings): (error: unknown) => never {
+export function builtWebDir(): string {
+  if (!existsSync(WEB_DIR)) throw new StartupError('The web app is not built. Run: npm run build');
+  return WEB_DIR;
+}
+
+export function cannotListen({ host, port }: Settings): (error: unknown) => never {
   const reasons: Record<string, string> = {
     EADDRINUSE: `Port ${port} is in use on ${host}. Stop what is using it, or set PORT to another.`,
     EACCES: `This user may not listen on port ${port}. Set PORT to 1024 or above.`,
@@ -38,15 +43,15 @@ function cannotListen({ host, port }: Settings): (error: unknown) => never {
 }
 
 async function open(settings: Settings, linkOrigin: () => string | null): Promise<FastifyInstance> {
+  const webDir = builtWebDir();
   const unlock = settings.databaseUrl ? null : lockDataFolder(settings.dataDir);
-  const { app } = await buildServer(settings, { webDir: WEB_DIR, linkOrigin });
+  const { app } = await buildServer(settings, { webDir, linkOrigin });
   process.on('exit', () => unlock?.());
   return app;
 }
 
 export async function serve({ lan }: { lan?: boolean }): Promise<void> {
   const settings = readSettings({ ...process.env, ...(lan && { HOST: '0.0.0.0' }) });
-  if (!existsSync(WEB_DIR)) throw new StartupError('The web app is not built. Run: npm run build');
   const lanHost = lan ? lanAddress() : null;
   // A log on a full disk must not take the server down with it.
   process.stderr.on('error', () => undefined);
