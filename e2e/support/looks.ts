@@ -26,6 +26,9 @@ export const LOOKS = {
   desktop: [{ viewport: DESKTOP }, SHORT_NAMES],
 };
 
+/** The look for tests that run in only one. `LOOK='large text' npm run e2e` picks another. */
+export const [look] = LOOKS[process.env.LOOK ?? 'phone'];
+
 /** Text that runs off either side of the window. */
 function overflowingText() {
   return [...document.querySelectorAll('[dir=auto]')]

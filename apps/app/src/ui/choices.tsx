@@ -97,10 +97,16 @@ export function ChipChoice<Value>({
   );
 }
 
-export function Tick({ checked }: { readonly checked: boolean }): ReactElement {
+interface TickProps {
+  readonly checked: boolean;
+  /** For one choice among several. */
+  readonly round?: boolean;
+}
+
+export function Tick({ checked, round }: TickProps): ReactElement {
   const styles = useStyles();
   return (
-    <View style={[styles.box, checked && styles.ticked]}>
+    <View style={[styles.box, round && styles.round, checked && styles.ticked]}>
       {checked && <Icon glyph={Check} tone="onGold" size={18} />}
     </View>
   );
@@ -175,5 +181,6 @@ const useStyles = themedStyles((theme) => ({
     borderColor: theme.outline,
     borderRadius: space.s,
   },
+  round: { borderRadius: 13 },
   ticked: { borderColor: theme.gold, backgroundColor: theme.gold },
 }));

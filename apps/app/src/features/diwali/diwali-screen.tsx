@@ -7,6 +7,7 @@ import { LiveFigure, LiveFrame } from '@/features/live/live-frame';
 import { PlayerSheet } from '@/features/player/player-sheet';
 import { IconButton } from '@/ui/button';
 import { Field } from '@/ui/field';
+import { Text } from '@/ui/text';
 import { count, dotted } from '@/ui/words';
 import { GuestRows, type OpenSeat } from './guest-rows';
 
@@ -18,14 +19,13 @@ export function DiwaliScreen(): ReactElement {
   const seatIds = seatsInPlay(game);
   return (
     <LiveFrame>
-      <LiveFigure
-        label="In the box"
-        amount={onTable}
-        detail={dotted(`${money(pot)} put in`, `${money(cashedOut)} taken out`)}
-      />
+      <LiveFigure label="In the box" amount={onTable} detail={count(seatIds.length, 'guest')} />
+      <Text figures tone="muted">
+        {dotted(`${money(pot)} put in`, `${money(cashedOut)} taken out`)}
+      </Text>
       {seatIds.length > MOST_WITHOUT_SEARCH && (
         <Field
-          label={`Search ${count(seatIds.length, 'guest')}`}
+          label="Find a guest"
           placeholder="Name"
           autoComplete="off"
           selectTextOnFocus

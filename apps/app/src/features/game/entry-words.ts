@@ -63,7 +63,7 @@ export function groupWords(entry: Entry, naming: Naming): EntryWords {
   const total = sum(group.map(({ amount }) => amount));
   const says = (words: string): EntryWords => ({ words, amount: magnitude(total) });
   if (first.kind === 'adjustment') {
-    return says(`${count(group.length, 'cash-out')} adjusted ${total < 0 ? 'down' : 'up'} by`);
+    return says(`Cash-outs ${total < 0 ? 'lowered' : 'raised'} by`);
   }
   if (first.kind === 'payment') {
     return says(`${count(group.length, 'player')} paid ${naming.nameOf(first.targetSeatId ?? '')}`);

@@ -117,7 +117,7 @@ function DebtRow({ debt }: { readonly debt: PersonDebt }): ReactElement {
             ? formatInstant(only.playedAt, 'day', only.timeZone)
             : count(new Set(lines.map(({ gameId }) => gameId)).size, 'game')
         }
-        onPress={() => (only && !handle ? openGame(only) : setIsOpen(true))}
+        onPress={() => (only && debt.amount > 0 ? openGame(only) : setIsOpen(true))}
         actions={
           <Steady>
             <Button

@@ -39,7 +39,7 @@ export function PlanSheet({ proposals, onClose }: PlanSheetProps): ReactElement 
               key={plan}
               role="radio"
               aria-checked={plan === game.plan}
-              leading={<Tick checked={plan === game.plan} />}
+              leading={<Tick round checked={plan === game.plan} />}
               title={PLAN_NAMES[plan]}
               detail={dotted(
                 count((proposals[plan] ?? proposals.standard).length, 'payment'),

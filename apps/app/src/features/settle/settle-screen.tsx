@@ -49,6 +49,8 @@ export function SettleScreen(): ReactElement {
   const [isCounting, setIsCounting] = useState(() => shouldCountChips(game.id));
   const [ending, setEnding] = useState<EndGame | null>(null);
   useEffect(() => countChipsNext(null), []);
+  // A reason why the game cannot end is out of date once the difference changes.
+  useEffect(() => hideToast, [books.onTable]);
   if (isCounting && uncounted.length === 0) setIsCounting(false);
 
   function askToEnd(): void {

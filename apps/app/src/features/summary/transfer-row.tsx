@@ -101,7 +101,7 @@ export function TransferRow({ transfer }: TransferProps): ReactElement {
             </Text>
             {!isPaid && mayMark && (
               <Text variant="caption" tone="accent">
-                {handle && transfer.fromSeatId === mySeat?.id ? 'Copy handle' : 'Part paid?'}
+                {handle && transfer.fromSeatId === mySeat?.id ? '· Copy handle' : '· Part paid?'}
               </Text>
             )}
             {waiting.actions.some(
