@@ -43,3 +43,12 @@ export function stageAfter(levels: readonly Level[], { level, onBreak }: StageNa
 export function isSameStage(a: StageName, b: StageName): boolean {
   return a.level === b.level && a.onBreak === b.onBreak;
 }
+
+/** The first level has none before it, and gives itself. */
+export function stageBefore(levels: readonly Level[], { level, onBreak }: StageName): Stage {
+  if (onBreak || level === 1) return stageOf(levels, { level, onBreak: false });
+  return stageOf(levels, {
+    level: level - 1,
+    onBreak: levelAt(levels, level - 1).breakMinutes > 0,
+  });
+}

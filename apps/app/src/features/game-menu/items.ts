@@ -1,12 +1,14 @@
 import { watchLinkItem } from '@/features/watch/watch-link-sheet';
 import { chipsItem } from '@/features/chip-count/chips-sheet';
 import { outlayItems } from '@/features/outlays/menu-items';
+import { tournamentItems } from '@/features/tournament/menu-items';
 import { handOverItem } from './hand-over';
 import type { MenuItem } from './menu-item';
 import { reopenItem } from './reopen';
 
 /** In the order shown. */
 export const MENU_ITEMS: readonly MenuItem[] = [
+  ...tournamentItems,
   ...outlayItems,
   chipsItem,
   watchLinkItem,

@@ -19,13 +19,14 @@ import { LobbyScreen } from '@/features/lobby/lobby-screen';
 import { SettleScreen } from '@/features/settle/settle-screen';
 import { AppScreen } from '@/features/shell/app-screen';
 import { SummaryScreen } from '@/features/summary/summary-screen';
+import { TournamentScreen } from '@/features/tournament/tournament-screen';
 import { useKeepAwake } from '@/platform/keep-awake';
 import { Loading, Placeholder } from '@/ui/placeholder';
 import { CurrentGameContext, useCurrentGame, useCurrentGameValue } from './current-game';
 
 const LIVE_SCREENS: Record<GameType, ComponentType> = {
   cash: CashScreen,
-  tournament: CashScreen,
+  tournament: TournamentScreen,
   diwali: DiwaliScreen,
 };
 

@@ -5,7 +5,7 @@ import { GameInviteSheet, LinkSheet, TableInviteSheet } from '@/features/invites
 import { IconButton } from '@/ui/button';
 import { useCurrentGame } from './current-game';
 
-function InviteSheet({ onClose }: { readonly onClose: () => void }): ReactElement {
+export function InviteSheet({ onClose }: { readonly onClose: () => void }): ReactElement {
   const { id, name, tableId } = useCurrentGame().game;
   const table = useTable(tableId);
   if (tableId === null) return <GameInviteSheet id={id} name={name} onClose={onClose} />;

@@ -8,6 +8,7 @@ import { PeoplePicker } from '@/features/game/people-picker';
 import { InviteButton } from '@/features/game/share-game';
 import { describeStakes } from '@/features/game/wording';
 import { AppScreen } from '@/features/shell/app-screen';
+import { GameSetupRows } from '@/features/tournament/game-setup';
 import { Button } from '@/ui/button';
 import { ConfirmSheet } from '@/ui/confirm-sheet';
 import { Field } from '@/ui/field';
@@ -40,6 +41,7 @@ function MemberLobby(): ReactElement {
         </Text>
         <RsvpChoice gameId={game.id} value={mySeat?.rsvp ?? 'invited'} />
       </Card>
+      <GameSetupRows />
     </AppScreen>
   );
 }
@@ -84,6 +86,7 @@ function HostLobby(): ReactElement {
       aside={
         <>
           <GuestList />
+          <GameSetupRows />
           <Button kind="quiet" label="Cancel game" onPress={() => setIsCancelling(true)} />
         </>
       }

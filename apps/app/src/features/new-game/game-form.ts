@@ -13,6 +13,7 @@ import {
   PLAIN_SETUP,
   type Refusal,
   tidyName,
+  type TournamentSetup,
   ZERO,
 } from '@homepoker/core';
 import { deviceTimeZone, locale } from '@/platform/locale';
@@ -25,6 +26,10 @@ export interface GameForm {
   buyIn: string;
   currency: string;
   scheduledAt: number | null;
+  /** Unset until the host changes the table's usual one. */
+  tournament?: TournamentSetup;
+  /** For a table that has no usual one. */
+  firstTournament?: TournamentSetup;
 }
 
 /** The stakes of the last such game. A table's first game of a type keeps only its currency. */
@@ -82,6 +87,10 @@ export function toSetup(form: GameForm, last: GameSetup | undefined): GameSetup 
     currency,
     buyIn,
     chipsPerBuyIn: chipsFor(buyIn, last),
+    tournament:
+      type === 'tournament'
+        ? (form.tournament ?? last?.tournament ?? form.firstTournament)
+        : undefined,
     scheduledAt,
     timeZone: deviceTimeZone(),
   };

@@ -17,6 +17,7 @@ import { FormField } from '@/ui/form-field';
 import { Column } from '@/ui/layout';
 import { BuyInField } from './buy-in-field';
 import { type GameForm, suggestedName, toSetup, usualStakes } from './game-form';
+import { TournamentField } from './tournament-field';
 import { useUsualSetup } from './usual-setup';
 import { WhenField } from './when-field';
 
@@ -81,7 +82,7 @@ export function NewGameScreen(): ReactElement {
       <Column gap="xl">
         <Segmented
           label="Type of game"
-          options={GAME_TYPES.filter((value) => value !== 'tournament').map((value) => ({
+          options={GAME_TYPES.map((value) => ({
             value,
             label: TYPE_NAMES[value],
           }))}
@@ -89,6 +90,7 @@ export function NewGameScreen(): ReactElement {
           onChange={(next) => choose({ tableId, type: next })}
         />
         <BuyInField control={control} last={usual(tableId, type)} onEnter={create} />
+        {type === 'tournament' && <TournamentField control={control} last={usual(tableId, type)} />}
         {tables.length > 0 && (
           <Labelled label="Table">
             <ChipChoice

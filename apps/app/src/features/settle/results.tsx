@@ -1,9 +1,17 @@
-import { booksOf, magnitude, type PlayerBooks, uncountedPlayers } from '@homepoker/core';
+import {
+  booksOf,
+  magnitude,
+  type PlayerBooks,
+  type Standing,
+  standingsOf,
+  uncountedPlayers,
+} from '@homepoker/core';
 import { type ReactElement, useState } from 'react';
 import { View } from 'react-native';
 import { useCurrentGame } from '@/features/game/current-game';
 import { PlayerSheet } from '@/features/player/player-sheet';
 import { PendingMark } from '@/features/shell/sync-status';
+import { placeName } from '@/features/tournament/place-name';
 import { Card, Column, Section } from '@/ui/layout';
 import { Money } from '@/ui/money';
 import { Text } from '@/ui/text';
@@ -36,8 +44,13 @@ export function Results(): ReactElement {
   const { game, waiting, nameOf, money } = useCurrentGame();
   const books = booksOf(game);
   const uncounted = new Set(uncountedPlayers(books));
+  const standingOf = ({ seat }: PlayerBooks): Standing | undefined =>
+    game.tournament && standingsOf(game).players.get(seat.id);
+  const placeOf = (player: PlayerBooks): number => standingOf(player)?.place ?? 0;
   const players =
-    uncounted.size > 0 ? books.players : [...books.players].sort((a, b) => b.result - a.result);
+    uncounted.size > 0
+      ? books.players
+      : [...books.players].sort((a, b) => placeOf(a) - placeOf(b) || b.result - a.result);
   const largest = Math.max(
     1,
     ...players.map((player) => (uncounted.has(player) ? 0 : Math.abs(player.result))),
@@ -52,6 +65,7 @@ export function Results(): ReactElement {
         <Text numberOfLines={2}>{nameOf(player.seat.id)}</Text>
         <Text variant="small" tone="muted">
           {dotted(
+            placeName(standingOf(player)),
             `${money(player.moneyIn)} in`,
             !uncounted.has(player) && `${money(player.moneyOut)} out`,
           )}

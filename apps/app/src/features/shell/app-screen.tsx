@@ -1,5 +1,6 @@
 import { useIsFocused } from 'expo-router';
 import { type ReactElement, useEffect } from 'react';
+import { BlindsBanner } from '@/features/tournament/blinds-banner';
 import { setPageTitle } from '@/platform/page';
 import { Screen, type ScreenProps } from '@/ui/screen';
 import { useIsWide } from '@/ui/theme';
@@ -39,6 +40,7 @@ export function AppScreen({ isTab, actions, ...screen }: AppScreenProps): ReactE
             <SignedOutNotice />
             <ServerFaultNotice />
             <NotSavedNotice />
+            <BlindsBanner />
             <CurrentToast />
           </>
         )

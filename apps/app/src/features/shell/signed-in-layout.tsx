@@ -8,6 +8,7 @@ import { useFollowHome } from '@/data/home';
 import { openSession, type Session, SessionContext } from '@/data/session';
 import { ProfileSetupScreen } from '@/features/sign-in/profile-setup-screen';
 import { SignInScreen } from '@/features/sign-in/sign-in-screen';
+import { MyAlarms } from '@/features/tournament/my-alarms';
 import { useIsWide } from '@/ui/theme';
 import { SideBar, TABS } from './navigation';
 import { ReleaseLookout } from './new-release';
@@ -58,6 +59,7 @@ function Screens(): ReactElement {
   return (
     <View style={styles.frame}>
       <ReleaseLookout />
+      <MyAlarms />
       {isWide && <SideBar />}
       <View style={styles.screens}>
         <Stack screenOptions={{ headerShown: false }}>

@@ -5,7 +5,7 @@ import { locale } from '@/platform/locale';
 import { signedMoney } from '@/ui/money';
 import { count } from '@/ui/words';
 import { formatDay } from './days';
-import { Tile, type TileProps, Tiles } from './tiles';
+import { Tile, type TileProps, Tiles } from '@/ui/tiles';
 
 const HOUR_MS = 3_600_000;
 const numbers = new Intl.NumberFormat(locale);

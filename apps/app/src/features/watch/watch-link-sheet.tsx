@@ -1,6 +1,8 @@
 import Eye from 'lucide-react-native/icons/eye';
 import Share2 from 'lucide-react-native/icons/share-2';
+import Tv from 'lucide-react-native/icons/tv';
 import type { ReactElement } from 'react';
+import { Linking } from 'react-native';
 import { useApiMutation, useApiQuery } from '@/data/queries';
 import type { ClosableProps, MenuItem } from '@/features/game-menu/menu-item';
 import { useCurrentGame } from '@/features/game/current-game';
@@ -14,7 +16,7 @@ import { QrCode } from '@/ui/qr-code';
 import { Sheet } from '@/ui/sheet';
 import { Text } from '@/ui/text';
 
-function WatchLinkSheet({ onClose }: ClosableProps): ReactElement {
+export function WatchLinkSheet({ onClose }: ClosableProps): ReactElement {
   const { id, name } = useCurrentGame().game;
   const input = { params: { gameId: id } };
   const query = useApiQuery('GET /api/games/:gameId/watch', input);
@@ -71,6 +73,12 @@ function WatchLinkSheet({ onClose }: ClosableProps): ReactElement {
       <QrCode text={link} label="QR code of the watch link" />
       <Copyable text={link} what="watch link" />
       <LocalOnlyNotice link={link} />
+      <Button
+        icon={Tv}
+        label="Open the TV view"
+        note="Or open the link on the TV, and choose it there"
+        onPress={() => Linking.openURL(`${link}/tv`)}
+      />
       <Button
         kind="quiet"
         label="Turn off"

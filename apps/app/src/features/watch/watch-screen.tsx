@@ -1,14 +1,18 @@
-import { booksOf, type Game, gameDate, type GameStatus } from '@homepoker/core';
-import { useLocalSearchParams } from 'expo-router';
+import { booksOf, type Game, gameDate, type GameStatus, isBeingPlayed } from '@homepoker/core';
+import { router, useLocalSearchParams } from 'expo-router';
 import CalendarX from 'lucide-react-native/icons/calendar-x';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
+import Tv from 'lucide-react-native/icons/tv';
 import { type ComponentType, type ReactElement, useEffect } from 'react';
 import { useCurrentGame } from '@/features/game/current-game';
 import { GameTimer } from '@/features/game/game-timer';
 import { describeStakes } from '@/features/game/wording';
 import { Results } from '@/features/settle/results';
+import { BlindsBanner } from '@/features/tournament/blinds-banner';
+import { BlindsAlarm, Overview, Tabs } from '@/features/tournament/lazy';
 import { setPageTitle } from '@/platform/page';
 import { Avatar } from '@/ui/avatar';
+import { IconButton } from '@/ui/button';
 import { Column, List, Row, Section } from '@/ui/layout';
 import { ListRow } from '@/ui/list-row';
 import { Money } from '@/ui/money';
@@ -50,6 +54,16 @@ function BeforeStart(): ReactElement {
           ))}
         </List>
       </Section>
+    </>
+  );
+}
+
+function TournamentInPlay(): ReactElement {
+  const { game } = useCurrentGame();
+  return (
+    <>
+      <Overview />
+      {isBeingPlayed(game) && <BlindsAlarm game={game} />}
     </>
   );
 }
@@ -101,21 +115,29 @@ function GamePage({
   readonly game: Game;
   readonly isOffline: boolean;
 }): ReactElement {
-  const Body = BODIES[game.status];
+  const { code } = useLocalSearchParams<{ code: string }>();
+  const hasTabs = game.type === 'tournament' && game.status === 'live';
+  const Body = hasTabs ? TournamentInPlay : BODIES[game.status];
   return (
     <Screen
       title={game.name}
       subtitle={dotted(STATUS_NAMES[game.status], describeStakes(game))}
-      aside={Body === WatchedPayments && <Results />}
+      actions={
+        <IconButton label="TV view" icon={Tv} onPress={() => router.push(`/watch/${code}/tv`)} />
+      }
+      aside={hasTabs ? <Tabs /> : Body === WatchedPayments && <Results />}
       notices={
-        isOffline && (
-          <Notice
-            tone="pending"
-            icon={CloudOff}
-            title="Offline"
-            detail="These figures may be out of date."
-          />
-        )
+        <>
+          <BlindsBanner />
+          {isOffline && (
+            <Notice
+              tone="pending"
+              icon={CloudOff}
+              title="Offline"
+              detail="These figures may be out of date."
+            />
+          )}
+        </>
       }
     >
       <Body />

@@ -1,10 +1,10 @@
 import { type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { textScale } from '@/platform/type-scale';
-import { Row } from '@/ui/layout';
-import { Text } from '@/ui/text';
-import { radius, space, themedStyles } from '@/ui/theme';
-import { Touchable } from '@/ui/touchable';
+import { Row } from './layout';
+import { Text } from './text';
+import { radius, space, themedStyles } from './theme';
+import { Touchable } from './touchable';
 
 export interface TileProps {
   readonly label: string;

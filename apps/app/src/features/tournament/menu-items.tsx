@@ -1,0 +1,99 @@
+import { type Game, isBeingPlayed, playOf, RECORDING } from '@homepoker/core';
+import Handshake from 'lucide-react-native/icons/handshake';
+import Lock from 'lucide-react-native/icons/lock';
+import Share2 from 'lucide-react-native/icons/share-2';
+import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
+import UserPlus from 'lucide-react-native/icons/user-plus';
+import type { ReactElement } from 'react';
+import type { ClosableProps, MenuItem } from '@/features/game-menu/menu-item';
+import { type CurrentGame, useCurrentGame } from '@/features/game/current-game';
+import { InviteSheet } from '@/features/game/share-game';
+import { AddPlayerSheet } from '@/features/live/add-player-sheet';
+import { ConfirmSheet } from '@/ui/confirm-sheet';
+import { Sheet } from '@/ui/sheet';
+import { GameSetupRows } from './game-setup';
+import { DealSheet } from './lazy';
+
+function SetupSheet({ onClose }: ClosableProps): ReactElement {
+  return (
+    <Sheet title="Blinds and prizes" onClose={onClose}>
+      <GameSetupRows inSheet />
+    </Sheet>
+  );
+}
+
+function CloseEntrySheet({ onClose }: ClosableProps): ReactElement {
+  const { game, act } = useCurrentGame();
+  const closed = !playOf(game).entryClosed;
+  const label = closed ? 'Close entry' : 'Open entry';
+  return (
+    <ConfirmSheet
+      title={`${label}?`}
+      message={
+        closed
+          ? 'There will be no more late entries, re-entries, rebuys or add-ons, and places become final.'
+          : 'It still closes after its last level, and when a paid place is decided.'
+      }
+      confirm={{
+        kind: 'gold',
+        label,
+        onPress() {
+          onClose();
+          return act({ type: 'closeEntry', closed });
+        },
+      }}
+      onClose={onClose}
+    />
+  );
+}
+
+const directs = ({ game, isHost }: CurrentGame): boolean => isHost && isBeingPlayed(game);
+const isClosedByHost = (game: Game): boolean => playOf(game).entryClosed;
+const takesEntries = (current: CurrentGame): boolean =>
+  directs(current) &&
+  !current.check({ type: 'addPlayers', players: [{ id: 'anyone', kind: 'guest', name: '' }] });
+
+export const tournamentItems: readonly MenuItem[] = [
+  {
+    title: 'Late entry',
+    detail: 'Buy in someone who has just come',
+    icon: UserPlus,
+    isOffered: takesEntries,
+    Sheet: AddPlayerSheet,
+  },
+  {
+    title: 'Make a deal',
+    detail: 'Share what is left to win',
+    icon: Handshake,
+    isOffered: directs,
+    Sheet: DealSheet,
+  },
+  {
+    title: 'Blinds and prizes',
+    detail: 'Levels, payouts, bounty and re-entry',
+    icon: SlidersHorizontal,
+    isOffered: ({ game }) => game.type === 'tournament' && RECORDING.includes(game.status),
+    Sheet: SetupSheet,
+  },
+  {
+    title: 'Close entry',
+    detail: 'Make places final',
+    icon: Lock,
+    isOffered: takesEntries,
+    Sheet: CloseEntrySheet,
+  },
+  {
+    title: 'Open entry',
+    detail: 'Take late entries and re-entries again',
+    icon: Lock,
+    isOffered: (current) => directs(current) && isClosedByHost(current.game),
+    Sheet: CloseEntrySheet,
+  },
+  {
+    title: 'Invite',
+    detail: 'Let a friend with an account follow along',
+    icon: Share2,
+    isOffered: directs,
+    Sheet: InviteSheet,
+  },
+];

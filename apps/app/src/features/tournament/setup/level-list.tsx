@@ -1,0 +1,42 @@
+import type { Level } from '@homepoker/core';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import type { ReactElement } from 'react';
+import { Icon } from '@/ui/icon';
+import { SheetList } from '@/ui/layout';
+import { ListRow } from '@/ui/list-row';
+import { Text } from '@/ui/text';
+import { dotted } from '@/ui/words';
+import { blindsAndAnte } from '../words';
+
+interface LevelListProps {
+  readonly levels: readonly Level[];
+  readonly onOpen?: (index: number) => void;
+}
+
+export function LevelList({ levels, onOpen }: LevelListProps): ReactElement {
+  return (
+    <SheetList>
+      {levels.map((level, index) => {
+        const then =
+          index === levels.length - 1
+            ? 'repeats'
+            : level.breakMinutes > 0 && `then a ${level.breakMinutes} min break`;
+        return (
+          <ListRow
+            key={index}
+            testID={`level ${index + 1}`}
+            leading={
+              <Text figures variant="label" tone="muted" style={{ minWidth: 20, flexShrink: 0 }}>
+                {index + 1}
+              </Text>
+            }
+            title={blindsAndAnte(level)}
+            detail={dotted(`${level.minutes} min`, then)}
+            trailing={onOpen && <Icon glyph={ChevronRight} tone="muted" />}
+            onPress={onOpen && (() => onOpen(index))}
+          />
+        );
+      })}
+    </SheetList>
+  );
+}

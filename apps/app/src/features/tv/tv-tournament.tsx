@@ -1,0 +1,151 @@
+import { isSameStage, standingsOf, tournamentOf } from '@homepoker/core';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { useCurrentGame } from '@/features/game/current-game';
+import { BlindsAlarm } from '@/features/tournament/blinds-alarm';
+import { ordinal } from '@/features/tournament/place-name';
+import { ProgressBar } from '@/features/tournament/progress-bar';
+import { useClockReading } from '@/features/tournament/use-clock-reading';
+import {
+  anteText,
+  averageStack,
+  blindsText,
+  countdown,
+  figure,
+  outlookOf,
+} from '@/features/tournament/words';
+import { Column, Row } from '@/ui/layout';
+import { useTheme } from '@/ui/theme';
+import { count, dotted } from '@/ui/words';
+import { TvFigure, TvPanel, TvText, useTvScale } from './tv-parts';
+
+const CLOCK_WIDTH = 900;
+const MOST_PRIZES = 9;
+// Nobody is at the TV to dismiss a banner.
+const BANNER_MS = 30_000;
+
+function TvClock(): ReactElement {
+  const { game } = useCurrentGame();
+  const scaled = useTvScale();
+  const { gold } = useTheme();
+  const reading = useClockReading(game);
+  const outlook = outlookOf(game, reading);
+  const { stage, blinds, next, isPaused, isLastMinute } = outlook;
+  const isFirst = isSameStage(reading, { level: 1, onBreak: false });
+  const isNew = !isFirst && !isPaused && reading.elapsedMs < BANNER_MS;
+  const state =
+    (isPaused && 'Paused') ||
+    (isLastMinute && 'Last minute') ||
+    (isNew && !reading.onBreak && 'Blinds up');
+  const banner = {
+    paddingHorizontal: scaled(48),
+    paddingVertical: scaled(12),
+    borderRadius: scaled(60),
+  };
+  return (
+    <Column grow align="centred" style={{ justifyContent: 'space-between' }}>
+      <View role="status" style={[banner, isNew && { backgroundColor: gold }]}>
+        <TvText testID="level" size={64} within={CLOCK_WIDTH} tone={isNew ? 'onGold' : 'text'}>
+          {dotted(stage, state)}
+        </TvText>
+      </View>
+      <TvText
+        testID="time left"
+        role="timer"
+        size={310}
+        within={CLOCK_WIDTH + 60}
+        variant="display"
+        tone={(isPaused && 'muted') || (isLastMinute && 'down') || 'text'}
+      >
+        {countdown(reading.remainingMs)}
+      </TvText>
+      <ProgressBar outlook={outlook} height={scaled(16)} />
+      <Column align="centred">
+        <TvText
+          testID="blinds"
+          size={160}
+          within={CLOCK_WIDTH + 60}
+          variant="display"
+          tone="accent"
+        >
+          {blindsText(blinds)}
+        </TvText>
+        {blinds.ante > 0 && (
+          <TvText size={64} tone="accent">
+            {anteText(blinds) ?? ''}
+          </TvText>
+        )}
+      </Column>
+      <TvText size={56} within={CLOCK_WIDTH + 100} variant="body" tone="muted">
+        {next}
+      </TvText>
+    </Column>
+  );
+}
+
+function TvField(): ReactElement {
+  const { game } = useCurrentGame();
+  const reading = useClockReading(game);
+  const { blinds, untilBreak } = outlookOf(game, reading);
+  const standings = standingsOf(game);
+  const average = averageStack(standings);
+  return (
+    <TvPanel spread>
+      <TvFigure
+        label="Players left"
+        figure={`${standings.stillIn.length} of ${standings.players.size}`}
+        note={count(standings.entryCount, 'entry', 'entries')}
+      />
+      <TvFigure
+        label="Average stack"
+        figure={figure(average)}
+        note={count(Math.round(average / blinds.big), 'big blind')}
+      />
+      <TvFigure label="Next break" figure={reading.onBreak ? 'Now' : (untilBreak ?? 'None')} />
+    </TvPanel>
+  );
+}
+
+function TvPrizes(): ReactElement {
+  const { game, money } = useCurrentGame();
+  const { pool, prizes, prizesLeft } = standingsOf(game);
+  // With too many to show: the top places, and the next to be won.
+  const shown = (prizes.length <= MOST_PRIZES ? prizes : prizesLeft)
+    .map((prize, index) => ({ prize, place: index + 1 }))
+    .filter(({ place }, _, all) => place < MOST_PRIZES || place === all.length);
+  return (
+    <TvPanel>
+      <TvFigure
+        label="Prize pool"
+        figure={money(pool)}
+        note={`${count(tournamentOf(game).payoutPct.length, 'place')} paid`}
+      />
+      {shown.map(({ prize, place }) => (
+        <Row key={place} spread gap="none" testID={`prize ${place}`}>
+          <TvText size={40} variant="body" tone="muted">
+            {ordinal(place)}
+          </TvText>
+          <TvText
+            size={shown.length > 6 ? 44 : 56}
+            within={250}
+            tone={place > prizesLeft.length ? 'muted' : 'text'}
+          >
+            {money(prize)}
+          </TvText>
+        </Row>
+      ))}
+    </TvPanel>
+  );
+}
+
+export function TvTournament(): ReactElement {
+  const { game } = useCurrentGame();
+  return (
+    <Row grow style={{ alignItems: 'stretch', gap: useTvScale()(40) }}>
+      <TvField />
+      <TvClock />
+      <TvPrizes />
+      <BlindsAlarm game={game} />
+    </Row>
+  );
+}

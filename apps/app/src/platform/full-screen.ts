@@ -1,0 +1,2 @@
+/** The phone app has no browser around it to hide. */
+export function fillScreen(): void {}
