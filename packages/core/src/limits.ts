@@ -5,6 +5,7 @@ export const LIMITS = {
   amountInUnits: 10_000_000_000,
   chips: 1_000_000_000,
   nameCharacters: 60,
+  placeCharacters: 200,
   handleCharacters: 100,
   requestBytes: 256_000,
   commandsPerRequest: 200,

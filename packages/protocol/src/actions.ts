@@ -6,7 +6,9 @@ import {
   GAME_TYPES,
   PLANS,
   REBUY_MULTIPLIERS,
+  REPEATS,
   RSVPS,
+  tidyName,
 } from '@homepoker/core';
 import { z } from 'zod';
 import { holdemSetup, tableActions } from './felt.ts';
@@ -15,7 +17,7 @@ import { tournamentActions, tournamentSetup } from './tournament.ts';
 
 const player = z.object({ id, kind: z.enum(['member', 'guest']), name });
 const players = perSeat(player);
-const rsvp = z.enum(RSVPS);
+const rsvp = z.enum(RSVPS).exclude(['waiting']);
 const payment = z.object({ fromSeatId: id, toSeatId: id, amount });
 
 const chips = z.int().optional().describe('The chip total that the amount was worked out from');
@@ -29,7 +31,17 @@ const chipSetup = z.object({
 });
 const planSetup = z.object({ plan: z.enum(PLANS), bankerSeatId: id.nullable() });
 
+const schedule = z.object({
+  scheduledAt: instant.nullable(),
+  timeZone,
+  place: z.string().overwrite(tidyName).nullable(),
+  seatLimit: z.int().nullable(),
+  repeat: z.enum(REPEATS).nullable(),
+  repeatFrom: instant.nullable(),
+});
+
 const setup = z.object({
+  ...schedule.shape,
   ...chipSetup.shape,
   ...planSetup.shape,
   tableId: id.nullable(),
@@ -38,8 +50,6 @@ const setup = z.object({
   mode: z.enum(GAME_MODES),
   currency,
   buyIn: amount,
-  scheduledAt: instant.nullable(),
-  timeZone,
   tournament: tournamentSetup.optional(),
   holdem: holdemSetup.optional(),
 });
@@ -48,6 +58,10 @@ const setup = z.object({
 export const action = z
   .discriminatedUnion('type', [
     z.object({ type: z.literal('createGame'), setup, hostName: name }),
+    z.object({
+      type: z.literal('editGame'),
+      changes: schedule.extend({ name, buyIn: amount }).partial(),
+    }),
     z.object({ type: z.literal('start'), players }),
     z.object({ type: z.literal('cancel') }),
     z.object({ type: z.literal('settle') }),

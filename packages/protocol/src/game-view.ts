@@ -10,6 +10,7 @@ import {
   type LastGame,
   PLANS,
   REBUY_MULTIPLIERS,
+  REPEATS,
   RSVPS,
 } from '@homepoker/core';
 import { z } from 'zod';
@@ -28,6 +29,10 @@ const setup = z.object({
   buyIn: amount,
   timeZone: text,
   scheduledAt: instant.nullable(),
+  place: text.nullable(),
+  seatLimit: z.int().nullable(),
+  repeat: z.enum(REPEATS).nullable(),
+  repeatFrom: instant.nullable(),
   chipsPerBuyIn: z.int().nullable(),
   chipSet: z.array(z.object({ colour: z.enum(CHIP_COLOURS), value: z.int() })).readonly(),
   plan: z.enum(PLANS),

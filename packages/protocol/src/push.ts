@@ -11,10 +11,11 @@ export type PushMessage = { readonly gameId: string } & (
       readonly small: number;
       readonly big: number;
     }
-  | { readonly type: 'invitation' | 'gameChanged' | 'gameCancelled' | 'gameReminder' }
+  | { readonly type: 'invitation' | 'gameChanged' | 'gameCancelled' | 'gameReminder' | 'seatFreed' }
   | {
       readonly type: 'paymentReminder' | 'nudge';
-      readonly payeeName: string;
+      /** A user or a guest. The queue holds no name, so a deleted one leaves none behind. */
+      readonly payeeId: string;
       readonly amount: Amount;
       readonly currency: string;
     }

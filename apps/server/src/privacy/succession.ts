@@ -46,7 +46,7 @@ async function readLivingIds(sql: Sql, { id }: Game): Promise<Set<string | null>
 async function archive(sql: Sql, game: Game): Promise<Game> {
   await sql.deleteFrom('watchLinks').where('gameId', '=', game.id).execute();
   await sql.deleteFrom('gameInvites').where('gameId', '=', game.id).execute();
-  return { ...game, status: game.status === 'scheduled' ? 'cancelled' : game.status };
+  return { ...game, place: null, status: game.status === 'scheduled' ? 'cancelled' : game.status };
 }
 
 /** A hosted game passes to the first other player with an account. Unplayed seats go. */

@@ -7,6 +7,7 @@ export const KIND_OF: Record<PushMessage['type'], PushKind> = {
   gameChanged: 'changes',
   gameCancelled: 'changes',
   gameReminder: 'changes',
+  seatFreed: 'changes',
   paymentReminder: 'payments',
   nudge: 'payments',
 };

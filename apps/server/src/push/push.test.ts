@@ -17,13 +17,13 @@ const send = ({ services }, people, message) =>
 const tokensOf = async (server) => (await server.takePushes()).map(({ phone }) => phone.token);
 
 test('each message is worded from the game, and sent once', async () => {
-  const { server, asha, ben } = await startTable();
+  const { server, asha, ben, carla } = await startTable();
   const { id: gameId } = await asha.createGame({
     name: 'Diwali night',
     scheduledAt: Date.UTC(2037, 0, 8, 14),
     timeZone: 'Asia/Kolkata',
   });
-  const owed = { payeeName: 'Carla', amount: units(60), currency: 'USD' };
+  const owed = { payeeId: carla.id, amount: units(60), currency: 'USD' };
   const night = 'Diwali night, Thu, Jan 8, 7:30 PM';
   for (const [message, title, body] of [
     [blindsUp(gameId), 'Blinds up: 500 / 1,000', 'Level 4 · Diwali night'],
@@ -32,6 +32,7 @@ test('each message is worded from the game, and sent once', async () => {
     [{ type: 'gameChanged' }, 'Game changed', night],
     [{ type: 'gameCancelled' }, 'Game cancelled', night],
     [{ type: 'gameReminder' }, 'Coming up', night],
+    [{ type: 'seatFreed' }, 'You have a seat', night],
     [{ type: 'paymentReminder', ...owed }, 'A payment is still open', 'You pay Carla $60'],
     [{ type: 'nudge', ...owed }, 'Carla sent a reminder', 'You pay Carla $60'],
   ]) {

@@ -20,6 +20,16 @@ function describeTime(time: number, timeZone: string): string {
   });
 }
 
+async function readName(sql: Sql, personId: string): Promise<string> {
+  const person = await sql
+    .selectFrom('users')
+    .select('displayName as name')
+    .where('id', '=', personId)
+    .union(sql.selectFrom('guests').select('name').where('id', '=', personId))
+    .executeTakeFirst();
+  return person?.name ?? 'a player';
+}
+
 /** Reads the game as it is now, so a late push never gives an old time. */
 export async function wordsFor(sql: Sql, message: PushMessage): Promise<Words> {
   const game = await sql
@@ -51,9 +61,12 @@ export async function wordsFor(sql: Sql, message: PushMessage): Promise<Words> {
       return { title: 'Game cancelled', body: night };
     case 'gameReminder':
       return { title: 'Coming up', body: night };
+    case 'seatFreed':
+      return { title: 'You have a seat', body: night };
     case 'paymentReminder':
     case 'nudge': {
-      const { type, payeeName, amount, currency } = message;
+      const { type, payeeId, amount, currency } = message;
+      const payeeName = await readName(sql, payeeId);
       return {
         title: type === 'nudge' ? `${payeeName} sent a reminder` : 'A payment is still open',
         body: `You pay ${payeeName} ${formatMoney(amount, currency, LOCALE)}`,

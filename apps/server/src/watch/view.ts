@@ -93,6 +93,11 @@ export function watchedGame(game: Game, code: string): Game {
     play: game.play && watchedPlay(game.play, alias),
     timeZone: game.timeZone,
     scheduledAt: game.scheduledAt,
+    // The place is often the host's home.
+    place: null,
+    seatLimit: game.seatLimit,
+    repeat: null,
+    repeatFrom: null,
     createdAt: game.createdAt,
     startedAt: game.startedAt,
     endedAt: game.endedAt,

@@ -5,6 +5,7 @@ import { type UndoAction, undoRules } from '../ledger/undo.ts';
 import { feltAftermath } from '../play/aftermath.ts';
 import { type TableAction, tableRules } from '../play/table-actions.ts';
 import { isRefusal, type Refusal, refuse } from '../refusal.ts';
+import { type EditAction, editingRules } from '../scheduling/editing.ts';
 import { type OutlayAction, outlayRules } from '../settlement/outlays.ts';
 import { type PayingAction, payingRules } from '../settlement/paying.ts';
 import { type SettlingAction, settlingRules } from '../settlement/settling.ts';
@@ -19,6 +20,7 @@ import { wrongStatus } from './status.ts';
 
 type GameAction =
   | LifecycleAction
+  | EditAction
   | SeatingAction
   | LedgerAction
   | BoxAction
@@ -34,6 +36,7 @@ export type Action = CreateGame | GameAction;
 
 const RULES: Rules<GameAction> = {
   ...lifecycleRules,
+  ...editingRules,
   ...seatingRules,
   ...ledgerRules,
   ...boxRules,

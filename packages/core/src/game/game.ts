@@ -6,7 +6,7 @@ import type { GameSetup } from './setup.ts';
 import type { GameStatus } from './status.ts';
 
 export const BOXES = ['cash', 'paper'] as const;
-export const RSVPS = ['invited', 'yes', 'no', 'maybe'] as const;
+export const RSVPS = ['invited', 'yes', 'no', 'maybe', 'waiting'] as const;
 
 export type Rsvp = (typeof RSVPS)[number];
 

@@ -3,6 +3,7 @@ import { buyPlayersIn } from '../ledger/recording.ts';
 import { amountFault, positiveAmountFault } from '../money/check.ts';
 import { modeFault } from '../play/felt.ts';
 import { isRefusal, type Refusal, refuse } from '../refusal.ts';
+import { scheduleFault } from '../scheduling/schedule.ts';
 import { tournamentFault } from '../tournament/setup-faults.ts';
 import type { Game } from './game.ts';
 import type { Rules, Tap } from './rule.ts';
@@ -30,7 +31,7 @@ export function buyInFault({
   return (type === 'diwali' ? amountFault : positiveAmountFault)(buyIn, currency);
 }
 
-function setupFault(setup: GameSetup, locale: string): Refusal | null {
+export function setupFault(setup: GameSetup, locale: string): Refusal | null {
   if (setup.type !== 'cash' && setup.chipsPerBuyIn !== null) {
     return refuse('invalid', 'Only a cash game has a chip value.');
   }
@@ -41,6 +42,7 @@ function setupFault(setup: GameSetup, locale: string): Refusal | null {
   return (
     buyInFault(setup) ??
     chipSetupFault(setup) ??
+    scheduleFault(setup) ??
     modeFault(setup) ??
     (tournament ? tournamentFault(tournament, setup, locale) : null)
   );

@@ -1,6 +1,7 @@
 import { seatsNamedBy } from '../ledger/entry.ts';
 import { LIMITS } from '../limits.ts';
 import { isRefusal, type Refusal, refuse } from '../refusal.ts';
+import { admitWaiting, freeSeats, toBackOfList } from '../scheduling/waiting-list.ts';
 import { findSeat, type Game, type Rsvp, type Seat, seatOfUser } from './game.ts';
 import type { Rules } from './rule.ts';
 import { UNFINISHED } from './status.ts';
@@ -45,7 +46,18 @@ export function seatPlayers(game: Game, players: readonly Player[], rsvp: Rsvp):
     return refuse('limit', `A game can have at most ${LIMITS.seatsPerGame} seats.`);
   }
   const next = [...seats.values()];
-  return next.every((seat, index) => seat === game.seats[index]) ? game : { ...game, seats: next };
+  return next.every((seat, index) => seat === game.seats[index])
+    ? game
+    : admitWaiting({ ...game, seats: next });
+}
+
+/** A player's own yes respects the seat limit. The host's tick does not. */
+function answer(game: Game, player: Player, rsvp: Rsvp): Game | Refusal {
+  if (rsvp !== 'yes' || freeSeats(game) > 0) return seatPlayers(game, [player], rsvp);
+  const held = findSeat(game, player.id)?.rsvp;
+  if (held === 'yes' || held === 'waiting') return game;
+  const seated = seatPlayers(game, [player], 'waiting');
+  return isRefusal(seated) ? seated : toBackOfList(seated, player.id);
 }
 
 export function removeSeat(game: Game, seatId: string): Game | Refusal {
@@ -58,7 +70,7 @@ export function removeSeat(game: Game, seatId: string): Game | Refusal {
   if (isNamed) {
     return refuse('seatInUse', 'A player with entries in the log stays in the game.');
   }
-  return { ...game, seats: game.seats.filter((other) => other !== seat) };
+  return admitWaiting({ ...game, seats: game.seats.filter((other) => other !== seat) });
 }
 
 /** Someone who leaves a table stops hosting its games, and keeps only seats they played in. */
@@ -84,7 +96,7 @@ export const seatingRules: Rules<SeatingAction> = {
     during: ['scheduled'],
     apply(game, { player, rsvp }, tap) {
       const owner = findSeat(game, player.id) ?? { userId: player.kind === 'member' && player.id };
-      return owner.userId === tap.userId ? seatPlayers(game, [player], rsvp) : NOT_HOST;
+      return owner.userId === tap.userId ? answer(game, player, rsvp) : NOT_HOST;
     },
   },
   removeSeat: {

@@ -1,6 +1,7 @@
 import type { ChipSetup } from '../ledger/chips.ts';
 import type { Amount } from '../money/amount.ts';
 import type { HoldemSetup } from '../play/felt.ts';
+import type { Schedule } from '../scheduling/schedule.ts';
 import type { PlanSetup } from '../settlement/transfer.ts';
 import type { TournamentSetup } from '../tournament/setup.ts';
 
@@ -11,7 +12,7 @@ export type GameType = (typeof GAME_TYPES)[number];
 export type GameMode = (typeof GAME_MODES)[number];
 
 /** What the host chooses, and a table's next game starts from. Times are epoch milliseconds. */
-export interface GameSetup extends ChipSetup, PlanSetup {
+export interface GameSetup extends ChipSetup, PlanSetup, Schedule {
   readonly tableId: string | null;
   readonly name: string;
   readonly type: GameType;
@@ -19,8 +20,6 @@ export interface GameSetup extends ChipSetup, PlanSetup {
   readonly currency: string;
   /** 0 in a Diwali game that has none. */
   readonly buyIn: Amount;
-  readonly scheduledAt: number | null;
-  readonly timeZone: string;
   /** Only in a tournament. */
   readonly tournament?: TournamentSetup;
   /** Only in a chips or dealt game. */
@@ -32,6 +31,10 @@ export const PLAIN_SETUP = {
   type: 'cash',
   mode: 'ledger',
   scheduledAt: null,
+  place: null,
+  seatLimit: null,
+  repeat: null,
+  repeatFrom: null,
   chipsPerBuyIn: null,
   chipSet: [],
   plan: 'standard',
@@ -49,6 +52,10 @@ export function setupOf(game: GameSetup): GameSetup {
     buyIn: game.buyIn,
     scheduledAt: game.scheduledAt,
     timeZone: game.timeZone,
+    place: game.place,
+    seatLimit: game.seatLimit,
+    repeat: game.repeat,
+    repeatFrom: game.repeatFrom,
     chipsPerBuyIn: game.chipsPerBuyIn,
     chipSet: game.chipSet,
     plan: game.plan,

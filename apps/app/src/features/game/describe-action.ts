@@ -25,6 +25,8 @@ export function describeAction(action: Action, game: Game | null): string {
   switch (action.type) {
     case 'createGame':
       return `Create ${action.setup.name}`;
+    case 'editGame':
+      return "Edit the game's details";
     case 'start':
       return `Start with ${names(action.players)}`;
     case 'cancel':

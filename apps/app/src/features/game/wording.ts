@@ -19,6 +19,7 @@ export const RSVP_NAMES: Record<Rsvp, string> = {
   maybe: 'Maybe',
   no: 'Not going',
   invited: 'Invited',
+  waiting: 'Waiting list',
 };
 
 export function describeStakes({ type, buyIn, currency, tournament }: Game): string {

@@ -45,7 +45,7 @@ export const games = statements(`
     position integer not null,
     "userId" text references users (id),
     "guestId" text references guests (id),
-    rsvp text not null check (rsvp in ('invited', 'yes', 'no', 'maybe')),
+    rsvp text not null check (rsvp in ('invited', 'yes', 'no', 'maybe', 'waiting')),
     primary key ("gameId", id),
     unique ("userId", "gameId"),
     unique ("guestId", "gameId"),
