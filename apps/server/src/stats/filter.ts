@@ -19,11 +19,12 @@ export function matching(
   return raw<SqlBool>`${raw.join(conditions.filter(Boolean), raw` and `)}`;
 }
 
-/** Currencies are never added together. The one with the most rows comes first. */
-export function byCurrency<Row extends { readonly currency: string }>(
+/** Currencies are never added together. The most played comes first. */
+export function byCurrency<Row extends { readonly currency: string; readonly games?: number }>(
   rows: readonly Row[],
 ): [currency: string, rows: Row[]][] {
+  const played = (some: Row[]): number => some.reduce((total, { games = 1 }) => total + games, 0);
   return [...Map.groupBy(rows, ({ currency }) => currency)].sort(
-    ([a, aRows], [b, bRows]) => bRows.length - aRows.length || a.localeCompare(b),
+    ([a, aRows], [b, bRows]) => played(bRows) - played(aRows) || a.localeCompare(b),
   );
 }

@@ -51,6 +51,20 @@ test('games that close at the same moment all count, and page without a gap', as
   );
 });
 
+test('the most played currency comes first, however many played the other', async () => {
+  const { asha, ben, table } = await startTable();
+  const play = (currency, ...players) =>
+    asha.playGame(
+      players.map((player) => [player, 0]),
+      { tableId: table.id, currency },
+    );
+  await play('EUR', asha.player, ben.player);
+  for (let night = 0; night < 3; night += 1) await play('USD', asha.player);
+  const { standings } = await asha.ok(`GET /api/tables/${table.id}/standings`);
+  const { currencies } = await asha.ok('GET /api/stats');
+  expect([standings[0].currency, currencies[0].currency]).toEqual(['USD', 'USD']);
+});
+
 test('someone who has left a table sees only the games that they played there', async () => {
   const { asha, ben, table } = await startTable();
   const atTable = { tableId: table.id };

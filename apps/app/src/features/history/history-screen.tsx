@@ -6,39 +6,29 @@ import History from 'lucide-react-native/icons/history';
 import { type ReactElement, useState } from 'react';
 import { useTables } from '@/data/home';
 import { ClosedGameRow } from '@/features/home/game-lists';
+import { TableRecords } from '@/features/rivals/table-records';
 import { AppScreen } from '@/features/shell/app-screen';
 import { QueryState } from '@/features/shell/query-state';
-import { choose, tableOptions, useChoices } from '@/features/stats/filter';
+import { tableName, useChoices } from '@/features/stats/filter';
 import { Pill } from '@/features/stats/pill';
+import { TableChoice } from '@/features/stats/table-choice';
 import { Button } from '@/ui/button';
-import { ChipChoice } from '@/ui/choices';
 import { List, Row, Section } from '@/ui/layout';
 import { Placeholder } from '@/ui/placeholder';
 import { Sheet } from '@/ui/sheet';
+import { useIsWide } from '@/ui/theme';
 import { formatInstant } from '@/ui/time';
 import { OlderGames, usePagedGames } from './pages';
 
-function TableFilter(): ReactElement | null {
-  const { table } = useChoices();
-  const tables = useTables();
+function TablePill({ label }: { readonly label: string }): ReactElement {
   const [isOpen, setIsOpen] = useState(false);
-  if (tables.length === 0 && table === undefined) return null;
-  const options = tableOptions(tables);
-  const label = options.find(({ value }) => value === table)?.label ?? 'One table';
+  const close = (): void => setIsOpen(false);
   return (
     <Row>
       <Pill what="Table" label={label} onPress={() => setIsOpen(true)} />
       {isOpen && (
-        <Sheet title="Games to show" onClose={() => setIsOpen(false)}>
-          <ChipChoice
-            label="Table"
-            options={options}
-            value={table}
-            onChange={(chosen) => {
-              setIsOpen(false);
-              choose({ table: chosen });
-            }}
-          />
+        <Sheet title="Games to show" onClose={close}>
+          <TableChoice onChosen={close} />
         </Sheet>
       )}
     </Row>
@@ -62,9 +52,25 @@ function Months({ games }: { readonly games: readonly HistoryLine[] }): ReactEle
 export function HistoryScreen(): ReactElement {
   const { table } = useChoices();
   const query = usePagedGames('GET /api/history', { query: { tableId: table } });
+  const tables = useTables();
+  const isWide = useIsWide();
+  const hasChoice = tables.length > 0 || table !== undefined;
+  const shownTable = tables.find(({ id }) => id === table);
   return (
-    <AppScreen isTab title="History">
-      <TableFilter />
+    <AppScreen
+      isTab
+      title="History"
+      aside={
+        hasChoice &&
+        isWide && (
+          <>
+            <TableChoice />
+            {shownTable && <TableRecords tableId={shownTable.id} />}
+          </>
+        )
+      }
+    >
+      {hasChoice && !isWide && <TablePill label={tableName(table, tables)} />}
       {query.data ? <Months games={query.data} /> : <QueryState query={query} />}
       {query.data?.length === 0 && (
         <Placeholder

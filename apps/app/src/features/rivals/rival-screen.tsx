@@ -4,6 +4,7 @@ import type { HeadToHead } from '@homepoker/protocol';
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 import Svg, { Line } from 'react-native-svg';
+import { ApiError } from '@/data/api';
 import { useTables } from '@/data/home';
 import { useSavedQuery } from '@/data/queries';
 import { AppScreen } from '@/features/shell/app-screen';
@@ -15,7 +16,7 @@ import { Card, Column, Row } from '@/ui/layout';
 import { Money, signedMoney } from '@/ui/money';
 import { Text } from '@/ui/text';
 import { type Tone, useTheme } from '@/ui/theme';
-import { count, dotted } from '@/ui/words';
+import { dotted } from '@/ui/words';
 import { RecordBar } from './record-bar';
 import { SharedGames } from './shared-games';
 
@@ -40,7 +41,7 @@ function RecordCard({ record }: { readonly record: HeadToHead }): ReactElement {
         </Text>
         <Text variant="caption" tone="muted">
           {dotted(
-            `Ahead in ${ahead} of ${count(games, 'game')}`,
+            `Ahead in ${ahead} of ${games}`,
             `behind in ${behind}`,
             level > 0 && `level in ${level}`,
           )}
@@ -121,7 +122,9 @@ export function RivalScreen(): ReactElement {
   const scope = describeScope(choices, useTables());
   const input = { params: { rivalId }, query: filterOf(choices) };
   const query = useSavedQuery('GET /api/rivals/:rivalId', input);
-  const record = query.data?.reply;
+  // A guest who has been merged or claimed is gone, whatever this device saved.
+  const isGone = query.error instanceof ApiError && query.error.status === 404;
+  const record = isGone ? undefined : query.data?.reply;
   if (!record) {
     return (
       <AppScreen title="Rival">
@@ -133,7 +136,7 @@ export function RivalScreen(): ReactElement {
   return (
     <AppScreen
       title={`You and ${name}`}
-      subtitle={dotted(periodName(choices.period), scope)}
+      subtitle={dotted(periodName(choices.period), scope, choices.currency)}
       aside={<SharedGames input={input} rivalName={name} />}
     >
       <RecordCard record={record} />

@@ -3,6 +3,7 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { locale } from '@/platform/locale';
 import { signedMoney } from '@/ui/money';
+import { formatDuration } from '@/ui/time';
 import { count } from '@/ui/words';
 import { formatDay } from './days';
 import { Tile, type TileProps, Tiles } from '@/ui/tiles';
@@ -10,6 +11,11 @@ import { Tile, type TileProps, Tiles } from '@/ui/tiles';
 const HOUR_MS = 3_600_000;
 const numbers = new Intl.NumberFormat(locale);
 const percentages = new Intl.NumberFormat(locale, { style: 'percent' });
+
+function describeHours(durationMs: number): string {
+  const hours = durationMs / HOUR_MS;
+  return hours < 10 ? formatDuration(durationMs) : count(Math.round(hours), 'hour');
+}
 
 export function Figures({ stats }: { readonly stats: CurrencyStats }): ReactElement {
   const { currency, games, wins, best, worst, hourlyRate, timedMs } = stats;
@@ -26,22 +32,17 @@ export function Figures({ stats }: { readonly stats: CurrencyStats }): ReactElem
       <Tile
         label="Hourly rate"
         figure={hourlyRate === null ? '–' : signedMoney(hourlyRate, currency)}
-        note={
-          hourlyRate === null
-            ? 'No timed game'
-            : count(Math.round(timedMs / (HOUR_MS / 10)) / 10, 'hour')
-        }
+        note={hourlyRate === null ? 'No timed game' : describeHours(timedMs)}
       />
       <Tile label="Best night" {...night(best)} />
       <Tile label="Worst night" {...night(worst)} />
       {tournaments > 0 && (
         <Tile
           label="Cashes"
-          figure={numbers.format(cashes)}
-          note={`in ${count(tournaments, 'tournament')}`}
+          figure={`${numbers.format(cashes)} of ${numbers.format(tournaments)}`}
+          note={count(knockouts, 'knockout')}
         />
       )}
-      {tournaments > 0 && <Tile label="Knockouts" figure={numbers.format(knockouts)} />}
     </Tiles>
   );
 }

@@ -5,7 +5,8 @@ import { Button } from '@/ui/button';
 import { ChipChoice } from '@/ui/choices';
 import { Row, Section } from '@/ui/layout';
 import { Sheet } from '@/ui/sheet';
-import { choose, clearChoices, periodOptions, tableOptions, useChoices } from './filter';
+import { choose, clearChoices, periodOptions, useChoices } from './filter';
+import { TableChoice } from './table-choice';
 import { useStats } from './use-stats';
 
 /** It offers only the years and types that the user has played. */
@@ -32,16 +33,7 @@ export function FilterSheet({ onClose }: { readonly onClose: () => void }): Reac
           onChange={(period) => choose({ period })}
         />
       </Section>
-      {tables.length > 0 && (
-        <Section title="Table">
-          <ChipChoice
-            label="Table"
-            options={tableOptions(tables)}
-            value={choices.table}
-            onChange={(table) => choose({ table })}
-          />
-        </Section>
-      )}
+      {tables.length > 0 && <TableChoice />}
       {types.length > 1 && (
         <Section title="Type">
           <ChipChoice

@@ -14,11 +14,11 @@ export type Choices = {
   readonly currency?: string;
 };
 
-const RECENT: Record<string, string> = {
-  '1m': 'This month',
-  '3m': 'Last 3 months',
-  '12m': 'Last 12 months',
-};
+const RECENT = new Map([
+  ['1m', 'This month'],
+  ['3m', 'Last 3 months'],
+  ['12m', 'Last 12 months'],
+]);
 
 export function useChoices(): Choices {
   const { period, table, type, currency } = useLocalSearchParams<Choices>();
@@ -35,7 +35,7 @@ export function clearChoices(): void {
 
 function monthsOf(period: string | undefined): Pick<StatsFilter, 'from' | 'to'> {
   if (period === undefined) return {};
-  if (!(period in RECENT)) return { from: `${period}-01`, to: `${period}-12` };
+  if (!RECENT.has(period)) return { from: `${period}-01`, to: `${period}-12` };
   const today = new Date();
   const first = Date.UTC(today.getFullYear(), today.getMonth() + 1 - Number.parseInt(period, 10));
   return { from: new Date(first).toISOString().slice(0, 7) };
@@ -46,11 +46,11 @@ export function filterOf({ period, table, type, currency }: Choices): StatsFilte
 }
 
 export function periodName(period: string | undefined): string {
-  return period === undefined ? 'All time' : (RECENT[period] ?? period);
+  return period === undefined ? 'All time' : (RECENT.get(period) ?? period);
 }
 
 export function periodOptions(years: readonly string[]): Option<string | undefined>[] {
-  return [undefined, ...Object.keys(RECENT), ...years].map((value) => ({
+  return [undefined, ...RECENT.keys(), ...years].map((value) => ({
     value,
     label: periodName(value),
   }));
@@ -64,8 +64,11 @@ export function tableOptions(tables: readonly Table[]): Option<string | undefine
   ];
 }
 
+export function tableName(table: string | undefined, tables: readonly Table[]): string {
+  return tableOptions(tables).find(({ value }) => value === table)?.label ?? 'One table';
+}
+
 /** The chosen table and type, in words. Empty when neither is chosen. */
 export function describeScope({ table, type }: Choices, tables: readonly Table[]): string {
-  const chosen = tableOptions(tables).find(({ value }) => value === table);
-  return dotted(table && (chosen?.label ?? 'One table'), type && TYPE_NAMES[type]);
+  return dotted(table && tableName(table, tables), type && TYPE_NAMES[type]);
 }

@@ -106,9 +106,11 @@ export function FriendsTab({ onFilter }: FilterProps): ReactElement {
 
 export function FriendsRivals(): ReactElement | null {
   const choices = useChoices();
-  const stats = inCurrency(useStats(choices).data?.reply.currencies, choices.currency);
+  const currencies = useStats(choices).data?.reply.currencies ?? [];
+  const stats = inCurrency(currencies, choices.currency);
   if (!stats) return null;
-  return <RivalList rivals={stats.rivals} choices={{ ...choices, currency: stats.currency }} />;
+  const currency = currencies.length > 1 ? stats.currency : undefined;
+  return <RivalList rivals={stats.rivals} choices={{ ...choices, currency }} />;
 }
 
 const styles = StyleSheet.create({
