@@ -50,7 +50,7 @@ test('a season fills History, Stats, the rival page and the standings', async ({
   await expect(phone.id('record')).toContainText('You finished ahead in the last 2.');
   await expect(phone.id('total You')).toContainText('+$60');
   await expect(phone.id('total Ben')).toContainText('+$15');
-  await inspect(phone, 'rival', 'You +$65 · Ben −$40');
+  await inspect(phone, 'rival', 'You +$65 · they −$40');
 
   await phone.page.goto(`/table/${table.id}`);
   await expect(phone.id(/^standing /)).toHaveText([

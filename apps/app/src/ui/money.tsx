@@ -2,8 +2,8 @@ import { type Amount, formatMoney, formatSigned } from '@homepoker/core';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { locale } from '@/platform/locale';
-import { Text, type TextProps } from './text';
-import type { Tone } from './theme';
+import { Text, type TextProps, type TextVariant } from './text';
+import { hasLargeText, type Tone } from './theme';
 
 /** An amount for use inside a sentence. */
 export function money(amount: Amount, currency: string): string {
@@ -27,6 +27,13 @@ function toneOf(amount: Amount): Tone {
   return amount > 0 ? 'up' : 'down';
 }
 
+/** A long figure steps down in size, so that it stays on one line. */
+function fitted(variant: TextVariant, figure: string): TextVariant {
+  if (figure.length <= 9) return variant;
+  if (hasLargeText() && ['display', 'title', 'figure'].includes(variant)) return 'heading';
+  return variant === 'display' ? 'title' : variant;
+}
+
 export function Money({
   amount,
   currency,
@@ -36,12 +43,10 @@ export function Money({
   ...rest
 }: MoneyProps): ReactElement {
   const text = signed ? signedMoney(amount, currency) : money(amount, currency);
-  // A long figure steps down a size, so that it stays on one line.
-  const fitted = variant === 'display' && text.length > 9 ? 'title' : variant;
   return (
     <Text
       figures
-      variant={fitted}
+      variant={fitted(variant, text)}
       tone={signed ? toneOf(amount) : 'text'}
       {...rest}
       style={[styles.whole, style]}

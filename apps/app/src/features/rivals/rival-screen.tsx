@@ -12,6 +12,7 @@ import { QueryState } from '@/features/shell/query-state';
 import { describeScope, filterOf, periodName, useChoices } from '@/features/stats/filter';
 import { DASHES } from '@/features/stats/line-chart';
 import { MoneyChart } from '@/features/stats/money-chart';
+import { Phrases } from '@/features/stats/phrases';
 import { Card, Column, Row } from '@/ui/layout';
 import { Money, signedMoney } from '@/ui/money';
 import { Text } from '@/ui/text';
@@ -39,13 +40,13 @@ function RecordCard({ record }: { readonly record: HeadToHead }): ReactElement {
         <Text figures variant="display" aria-hidden>
           {ahead} – {behind}
         </Text>
-        <Text variant="caption" tone="muted">
-          {dotted(
+        <Phrases
+          text={dotted(
             `Ahead in ${ahead} of ${games}`,
             `behind in ${behind}`,
             level > 0 && `level in ${level}`,
           )}
-        </Text>
+        />
       </Column>
       <RecordBar rivalry={record} width="100%" />
       <Text>{describeStreak(record)}</Text>
@@ -56,7 +57,7 @@ function RecordCard({ record }: { readonly record: HeadToHead }): ReactElement {
 function Key({ tone, dashed }: { readonly tone: Tone; readonly dashed: boolean }): ReactElement {
   const stroke = useTheme()[tone];
   return (
-    <Svg aria-hidden width={18} height={4}>
+    <Svg aria-hidden width={18} height={4} style={{ flexShrink: 0 }}>
       <Line
         x1={0}
         x2={18}
@@ -137,7 +138,7 @@ export function RivalScreen(): ReactElement {
     <AppScreen
       title={`You and ${name}`}
       subtitle={dotted(periodName(choices.period), scope, choices.currency)}
-      aside={<SharedGames input={input} rivalName={name} />}
+      aside={<SharedGames input={input} />}
     >
       <RecordCard record={record} />
       {record.totals.map((totals) => (

@@ -4,11 +4,12 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { OlderGames, usePagedGames } from '@/features/history/pages';
 import { QueryState } from '@/features/shell/query-state';
-import { Column, List, Section } from '@/ui/layout';
+import { Phrases } from '@/features/stats/phrases';
+import { boxStyles, Column, List, Section } from '@/ui/layout';
 import { ListRow } from '@/ui/list-row';
 import { signedMoney } from '@/ui/money';
 import { Text } from '@/ui/text';
-import type { Tone } from '@/ui/theme';
+import { hasLargeText, type Tone } from '@/ui/theme';
 import { formatInstant } from '@/ui/time';
 import { dotted } from '@/ui/words';
 
@@ -20,10 +21,9 @@ const FINISH_LOOKS: Record<Finish, { readonly word: string; readonly tone: Tone 
 
 interface SharedGamesProps {
   readonly input: RouteInput<'GET /api/rivals/:rivalId/games'>;
-  readonly rivalName: string;
 }
 
-export function SharedGames({ input, rivalName }: SharedGamesProps): ReactElement {
+export function SharedGames({ input }: SharedGamesProps): ReactElement {
   const query = usePagedGames('GET /api/rivals/:rivalId/games', input);
   if (!query.data) return <QueryState query={query} />;
   return (
@@ -35,12 +35,16 @@ export function SharedGames({ input, rivalName }: SharedGamesProps): ReactElemen
             <ListRow
               key={game.id}
               title={game.name}
-              detail={dotted(
-                `You ${signedMoney(game.mine, game.currency)}`,
-                `${rivalName} ${signedMoney(game.theirs, game.currency)}`,
-              )}
+              detail={
+                <Phrases
+                  text={dotted(
+                    `You ${signedMoney(game.mine, game.currency)}`,
+                    `they ${signedMoney(game.theirs, game.currency)}`,
+                  )}
+                />
+              }
               trailing={
-                <Column align="trailing">
+                <Column style={hasLargeText() ? { width: '100%' } : boxStyles.trailing}>
                   <Text variant="label" tone={tone}>
                     {word}
                   </Text>

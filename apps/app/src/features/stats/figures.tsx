@@ -32,7 +32,7 @@ export function Figures({ stats }: { readonly stats: CurrencyStats }): ReactElem
       <Tile
         label="Hourly rate"
         figure={hourlyRate === null ? '–' : signedMoney(hourlyRate, currency)}
-        note={hourlyRate === null ? 'No timed game' : describeHours(timedMs)}
+        note={hourlyRate === null ? 'Not timed' : describeHours(timedMs)}
       />
       <Tile label="Best night" {...night(best)} />
       <Tile label="Worst night" {...night(worst)} />

@@ -12,7 +12,7 @@ import { Card, Column, Row } from '@/ui/layout';
 import { Money, signedMoney } from '@/ui/money';
 import { Placeholder } from '@/ui/placeholder';
 import { Text } from '@/ui/text';
-import { space } from '@/ui/theme';
+import { hasLargeText, space } from '@/ui/theme';
 import { dotted } from '@/ui/words';
 import { Figures } from './figures';
 import { choose, clearChoices, periodName, useChoices } from './filter';
@@ -115,5 +115,5 @@ export function FriendsRivals(): ReactElement | null {
 
 const styles = StyleSheet.create({
   card: { paddingTop: space.xs },
-  net: { marginTop: -space.s },
+  net: { marginTop: hasLargeText() ? 0 : -space.s },
 });

@@ -7,6 +7,7 @@ import { textScale } from '@/platform/type-scale';
 import { Column, Row } from '@/ui/layout';
 import { Text } from '@/ui/text';
 import { hasLargeText, type Tone, useIsWide, useTheme } from '@/ui/theme';
+import { Phrases } from './phrases';
 import { Scrubber } from './scrubber';
 
 export interface Series {
@@ -38,6 +39,8 @@ export function LineChart(props: LineChartProps): ReactElement {
   const theme = useTheme();
   const [width, setWidth] = useState(0);
   const [chosen, setChosen] = useState(Infinity);
+  // The readout only grows, so that the chart does not bob under a finger.
+  const [readoutHeight, setReadoutHeight] = useState(0);
   const height = (useIsWide() ? 240 : 160) * Math.sqrt(textScale());
 
   const count = series[0]?.values.length ?? 0;
@@ -73,9 +76,12 @@ export function LineChart(props: LineChartProps): ReactElement {
 
   return (
     <Column gap="s">
-      <Text figures variant="caption" tone="muted" testID="chart point">
-        {describePoint(index)}
-      </Text>
+      <Phrases
+        testID="chart point"
+        text={describePoint(index)}
+        style={{ minHeight: readoutHeight }}
+        onLayout={({ nativeEvent }) => setReadoutHeight(nativeEvent.layout.height)}
+      />
       <Row gap="xs" style={styles.plot}>
         <Column grow gap="xs">
           <View
