@@ -2,13 +2,17 @@ import { z } from 'zod';
 import { user } from './accounts.ts';
 import type { Contracts } from './contract.ts';
 import { publicStats } from './dealer.ts';
-import { id, instant, nothing } from './fields.ts';
+import { id, instant } from './fields.ts';
 import { gameUpdate } from './game-view.ts';
 
 export const privacyApi = {
   'DELETE /api/account': {
     summary: 'Delete the account. Its seats remain, as "Former player".',
-    reply: nothing,
+    reply: z.object({
+      mustTellApple: z
+        .boolean()
+        .describe('The Apple sign-in could not be revoked, so its owner must do that'),
+    }),
   },
   'GET /api/my-data': {
     summary: 'Read what the server holds about the user, besides games',

@@ -1,7 +1,7 @@
 import type { Amount } from '@homepoker/core';
 import { z } from 'zod';
 import type { Contracts } from './contract.ts';
-import { nothing } from './fields.ts';
+import { id, instant, nothing } from './fields.ts';
 
 /** What a notification carries to the app. The server words it when it is sent. */
 export type PushMessage = { readonly gameId: string } & (
@@ -46,11 +46,17 @@ export const phone = z.discriminatedUnion('channel', [
 ]);
 export type Phone = z.infer<typeof phone>;
 
+const ownAlerts = z
+  .array(z.object({ gameId: id, level: z.int(), at: instant }))
+  .max(64)
+  .describe('The blinds alerts that the phone has scheduled itself. They are not pushed as well.');
+export type OwnAlerts = z.infer<typeof ownAlerts>;
+
 export const pushApi = {
   'PUT /api/phone': {
     summary: "Register or refresh this sign-in's push token",
-    body: phone,
-    reply: nothing,
+    body: phone.and(z.object({ ringsFor: ownAlerts.optional() })),
+    reply: z.object({ canPush: z.boolean().describe('False if this channel is not set up') }),
   },
   'DELETE /api/phone': { summary: "Drop this sign-in's push token", reply: nothing },
   'GET /api/notifications': { summary: 'Read the notification switches', reply: pushSwitches },

@@ -23,14 +23,14 @@ interface AnyInput {
   readonly body?: unknown;
 }
 
-function urlOf(path: string, { params, query }: AnyInput): string {
+function pathOf(path: string, { params, query }: AnyInput): string {
   const filled = path.replace(/:(\w+)/g, (_, name: string) =>
     encodeURIComponent(params?.[name] ?? ''),
   );
   const pairs = Object.entries(query ?? {}).flatMap(([name, value]) =>
     value === undefined ? [] : [[name, String(value)]],
   );
-  return `${serverOrigin()}${filled}${pairs.length > 0 ? `?${new URLSearchParams(pairs).toString()}` : ''}`;
+  return `${filled}${pairs.length > 0 ? `?${new URLSearchParams(pairs).toString()}` : ''}`;
 }
 
 /** Calls a route of the protocol. Rejects with an ApiError whose message can be shown. */
@@ -38,12 +38,13 @@ export async function request<R extends Route>(
   route: R,
   input: RouteInput<R>,
   session?: string | null,
+  origin: string = serverOrigin(),
 ): Promise<RouteReply<R>> {
   const [method, path = ''] = route.split(' ');
   const { body } = input as AnyInput;
   const abort = new AbortController();
   const timer = setTimeout(() => abort.abort(), TIME_OUT_MS);
-  const answer = await fetch(urlOf(path, input as AnyInput), {
+  const answer = await fetch(origin + pathOf(path, input as AnyInput), {
     method,
     signal: abort.signal,
     headers: {

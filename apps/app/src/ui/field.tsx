@@ -1,5 +1,6 @@
 import type { ComponentRef, ReactElement, ReactNode, Ref } from 'react';
 import { TextInput, type TextInputProps } from 'react-native';
+import { useAnnouncement } from '@/platform/announce';
 import { Column, Row } from './layout';
 import { Text, typeStyles } from './text';
 import { radius, size, space, themedStyles, useTheme } from './theme';
@@ -16,6 +17,7 @@ export function ErrorText({
 }: {
   readonly children: string | null | undefined;
 }): ReactElement | null {
+  useAnnouncement(children);
   if (!children) return null;
   return (
     <Text role="alert" variant="caption" tone="down">

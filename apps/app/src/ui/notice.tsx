@@ -2,6 +2,7 @@ import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Info from 'lucide-react-native/icons/info';
 import type { ReactElement, ReactNode } from 'react';
+import { useAnnouncement } from '@/platform/announce';
 import { textScale } from '@/platform/type-scale';
 import { type Glyph, Icon } from './icon';
 import { Column, Row } from './layout';
@@ -20,6 +21,7 @@ export interface NoticeProps {
 
 export function Notice({ tone, title, detail, icon, action }: NoticeProps): ReactElement {
   const styles = useStyles();
+  useAnnouncement(title);
   return (
     <Row
       wrap

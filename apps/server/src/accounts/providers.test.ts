@@ -191,3 +191,27 @@ test('with a provider set up, new key accounts are off unless asked for', async 
   const open = await start({ KEY_ACCOUNTS: '1' });
   expect((await open.post('key-accounts', { adult: true })).status).toBe(200);
 });
+
+test('deleting an account revokes its Apple grants, or says that Apple must be told', async () => {
+  const { server, apple, login, signIn, visitApple, logged } = await start();
+  const mustTellApple = async ({ body }) =>
+    (await new Person(server, body).ok('DELETE /api/account')).mustTellApple;
+  await login(await visitApple('web'));
+  const both = await signIn('apple');
+  expect(apple.grants.size).toBe(2);
+  expect([await mustTellApple(both), apple.grants.size]).toEqual([false, 0]);
+  expect(await mustTellApple(await signIn('google'))).toBe(false);
+
+  for (const fault of [[429], [503], 'silence']) {
+    const account = await signIn('apple');
+    expect(account.body.user.id).not.toBe(both.body.user.id);
+    apple.faults.push(fault);
+    expect([await mustTellApple(account), logged().length]).toEqual([true, 1]);
+  }
+  apple.faults.push([503]);
+  expect(await mustTellApple(await signIn('apple'))).toBe(true);
+  const kept = await server.services.database.read((sql) =>
+    sql.selectFrom('appleGrants').selectAll().execute(),
+  );
+  expect(kept).toEqual([]);
+});

@@ -1,4 +1,5 @@
 import type { privacyApi } from '@homepoker/protocol';
+import { revokeAppleGrants, takeAppleGrants } from '../accounts/apple-grants.ts';
 import type { Handlers } from '../http/routes.ts';
 import type { Services } from '../services.ts';
 import { deleteAccount } from './deletion.ts';
@@ -8,8 +9,12 @@ export function privacyRoutes(services: Services): Handlers<keyof typeof privacy
   const { database, now } = services;
   return {
     async 'DELETE /api/account'({ userId }) {
-      await database.write((writer) => deleteAccount(services, writer, userId));
-      return {};
+      const grants = await database.write(async (writer) => {
+        const taken = await takeAppleGrants(writer.sql, userId);
+        await deleteAccount(services, writer, userId);
+        return taken;
+      });
+      return { mustTellApple: grants !== null && !(await revokeAppleGrants(services, grants)) };
     },
     'GET /api/my-data': ({ userId }) => database.read((sql) => readMyData(sql, userId, now())),
     'GET /api/my-data/games': ({ userId, query }) =>

@@ -1,7 +1,20 @@
-import type { PushMessage } from '@homepoker/protocol';
+import type { OwnAlerts, PushMessage } from '@homepoker/protocol';
 import type { Writer } from '../db/database.ts';
 import { newId } from '../secrets.ts';
 import { KIND_OF } from './kinds.ts';
+
+const SAME_MOMENT_MS = 20_000;
+
+/** An alert that the phone set for another time is out of date, and does not stand for this one. */
+function ringsByItself(ringsFor: string, message: PushMessage, now: number): boolean {
+  return (
+    message.type === 'blindsUp' &&
+    (JSON.parse(ringsFor) as OwnAlerts).some(
+      ({ gameId, level, at }) =>
+        gameId === message.gameId && level === message.level && Math.abs(at - now) < SAME_MOMENT_MS,
+    )
+  );
+}
 
 /** Queues the message for the users' phones. It is sent only if the transaction commits. */
 export async function notify(
@@ -16,17 +29,18 @@ export async function notify(
     .select('userId')
     .where('userId', 'in', userIds)
     .where('kind', '=', KIND_OF[message.type]);
-  const phones = await sql
+  const registered = await sql
     .selectFrom('phones')
     .innerJoin('sessions', 'tokenHash', 'sessionHash')
-    .select('sessionHash')
+    .select(['sessionHash', 'ringsFor'])
     .where('userId', 'in', userIds)
     .where('userId', 'not in', muted)
     .execute();
-  if (phones.length === 0) return;
 
   // Apple and Google judge expiry by the real time, so the queue keeps it too.
   const now = Date.now();
+  const phones = registered.filter(({ ringsFor }) => !ringsByItself(ringsFor, message, now));
+  if (phones.length === 0) return;
   const push = { id: newId(), message: JSON.stringify(message), createdAt: now, sendAt: now };
   await sql
     .insertInto('pushes')

@@ -121,3 +121,21 @@ test('after a restart a queued invitation is sent, but not a stale blinds alert'
   await server.restart();
   expect(await server.takePushes()).toMatchObject([{ message: { type: 'invitation' } }]);
 });
+
+test('a phone that rings for a level by itself is not pushed it as well', async () => {
+  const { server, asha } = await startTable();
+  const tablet = await server.signIn('Asha');
+  const message = blindsUp('game0001');
+  const tokensWhen = async (alert, sent = message) => {
+    const ringsFor = [{ gameId: 'game0001', level: 4, at: Date.now(), ...alert }];
+    await asha.ok('PUT /api/phone', { channel: 'fcm', token: 'own', ringsFor });
+    await send(server, [asha], sent);
+    return (await tokensOf(server)).sort();
+  };
+  await tablet.ok('PUT /api/phone', { channel: 'fcm', token: 'other' });
+  expect(await tokensWhen({})).toEqual(['other']);
+  for (const alert of [{ level: 5 }, { gameId: 'game0002' }, { at: Date.now() - 300_000 }]) {
+    expect(await tokensWhen(alert)).toEqual(['other', 'own']);
+  }
+  expect(await tokensWhen({}, { ...message, type: 'yourTurn' })).toEqual(['other', 'own']);
+});

@@ -29,18 +29,25 @@ async function dropPhone(sql: Sql, sessionHash: string): Promise<void> {
   await sql.deleteFrom('phones').where('sessionHash', '=', sessionHash).execute();
 }
 
-export function pushRoutes({ database }: Services): Handlers<keyof typeof pushApi> {
+export function pushRoutes({ database, settings }: Services): Handlers<keyof typeof pushApi> {
   return {
-    'PUT /api/phone': ({ tokenHash: sessionHash, body: { channel, token } }) =>
+    'PUT /api/phone': ({ tokenHash: sessionHash, body }) =>
       database.write(async ({ sql }) => {
+        const { channel, token } = body;
+        const phone = {
+          sessionHash,
+          channel,
+          token,
+          ringsFor: JSON.stringify(body.ringsFor ?? []),
+        };
         await dropPhone(sql, sessionHash);
         // A phone that someone else signed in on stops getting the last user's pushes.
         await sql
           .insertInto('phones')
-          .values({ sessionHash, channel, token })
-          .onConflict((conflict) => conflict.column('token').doUpdateSet({ sessionHash, channel }))
+          .values(phone)
+          .onConflict((conflict) => conflict.column('token').doUpdateSet(phone))
           .execute();
-        return {};
+        return { canPush: settings.phoneApps[channel === 'fcm' ? 'fcm' : 'apns'] !== undefined };
       }),
 
     async 'DELETE /api/phone'({ tokenHash }) {

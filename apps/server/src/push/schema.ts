@@ -14,7 +14,13 @@ export interface PushRow {
 declare module '../db/schema.ts' {
   interface Schema {
     /** A push token belongs to a sign-in, and goes when that does. */
-    phones: { sessionHash: string; channel: Phone['channel']; token: string };
+    phones: {
+      sessionHash: string;
+      channel: Phone['channel'];
+      token: string;
+      /** `OwnAlerts` as JSON. */
+      ringsFor: string;
+    };
     mutedPushKinds: { userId: string; kind: PushKind };
     pushes: PushRow;
   }

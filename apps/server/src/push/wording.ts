@@ -1,4 +1,5 @@
 import { formatMoney } from '@homepoker/core';
+import { blindsUpWords } from '@homepoker/core/tournament';
 import type { PushMessage } from '@homepoker/protocol';
 import type { Sql } from '../db/database.ts';
 
@@ -44,13 +45,8 @@ export async function wordsFor(sql: Sql, message: PushMessage): Promise<Words> {
     : name;
 
   switch (message.type) {
-    case 'blindsUp': {
-      const blinds = [message.small, message.big].map((chips) => chips.toLocaleString(LOCALE));
-      return {
-        title: `Blinds up: ${blinds.join(' / ')}`,
-        body: `Level ${message.level} · ${name}`,
-      };
-    }
+    case 'blindsUp':
+      return blindsUpWords(message, name);
     case 'yourTurn':
       return { title: 'Your turn', body: name };
     case 'invitation':

@@ -9,6 +9,7 @@ import { Copyable } from '@/ui/copyable';
 import { ErrorText } from '@/ui/field';
 import { QrCode } from '@/ui/qr-code';
 import { Sheet } from '@/ui/sheet';
+import { FromContacts } from './from-contacts';
 import { LocalOnlyNotice, useLink } from './links';
 
 interface LinkSheetProps {
@@ -27,6 +28,7 @@ export function LinkSheet({
   children,
 }: LinkSheetProps): ReactElement {
   const link = useLink(path);
+  const message = `Join ${name} on Home Poker: ${link}`;
   return (
     <Sheet
       title={`Invite to ${name}`}
@@ -38,7 +40,7 @@ export function LinkSheet({
             kind="gold"
             icon={Share2}
             label="Share link"
-            onPress={() => shareText?.(`Join ${name} on Home Poker: ${link}`)}
+            onPress={() => shareText?.(message)}
           />
         )
       }
@@ -46,6 +48,7 @@ export function LinkSheet({
       <QrCode text={link} label="QR code of the invite link" />
       <Copyable text={link} what="invite link" />
       <LocalOnlyNotice link={link} />
+      <FromContacts message={message} />
       {children}
     </Sheet>
   );

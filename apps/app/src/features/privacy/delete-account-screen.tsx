@@ -7,6 +7,7 @@ import { OwedList } from '@/features/guests/owed-list';
 import { AppScreen } from '@/features/shell/app-screen';
 import { goHome } from '@/features/shell/navigation';
 import { QueryState } from '@/features/shell/query-state';
+import { remindToTellApple } from '@/features/sign-in/apple-reminder';
 import { Button } from '@/ui/button';
 import { ConfirmSheet } from '@/ui/confirm-sheet';
 import { Card, List, Section } from '@/ui/layout';
@@ -19,7 +20,8 @@ function ConfirmDeletion({ onClose }: { readonly onClose: () => void }): ReactEl
   const session = useSession();
   const deletion = useMutation({
     async mutationFn() {
-      await session.api('DELETE /api/account', {});
+      const { mustTellApple } = await session.api('DELETE /api/account', {});
+      if (mustTellApple) remindToTellApple();
       goHome();
       await signOut(session, 'discard');
     },

@@ -1,8 +1,11 @@
 import { router } from 'expo-router';
+import Bell from 'lucide-react-native/icons/bell';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import KeyRound from 'lucide-react-native/icons/key-round';
+import Link2 from 'lucide-react-native/icons/link-2';
 import LogOut from 'lucide-react-native/icons/log-out';
 import QrCode from 'lucide-react-native/icons/qr-code';
+import Server from 'lucide-react-native/icons/server';
 import Ticket from 'lucide-react-native/icons/ticket';
 import UserX from 'lucide-react-native/icons/user-x';
 import { type ReactElement, useState } from 'react';
@@ -10,8 +13,12 @@ import { useStore } from 'zustand';
 import { appearanceStore, chooseAppearance } from '@/data/appearance';
 import { useUser } from '@/data/session';
 import { EnterCodeSheet } from '@/features/guests/enter-code-sheet';
+import { NotificationsSheet } from '@/features/notifications/notifications-sheet';
 import { DownloadDataRow } from '@/features/privacy/download-data';
+import { serverName } from '@/features/servers/links';
 import { AppScreen } from '@/features/shell/app-screen';
+import { LinkedSignInsSheet } from '@/features/sign-in/linked-sign-ins-sheet';
+import { serverOrigin, switchServer } from '@/platform/server-origin';
 import { Avatar } from '@/ui/avatar';
 import { Button } from '@/ui/button';
 import { Segmented } from '@/ui/choices';
@@ -31,6 +38,8 @@ const APPEARANCES = [
 const SHEETS = {
   profile: ProfileSheet,
   claim: EnterCodeSheet,
+  notifications: NotificationsSheet,
+  signIns: LinkedSignInsSheet,
   device: AddDeviceSheet,
   key: AccountKeySheet,
   signOut: SignOutSheet,
@@ -70,6 +79,13 @@ export function SettingsScreen(): ReactElement {
           onPress={() => setSheet('profile')}
         />
         <ListRow
+          title="Notifications"
+          detail="Blinds, invitations and reminders"
+          leading={<Icon glyph={Bell} tone="muted" />}
+          trailing={more}
+          onPress={() => setSheet('notifications')}
+        />
+        <ListRow
           title="Claim guest games"
           detail="Enter a code from a host"
           leading={<Icon glyph={Ticket} tone="muted" />}
@@ -101,6 +117,22 @@ export function SettingsScreen(): ReactElement {
             trailing={more}
             onPress={() => setSheet('key')}
           />
+          <ListRow
+            title="Apple and Google"
+            detail="Link another way to sign in"
+            leading={<Icon glyph={Link2} tone="muted" />}
+            trailing={more}
+            onPress={() => setSheet('signIns')}
+          />
+          {switchServer && (
+            <ListRow
+              title="Server"
+              detail={serverName(serverOrigin())}
+              leading={<Icon glyph={Server} tone="muted" />}
+              trailing={more}
+              onPress={() => router.push('/server')}
+            />
+          )}
           <ListRow
             title="Sign out"
             leading={<Icon glyph={LogOut} tone="muted" />}

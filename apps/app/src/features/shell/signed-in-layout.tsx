@@ -6,6 +6,7 @@ import { useStore } from 'zustand';
 import { type Account, accountStore } from '@/data/account';
 import { useFollowHome } from '@/data/home';
 import { openSession, type Session, SessionContext } from '@/data/session';
+import { PhoneAlerts } from '@/features/notifications/on-phone';
 import { ProfileSetupScreen } from '@/features/sign-in/profile-setup-screen';
 import { SignInScreen } from '@/features/sign-in/sign-in-screen';
 import { MyAlarms } from '@/features/tournament/my-alarms';
@@ -59,6 +60,7 @@ function Screens(): ReactElement {
   return (
     <View style={styles.frame}>
       <ReleaseLookout />
+      <PhoneAlerts />
       <MyAlarms />
       {isWide && <SideBar />}
       <View style={styles.screens}>

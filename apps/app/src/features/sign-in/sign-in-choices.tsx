@@ -8,13 +8,9 @@ import { ErrorText } from '@/ui/field';
 import { Column } from '@/ui/layout';
 import { Notice } from '@/ui/notice';
 import { useAgeCheck } from './age-check';
-import { KeySheet, TestNameSheet } from './token-sheets';
+import { ProviderButton } from './provider-button';
+import { KeySheet } from './token-sheets';
 import { UNAVAILABLE, useSignIn } from './use-sign-in';
-
-const PROVIDERS = [
-  { provider: 'apple', name: 'Apple' },
-  { provider: 'google', name: 'Google' },
-] as const;
 
 const signedOutQueries = new QueryClient({
   defaultOptions: { queries: { networkMode: 'always', retry: false } },
@@ -28,8 +24,7 @@ export function SignInChoices({ isReturning }: { readonly isReturning?: boolean 
   );
   const age = useAgeCheck();
   const signIn = useSignIn(age.isAdult);
-  const [sheet, setSheet] = useState<'apple' | 'google' | 'key' | null>(null);
-  const close = (): void => setSheet(null);
+  const [isEnteringKey, setIsEnteringKey] = useState(false);
 
   return (
     <Column gap="s">
@@ -41,18 +36,8 @@ export function SignInChoices({ isReturning }: { readonly isReturning?: boolean 
         />
       )}
       {age.field}
-      {PROVIDERS.map(({ provider, name }) => {
-        const state = options.data?.[provider];
-        return (
-          <Button
-            key={provider}
-            label={`Sign in with ${name}`}
-            note={state === 'off' ? 'Not set up on this server' : undefined}
-            disabled={state !== 'test'}
-            onPress={age.guard(() => setSheet(provider))}
-          />
-        );
-      })}
+      <ProviderButton provider="apple" options={options.data} purpose="signIn" age={age} />
+      <ProviderButton provider="google" options={options.data} purpose="signIn" age={age} />
       {options.data?.newKeyAccounts !== false && !isReturning && (
         <Button
           kind="gold"
@@ -66,10 +51,9 @@ export function SignInChoices({ isReturning }: { readonly isReturning?: boolean 
         kind="quiet"
         icon={KeyRound}
         label="I have an account key or code"
-        onPress={age.guard(() => setSheet('key'))}
+        onPress={age.guard(() => setIsEnteringKey(true))}
       />
-      {sheet === 'key' && <KeySheet onClose={close} />}
-      {sheet !== 'key' && sheet !== null && <TestNameSheet provider={sheet} onClose={close} />}
+      {isEnteringKey && <KeySheet onClose={() => setIsEnteringKey(false)} />}
     </Column>
   );
 }

@@ -19,7 +19,12 @@ export function Welcome({ message, children }: WelcomeProps): ReactElement {
   const isWide = useIsWide();
   useEffect(() => setPageTitle('Sign in'), []);
   return (
-    <ScrollView role="main" style={styles.page} contentContainerStyle={styles.middle}>
+    <ScrollView
+      role="main"
+      keyboardShouldPersistTaps="handled"
+      style={styles.page}
+      contentContainerStyle={styles.middle}
+    >
       <Column
         gap="l"
         style={[styles.column, isWide && styles.compact, { marginTop: top, marginBottom: bottom }]}

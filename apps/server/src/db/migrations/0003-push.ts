@@ -31,7 +31,8 @@ export const push = statements(`
   create table phones (
     "sessionHash" text not null primary key references sessions ("tokenHash") on delete cascade,
     channel text not null check (channel in ('apns', 'apnsSandbox', 'fcm')),
-    token text not null unique
+    token text not null unique,
+    "ringsFor" text not null
   );
 
   create table "mutedPushKinds" (

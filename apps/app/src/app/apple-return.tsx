@@ -1,0 +1,1 @@
+export { AppleReturnScreen as default } from '@/features/sign-in/apple-return-screen';

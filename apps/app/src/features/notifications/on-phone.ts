@@ -1,0 +1,2 @@
+export { PhoneAlerts } from './phone-alerts';
+export { PhonePermissions } from './phone-permissions';

@@ -1,0 +1,38 @@
+import type { ReactElement } from 'react';
+import { Linking } from 'react-native';
+import { askToBePunctual, askToNotify } from '@/platform/notifications';
+import { HOME_ORIGIN, serverOrigin } from '@/platform/server-origin';
+import { Button } from '@/ui/button';
+import { Notice } from '@/ui/notice';
+import { ask, usePermissions } from './permissions';
+
+/** What stands between this phone and its notifications, if anything. */
+export function PhonePermissions(): ReactElement | null {
+  const permissions = usePermissions();
+  if (!permissions) return null;
+  const allow = (prompt: () => Promise<unknown>): ReactElement => (
+    <Button kind="quiet" label="Allow" onPress={() => ask(prompt)} />
+  );
+  if (!permissions.granted) {
+    const prompt = permissions.canAsk ? askToNotify : () => Linking.openSettings();
+    return <Notice tone="pending" title="Off on this phone" action={allow(prompt)} />;
+  }
+  if (!permissions.isPunctual) {
+    return (
+      <Notice
+        tone="pending"
+        title="Blinds alerts need alarms"
+        detail="With them, a locked phone rings on time even with no signal."
+        action={allow(askToBePunctual)}
+      />
+    );
+  }
+  if (serverOrigin() === HOME_ORIGIN) return null;
+  return (
+    <Notice
+      tone="pending"
+      title="Only blinds alerts work here"
+      detail="A group's own server cannot send to this app."
+    />
+  );
+}
