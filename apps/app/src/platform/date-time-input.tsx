@@ -4,16 +4,22 @@ import { Platform } from 'react-native';
 import { Button } from '@/ui/button';
 import { Row } from '@/ui/layout';
 import { useTheme } from '@/ui/theme';
-import { locale } from './locale';
+import { formatInstant } from '@/ui/time';
 
 export interface DateTimeInputProps {
   readonly label: string;
   /** Epoch milliseconds, or NaN while it is half typed. */
   readonly value: number;
+  readonly timeZone: string;
   readonly onChange: (value: number) => void;
 }
 
-export function DateTimeInput({ label, value, onChange }: DateTimeInputProps): ReactElement {
+export function DateTimeInput({
+  label,
+  value,
+  timeZone,
+  onChange,
+}: DateTimeInputProps): ReactElement {
   const { scheme } = useTheme();
   const [dialog, setDialog] = useState<'date' | 'time' | null>(null);
   const date = new Date(value);
@@ -26,6 +32,7 @@ export function DateTimeInput({ label, value, onChange }: DateTimeInputProps): R
     return (
       <DateTimePicker
         mode="datetime"
+        timeZoneName={timeZone}
         value={date}
         onValueChange={pick}
         themeVariant={scheme}
@@ -36,15 +43,20 @@ export function DateTimeInput({ label, value, onChange }: DateTimeInputProps): R
   // Android picks the date and the time in separate dialogs.
   return (
     <Row>
-      <Button grow label={date.toLocaleDateString(locale)} onPress={() => setDialog('date')} />
       <Button
         grow
-        label={date.toLocaleTimeString(locale, { hour: 'numeric', minute: '2-digit' })}
+        label={formatInstant(value, 'date', timeZone)}
+        onPress={() => setDialog('date')}
+      />
+      <Button
+        grow
+        label={formatInstant(value, 'time', timeZone)}
         onPress={() => setDialog('time')}
       />
       {dialog && (
         <DateTimePicker
           mode={dialog}
+          timeZoneName={timeZone}
           value={date}
           onValueChange={pick}
           onDismiss={() => setDialog(null)}

@@ -1,6 +1,7 @@
 import { watchLinkItem } from '@/features/watch/watch-link-sheet';
 import { chipsItem } from '@/features/chip-count/chips-sheet';
 import { outlayItems } from '@/features/outlays/menu-items';
+import { editGameItem } from '@/features/scheduling/edit-game-sheet';
 import { tournamentItems } from '@/features/tournament/menu-items';
 import { handOverItem } from './hand-over';
 import type { MenuItem } from './menu-item';
@@ -8,6 +9,7 @@ import { reopenItem } from './reopen';
 
 /** In the order shown. */
 export const MENU_ITEMS: readonly MenuItem[] = [
+  editGameItem,
   ...tournamentItems,
   ...outlayItems,
   chipsItem,

@@ -1,4 +1,4 @@
-import type { Game, GameType, Plan, Rsvp } from '@homepoker/core';
+import type { Game, GameSetup, GameType, Plan, Rsvp } from '@homepoker/core';
 import { money } from '@/ui/money';
 import { formatDuration } from '@/ui/time';
 
@@ -22,7 +22,7 @@ export const RSVP_NAMES: Record<Rsvp, string> = {
   waiting: 'Waiting list',
 };
 
-export function describeStakes({ type, buyIn, currency, tournament }: Game): string {
+export function describeStakes({ type, buyIn, currency, tournament }: GameSetup): string {
   if (type === 'diwali') return 'Diwali box';
   if (tournament?.bounty) {
     return `${money(buyIn, currency)} entry · ${money(tournament.bounty, currency)} bounty`;

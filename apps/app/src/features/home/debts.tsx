@@ -14,6 +14,7 @@ import { StyleSheet } from 'react-native';
 import { act } from '@/data/commands';
 import { useSession, useUser } from '@/data/session';
 import { PaymentHandle, usePaymentHandle } from '@/features/summary/payment-handle';
+import { NudgeButton, useNudges } from '@/features/scheduling/nudge';
 import { Avatar } from '@/ui/avatar';
 import { Button } from '@/ui/button';
 import { Column, List, Row, SheetList } from '@/ui/layout';
@@ -88,6 +89,7 @@ function DebtRow({ debt }: { readonly debt: PersonDebt }): ReactElement {
   const [words, figure] = sentence(debt);
   const only = lines.length === 1 ? lines[0] : undefined;
   const handle = usePaymentHandle(debt.amount < 0 ? person.id : null);
+  const wasNudged = useNudges().nudgedBy.includes(person.id) && debt.amount < 0;
   const openGame = ({ gameId }: Debt): void => {
     setIsOpen(false);
     router.push(`/game/${gameId}`);
@@ -112,21 +114,25 @@ function DebtRow({ debt }: { readonly debt: PersonDebt }): ReactElement {
             <Text variant="strong">{figure}</Text>
           </Text>
         }
-        detail={
+        detail={dotted(
           only
             ? formatInstant(only.playedAt, 'day', only.timeZone)
-            : count(new Set(lines.map(({ gameId }) => gameId)).size, 'game')
-        }
+            : count(new Set(lines.map(({ gameId }) => gameId)).size, 'game'),
+          wasNudged && 'sent a reminder',
+        )}
         onPress={() => (only && debt.amount > 0 ? openGame(only) : setIsOpen(true))}
         actions={
-          <Steady>
-            <Button
-              compact
-              label="Mark paid"
-              spoken={`Mark paid: ${words}${figure}`}
-              onPress={markPaid}
-            />
-          </Steady>
+          <>
+            <NudgeButton debt={debt} />
+            <Steady>
+              <Button
+                compact
+                label="Mark paid"
+                spoken={`Mark paid: ${words}${figure}`}
+                onPress={markPaid}
+              />
+            </Steady>
+          </>
         }
       />
       {isOpen && (

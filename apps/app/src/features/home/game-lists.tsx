@@ -8,6 +8,7 @@ import { useUser } from '@/data/session';
 import { GameTimer } from '@/features/game/game-timer';
 import { TYPE_NAMES } from '@/features/game/wording';
 import { RsvpChoice } from '@/features/lobby/rsvp-choice';
+import { describeGoing, describeTime } from '@/features/scheduling/wording';
 import { Button } from '@/ui/button';
 import { Icon } from '@/ui/icon';
 import { Column, List, Row, Section } from '@/ui/layout';
@@ -105,9 +106,9 @@ export function UpcomingGames({ games }: GamesProps): ReactElement | null {
               detail={dotted(
                 game.scheduledAt === null
                   ? 'Not started'
-                  : formatInstant(game.scheduledAt, 'weekdayTime', game.timeZone),
+                  : describeTime(game.scheduledAt, 'weekdayTime', game.timeZone),
                 money(game.buyIn, game.currency),
-                `${game.playerCount} going`,
+                describeGoing(game.playerCount, game.seatLimit),
               )}
               trailing={<Icon glyph={ChevronRight} tone="muted" />}
               onPress={() => open(game)}

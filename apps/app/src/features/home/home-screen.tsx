@@ -4,6 +4,7 @@ import Spade from 'lucide-react-native/icons/spade';
 import { type ReactElement, useState } from 'react';
 import { useHomeQuery, useLocalHome, useTables } from '@/data/home';
 import { useUser } from '@/data/session';
+import { SameAgain } from '@/features/scheduling/same-again';
 import { AppScreen } from '@/features/shell/app-screen';
 import { QueryState } from '@/features/shell/query-state';
 import { TableList } from '@/features/tables/table-list';
@@ -61,6 +62,10 @@ export function HomeScreen(): ReactElement {
         </Placeholder>
       )}
       <LiveGames games={games} />
+      {tables.map(
+        (table) =>
+          table.hostId === user.id && <SameAgain key={table.id} table={table} games={games} />,
+      )}
       {!isEmpty && <Debts debts={debts} />}
       <UpcomingGames games={games} />
       {isNamingTable && <NewTableSheet onClose={() => setIsNamingTable(false)} />}

@@ -1,10 +1,11 @@
-import { type Player, playerOf, type Rsvp } from '@homepoker/core';
+import { type Player, playerOf, type Rsvp, waitingList } from '@homepoker/core';
 import X from 'lucide-react-native/icons/x';
 import type { ReactElement } from 'react';
 import { useTable } from '@/data/home';
 import { useCurrentGame } from '@/features/game/current-game';
 import { unseated } from '@/features/game/newcomers';
 import { RSVP_NAMES } from '@/features/game/wording';
+import { describeGoing } from '@/features/scheduling/wording';
 import { Avatar } from '@/ui/avatar';
 import { IconButton } from '@/ui/button';
 import { Tick } from '@/ui/choices';
@@ -47,14 +48,17 @@ function useInvitees(): Invitee[] {
 export function GuestList(): ReactElement {
   const { game, isHost, act } = useCurrentGame();
   const invitees = useInvitees();
+  const waitingIds = waitingList(game).map(({ id }) => id);
+  const going = invitees.filter(({ rsvp }) => rsvp === 'yes').length;
   return (
-    <Section title={`${invitees.filter(({ rsvp }) => rsvp === 'yes').length} going`}>
+    <Section title={describeGoing(going, game.seatLimit)}>
       <List>
         {invitees.map(({ player, label, avatarUrl, rsvp }) => {
           const isGoing = rsvp === 'yes';
           const isGameHost = player.id === game.hostId;
           const detail = dotted(
             RSVP_NAMES[rsvp],
+            rsvp === 'waiting' && `number ${waitingIds.indexOf(player.id) + 1}`,
             player.kind === 'guest' && 'guest',
             isGameHost && 'host',
           );

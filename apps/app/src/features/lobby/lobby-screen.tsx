@@ -7,43 +7,20 @@ import { readPlayers, sittingOut, unseated } from '@/features/game/newcomers';
 import { PeoplePicker } from '@/features/game/people-picker';
 import { InviteButton } from '@/features/game/share-game';
 import { describeStakes } from '@/features/game/wording';
+import { CancelGameSheet } from '@/features/scheduling/cancel-game-sheet';
+import { ScheduleCard } from '@/features/scheduling/schedule-card';
 import { AppScreen } from '@/features/shell/app-screen';
 import { GameSetupRows } from '@/features/tournament/game-setup';
 import { Button } from '@/ui/button';
-import { ConfirmSheet } from '@/ui/confirm-sheet';
 import { Field } from '@/ui/field';
-import { Card, Column } from '@/ui/layout';
-import { Text } from '@/ui/text';
-import { formatInstant } from '@/ui/time';
+import { Column } from '@/ui/layout';
 import { count } from '@/ui/words';
 import { GuestList } from './guest-list';
-import { RsvpChoice } from './rsvp-choice';
+import { TickLastPlayers } from './last-players';
+import { MemberLobby } from './member-lobby';
 
 export function LobbyScreen(): ReactElement {
   return useCurrentGame().isHost ? <HostLobby /> : <MemberLobby />;
-}
-
-function ScheduledTime(): ReactElement | null {
-  const { scheduledAt, timeZone } = useCurrentGame().game;
-  return scheduledAt === null ? null : (
-    <Text variant="heading">{formatInstant(scheduledAt, 'dayTime', timeZone)}</Text>
-  );
-}
-
-function MemberLobby(): ReactElement {
-  const { game, mySeat } = useCurrentGame();
-  return (
-    <AppScreen title={game.name} subtitle={describeStakes(game)} aside={<GuestList />}>
-      <Card>
-        <ScheduledTime />
-        <Text tone="muted">
-          Are you going? This page turns into the live game when the host starts it.
-        </Text>
-        <RsvpChoice gameId={game.id} value={mySeat?.rsvp ?? 'invited'} />
-      </Card>
-      <GameSetupRows />
-    </AppScreen>
-  );
 }
 
 function HostLobby(): ReactElement {
@@ -101,7 +78,7 @@ function HostLobby(): ReactElement {
         />
       }
     >
-      <ScheduledTime />
+      <ScheduleCard />
       <Column gap="m">
         <Field
           label="Add guests"
@@ -117,23 +94,14 @@ function HostLobby(): ReactElement {
           onSubmitEditing={() => void add(typedPlayers())}
           action={<Button compact label="Add" onPress={() => add(typedPlayers())} />}
         />
+        <TickLastPlayers />
         <PeoplePicker
           people={unseated(game, table).filter(({ kind }) => kind === 'guest')}
           search={typed}
           onPick={(player) => add([player])}
         />
       </Column>
-      {isCancelling && (
-        <ConfirmSheet
-          title={`Cancel ${game.name}?`}
-          message="It disappears for everyone who was invited."
-          confirm={{
-            label: 'Cancel game',
-            onPress: () => act({ type: 'cancel' }).then(() => setIsCancelling(false)),
-          }}
-          onClose={() => setIsCancelling(false)}
-        />
-      )}
+      {isCancelling && <CancelGameSheet onClose={() => setIsCancelling(false)} />}
     </AppScreen>
   );
 }

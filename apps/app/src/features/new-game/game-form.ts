@@ -16,6 +16,7 @@ import {
   type TournamentSetup,
   ZERO,
 } from '@homepoker/core';
+import { draftOf, readDraft, type ScheduleDraft } from '@/features/scheduling/schedule-draft';
 import { deviceTimeZone, locale } from '@/platform/locale';
 import type { UsualSetup } from './usual-setup';
 
@@ -25,7 +26,8 @@ export interface GameForm {
   name: string;
   buyIn: string;
   currency: string;
-  scheduledAt: number | null;
+  /** Only what the host has changed, so that the rest follows the table. */
+  schedule: Partial<ScheduleDraft>;
   /** Unset until the host changes the table's usual one. */
   tournament?: TournamentSetup;
   /** For a table that has no usual one. */
@@ -59,25 +61,25 @@ export function chipsFor(buyIn: Amount, last: GameSetup | undefined): number | n
   return !chipCountFault(chips, 1) && chipsToMoney(chips, rate) === buyIn ? chips : null;
 }
 
-export function suggestedName({
-  type,
-  scheduledAt,
-}: Pick<GameForm, 'type' | 'scheduledAt'>): string {
+export function suggestedName({ type, schedule }: Pick<GameForm, 'type' | 'schedule'>): string {
   if (type === 'diwali') return 'Diwali night';
-  return `${new Date(scheduledAt || Date.now()).toLocaleDateString('en', { weekday: 'long' })} game`;
+  const date = new Date(schedule.scheduledAt || Date.now());
+  return `${date.toLocaleDateString('en', { weekday: 'long', timeZone: schedule.timeZone })} game`;
 }
 
-export function nextEvening(): number {
-  const evening = new Date();
-  if (evening.getHours() >= 20) evening.setDate(evening.getDate() + 1);
-  return evening.setHours(20, 0, 0, 0);
+export function scheduleDraft(
+  changes: GameForm['schedule'],
+  last: GameSetup | undefined,
+): ScheduleDraft {
+  const now = { scheduledAt: null, timeZone: deviceTimeZone(), repeat: null };
+  return { ...draftOf({ ...PLAIN_SETUP, ...last, ...now }), ...changes };
 }
 
 /** Whatever the form does not ask for is as it was in the last such game. */
 export function toSetup(form: GameForm, last: GameSetup | undefined): GameSetup | Refusal {
   const buyIn = readBuyIn(form);
   if (isRefusal(buyIn)) return buyIn;
-  const { tableId, type, currency, scheduledAt } = form;
+  const { tableId, type, currency } = form;
   return {
     ...PLAIN_SETUP,
     ...last,
@@ -91,7 +93,6 @@ export function toSetup(form: GameForm, last: GameSetup | undefined): GameSetup 
       type === 'tournament'
         ? (form.tournament ?? last?.tournament ?? form.firstTournament)
         : undefined,
-    scheduledAt,
-    timeZone: deviceTimeZone(),
+    ...readDraft(scheduleDraft(form.schedule, last), tableId),
   };
 }

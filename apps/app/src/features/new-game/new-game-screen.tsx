@@ -38,14 +38,14 @@ export function NewGameScreen(): ReactElement {
     defaultValues: {
       ...first,
       name: '',
-      scheduledAt: null,
+      schedule: {},
       ...usualStakes(usual, first, user.currency),
     },
   });
   const { dirtyFields, isSubmitting, isSubmitted } = formState;
-  const [tableId, type, currency, scheduledAt] = useWatch({
+  const [tableId, type, currency, schedule] = useWatch({
     control,
-    name: ['tableId', 'type', 'currency', 'scheduledAt'],
+    name: ['tableId', 'type', 'currency', 'schedule'],
   });
 
   /** Stakes that the host has not touched follow the table and the type. */
@@ -104,7 +104,7 @@ export function NewGameScreen(): ReactElement {
             />
           </Labelled>
         )}
-        <WhenField control={control} />
+        <WhenField control={control} last={usual(tableId, type)} />
         {showsMore ? (
           <>
             <CurrencyField value={currency} onChange={chooseCurrency} />
@@ -113,7 +113,7 @@ export function NewGameScreen(): ReactElement {
               name="name"
               check={(name) => (name.trim() === '' ? null : nameFault(name))}
               label="Name"
-              placeholder={suggestedName({ type, scheduledAt })}
+              placeholder={suggestedName({ type, schedule })}
             />
           </>
         ) : (
