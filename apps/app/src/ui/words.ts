@@ -2,8 +2,16 @@ import { locale } from '@/platform/locale';
 
 const numbers = new Intl.NumberFormat(locale);
 
+export function figure(number: number): string {
+  return numbers.format(number);
+}
+
+export function signedFigure(number: number): string {
+  return `${number > 0 ? '+' : number < 0 ? '−' : ''}${figure(Math.abs(number))}`;
+}
+
 export function count(number: number, one: string, many = `${one}s`): string {
-  return `${numbers.format(number)} ${number === 1 ? one : many}`;
+  return `${figure(number)} ${number === 1 ? one : many}`;
 }
 
 /** Joins the parts of a detail line, leaving out the empty ones. */

@@ -1,7 +1,8 @@
+import { PRACTICE_TABLE_ID } from '@homepoker/core';
 import { chipsBehind, MOST_PLAYERS, type Stakes } from '@homepoker/holdem';
 import type { PublicLobby } from '@homepoker/protocol';
 import type { Sql } from '../db/database.ts';
-import { BOTS, PRACTICE_TABLE_ID } from './public-venue.ts';
+import { BOTS } from './public-venue.ts';
 import { loadTable } from './table-rows.ts';
 import { readSeatTableId, readWallet, topUpState } from './wallets.ts';
 

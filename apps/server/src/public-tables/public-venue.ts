@@ -1,4 +1,4 @@
-import { BIG_BLINDS_PER_BUY_IN } from '@homepoker/core';
+import { BIG_BLINDS_PER_BUY_IN, PRACTICE_TABLE_ID } from '@homepoker/core';
 import { addChips, isInHand, setSittingOut, standUp, tableSeat } from '@homepoker/holdem';
 import type { Sql, Writer } from '../db/database.ts';
 import { certain, type Dealing } from '../dealer/dealing.ts';
@@ -7,7 +7,6 @@ import { recordResults } from './results.ts';
 import { loadTable, type SavedTable, saveTable } from './table-rows.ts';
 import { addToWallet } from './wallets.ts';
 
-export const PRACTICE_TABLE_ID = '1';
 export const BOTS: readonly string[] = ['Bot Ada', 'Bot Max', 'Bot Zoe'];
 
 const LONGEST_ABSENCE_MS = 5 * 60_000;

@@ -10,3 +10,5 @@ export const BIG_BLINDS_PER_BUY_IN = 100;
 export function isPublicTableId(id: string): boolean {
   return /^\d{1,7}$/.test(id);
 }
+
+export const PRACTICE_TABLE_ID = '1';

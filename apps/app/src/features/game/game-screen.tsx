@@ -3,6 +3,7 @@ import {
   type GameStatus,
   gameStatusMachine,
   type GameType,
+  isPublicTableId,
   statusSnapshot,
 } from '@homepoker/core';
 import type { LocalGame } from '@homepoker/sync';
@@ -16,6 +17,7 @@ import { useSession, useSync } from '@/data/session';
 import { DiwaliScreen } from '@/features/diwali/diwali-screen';
 import { CashScreen } from '@/features/live/cash-screen';
 import { LobbyScreen } from '@/features/lobby/lobby-screen';
+import { PublicTableScreen } from '@/features/public/public-table-screen';
 import { SettleScreen } from '@/features/settle/settle-screen';
 import { AppScreen } from '@/features/shell/app-screen';
 import { SummaryScreen } from '@/features/summary/summary-screen';
@@ -38,9 +40,18 @@ const SCREENS: Record<GameStatus, ComponentType> = {
   cancelled: CancelledScreen,
 };
 
-/** A game has one address all night, and shows the screen for its status. */
+/** Public tables share this route, which keeps the dealt table's script out of the first load. */
 export function GameScreen(): ReactElement {
   const { gameId } = useLocalSearchParams<{ gameId: string }>();
+  return isPublicTableId(gameId) ? (
+    <PublicTableScreen key={gameId} tableId={gameId} />
+  ) : (
+    <PrivateGame gameId={gameId} />
+  );
+}
+
+/** A game has one address all night, and shows the screen for its status. */
+function PrivateGame({ gameId }: { readonly gameId: string }): ReactElement {
   const { client } = useSession();
   const isWellFormed = /^[\w-]{8,40}$/.test(gameId);
   useEffect(

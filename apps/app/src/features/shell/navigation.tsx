@@ -3,6 +3,7 @@ import ChartLine from 'lucide-react-native/icons/chart-line';
 import History from 'lucide-react-native/icons/history';
 import House from 'lucide-react-native/icons/house';
 import Settings from 'lucide-react-native/icons/settings';
+import Spade from 'lucide-react-native/icons/spade';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { Icon } from '@/ui/icon';
@@ -16,6 +17,7 @@ export const TABS = [
   { route: 'index', path: '/', label: 'Home', icon: House },
   { route: 'history', path: '/history', label: 'History', icon: History },
   { route: 'stats', path: '/stats', label: 'Stats', icon: ChartLine },
+  { route: 'public', path: '/public', label: 'Public', icon: Spade },
   { route: 'settings', path: '/settings', label: 'Settings', icon: Settings },
 ] as const;
 

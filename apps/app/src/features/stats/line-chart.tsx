@@ -5,10 +5,10 @@ import { StyleSheet, View } from 'react-native';
 import Svg, { Circle, Line, Path } from 'react-native-svg';
 import { textScale } from '@/platform/type-scale';
 import { Column, Row } from '@/ui/layout';
+import { Scrubber } from '@/ui/scrubber';
 import { Text } from '@/ui/text';
 import { hasLargeText, type Tone, useIsWide, useTheme } from '@/ui/theme';
 import { Phrases } from './phrases';
-import { Scrubber } from './scrubber';
 
 export interface Series {
   /** Running totals, one for each point. The line starts from 0 before the first. */
@@ -89,6 +89,7 @@ export function LineChart(props: LineChartProps): ReactElement {
             onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
           >
             <Scrubber
+              followsHover
               label={label}
               count={count}
               index={index}

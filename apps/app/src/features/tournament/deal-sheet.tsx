@@ -10,12 +10,11 @@ import { Money } from '@/ui/money';
 import { Sheet } from '@/ui/sheet';
 import { Text } from '@/ui/text';
 import { useSave } from '@/ui/use-save';
-import { count } from '@/ui/words';
+import { count, figure } from '@/ui/words';
 import { DealComparison } from './deal-comparison';
 import { useDealDraft } from './deal-draft';
 import { FieldGrid } from './field-grid';
 import { numberIn, stackFault } from './typed-number';
-import { figure } from './words';
 
 export function DealSheet({ onClose }: { readonly onClose: () => void }): ReactElement {
   const { game, nameOf, money, attempt } = useCurrentGame();

@@ -7,8 +7,9 @@ import { Tile, Tiles } from '@/ui/tiles';
 import { Icon } from '@/ui/icon';
 import { Card } from '@/ui/layout';
 import { Text } from '@/ui/text';
+import { figure } from '@/ui/words';
 import { ClockCard } from './clock-card';
-import { averageStack, describeWinner, figure } from './words';
+import { averageStack, describeWinner } from './words';
 
 /** The clock, or the winner once there is one, and the figures that everyone asks for. */
 export function Overview(): ReactElement {

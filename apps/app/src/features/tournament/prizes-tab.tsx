@@ -7,10 +7,10 @@ import { List } from '@/ui/layout';
 import { ListRow } from '@/ui/list-row';
 import { Money } from '@/ui/money';
 import { Text } from '@/ui/text';
-import { count, dotted } from '@/ui/words';
+import { count, dotted, figure } from '@/ui/words';
 import { DealSheet } from './deal-sheet';
 import { ordinal } from './place-name';
-import { figure, holdersOf } from './words';
+import { holdersOf } from './words';
 
 export function PrizesTab(): ReactElement {
   const { game, isHost, nameOf, money } = useCurrentGame();

@@ -10,14 +10,8 @@ import {
   tournamentOf,
 } from '@homepoker/core';
 import type { CurrentGame } from '@/features/game/current-game';
-import { locale } from '@/platform/locale';
 import { formatDuration, formatStopwatch } from '@/ui/time';
-
-const numbers = new Intl.NumberFormat(locale);
-
-export function figure(number: number): string {
-  return numbers.format(number);
-}
+import { figure } from '@/ui/words';
 
 export function chairName({ table, chair }: Chair): string {
   return `Table ${table}, seat ${chair}`;

@@ -11,12 +11,11 @@ import {
   averageStack,
   blindsText,
   countdown,
-  figure,
   outlookOf,
 } from '@/features/tournament/words';
 import { Column, Row } from '@/ui/layout';
 import { useTheme } from '@/ui/theme';
-import { count, dotted } from '@/ui/words';
+import { count, dotted, figure } from '@/ui/words';
 import { TvFigure, TvPanel, TvText, useTvScale } from './tv-parts';
 
 const CLOCK_WIDTH = 900;

@@ -1,6 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { type GestureResponderEvent, StyleSheet, View } from 'react-native';
-import { space } from '@/ui/theme';
+import { space } from './theme';
 
 interface ScrubberProps {
   readonly label: string;
@@ -10,6 +10,8 @@ interface ScrubberProps {
   readonly spoken: string;
   /** The point nearest to a distance from the left edge. */
   readonly indexAt: (x: number) => number;
+  /** The mouse picks a point without a press. */
+  readonly followsHover?: boolean;
   readonly onChange: (index: number) => void;
   readonly children: ReactNode;
 }
@@ -28,9 +30,9 @@ const STEPS: Record<string, number> = {
   End: Infinity,
 };
 
-/** Picks a point of a chart by finger, mouse, keyboard or screen reader. */
+/** Picks one of a row of points by finger, mouse, keyboard or screen reader. */
 export function Scrubber(props: ScrubberProps): ReactElement {
-  const { label, count, index, spoken, indexAt, onChange, children } = props;
+  const { label, count, index, spoken, indexAt, followsHover, onChange, children } = props;
   const choose = (wanted: number): void => onChange(Math.max(0, Math.min(count - 1, wanted)));
   const follow = ({ nativeEvent }: GestureResponderEvent): void =>
     choose(indexAt(nativeEvent.locationX));
@@ -57,7 +59,7 @@ export function Scrubber(props: ScrubberProps): ReactElement {
       onStartShouldSetResponder={() => true}
       onResponderGrant={follow}
       onResponderMove={follow}
-      onPointerMove={({ nativeEvent }) => choose(indexAt(nativeEvent.offsetX))}
+      onPointerMove={({ nativeEvent }) => followsHover && choose(indexAt(nativeEvent.offsetX))}
       {...({ onKeyDown } as object)}
       style={styles.area}
     >

@@ -1,0 +1,1 @@
+export { PublicLobbyScreen as default } from '@/features/public/lobby-screen';

@@ -1,0 +1,118 @@
+import { type Hand, itemAt, type Move, optionsOf } from '@homepoker/holdem';
+import { type ReactElement, type ReactNode, useEffect, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { textScale } from '@/platform/type-scale';
+import { Button } from '@/ui/button';
+import { ConfirmSheet } from '@/ui/confirm-sheet';
+import { Row } from '@/ui/layout';
+import { noteUncovered } from '@/ui/steady';
+import { count, figure } from '@/ui/words';
+import { RaiseSizer, useSizerHeight } from './raise-sizer';
+
+interface ControlsProps {
+  /** Shown above the buttons, in the room that is kept for sizing a bet. */
+  readonly above?: ReactNode;
+  readonly children: ReactNode;
+}
+
+/** A table's footer, which is the same height whatever it holds. */
+export function Controls({ above, children }: ControlsProps): ReactElement {
+  return (
+    <>
+      <View style={[styles.above, { minHeight: useSizerHeight() }]}>{above}</View>
+      <Row wrap style={styles.buttons}>
+        {children}
+      </Row>
+    </>
+  );
+}
+
+interface ThreeButtonsProps {
+  readonly call?: string;
+  readonly raise?: string;
+  readonly onFold?: () => void;
+  readonly onCall?: () => void;
+  readonly onRaise?: () => void;
+}
+
+/** They keep their places, and are greyed while it is someone else's turn. */
+export function ThreeButtons(props: ThreeButtonsProps): ReactElement {
+  const { call = 'Check', raise = 'Raise', onFold, onCall, onRaise } = props;
+  const button = (
+    label: string,
+    share: number,
+    onPress?: () => void,
+    isGold?: boolean,
+  ): ReactElement => (
+    <Row style={{ flexGrow: share, flexShrink: 1, flexBasis: share * 22 * textScale() }}>
+      <Button
+        grow
+        kind={isGold && onPress ? 'gold' : 'plain'}
+        label={label}
+        disabled={!onPress}
+        onPress={() => onPress?.()}
+      />
+    </Row>
+  );
+  return (
+    <>
+      {button('Fold', 3, onFold)}
+      {button(call, 4, onCall, !onRaise)}
+      {button(raise, 6, onRaise, true)}
+    </>
+  );
+}
+
+interface BetControlsProps {
+  readonly hand: Hand;
+  /** Named when the host acts for someone else. */
+  readonly playerName?: string;
+  readonly onMove: (move: Move) => unknown;
+}
+
+/** The decision of the player to act. Give it a new key for each turn. */
+export function BetControls({ hand, playerName, onMove }: BetControlsProps): ReactElement | null {
+  const options = optionsOf(hand);
+  const [to, setTo] = useState(options?.raise?.min ?? 0);
+  const [allIn, setAllIn] = useState<Move | null>(null);
+  useEffect(noteUncovered, []);
+  if (!options) return null;
+
+  const { player, call, raise } = options;
+  const { stack } = itemAt(hand.players, player);
+  const isAllIn = to === raise?.max;
+  const verb = isAllIn ? 'All in' : hand.price === 0 ? 'Bet' : 'Raise to';
+  return (
+    <Controls
+      above={raise && <RaiseSizer {...{ hand, call, to }} range={raise} onChange={setTo} />}
+    >
+      <ThreeButtons
+        call={call === 0 ? 'Check' : `Call ${figure(call)}`}
+        raise={raise ? `${verb} ${figure(to)}` : undefined}
+        onFold={() => onMove({ kind: 'fold' })}
+        onCall={() => (call === stack ? setAllIn : onMove)({ kind: 'call' })}
+        onRaise={raise ? () => (isAllIn ? setAllIn : onMove)({ kind: 'raise', to }) : undefined}
+      />
+      {allIn && (
+        <ConfirmSheet
+          title={playerName ? `Is ${playerName} all in?` : 'Go all in?'}
+          message={`This puts in ${playerName ? 'their' : 'your'} last ${count(stack, 'chip')}.`}
+          confirm={{
+            kind: 'gold',
+            label: 'All in',
+            onPress() {
+              setAllIn(null);
+              onMove(allIn);
+            },
+          }}
+          onClose={() => setAllIn(null)}
+        />
+      )}
+    </Controls>
+  );
+}
+
+const styles = StyleSheet.create({
+  above: { justifyContent: 'center' },
+  buttons: { alignItems: 'stretch' },
+});

@@ -1,0 +1,87 @@
+import { seatToAct, tableSeat } from '@homepoker/holdem';
+import type { ReactElement, ReactNode } from 'react';
+import { Button } from '@/ui/button';
+import { Checkbox } from '@/ui/choices';
+import { Column, Row } from '@/ui/layout';
+import { Notice } from '@/ui/notice';
+import { Text } from '@/ui/text';
+import { BetControls, Controls, ThreeButtons } from './bet-controls';
+import { type ShownTable, youOr } from './seats';
+import { Results, TableMessage } from './table-message';
+import type { Dealer } from './use-dealer';
+import { useMyTurn } from './use-turn';
+import { potResults } from './words';
+
+/** What a public table or a game has to say or offer, when the viewer has no hand to play. */
+export interface Interlude {
+  readonly title?: string;
+  readonly detail?: string;
+  readonly buttons?: ReactNode;
+}
+
+interface DealtFooterProps {
+  readonly dealer: Dealer;
+  readonly shown: ShownTable;
+  readonly interlude: Interlude;
+}
+
+function messageFor(shown: ShownTable, { title, detail }: Interlude): ReactElement {
+  const { table, cards } = shown;
+  const toAct = seatToAct(table);
+  if (title) return <TableMessage title={title} detail={detail} />;
+  if (table.hand?.awards) return <Results results={potResults(table.hand, cards, youOr(shown))} />;
+  if (toAct) return <TableMessage tone="muted" title={`Waiting for ${shown.nameOf(toAct)}`} />;
+  return <TableMessage tone="muted" title={table.hand ? 'All in' : 'Shuffling'} />;
+}
+
+export function DealtFooter({ dealer, shown, interlude }: DealtFooterProps): ReactElement {
+  const { turnKey, checksOrFolds, setChecksOrFolds } = useMyTurn(dealer);
+  const { table, mySeatId } = shown;
+  if (dealer.isCutOff) {
+    const notice = <Notice tone="pending" title="Dealt play needs a connection" />;
+    return (
+      <Controls above={notice}>
+        <ThreeButtons />
+      </Controls>
+    );
+  }
+  if (turnKey && table.hand && !dealer.isBusy) {
+    return <BetControls key={turnKey} hand={table.hand.betting} onMove={dealer.move} />;
+  }
+  if (tableSeat(table, mySeatId ?? '')?.sittingOut && !interlude.buttons) {
+    return (
+      <Controls above={<TableMessage title="You are sitting out" />}>
+        <Button
+          grow
+          kind="gold"
+          label="I’m back"
+          busy={dealer.isBusy}
+          onPress={() => dealer.sitOut(false)}
+        />
+      </Controls>
+    );
+  }
+  const toAct = seatToAct(table);
+  if (checksOrFolds === null || interlude.buttons) {
+    return (
+      <Controls above={messageFor(shown, interlude)}>
+        {interlude.buttons || <ThreeButtons />}
+      </Controls>
+    );
+  }
+  const inAdvance = (
+    <Row wrap spread gap="m">
+      <Checkbox label="Check/fold" checked={checksOrFolds} onChange={setChecksOrFolds} />
+      <Column grow align="trailing">
+        <Text variant="caption" tone="muted" numberOfLines={1}>
+          {toAct && toAct !== mySeatId ? `${shown.nameOf(toAct)} to act` : ''}
+        </Text>
+      </Column>
+    </Row>
+  );
+  return (
+    <Controls above={inAdvance}>
+      <ThreeButtons />
+    </Controls>
+  );
+}
