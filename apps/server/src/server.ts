@@ -64,7 +64,7 @@ export async function buildServer(
   const services: Services = {
     settings,
     database,
-    games: new GameStore(gameFollowers(now)),
+    games: new GameStore(gameFollowers(now), logError),
     now,
     logError,
     linkOrigin: options.linkOrigin ?? (() => settings.publicOrigin),

@@ -55,6 +55,7 @@ test('one game that keeps failing holds up no other, and loses nothing', async (
   expect((await asha.game(sound.id)).entries).toHaveLength(2);
   expect([client.unsent.length, client.notSaved, client.connection]).toEqual([stuck, [], 'online']);
   expect(client.serverFault).toMatch(/could not finish/);
+  expect((await asha.home()).games.map(({ id }) => id)).toEqual([sound.id]);
   expect(logged.join()).toMatch(/request failed/);
 
   await setFirstEntry({ amount: broken.buyIn });

@@ -1,6 +1,7 @@
 import type { Game } from '@homepoker/core';
 import { LRUCache } from 'lru-cache';
 import { isSnapshot, type Sql, type Writer } from '../db/database.ts';
+import { describeStorageFault } from '../db/faults.ts';
 import type { Schema } from '../db/schema.ts';
 import { readMemberIds } from '../tables/queries.ts';
 import { loadGame, loadSeats } from './load.ts';
@@ -41,8 +42,10 @@ export class GameStore {
     sizeCalculation: ({ game }) => 1 + game.seats.length + game.entries.length,
   });
   readonly #followers: readonly GameFollower[];
+  readonly #onError: (error: unknown) => void;
 
-  constructor(followers: readonly GameFollower[]) {
+  constructor(followers: readonly GameFollower[], onError: (error: unknown) => void) {
+    this.#onError = onError;
     this.#followers = followers;
   }
 
@@ -63,6 +66,24 @@ export class GameStore {
     // Inside a write, the rows may yet be rolled back or changed under us.
     if (isSnapshot(sql)) this.#remember(stored);
     return stored;
+  }
+
+  /** Games for a list. One that fails is logged and left out, so that it hides no other. */
+  async list<Line>(
+    sql: Sql,
+    rows: readonly Schema['games'][],
+    toLine: (stored: StoredGame) => Line,
+  ): Promise<Line[]> {
+    const lines: Line[] = [];
+    for (const row of rows) {
+      try {
+        lines.push(toLine(await this.complete(sql, row)));
+      } catch (cause) {
+        if (describeStorageFault(cause)) throw cause;
+        this.#onError(new Error(`Game ${row.id} cannot be read`, { cause }));
+      }
+    }
+    return lines;
   }
 
   /** Holds the game until the transaction ends. */

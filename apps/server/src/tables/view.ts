@@ -8,7 +8,7 @@ import { readMembers, readRoster } from './queries.ts';
 async function readLastGames(games: GameStore, sql: Sql, tableId: string): Promise<LastGame[]> {
   const lastGames: LastGame[] = [];
   for (const type of GAME_TYPES) {
-    const row = await sql
+    const latest = await sql
       .selectFrom('games')
       .selectAll()
       .where('tableId', '=', tableId)
@@ -16,8 +16,8 @@ async function readLastGames(games: GameStore, sql: Sql, tableId: string): Promi
       .where('startedAt', 'is not', null)
       .orderBy('startedAt', 'desc')
       .limit(1)
-      .executeTakeFirst();
-    if (row) lastGames.push(lastGameOf((await games.complete(sql, row)).game));
+      .execute();
+    lastGames.push(...(await games.list(sql, latest, ({ game }) => lastGameOf(game))));
   }
   return lastGames.sort((a, b) => b.playedAt - a.playedAt);
 }

@@ -60,9 +60,7 @@ export function ConnectionBadge(): ReactElement | null {
 export function ServerFaultNotice(): ReactElement | null {
   const fault = useSync(({ serverFault }) => serverFault);
   if (fault === null) return null;
-  return (
-    <Notice tone="pending" title="Kept on this device until the server takes it" detail={fault} />
-  );
+  return <Notice tone="pending" title="Kept on this device for now" detail={fault} />;
 }
 
 export function SignedOutNotice(): ReactElement | null {
