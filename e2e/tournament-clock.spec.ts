@@ -105,7 +105,9 @@ test('acceptance 7: a 30-second pause leaves 10 seconds, and then the blinds go 
     await member.tap('Back');
     await host.tap('Next level');
     await expect(member.text('Blinds up: 150 / 300')).toBeVisible();
+    await host.page.getByRole('status').getByRole('button', { name: 'Undo' }).click();
+    await expect(host.id('time left')).toHaveText('16:00');
     await host.tap('Previous level');
-    await expect(host.id('blinds')).toHaveText('100 / 200');
+    await expect(host.id('blinds')).toHaveText('50 / 100');
   });
 });

@@ -1,4 +1,4 @@
-import { clockAt } from '@homepoker/core';
+import { clockAt, standingsOf } from '@homepoker/core';
 import { bustOut, tournamentSetup, units } from '@homepoker/core/testing';
 import { expect, test } from 'vitest';
 import { newGuest } from '../testing/person.ts';
@@ -102,4 +102,30 @@ test('a pause made offline lands where the host saw it, and a re-entry counts fr
     level: 1,
     pausedRemainingSec: 300,
   });
+});
+
+test('a watch link shows the same standings and tables, and no real id', async () => {
+  const { asha, ben, carla, dev, id } = await startTournament({ bounty: units(5) });
+  const out = [carla, dev].map((player, index) => ({
+    seatId: player.id,
+    winnerIds: [ben.id],
+    stack: 900 - index,
+  }));
+  const real = await asha.do(
+    id,
+    { type: 'drawSeats', chairsPerTable: 2 },
+    { type: 'bustOut', out },
+  );
+  const { code } = await asha.ok(`POST /api/games/${id}/watch`);
+  const [{ update }] = await (await asha.connect({ type: 'spectate', code })).take();
+  const outline = (game) =>
+    [...standingsOf(game).players.values()].map(({ seatId, place, bountiesWon }) => ({
+      place,
+      bountiesWon,
+      table: game.play.draw.chairs.find((chair) => chair.seatId === seatId).table,
+    }));
+  expect(outline(update.game)).toEqual(outline(real));
+  expect(JSON.stringify(update)).not.toMatch(
+    new RegExp([id, asha.id, ben.id, carla.id, dev.id].join('|')),
+  );
 });

@@ -7,7 +7,7 @@ import { seatArrivals } from './chairs.ts';
 import { positionOf } from './clock.ts';
 import { withClockEvent } from './directing.ts';
 import { dealFault } from './playing.ts';
-import { bountyFault, paidPlacesFault } from './setup-faults.ts';
+import { paidPlacesFault } from './setup-faults.ts';
 import { standingsOf } from './standings.ts';
 import { clockAt, entryClosedFault } from './timing.ts';
 import { playOf, tournamentOf, withPlay } from './tournament.ts';
@@ -59,9 +59,7 @@ function followStatus(before: Game, after: Game, { at }: Tap): Game | Refusal {
 
 /** Holds any action on a tournament to its rules, and keeps the clock and chairs in step. */
 export function tournamentAftermath(before: Game, after: Game, tap: Tap): Game | Refusal {
-  if (after.startedAt === null) {
-    return bountyFault(tournamentOf(after).bounty, after, tap.locale) ?? after;
-  }
+  if (after.startedAt === null) return after;
   const fault = logFault(before, after, tap);
   if (fault) return fault;
   const { draw } = playOf(after);

@@ -10,6 +10,7 @@ import {
   UNSTARTED_CLOCK,
   withMinutesAdded,
 } from './clock.ts';
+import { stageBefore } from './schedule.ts';
 
 const MINUTE = 60_000;
 const level = (big, minutes = 15, breakMinutes = 0) => ({
@@ -59,6 +60,16 @@ test('a break follows its level, and the last level repeats', () => {
   expect(shown(RUNNING, 45 * MINUTE)).toBe('break after 3, 600 s');
   expect(shown(RUNNING, 55 * MINUTE)).toBe('level 4, 900 s');
   expect(shown(RUNNING, (55 + 15 * 1000 + 1) * MINUTE)).toBe('level 4, 840 s');
+});
+
+test('going back passes through a break, and stops at the first level', () => {
+  const back = (level, onBreak = false) => stageBefore(LEVELS, { level, onBreak });
+  expect([back(4), back(3, true), back(3), back(1)]).toMatchObject([
+    { level: 3, onBreak: true },
+    { level: 3, onBreak: false },
+    { level: 2, onBreak: false },
+    { level: 1, onBreak: false },
+  ]);
 });
 
 test('a minute more stays in the stage even at its start, and a minute less can only end it', () => {

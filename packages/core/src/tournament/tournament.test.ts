@@ -57,6 +57,13 @@ describe('bounties', () => {
     expect(nets(night)).toEqual([-20, -20, -20, -20]);
   });
 
+  test('in the lobby, the buy-in cannot drop to the bounty', () => {
+    const night = new Night(tournamentSetup({ bounty: units(5) }));
+    const buyIn = (figure) => ({ type: 'editGame', changes: { buyIn: units(figure) } });
+    expect(night.try(buyIn(5)).message).toMatch(/must be less: this is all of it/);
+    expect(night.try(buyIn(6))).toBeNull();
+  });
+
   test('a re-entry funds a bounty, and rebuys and add-ons go whole to the pool', () => {
     const [rebuy, addOn] = [
       { price: units(20), chips: 10_000 },

@@ -21,6 +21,7 @@ export function BuyInField({ control, last, onEnter }: BuyInFieldProps): ReactEl
     if (type === 'diwali') {
       return figure ? `One tap puts in ${figure}.` : 'Optional. It sets the quick buttons.';
     }
+    if (type === 'tournament') return `Each entry costs ${figure ?? 'this'}, any bounty included.`;
     if (isRefusal(amount)) return 'What each player starts with.';
     const chips = chipsFor(amount, last);
     return `Everyone starts with ${figure}${chips === null ? '' : `, as ${count(chips, 'chip')}`}.`;

@@ -4,7 +4,7 @@ import { playChime, useSoundNeedsTap } from '@/platform/sound';
 import { dotted } from '@/ui/words';
 import { blindsAlert } from './blinds-banner';
 import { useClockReading } from './use-clock-reading';
-import { blindsAndAnte, outlookOf } from './words';
+import { anteText, blindsText, outlookOf } from './words';
 
 interface Heard {
   /** Rises through the levels and their breaks. */
@@ -15,7 +15,7 @@ interface Heard {
 // Kept outside React, so that two alarms for one game ring once.
 const heard = new Map<string, Heard>();
 
-function dropBanner(gameId: string): void {
+export function dropBanner(gameId: string): void {
   if (blindsAlert.getState()?.gameId === gameId) blindsAlert.setState(null, true);
 }
 
@@ -25,8 +25,12 @@ export function BlindsAlarm({ game }: { readonly game: Game }): null {
   const { stage, blinds, isLastMinute } = outlookOf(game, reading);
   const step = reading.level * 2 + Number(reading.onBreak);
   const { id: gameId, name } = game;
-  const title = reading.onBreak ? 'Time for a break' : `Blinds up: ${blindsAndAnte(blinds)}`;
-  const detail = dotted(reading.onBreak ? `Back at ${blindsAndAnte(blinds)}` : stage, name);
+  const title = reading.onBreak ? 'Time for a break' : `Blinds up: ${blindsText(blinds)}`;
+  const detail = dotted(
+    reading.onBreak ? `Back at ${blindsText(blinds)}` : stage,
+    anteText(blinds),
+    name,
+  );
   // The speaker must be open by the time of the next tap.
   useSoundNeedsTap();
 

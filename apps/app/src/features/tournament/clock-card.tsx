@@ -1,67 +1,50 @@
-import {
-  clockAt,
-  type ClockPosition,
-  type ClockReading,
-  playOf,
-  positionOf,
-  stageAfter,
-  stageBefore,
-  startOf,
-  tournamentOf,
-  withMinutesAdded,
-} from '@homepoker/core';
-import Pause from 'lucide-react-native/icons/pause';
-import Play from 'lucide-react-native/icons/play';
-import SkipBack from 'lucide-react-native/icons/skip-back';
-import SkipForward from 'lucide-react-native/icons/skip-forward';
+import { clockAt, withMinutesAdded } from '@homepoker/core';
 import VolumeX from 'lucide-react-native/icons/volume-x';
 import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 import { useClock } from '@/data/clock';
 import { useCurrentGame } from '@/features/game/current-game';
 import { useSoundNeedsTap } from '@/platform/sound';
 import { Button } from '@/ui/button';
-import { type Glyph, Icon } from '@/ui/icon';
+import { Icon } from '@/ui/icon';
 import { Card, Column, Row } from '@/ui/layout';
-import { noteUncovered, Steady } from '@/ui/steady';
 import { Text } from '@/ui/text';
-import { radius, size, space, themedStyles } from '@/ui/theme';
+import { hasLargeText, radius, size, space } from '@/ui/theme';
 import { Touchable } from '@/ui/touchable';
 import { dotted } from '@/ui/words';
+import { ClockControls } from './clock-controls';
 import { ProgressBar } from './progress-bar';
 import { useClockReading } from './use-clock-reading';
 import { anteText, blindsText, countdown, outlookOf } from './words';
 
-/** Moves the clock from where it stands at the moment of the tap. */
-function useMoveClock(): (to: (reading: ClockReading) => ClockPosition | null) => void {
-  const { game, act } = useCurrentGame();
+function Nudge({ minutes }: { readonly minutes: 1 | -1 }): ReactElement | null {
+  const { game, isHost, act } = useCurrentGame();
   const clock = useClock();
-  return (to) => {
-    const position = to(clockAt(game, clock.now()));
-    if (position) void act({ type: 'moveClock', position });
-  };
+  if (!isHost) return null;
+  const signed = minutes > 0 ? '+1' : '−1';
+  return (
+    <Button
+      kind="quiet"
+      label={hasLargeText() ? signed : `${signed} min`}
+      spoken={`${signed} minute`}
+      onPress={() =>
+        act({ type: 'moveClock', position: withMinutesAdded(clockAt(game, clock.now()), minutes) })
+      }
+    />
+  );
 }
 
 function ClockFace(): ReactElement {
-  const styles = useStyles();
-  const { game, isHost } = useCurrentGame();
-  const move = useMoveClock();
+  const { game } = useCurrentGame();
   const reading = useClockReading(game);
   const outlook = outlookOf(game, reading);
   const { stage, blinds, next, untilBreak, isPaused, isLastMinute } = outlook;
   const time = countdown(reading.remainingMs);
   const state = isPaused ? 'Paused' : isLastMinute && 'Last minute';
-  const nudge = (label: string, spoken: string, minutes: number): ReactElement | false =>
-    isHost && (
-      <Button
-        kind="quiet"
-        {...{ label, spoken }}
-        onPress={() => move((now) => withMinutesAdded(now, minutes))}
-      />
-    );
   return (
     <Column align="centred" gap="xs">
       <Row gap="none" style={styles.head}>
-        {nudge('−1', '−1 minute', -1)}
+        <Nudge minutes={-1} />
         <Text
           testID="level"
           variant="label"
@@ -71,7 +54,7 @@ function ClockFace(): ReactElement {
         >
           {dotted(stage, state)}
         </Text>
-        {nudge('+1', '+1 minute', 1)}
+        <Nudge minutes={1} />
       </Row>
       <Text
         testID="time left"
@@ -87,12 +70,7 @@ function ClockFace(): ReactElement {
       <ProgressBar outlook={outlook} height={6} />
       <Text testID="blinds" figures centred variant="title" tone="accent" style={styles.blinds}>
         {blindsText(blinds)}
-        {blinds.ante > 0 && (
-          <Text
-            variant="strong"
-            tone="accent"
-          >{`  ${anteText(blinds)?.replace(' ', '\u00A0')}`}</Text>
-        )}
+        {blinds.ante > 0 && <Text variant="strong" tone="accent">{`  ${anteText(blinds)}`}</Text>}
       </Text>
       <Text variant="caption" tone="muted" centred>
         {dotted(next, untilBreak && `break in ${untilBreak}`)}
@@ -101,61 +79,7 @@ function ClockFace(): ReactElement {
   );
 }
 
-function Skip({
-  label,
-  icon,
-  onPress,
-}: {
-  readonly label: string;
-  readonly icon: Glyph;
-  readonly onPress: () => void;
-}): ReactElement {
-  return (
-    <Touchable aria-label={label} onPress={onPress} style={useStyles().skip}>
-      <Icon glyph={icon} />
-    </Touchable>
-  );
-}
-
-function ClockControls(): ReactElement {
-  const { game, act } = useCurrentGame();
-  const clock = useClock();
-  const move = useMoveClock();
-  const { levels } = tournamentOf(game);
-  const isPaused = playOf(game).clock.runningSince === null;
-  const toggle = (): Promise<boolean> => {
-    noteUncovered();
-    const position = positionOf(clockAt(game, clock.now()));
-    return act(isPaused ? { type: 'resumeClock' } : { type: 'pauseClock', position });
-  };
-  const forward = (now: ClockReading): ClockPosition | null => {
-    const next = stageAfter(levels, now);
-    return next && startOf(next);
-  };
-  return (
-    <Row>
-      <Skip
-        label="Previous level"
-        icon={SkipBack}
-        onPress={() => move((now) => startOf(stageBefore(levels, now)))}
-      />
-      <Column grow>
-        <Steady>
-          <Button
-            kind={isPaused ? 'gold' : 'plain'}
-            icon={isPaused ? Play : Pause}
-            label={isPaused ? 'Resume' : 'Pause'}
-            onPress={toggle}
-          />
-        </Steady>
-      </Column>
-      <Skip label="Next level" icon={SkipForward} onPress={() => move(forward)} />
-    </Row>
-  );
-}
-
 export function ClockCard(): ReactElement {
-  const styles = useStyles();
   const { isHost } = useCurrentGame();
   const needsTap = useSoundNeedsTap();
   return (
@@ -171,7 +95,7 @@ export function ClockCard(): ReactElement {
   );
 }
 
-const useStyles = themedStyles((theme) => ({
+const styles = StyleSheet.create({
   card: { paddingTop: 0 },
   head: {
     alignSelf: 'stretch',
@@ -185,13 +109,5 @@ const useStyles = themedStyles((theme) => ({
   time: { fontSize: 88, lineHeight: 96, letterSpacing: -2 },
   longTime: { fontSize: 64, lineHeight: 96 },
   blinds: { marginTop: space.xs },
-  skip: {
-    width: size.live,
-    minHeight: size.live,
-    alignItems: 'center',
-    justifyContent: 'center',
-    borderRadius: radius.control,
-    backgroundColor: theme.control,
-  },
   muted: { position: 'absolute', top: 0, right: 0, padding: 14, borderRadius: radius.card },
-}));
+});

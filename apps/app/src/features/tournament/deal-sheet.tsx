@@ -16,6 +16,13 @@ import { useDealDraft } from './deal-draft';
 import { FieldGrid } from './field-grid';
 import { numberIn, stackFault } from './typed-number';
 
+/** Three short fields to a row, else two, and one where a name would wrap. */
+function fieldWidth(names: readonly string[], largestFigure: number): number {
+  const longest = Math.max(...names.map((name) => name.length));
+  if (longest <= 10 && largestFigure < 1e6 && names.length % 3 === 0) return 96;
+  return longest <= 16 ? 140 : 240;
+}
+
 export function DealSheet({ onClose }: { readonly onClose: () => void }): ReactElement {
   const { game, nameOf, money, attempt } = useCurrentGame();
   const { stillIn, prizesLeft, chipsInPlay } = standingsOf(game);
@@ -57,8 +64,7 @@ export function DealSheet({ onClose }: { readonly onClose: () => void }): ReactE
     ? 'Each player needs an amount.'
     : `Enter every stack to split by ${way === 'ICM' ? way : 'chip count'}.`;
   const fault = shares ? dealFault(game, shares, locale)?.message : missing;
-  const narrowest =
-    stillIn.every((seatId) => nameOf(seatId).length <= 7) && chipsInPlay < 1e6 ? 96 : 200;
+  const narrowest = fieldWidth(stillIn.map(nameOf), Math.max(chipsInPlay, sum(prizesLeft)));
   return (
     <Sheet
       title="Make a deal"

@@ -29,7 +29,7 @@ export const PlayerRow = memo(function PlayerRow(props: PlayerRowProps): ReactEl
   const { seatId, name, isMe, isOut, detail, isPending, opens, main, offersRebuy, onTap } = props;
   const button = (tap: keyof typeof LABELS): ReactElement => (
     <Button
-      compact={false}
+      compact={offersRebuy}
       kind={tap === 'reenter' ? 'quiet' : 'plain'}
       label={LABELS[tap]}
       spoken={`${LABELS[tap]}: ${name}`}

@@ -33,7 +33,7 @@ function describeRun(
   const place = placeName(run);
   return (
     dotted(
-      bustOut ? 'Out' : chair && !place && chairName(chair),
+      bustOut && 'Out',
       place && (isFinal ? place : `${place} so far`),
       prize > 0 && `${money(prize)} prize`,
       knockouts > 0 && count(knockouts, 'knockout'),
@@ -41,6 +41,7 @@ function describeRun(
       entries > 1 && `${entries} entries`,
       rebuys > 0 && count(rebuys, 'rebuy'),
       hasAddOn && 'add-on',
+      chair && !place && chairName(chair),
     ) || 'Playing'
   );
 }
@@ -119,9 +120,7 @@ export function PlayersTab({ onStatement, onLateEntry }: PlayersTabProps): React
         </List>
       </Steady>
       <Text variant="caption" tone="muted" centred>
-        {shown.length === 0
-          ? 'Nobody here has that name.'
-          : (whyClosed ?? `${describeEntry(game)}.`)}
+        {shown.length === 0 ? 'Nobody matches.' : (whyClosed ?? `${describeEntry(game)}.`)}
       </Text>
       {isHost && !whyClosed && onLateEntry && (
         <Button icon={UserPlus} label="Late entry" onPress={onLateEntry} />

@@ -49,7 +49,7 @@ export function blindsText({ small, big }: Blinds): string {
 }
 
 export function anteText({ ante }: Blinds): string | null {
-  return ante > 0 ? `ante ${figure(ante)}` : null;
+  return ante > 0 ? `ante\u00A0${figure(ante)}` : null;
 }
 
 export function blindsAndAnte(blinds: Blinds): string {

@@ -1,4 +1,11 @@
-import { booksOf, formatSigned, gameDate, type PlayerBooks, standingsOf } from '@homepoker/core';
+import {
+  booksOf,
+  formatSigned,
+  gameDate,
+  minus,
+  type PlayerBooks,
+  standingsOf,
+} from '@homepoker/core';
 import type { ReactElement } from 'react';
 import { type CurrentGame, useCurrentGame } from '@/features/game/current-game';
 import { GameTimer } from '@/features/game/game-timer';
@@ -34,9 +41,10 @@ function finishers(current: CurrentGame): Board {
   const { game, nameOf, money } = current;
   const { players, pool } = standingsOf(game);
   const paidOut = new Map(booksOf(game).players.map(({ seat, moneyOut }) => [seat.id, moneyOut]));
+  const bounties = minus(booksOf(game).pot, pool);
   const placed = [...players.values()].sort((a, b) => (a.place ?? 0) - (b.place ?? 0));
   return {
-    label: `${money(pool)} in prizes`,
+    label: `${money(pool)} in prizes${bounties > 0 ? ` and ${money(bounties)} in bounties` : ''}`,
     headline: describeWinner(current),
     people: placed.map(({ seatId, place }) => {
       const won = paidOut.get(seatId);

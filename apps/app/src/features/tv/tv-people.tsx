@@ -11,7 +11,7 @@ export interface TvPerson {
   readonly tone: Tone;
 }
 
-const ROWS = 6;
+const ROWS = 7;
 const MOST_COLUMNS = 3;
 
 /** Names with a figure each, in columns. Those who do not fit are counted. */
@@ -34,7 +34,7 @@ export function TvPeople({ people }: { readonly people: readonly TvPerson[] }): 
   const size = columnCount === MOST_COLUMNS ? 44 : 54;
   const cell = {
     gap: scaled(24),
-    height: scaled(84),
+    height: scaled(76),
     paddingHorizontal: scaled(28),
     borderRadius: scaled(20),
     backgroundColor: card,

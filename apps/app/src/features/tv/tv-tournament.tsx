@@ -1,8 +1,10 @@
-import { isSameStage, standingsOf, tournamentOf } from '@homepoker/core';
-import type { ReactElement } from 'react';
+import { standingsOf, tournamentOf } from '@homepoker/core';
+import { type ReactElement, useEffect } from 'react';
 import { View } from 'react-native';
+import { useStore } from 'zustand';
 import { useCurrentGame } from '@/features/game/current-game';
-import { BlindsAlarm } from '@/features/tournament/blinds-alarm';
+import { BlindsAlarm, dropBanner } from '@/features/tournament/blinds-alarm';
+import { blindsAlert } from '@/features/tournament/blinds-banner';
 import { ordinal } from '@/features/tournament/place-name';
 import { ProgressBar } from '@/features/tournament/progress-bar';
 import { useClockReading } from '@/features/tournament/use-clock-reading';
@@ -20,8 +22,17 @@ import { TvFigure, TvPanel, TvText, useTvScale } from './tv-parts';
 
 const CLOCK_WIDTH = 900;
 const MOST_PRIZES = 9;
-// Nobody is at the TV to dismiss a banner.
 const BANNER_MS = 30_000;
+
+/** Nobody is at the TV to dismiss a banner, so it goes by itself. */
+function useFreshAlert(gameId: string): boolean {
+  const alert = useStore(blindsAlert);
+  useEffect(() => {
+    const timer = setTimeout(() => dropBanner(gameId), BANNER_MS);
+    return () => clearTimeout(timer);
+  }, [alert, gameId]);
+  return alert?.gameId === gameId;
+}
 
 function TvClock(): ReactElement {
   const { game } = useCurrentGame();
@@ -30,8 +41,7 @@ function TvClock(): ReactElement {
   const reading = useClockReading(game);
   const outlook = outlookOf(game, reading);
   const { stage, blinds, next, isPaused, isLastMinute } = outlook;
-  const isFirst = isSameStage(reading, { level: 1, onBreak: false });
-  const isNew = !isFirst && !isPaused && reading.elapsedMs < BANNER_MS;
+  const isNew = useFreshAlert(game.id);
   const state =
     (isPaused && 'Paused') ||
     (isLastMinute && 'Last minute') ||
@@ -107,11 +117,13 @@ function TvField(): ReactElement {
 
 function TvPrizes(): ReactElement {
   const { game, money } = useCurrentGame();
+  const scaled = useTvScale();
   const { pool, prizes, prizesLeft } = standingsOf(game);
   // With too many to show: the top places, and the next to be won.
   const shown = (prizes.length <= MOST_PRIZES ? prizes : prizesLeft)
     .map((prize, index) => ({ prize, place: index + 1 }))
     .filter(({ place }, _, all) => place < MOST_PRIZES || place === all.length);
+  const isCrowded = shown.length > 6;
   return (
     <TvPanel>
       <TvFigure
@@ -119,13 +131,14 @@ function TvPrizes(): ReactElement {
         figure={money(pool)}
         note={`${count(tournamentOf(game).payoutPct.length, 'place')} paid`}
       />
+      {!isCrowded && <View style={{ height: scaled(24) }} />}
       {shown.map(({ prize, place }) => (
         <Row key={place} spread gap="none" testID={`prize ${place}`}>
           <TvText size={40} variant="body" tone="muted">
             {ordinal(place)}
           </TvText>
           <TvText
-            size={shown.length > 6 ? 44 : 56}
+            size={isCrowded ? 44 : 56}
             within={250}
             tone={place > prizesLeft.length ? 'muted' : 'text'}
           >
