@@ -16,7 +16,7 @@ test('the demo fills every screen, ignores real settings and leaves nothing', as
     expect(demo.url).toMatch(/^http:\/\/127\.0\.0\.1:/);
     const host = await enterDemo(browser, demo, { viewport: SMALL_PHONE, appearance: 'light' });
     const tab = (name) => host.page.getByRole('link', { name }).click();
-    await expect(host.text(/^Live$/)).toHaveCount(2);
+    await expect(host.text(/^Live$/)).toHaveCount(3);
 
     await host.text('Thursday crew').click();
     await inspect(host, 'table', 'Standings');

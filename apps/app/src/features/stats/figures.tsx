@@ -1,16 +1,13 @@
 import type { CurrencyStats } from '@homepoker/protocol';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
-import { locale } from '@/platform/locale';
 import { signedMoney } from '@/ui/money';
 import { formatDuration } from '@/ui/time';
-import { count } from '@/ui/words';
+import { count, figure, percent } from '@/ui/words';
 import { formatDay } from './days';
 import { Tile, type TileProps, Tiles } from '@/ui/tiles';
 
 const HOUR_MS = 3_600_000;
-const numbers = new Intl.NumberFormat(locale);
-const percentages = new Intl.NumberFormat(locale, { style: 'percent' });
 
 function describeHours(durationMs: number): string {
   const hours = durationMs / HOUR_MS;
@@ -27,8 +24,8 @@ export function Figures({ stats }: { readonly stats: CurrencyStats }): ReactElem
   });
   return (
     <Tiles>
-      <Tile label="Games" figure={numbers.format(games)} />
-      <Tile label="Win rate" figure={percentages.format(wins / games)} note={count(wins, 'win')} />
+      <Tile label="Games" figure={figure(games)} />
+      <Tile label="Win rate" figure={percent(wins / games)} note={count(wins, 'win')} />
       <Tile
         label="Hourly rate"
         figure={hourlyRate === null ? '–' : signedMoney(hourlyRate, currency)}
@@ -39,7 +36,7 @@ export function Figures({ stats }: { readonly stats: CurrencyStats }): ReactElem
       {tournaments > 0 && (
         <Tile
           label="Cashes"
-          figure={`${numbers.format(cashes)} of ${numbers.format(tournaments)}`}
+          figure={`${figure(cashes)} of ${figure(tournaments)}`}
           note={count(knockouts, 'knockout')}
         />
       )}

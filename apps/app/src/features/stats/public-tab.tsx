@@ -4,17 +4,15 @@ import Spade from 'lucide-react-native/icons/spade';
 import type { ReactElement } from 'react';
 import { useSavedQuery } from '@/data/queries';
 import { QueryState } from '@/features/shell/query-state';
-import { deviceTimeZone, locale } from '@/platform/locale';
+import { deviceTimeZone } from '@/platform/locale';
 import { Button } from '@/ui/button';
 import { Card, Column } from '@/ui/layout';
 import { Placeholder } from '@/ui/placeholder';
 import { Text } from '@/ui/text';
 import { Tile, Tiles } from '@/ui/tiles';
 import { formatInstant } from '@/ui/time';
-import { dotted, figure, signedFigure } from '@/ui/words';
+import { dotted, figure, percent, signedFigure } from '@/ui/words';
 import { LineChart } from './line-chart';
-
-const percentages = new Intl.NumberFormat(locale, { style: 'percent' });
 
 function ChipsOverTime({ net, chipsOverTime }: PublicStats): ReactElement {
   const [start, ...points] = chipsOverTime;
@@ -70,11 +68,7 @@ export function PublicTab(): ReactElement {
       <ChipsOverTime {...stats} />
       <Tiles>
         <Tile label="Hands" figure={figure(hands)} />
-        <Tile
-          label="Hands won"
-          figure={figure(handsWon)}
-          note={percentages.format(handsWon / hands)}
-        />
+        <Tile label="Hands won" figure={figure(handsWon)} note={percent(handsWon / hands)} />
         <Tile label="Biggest win" figure={signedFigure(biggestWin)} />
       </Tiles>
     </>

@@ -39,7 +39,8 @@ export function StatsScreen(): ReactElement {
           />
         )
       }
-      aside={isFriends && hasResults && <FriendsRivals />}
+      // The column stays when it is empty, so that the tabs do not move under the pointer.
+      aside={hasResults && <>{isFriends && <FriendsRivals />}</>}
     >
       <Segmented
         label="Games"

@@ -1,8 +1,10 @@
 import { booksOf, endGameAsShown, PLAIN_SETUP } from '@homepoker/core';
-import { tournamentSetup, units } from '@homepoker/core/testing';
+import { CHIPS_SETUP, tournamentSetup, units } from '@homepoker/core/testing';
 import { expect } from 'vitest';
+import { playChips } from '../../demo/chips.ts';
 import { Night } from '../../demo/night.ts';
 import { countChips, playCash, playDiwali, playTournament, startCash } from '../../demo/plays.ts';
+import { newId } from '../../secrets.ts';
 import { newGuest } from '../../testing/person.ts';
 
 const GUEST_NAMES = ['Gil', 'Gill', 'Hana', 'Hanna', 'Ivo'];
@@ -15,6 +17,7 @@ export class RandomHistory {
   people = [];
   tableIds = [];
   #games = [];
+  #imports = [];
 
   static async begin(server, dice) {
     const history = Object.assign(new RandomHistory(), { server, dice });
@@ -35,6 +38,10 @@ export class RandomHistory {
 
   #some(items, share) {
     return items.filter(() => this.dice.chance(share));
+  }
+
+  #anyTime() {
+    return this.dice.pick(MIDNIGHTS) + this.dice.between(-14 * 3_600_000, 14 * 3_600_000);
   }
 
   #find(userId) {
@@ -83,8 +90,7 @@ export class RandomHistory {
       timeZone: dice.pick(ZONES),
       ...changes,
     };
-    const at = dice.pick(MIDNIGHTS) + dice.between(-14 * 3_600_000, 14 * 3_600_000);
-    const night = new Night(device, setup, at);
+    const night = new Night(device, setup, this.#anyTime());
     const regulars = players.map((player) => ({ ...player, skill: 1 }));
     play(night, regulars, dice);
     if (night.game.status === 'closed' && dice.chance(0.4)) night.payUp();
@@ -134,9 +140,63 @@ export class RandomHistory {
     );
   }
 
+  chips() {
+    return this.#play({ ...CHIPS_SETUP, currency: 'USD' }, (night, players, dice) =>
+      playChips(night, players.slice(0, 4), dice),
+    );
+  }
+
+  async #finishImports(host, tableId) {
+    const read = () => host.ok(`GET /api/tables/${tableId}/imports`);
+    while ((await read()).imports.some(({ status }) => status.endsWith('ing'))) {
+      await this.server.advance(100);
+    }
+  }
+
+  async importLedger() {
+    const table = await this.#anyTable();
+    if (!table || table.guests.length === 0) return false;
+    const host = this.#find(table.hostId);
+    const url = `/api/tables/${table.id}/imports/${newId()}`;
+    const people = [this.dice.pick(table.members), this.dice.pick(table.guests)];
+    await host.ok(`PUT ${url}`, {
+      source: 'old.csv',
+      arrival: 'history',
+      timeZone: this.dice.pick(ZONES),
+      gameCount: 2,
+      people: people.map(({ id }) => ({ who: { id }, nameDigests: [] })),
+    });
+    const games = [this.#anyTime(), this.#anyTime()].map((startedAt) => {
+      const net = this.dice.between(-30, 30);
+      const results = [net, -net].map((each, person) => ({
+        person,
+        moneyIn: units(40),
+        net: units(each),
+      }));
+      const key = String(startedAt).padStart(24, '0');
+      return { key, name: 'Old game', currency: 'USD', startedAt, results, fix: null };
+    });
+    await host.ok(`PUT ${url}/games`, { from: 0, games });
+    await host.ok(`POST ${url}/save`);
+    await this.#finishImports(host, table.id);
+    this.#imports.push({ host, url, tableId: table.id });
+    return true;
+  }
+
+  async undoImport() {
+    const { host, url, tableId } = this.#imports.pop() ?? {};
+    if (!this.people.includes(host)) return false;
+    await host.ok(`DELETE ${url}`);
+    await this.#finishImports(host, tableId);
+    return true;
+  }
+
   /** Reopens a cash game, and moves the largest cash-out's first unit to someone else. */
   async reopen() {
-    const { game, host } = await this.#anyGame('closed', ({ type }) => type === 'cash');
+    const { game, host } = await this.#anyGame(
+      'closed',
+      ({ type, mode }) => type === 'cash' && mode === 'ledger',
+    );
     if (!game) return false;
     const [largest, other] = booksOf(game)
       .players.map(({ cashOuts }) => cashOuts.at(-1))

@@ -30,7 +30,7 @@ function playersOf(game, seats, log) {
   const entries = standing.filter(({ id }) => !standing.some((other) => other.replacesId === id));
   return seats.flatMap((seat) => {
     const own = entries.filter(({ seatId }) => seatId === seat.id);
-    const paid = amounts(own, 'buyin', 'rebuy', 'reentry', 'boxIn');
+    const paid = amounts(own, 'buyin', 'rebuy', 'reentry', 'boxIn', 'imported');
     const taken = amounts(own, 'cashout', 'partCashout', 'adjustment', 'boxOut', 'bounty');
     if (paid === 0 && taken === 0) return [];
     const { prize = 0, ownBounty = 0 } =
