@@ -1,6 +1,13 @@
 import { expect, test } from 'vitest';
-import { booksOf, endGameAsShown, proposePayments, quickAmounts, seatsInPlay } from '../index.ts';
-import { Night, sentences, units } from '../testing/index.ts';
+import {
+  booksOf,
+  endGameAsShown,
+  proposePayments,
+  quickAmounts,
+  seatsInPlay,
+  seatsPresent,
+} from '../index.ts';
+import { member, Night, sentences, units } from '../testing/index.ts';
 
 const party = (buyIn = 0) => Night.started('ABC', { type: 'diwali', buyIn: units(buyIn) });
 const putIn = (seatId, figure) => ({ type: 'boxIn', seatId, amount: units(figure) });
@@ -12,6 +19,14 @@ test('Start seats everyone and buys nobody in', () => {
   expect(seatsInPlay(night.game)).toEqual(['A', 'B', 'C']);
   expect(night.try({ type: 'rebuy', seatId: 'A', multiplier: 1 }).code).toBe('notAllowed');
   expect(Night.started().try(putIn('A', 5)).code).toBe('notAllowed');
+});
+
+test("an untick that syncs late from the host's other device hides nobody who has put in", () => {
+  const night = party();
+  night.do(putIn('B', 50));
+  night.do({ type: 'invite', players: [member('B'), member('C')], rsvp: 'no' });
+  expect(seatsInPlay(night.game)).toEqual(['A', 'B']);
+  expect(seatsPresent(night.game).map(({ id }) => id)).toEqual(['A', 'B']);
 });
 
 test('quick amounts come from the buy-in, or else from the first put-ins', () => {

@@ -1,4 +1,4 @@
-import type { Game } from '../game/game.ts';
+import type { Game, Seat } from '../game/game.ts';
 import type { Rules } from '../game/rule.ts';
 import { RECORDING } from '../game/status.ts';
 import { type Amount, times } from '../money/amount.ts';
@@ -20,12 +20,16 @@ export function quickAmounts({ buyIn, entries }: Game): Amount[] {
   return [...new Set(putIns.map(({ amount }) => amount))].slice(0, REBUY_MULTIPLIERS.length);
 }
 
+/** Money in or out shows that someone came, whatever a tick that synced late says. */
+export function seatsAttending(game: Game): Seat[] {
+  const withMoney = new Set(booksOf(game).players.map(({ seat }) => seat));
+  return game.seats.filter((seat) => seat.rsvp === 'yes' || withMoney.has(seat));
+}
+
 /** Who has a row in the live game. In Diwali, that includes those yet to put anything in. */
 export function seatsInPlay(game: Game): string[] {
   const seats =
-    game.type === 'diwali'
-      ? game.seats.filter(({ rsvp }) => rsvp === 'yes')
-      : booksOf(game).players.map(({ seat }) => seat);
+    game.type === 'diwali' ? seatsAttending(game) : booksOf(game).players.map(({ seat }) => seat);
   return seats.map(({ id }) => id);
 }
 

@@ -1,12 +1,14 @@
 import { type Game, type Seat, seatOfUser } from '../game/game.ts';
 import { booksOf, playerBooks } from '../ledger/books.ts';
+import { seatsAttending } from '../ledger/box.ts';
 import { magnitude, minus, sum } from '../money/amount.ts';
 import { balanceLeft, balanceLines } from './balances.ts';
 import type { Balances, Payment } from './transfer.ts';
 
 /** Those who are at the game, playing or not. */
 export function seatsPresent(game: Game): Seat[] {
-  return game.seats.filter(({ rsvp, userId }) => rsvp === 'yes' || userId === game.hostId);
+  const here = new Set(seatsAttending(game));
+  return game.seats.filter((seat) => here.has(seat) || seat.userId === game.hostId);
 }
 
 export function bankerOf(game: Game): string {
@@ -37,12 +39,17 @@ export function settlingNow(game: Game, seatId: string): Partial<Payment> | null
     : { fromSeatId: other, toSeatId: seatId, amount: balance };
 }
 
-/** Each player's buy-ins, less what they have already handed this banker. */
+/** Each player's buy-ins, less what they have already handed this banker or settled on leaving. */
 export function upFrontPayments(game: Game, bankerSeatId: string): Payment[] {
-  const received = balanceLines(game).flatMap((line) =>
+  const lines = balanceLines(game);
+  const received = lines.flatMap((line) =>
     line.kind === 'received' && line.seatId === bankerSeatId ? line.entry : [],
   );
-  return booksOf(game).players.flatMap(({ seat: { id }, moneyIn }) => {
+  return booksOf(game).players.flatMap(({ seat: { id }, moneyIn, playing }) => {
+    const hasSettled = lines.some(
+      ({ seatId, kind }) => seatId === id && (kind === 'paid' || kind === 'received'),
+    );
+    if (!playing && hasSettled && balanceLeft(game, id) === 0) return [];
     const handed = received.filter(({ seatId }) => seatId === id).map(({ amount }) => amount);
     const amount = minus(moneyIn, sum(handed));
     return id !== bankerSeatId && amount > 0

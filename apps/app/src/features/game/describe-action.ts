@@ -1,7 +1,7 @@
 import {
   type Action,
   type Amount,
-  findSeat,
+  distinctNames,
   formatForTyping,
   type Game,
   type Player,
@@ -16,8 +16,8 @@ function names(players: readonly Player[]): string {
 
 /** Says what a tap asked for, well enough to enter it again. The game may be out of reach by now. */
 export function describeAction(action: Action, game: Game | null): string {
-  const who = (seatId: string | undefined): string =>
-    (game && seatId && findSeat(game, seatId)?.name) || 'a player';
+  const labels = distinctNames(game?.seats ?? []);
+  const who = (seatId: string | undefined): string => labels.get(seatId ?? '') ?? 'a player';
   const whose = (entryId: string): string =>
     who(game?.entries.find(({ id }) => id === entryId)?.seatId);
   const figure = (amount: Amount): string =>
