@@ -104,7 +104,12 @@ export const action = z
       results: perSeat(z.object({ seatId: id, result: amount })),
       payments: perSeat(payment, 5),
     }),
-    z.object({ type: z.literal('markPaid'), transferId: reference, paid: z.boolean() }),
+    z.object({
+      type: z.literal('markPaid'),
+      transferId: reference,
+      paid: z.boolean(),
+      backTo: amount.optional(),
+    }),
     z.object({ type: z.literal('markPartPaid'), transferId: reference, paidSoFar: amount }),
     z.object({ type: z.literal('reopen') }),
   ])

@@ -146,9 +146,9 @@ test('heartbeats correct the clock, and reveal a missed update or a dead socket'
   expect(sockets).toHaveLength(2);
 });
 
-test.each(['live', 'closed'])(
-  'a debt is marked paid from Home over an older, %s copy of its game',
-  async (status) => {
+test.each(['live', 'closed', 'since reopened'])(
+  'a debt is marked paid from Home, and that is undone, over an older, %s copy of its game',
+  async (copy) => {
     const night = Night.withResults([30, -20, -10]);
     const live = { ...night.game, status: 'live' };
     night.end();
@@ -157,16 +157,21 @@ test.each(['live', 'closed'])(
       since: 0,
       version: 1,
       applied: {},
-      game: status === 'live' ? live : night.game,
+      game: copy === 'live' ? live : night.game,
     });
+    if (copy === 'since reopened') {
+      night.do({ type: 'reopen' });
+      night.end();
+    }
+    night.do({ type: 'markPartPaid', transferId: night.game.transfers[0].id, paidSoFar: 500 });
     // The other payment has since been paid, so Home lists only this one.
     const [debt] = openDebts(night.game, 'A');
     time.advance(1_000);
+    const home = () => overlayHome({ games: [], debts: [debt] }, time.now(), client);
     const mark = { type: 'markPaid', transferId: debt.transferId, paid: true };
     expect(await client.submit('game', mark)).toBeTypeOf('string');
-    expect(overlayHome({ games: [], debts: [debt] }, time.now(), client)).toEqual({
-      games: [],
-      debts: [],
-    });
+    expect(home()).toEqual({ games: [], debts: [] });
+    expect(await client.submit('game', { ...mark, paid: false, backTo: 500 })).toBeTypeOf('string');
+    expect(home()).toEqual({ games: [], debts: [debt] });
   },
 );

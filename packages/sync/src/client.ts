@@ -1,4 +1,4 @@
-import { type Action, decide, isRefusal, type Refusal, refuse } from '@homepoker/core';
+import { type Action, decide, isMark, isRefusal, type Refusal, refuse } from '@homepoker/core';
 import type { CommandReply, GameUpdate, ServerMessage } from '@homepoker/protocol';
 import { DealtTables } from './dealt-tables.ts';
 import { Live } from './live.ts';
@@ -172,8 +172,9 @@ export class SyncClient {
     if (this.#connection === 'signedOut') return SIGNED_OUT;
     const { game } = this.game(gameId);
     if (!game && action.type !== 'createGame') return null;
-    // Home can list a payment from a game that ended after this device last saw it.
-    if (action.type === 'markPaid' && game?.status !== 'closed') return null;
+    // Home can list a payment from a game that ended, or ended again, after this device last saw it.
+    const payments = game?.status === 'closed' ? game.transfers : [];
+    if (isMark(action) && !payments.some(({ id }) => id === action.transferId)) return null;
     const outcome = decide(game, action, {
       ...this.#author(),
       id: 'check',

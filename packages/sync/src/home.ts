@@ -1,9 +1,8 @@
 import {
-  type Action,
   type Debt,
   debtAfter,
   type GameSummary,
-  type Mark,
+  isMark,
   openDebts,
   summarise,
 } from '@homepoker/core';
@@ -15,17 +14,13 @@ export interface LocalHome {
   readonly debts: readonly Debt[];
 }
 
-function isMark(action: Action): action is Mark {
-  return action.type === 'markPaid' || action.type === 'markPartPaid';
-}
-
 function isAbout({ gameId, action }: Command, debt: Debt): boolean {
   return gameId === debt.gameId && isMark(action) && action.transferId === debt.transferId;
 }
 
 function afterUnsentMarks(debt: Debt, unsent: readonly Command[]): Debt | null {
-  const last = unsent.filter((command) => isAbout(command, debt)).at(-1)?.action;
-  return last && isMark(last) ? debtAfter(debt, last) : debt;
+  const actions = unsent.filter((command) => isAbout(command, debt)).map(({ action }) => action);
+  return debtAfter(debt, actions.filter(isMark));
 }
 
 /** A mark on a debt that Home lists is shown from that list, since the held game may be older. */

@@ -59,6 +59,14 @@ describe('payments during the game', () => {
     expect(settlingNow(night.game, 'C')).toBeNull();
   });
 
+  test('those who left and settled on the spot are not asked to pay up front', () => {
+    const night = Night.started('ABCDE');
+    for (const [seatId, out] of Object.entries({ B: 8, C: 30, D: 20 })) night.cashOut(seatId, out);
+    night.do(pay('B', 'A', 12));
+    night.do(pay('A', 'C', 10));
+    expect(sentences(upFrontPayments(night.game, 'A'))).toEqual(['D→A 20', 'E→A 20']);
+  });
+
   test.each([
     [pay('A', 'A', 5), {}, /two different/],
     [pay('A', 'Z', 5), {}, /not in this game/],
@@ -109,6 +117,28 @@ describe('after the game', () => {
     expect(night.try(markPart(transfer, -1)).code).toBe('invalid');
     night.do(markPart(transfer, 60));
     expect(openDebts(night.game, 'B')).toEqual([]);
+  });
+
+  test('a part that syncs late takes nothing back from a payment marked paid since', () => {
+    const night = Night.withResults([60, -60]);
+    night.end();
+    const [transfer] = night.game.transfers;
+    night.do({ type: 'markPaid', transferId: transfer.id, paid: true });
+    night.do(markPart(transfer, 25), { by: 'B' });
+    expect(openDebts(night.game, 'B')).toEqual([]);
+    night.do({ type: 'markPaid', transferId: transfer.id, paid: false, backTo: units(25) });
+    expect(openDebts(night.game, 'B')).toMatchObject([{ amount: units(-35) }]);
+  });
+
+  test('a mark that arrives after Reopen says to make it again', () => {
+    const night = Night.withResults([60, -60]);
+    night.end();
+    const [transfer] = night.game.transfers;
+    night.do({ type: 'reopen' });
+    const late = () => night.try(markPart(transfer, 25), { by: 'B' }).message;
+    expect(late()).toMatch(/Mark it again once the game has ended/);
+    night.end();
+    expect(late()).toMatch(/reopened.*Mark it again/);
   });
 
   test('on Reopen what was paid stays paid, and only the difference is proposed', () => {

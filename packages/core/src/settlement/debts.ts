@@ -62,10 +62,13 @@ export function openDebts(game: Game, viewerId: string): Debt[] {
   });
 }
 
-/** The debt once the mark is applied, or null if nothing is left of it. */
-export function debtAfter(debt: Debt, mark: Mark): Debt | null {
+/** The debt once the marks are applied, or null if nothing is left of it. */
+export function debtAfter(debt: Debt, marks: readonly Mark[]): Debt | null {
   const whole = plus(magnitude(debt.amount), debt.paidSoFar);
-  const paidSoFar = paidAfter(mark, whole);
+  const paidSoFar = marks.reduce(
+    (paid, mark) => paidAfter(mark, { amount: whole, paidSoFar: paid }),
+    debt.paidSoFar,
+  );
   const left = minus(whole, paidSoFar);
   return left > 0 ? { ...debt, paidSoFar, amount: debt.amount > 0 ? left : negate(left) } : null;
 }

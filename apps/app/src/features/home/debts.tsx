@@ -44,13 +44,12 @@ function sentence({
 async function mark(client: SyncClient, lines: readonly Debt[], paid: boolean): Promise<boolean> {
   const marked = await Promise.all(
     lines.map(({ gameId, transferId, paidSoFar }) =>
-      act(
-        client,
-        gameId,
-        paid
-          ? { type: 'markPaid', transferId, paid }
-          : { type: 'markPartPaid', transferId, paidSoFar },
-      ),
+      act(client, gameId, {
+        type: 'markPaid',
+        transferId,
+        paid,
+        ...(!paid && { backTo: paidSoFar }),
+      }),
     ),
   );
   return marked.every(Boolean);

@@ -39,7 +39,7 @@ function TransferSheet({
     showToast({
       tone: 'up',
       title: 'Payment noted',
-      undo: () => act({ type: 'markPartPaid', transferId, paidSoFar }),
+      undo: () => act({ type: 'markPaid', transferId, paid: false, backTo: paidSoFar }),
     });
   }
 
