@@ -1,4 +1,4 @@
-// Money, names and payments without the rules of a game, for programs that must start quickly.
+// Money, names, days and payments without the rules of a game, for programs that must start quickly.
 export * from './limits.ts';
 export * from './money/amount.ts';
 export * from './money/check.ts';
@@ -9,3 +9,4 @@ export * from './settlement/fewest.ts';
 export * from './settlement/group-by.ts';
 export * from './settlement/standard.ts';
 export type { Payment } from './settlement/transfer.ts';
+export * from './stats/day.ts';

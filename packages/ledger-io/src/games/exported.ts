@@ -1,5 +1,5 @@
 import { booksOf, distinctNames, type Game, gameDate } from '@homepoker/core';
-import { dayOf } from '@homepoker/core/stats';
+import { dayOf } from '@homepoker/core/figures';
 import type { ExportedGame } from '../write.ts';
 
 export interface ExportedPlayer {

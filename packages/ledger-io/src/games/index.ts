@@ -2,3 +2,6 @@
 export * from './build.ts';
 export * from './exported.ts';
 export * from './keys.ts';
+export * from './matching.ts';
+export * from './plan.ts';
+export * from './upload.ts';

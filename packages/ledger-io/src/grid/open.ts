@@ -26,12 +26,16 @@ async function sheetsOf(content: Uint8Array | string): Promise<Grid[]> {
   return [gridOfText(legacyHookDecode(content, 'utf-8'))];
 }
 
-/** Opens a file's bytes, or text pasted from a spreadsheet. */
-export async function openFile(content: Uint8Array | string): Promise<OpenFile | Problem> {
+/** Opens a file's bytes, or text. Files that are imported together share the limit on rows. */
+export async function openFile(
+  content: Uint8Array | string,
+  others: readonly OpenFile[] = [],
+): Promise<OpenFile | Problem> {
   try {
     const sheets = (await sheetsOf(content)).filter(({ rows }) => rows.length > 0);
     if (sheets.length === 0) throw unreadable('The file is empty.');
-    const rowCount = sheets.reduce((count, { rows }) => count + rows.length, 0);
+    const all = [...sheets, ...others.flatMap((other) => other.sheets)];
+    const rowCount = all.reduce((count, { rows }) => count + rows.length, 0);
     if (rowCount > MOST_FILLED_ROWS) throw tooManyRows();
     return { sheets };
   } catch (error) {

@@ -3,6 +3,7 @@ import { chipsItem } from '@/features/chip-count/chips-sheet';
 import { outlayItems } from '@/features/outlays/menu-items';
 import { editGameItem } from '@/features/scheduling/edit-game-sheet';
 import { tournamentItems } from '@/features/tournament/menu-items';
+import { exportGameItem } from '@/features/export/export-game';
 import { handOverItem } from './hand-over';
 import type { MenuItem } from './menu-item';
 import { reopenItem } from './reopen';
@@ -14,6 +15,7 @@ export const MENU_ITEMS: readonly MenuItem[] = [
   ...outlayItems,
   chipsItem,
   watchLinkItem,
+  exportGameItem,
   reopenItem,
   handOverItem,
 ];

@@ -1,4 +1,11 @@
-import type { Game, GameSetup, GameType, Plan, Rsvp } from '@homepoker/core';
+import {
+  type Game,
+  type GameSetup,
+  type GameType,
+  type Plan,
+  type Rsvp,
+  seatOfUser,
+} from '@homepoker/core';
 import { money } from '@/ui/money';
 import { formatDuration } from '@/ui/time';
 
@@ -30,6 +37,12 @@ export function describeStakes({ type, buyIn, currency, tournament }: GameSetup)
   return `${TYPE_NAMES[type]} · ${money(buyIn, currency)} buy-in`;
 }
 
-export function describeLength({ startedAt, endedAt }: Game): string | null {
+/** How long it ran. An imported game has no length, and says who imported it instead. */
+export function describeLength(game: Game): string | null {
+  const { startedAt, endedAt, entries } = game;
+  const [first] = entries;
+  if (first?.kind === 'imported') {
+    return `Imported by ${seatOfUser(game, first.createdBy)?.name ?? 'a former host'}`;
+  }
   return startedAt === null || endedAt === null ? null : formatDuration(endedAt - startedAt);
 }

@@ -14,6 +14,7 @@ import { appearanceStore, chooseAppearance } from '@/data/appearance';
 import { useUser } from '@/data/session';
 import { EnterCodeSheet } from '@/features/guests/enter-code-sheet';
 import { NotificationsSheet } from '@/features/notifications/notifications-sheet';
+import { ExportOwnResultsRow } from '@/features/export/own-results';
 import { DownloadDataRow } from '@/features/privacy/download-data';
 import { serverName } from '@/features/servers/links';
 import { AppScreen } from '@/features/shell/app-screen';
@@ -142,6 +143,7 @@ export function SettingsScreen(): ReactElement {
       </Section>
       <Section title="Your data">
         <List>
+          <ExportOwnResultsRow />
           <DownloadDataRow />
           <ListRow
             title="Delete account"

@@ -10,6 +10,7 @@ import { useHomeQuery, useLocalHome, useTable } from '@/data/home';
 import { useSavedQuery } from '@/data/queries';
 import { useUser } from '@/data/session';
 import { Roster } from '@/features/guests/roster';
+import { TableTransfer } from '@/features/import/table-transfer';
 import { ClosedGames, LiveGames, UpcomingGames } from '@/features/home/game-lists';
 import { AppScreen } from '@/features/shell/app-screen';
 import { QueryState } from '@/features/shell/query-state';
@@ -65,6 +66,7 @@ function TableDetail({ table }: { readonly table: Table }): ReactElement {
         <>
           <Members table={table} />
           <Roster table={table} />
+          <TableTransfer table={table} />
           <Button
             kind="quiet"
             icon={LogOut}

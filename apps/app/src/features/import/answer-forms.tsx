@@ -1,0 +1,115 @@
+import {
+  type Answers,
+  COLUMN_ROLES,
+  type ColumnChoice,
+  type ColumnRole,
+  type ColumnSample,
+} from '@homepoker/ledger-io';
+import { type ReactElement, useState } from 'react';
+import { Button } from '@/ui/button';
+import { Checkbox, ChipChoice } from '@/ui/choices';
+import { Field, Labelled } from '@/ui/field';
+import { Column } from '@/ui/layout';
+
+interface FormProps {
+  readonly onAnswer: (answer: Answers) => void;
+}
+
+export function YearForm({ onAnswer }: FormProps): ReactElement {
+  const [year, setYear] = useState(() => String(new Date().getFullYear()));
+  const isYear = /^(19|20)\d\d$/.test(year);
+  return (
+    <>
+      <Field
+        label="Year"
+        inputMode="numeric"
+        maxLength={4}
+        hint="For every date that has none."
+        value={year}
+        onChangeText={setYear}
+      />
+      <Button
+        kind="gold"
+        label="Continue"
+        disabled={!isYear}
+        onPress={() => onAnswer({ year: Number(year) })}
+      />
+    </>
+  );
+}
+
+export function SheetsForm({
+  names,
+  onAnswer,
+}: FormProps & { readonly names: readonly string[] }): ReactElement {
+  const [sheets, setSheets] = useState(names.slice(0, 1));
+  return (
+    <>
+      {names.map((name) => (
+        <Checkbox
+          key={name}
+          label={name}
+          checked={sheets.includes(name)}
+          onChange={(checked) =>
+            setSheets(checked ? [...sheets, name] : sheets.filter((other) => other !== name))
+          }
+        />
+      ))}
+      <Button
+        kind="gold"
+        label="Continue"
+        disabled={sheets.length === 0}
+        onPress={() => onAnswer({ sheets })}
+      />
+    </>
+  );
+}
+
+const ROLE_LABELS: Record<ColumnRole, string> = {
+  date: 'Date',
+  name: 'Name',
+  in: 'Buy-in',
+  out: 'Cash-out',
+  net: 'Net',
+};
+const ROLE_OPTIONS = COLUMN_ROLES.map((value) => ({ value, label: ROLE_LABELS[value] }));
+const MOST_COLUMNS_SHOWN = 30;
+
+interface ColumnsFormProps extends FormProps {
+  readonly columns: readonly ColumnSample[];
+  readonly guess: ColumnChoice;
+}
+
+export function ColumnsForm({ columns, guess, onAnswer }: ColumnsFormProps): ReactElement {
+  const [choice, setChoice] = useState(guess);
+  const isEnough = Boolean(choice.name && (choice.net ?? (choice.in && choice.out)));
+  return (
+    <Column gap="l">
+      {columns.slice(0, MOST_COLUMNS_SHOWN).map(({ letter, heading, example }) => {
+        const column = `column ${letter}`;
+        const label = heading || `Column ${letter}`;
+        const role = COLUMN_ROLES.find((each) => choice[each] === column) ?? null;
+        const others = Object.fromEntries(
+          Object.entries(choice).filter(([, named]) => named !== column),
+        );
+        return (
+          <Labelled key={letter} label={`${label}, such as “${example.slice(0, 30)}”`}>
+            <ChipChoice<ColumnRole | null>
+              label={label}
+              options={[...ROLE_OPTIONS, { value: null, label: 'Ignore' }]}
+              value={role}
+              onChange={(next) => setChoice(next ? { ...others, [next]: column } : others)}
+            />
+          </Labelled>
+        );
+      })}
+      <Button
+        kind="gold"
+        label="Continue"
+        note={isEnough ? undefined : 'Needs the names, and nets or buy-ins and cash-outs'}
+        disabled={!isEnough}
+        onPress={() => onAnswer({ columns: choice })}
+      />
+    </Column>
+  );
+}

@@ -1,0 +1,98 @@
+import { isProblem } from '@homepoker/ledger-io';
+import X from 'lucide-react-native/icons/x';
+import type { ReactElement, ReactNode } from 'react';
+import { Button, IconButton } from '@/ui/button';
+import { ErrorText } from '@/ui/field';
+import { List, Row, Section } from '@/ui/layout';
+import { ListRow } from '@/ui/list-row';
+import { Text } from '@/ui/text';
+import { count, dotted } from '@/ui/words';
+import { type Source, withAnswers } from './sources';
+
+interface SourceListProps {
+  readonly sources: readonly Source[];
+  readonly onChange: (sources: readonly Source[]) => void;
+  readonly children: ReactNode;
+}
+
+function Outcome({
+  source,
+  onChange,
+}: {
+  readonly source: Source;
+  readonly onChange: (source: Source) => void;
+}): ReactElement {
+  const { reading, answers } = source;
+  const games = isProblem(reading) ? [] : reading.nights.map(({ game }) => game);
+  const hasAliases = games.some(({ players }) => players.some(({ aliases }) => aliases.length > 0));
+  const lines = isProblem(reading)
+    ? reading.question
+      ? ['Waiting for an answer']
+      : []
+    : [
+        dotted(
+          count(games.length, 'game'),
+          answers.units === 'cents' && 'in cents',
+          answers.dates && (answers.dates === 'dmy' ? 'day first' : 'month first'),
+        ),
+        ...reading.notes,
+      ];
+  return (
+    <>
+      {isProblem(reading) && !reading.question && <ErrorText>{reading.message}</ErrorText>}
+      {lines.map((line) => (
+        <Text key={line} variant="caption" tone="muted">
+          {line}
+        </Text>
+      ))}
+      <Row wrap>
+        {Object.keys(answers).length > 0 && (
+          <Button
+            kind="quiet"
+            label="Change answers"
+            onPress={() => onChange(withAnswers(source, {}))}
+          />
+        )}
+        {hasAliases && (
+          <Button
+            kind="quiet"
+            label="Keep nicknames apart"
+            onPress={() => onChange(withAnswers(source, { ...answers, keepApart: true }))}
+          />
+        )}
+      </Row>
+    </>
+  );
+}
+
+export function SourceList({ sources, onChange, children }: SourceListProps): ReactElement {
+  return (
+    <Section title={count(sources.length, 'file')}>
+      <List>
+        {sources.map((source) => (
+          <ListRow
+            key={source.id}
+            title={source.name}
+            detail={
+              <Outcome
+                source={source}
+                onChange={(changed) =>
+                  onChange(sources.map((other) => (other === source ? changed : other)))
+                }
+              />
+            }
+            actions={
+              <IconButton
+                label={`Remove ${source.name}`}
+                icon={X}
+                tone="muted"
+                onPress={() => onChange(sources.filter((other) => other !== source))}
+              />
+            }
+          />
+        ))}
+      </List>
+      {children}
+    </Section>
+  );
+}
