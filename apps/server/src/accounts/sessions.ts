@@ -1,5 +1,6 @@
 import { type Refusal, refuse } from '@homepoker/core';
 import type { Sql, Writer } from '../db/database.ts';
+import { prepared } from '../db/prepared.ts';
 import { digest, newSessionToken } from '../secrets.ts';
 import type { Services } from '../services.ts';
 
@@ -23,19 +24,20 @@ export async function openSession(sql: Sql, userId: string, now: number): Promis
   return token;
 }
 
+const findSession = prepared((sql, { tokenHash, now }: { tokenHash: string; now: number }) =>
+  sql
+    .selectFrom('sessions')
+    .select(['userId', 'expiresAt'])
+    .where('tokenHash', '=', tokenHash)
+    .where('expiresAt', '>', now),
+);
+
 export async function authenticate(
   { database, now }: Services,
   token: string,
 ): Promise<Caller | null> {
   const tokenHash = digest(token);
-  const session = await database.read((sql) =>
-    sql
-      .selectFrom('sessions')
-      .select(['userId', 'expiresAt'])
-      .where('tokenHash', '=', tokenHash)
-      .where('expiresAt', '>', now())
-      .executeTakeFirst(),
-  );
+  const [session] = await database.read((sql) => findSession(sql, { tokenHash, now: now() }));
   if (!session) return null;
   const expiresAt = now() + SESSION_MS;
   if (expiresAt - session.expiresAt > DAY_MS) {

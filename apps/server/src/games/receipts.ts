@@ -2,11 +2,26 @@ import { type RefusalCode, refuse } from '@homepoker/core';
 import type { Envelope, Receipt } from '@homepoker/protocol';
 import { configure } from 'safe-stable-stringify';
 import type { Sql } from '../db/database.ts';
+import { prepared } from '../db/prepared.ts';
 import type { Schema } from '../db/schema.ts';
 import { digest } from '../secrets.ts';
 
 const stringify = configure({ maximumDepth: 20 });
 const ID_REUSED = refuse('idTaken', 'This id was already used for a different command.');
+
+const findReceipts = prepared((sql, ...commands: { id: string }[]) =>
+  sql
+    .selectFrom('receipts')
+    .selectAll()
+    .where(
+      'id',
+      'in',
+      commands.map(({ id }) => id),
+    ),
+);
+const insertReceipts = prepared((sql, ...rows: Schema['receipts'][]) =>
+  sql.insertInto('receipts').values(rows),
+);
 
 /** The answers given to commands. Only a hash of each command is kept, so no name is. */
 export class Receipts {
@@ -20,11 +35,7 @@ export class Receipts {
   }
 
   static async load(sql: Sql, userId: string, commands: readonly Envelope[]): Promise<Receipts> {
-    const ids = commands.map(({ id }) => id);
-    return new Receipts(
-      userId,
-      await sql.selectFrom('receipts').selectAll().where('id', 'in', ids).execute(),
-    );
+    return new Receipts(userId, await findReceipts(sql, ...commands));
   }
 
   find(command: Envelope): Receipt | null {
@@ -54,7 +65,7 @@ export class Receipts {
   }
 
   async save(sql: Sql): Promise<void> {
-    if (this.#added.length > 0) await sql.insertInto('receipts').values(this.#added).execute();
+    await insertReceipts(sql, ...this.#added);
   }
 
   #hash({ gameId, action }: Envelope): string {

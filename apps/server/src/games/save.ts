@@ -1,6 +1,7 @@
 import type { Game } from '@homepoker/core';
 import { sql as raw } from 'kysely';
 import type { Sql } from '../db/database.ts';
+import { prepared } from '../db/prepared.ts';
 import type { Schema } from '../db/schema.ts';
 import { saveFelt } from '../dealer/felts.ts';
 import { saveTournament } from '../tournaments/save.ts';
@@ -16,6 +17,39 @@ interface ListChange<Item> {
   readonly after: readonly Item[];
 }
 
+function upsertInto(table: ListTable): (sql: Sql, ...rows: object[]) => Promise<unknown> {
+  return prepared((sql, ...rows: [object, ...object[]]) => {
+    const columns = Object.keys(rows[0]).filter((name) => name !== 'gameId' && name !== 'id');
+    return sql
+      .insertInto(table)
+      .values(rows as never)
+      .onConflict((conflict) =>
+        conflict
+          .columns(['gameId', 'id'])
+          .doUpdateSet(
+            Object.fromEntries(columns.map((name) => [name, raw.ref(`excluded.${name}`)])),
+          ),
+      );
+  });
+}
+
+const UPSERTS = {
+  seats: upsertInto('seats'),
+  entries: upsertInto('entries'),
+  transfers: upsertInto('transfers'),
+};
+
+const updateHead = prepared((sql, { id, ...changes }: Partial<Schema['games']> & { id: string }) =>
+  sql.updateTable('games').set(changes).where('id', '=', id),
+);
+
+/** Setting a column rewrites its indexes, even to the value that it has. */
+function changedFields<Head extends Partial<Game>>(before: Game, head: Head): Partial<Head> {
+  return Object.fromEntries(
+    Object.entries(head).filter(([name, value]) => value !== before[name as keyof Game]),
+  ) as Partial<Head>;
+}
+
 /** Core replaces what it changes, so comparing references finds the rows to write. */
 async function upsertChanged<Table extends ListTable, Item>(
   sql: Sql,
@@ -27,19 +61,8 @@ async function upsertChanged<Table extends ListTable, Item>(
   const rows = after.flatMap((item, position) =>
     item === before?.[position] ? [] : [{ ...toRow(item), gameId, position }],
   );
-  const columns = Object.keys(rows[0] ?? {}).filter((name) => name !== 'gameId' && name !== 'id');
   for (let start = 0; start < rows.length; start += ROWS_PER_STATEMENT) {
-    await sql
-      .insertInto(table as ListTable)
-      .values(rows.slice(start, start + ROWS_PER_STATEMENT) as never)
-      .onConflict((conflict) =>
-        conflict
-          .columns(['gameId', 'id'])
-          .doUpdateSet(
-            Object.fromEntries(columns.map((name) => [name, raw.ref(`excluded.${name}`)])),
-          ),
-      )
-      .execute();
+    await UPSERTS[table](sql, ...rows.slice(start, start + ROWS_PER_STATEMENT));
   }
 }
 
@@ -89,11 +112,7 @@ export async function saveGame(
     ...head
   } = after;
   await (before
-    ? sql
-        .updateTable('games')
-        .set({ ...head, version })
-        .where('id', '=', gameId)
-        .execute()
+    ? updateHead(sql, { ...changedFields(before, head), id: gameId, version })
     : sql
         .insertInto('games')
         .values({ ...head, id: gameId, version })

@@ -7,6 +7,7 @@ import { readMemberIds } from '../tables/queries.ts';
 import { loadGame, loadSeats } from './load.ts';
 import { saveGame } from './save.ts';
 import type { StoredGame } from './stored-game.ts';
+import { lockVersion, readVersion, saveMark } from './versions.ts';
 
 const CACHED_ROWS = 200_000;
 
@@ -50,12 +51,7 @@ export class GameStore {
   }
 
   async read(sql: Sql, gameId: string): Promise<StoredGame | null> {
-    const row = await sql
-      .selectFrom('games')
-      .selectAll()
-      .where('id', '=', gameId)
-      .executeTakeFirst();
-    return row ? this.complete(sql, row) : null;
+    return this.#current(sql, gameId, await readVersion(sql, { gameId }));
   }
 
   /** The rest of a game whose own row is at hand. */
@@ -88,13 +84,7 @@ export class GameStore {
 
   /** Holds the game until the transaction ends. */
   async lock({ sql }: Writer, gameId: string): Promise<StoredGame | null> {
-    const row = await sql
-      .updateTable('games')
-      .set((column) => ({ version: column.ref('version') }))
-      .where('id', '=', gameId)
-      .returningAll()
-      .executeTakeFirst();
-    return row ? this.complete(sql, row) : null;
+    return this.#current(sql, gameId, await lockVersion(sql, { gameId }));
   }
 
   /** Writes the next version of a locked or new game, and announces it. */
@@ -108,15 +98,7 @@ export class GameStore {
     const { sql } = writer;
     const version = (before?.version ?? 0) + 1;
     await saveGame(sql, before?.game, after, version);
-    if (mark) {
-      await sql
-        .insertInto('outboxMarks')
-        .values({ gameId: after.id, ...mark })
-        .onConflict((conflict) =>
-          conflict.columns(['gameId', 'outbox']).doUpdateSet({ seq: mark.seq }),
-        )
-        .execute();
-    }
+    if (mark) await saveMark(sql, { gameId: after.id, ...mark });
 
     const stored: StoredGame = {
       version,
@@ -144,6 +126,22 @@ export class GameStore {
       ]);
     }
     return stored;
+  }
+
+  async #current(
+    sql: Sql,
+    gameId: string,
+    [found]: { version: number }[],
+  ): Promise<StoredGame | null> {
+    if (!found) return null;
+    const cached = this.#cache.get(gameId);
+    if (cached?.version === found.version) return cached;
+    const row = await sql
+      .selectFrom('games')
+      .selectAll()
+      .where('id', '=', gameId)
+      .executeTakeFirst();
+    return row ? this.complete(sql, row) : null;
   }
 
   #remember(stored: StoredGame): void {

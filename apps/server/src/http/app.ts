@@ -1,12 +1,19 @@
 import { LIMITS } from '@homepoker/core';
 import Fastify, { type FastifyInstance } from 'fastify';
-import { serializerCompiler, validatorCompiler } from 'fastify-type-provider-zod';
+import { validatorCompiler } from 'fastify-type-provider-zod';
+import { z } from 'zod';
 import type { Settings } from '../settings.ts';
 import { handleError } from './errors.ts';
 import { logOptions, logRequests, type LogStream } from './logs.ts';
 
 // A request that trickles in would otherwise hold its connection for ever.
 const REQUEST_WITHIN_MS = 120_000;
+
+/** The schema is the reply's allow-list. It is compiled when first used, to keep the start quick. */
+function serialiserFor({ schema }: { schema: z.ZodType }): (reply: unknown) => string {
+  let compiled: z.ZodType | undefined;
+  return (reply) => JSON.stringify((compiled ??= z.compile(schema)).parse(reply));
+}
 
 export function createApp(
   settings: Settings,
@@ -21,7 +28,7 @@ export function createApp(
     ...logOptions(settings, logStream),
   });
   app.setValidatorCompiler(validatorCompiler);
-  app.setSerializerCompiler(serializerCompiler);
+  app.setSerializerCompiler(serialiserFor);
   app.setErrorHandler(handleError);
   logRequests(app, settings);
   return app;

@@ -1,8 +1,11 @@
 import { gameUpdate } from '@homepoker/protocol';
+import { z } from 'zod';
 import { allowedViewers } from '../games/access.ts';
 import { updateSince } from '../games/stored-game.ts';
 import type { Services } from '../services.ts';
 import { type Connection, send } from './connection.ts';
+
+const allowedUpdate = z.compile(gameUpdate);
 
 /**
  * Brings watchers up to the game's committed version, checking their access as it does so.
@@ -33,7 +36,7 @@ export async function pushGame(
     if (since >= stored.version) continue;
     const text =
       textSince.get(since) ??
-      JSON.stringify({ type: 'game', update: gameUpdate.parse(updateSince(stored, since)) });
+      JSON.stringify({ type: 'game', update: allowedUpdate.parse(updateSince(stored, since)) });
     textSince.set(since, text);
     watching.set(gameId, stored.version);
     socket.send(text);

@@ -1,0 +1,22 @@
+import { expect, test } from 'vitest';
+import { startServer } from '../testing/server.ts';
+import { prepared } from './prepared.ts';
+
+test('a query is built once for each set of keys, and runs with each call’s own values', async () => {
+  const { database } = (await startServer()).services;
+  let builds = 0;
+  const insert = prepared((sql, ...rows) => {
+    builds += 1;
+    const guests = rows.map((row) => ({ ...row, createdAt: 7 }));
+    return sql.insertInto('guests').values(guests).returning(['id', 'name', 'createdAt']);
+  });
+  const run = (...rows) => database.write(({ sql }) => insert(sql, ...rows));
+  const guest = (id, name = `Guest ${id}`) => ({ id, name });
+  const saved = (...rows) => rows.map((row) => ({ ...row, createdAt: 7 }));
+
+  expect(await run(guest('a'))).toEqual(saved(guest('a')));
+  expect(await run({ ...guest('b', 'id'), tableId: undefined })).toEqual(saved(guest('b', 'id')));
+  expect([await run(), builds]).toEqual([[], 1]);
+  expect(await run({ name: 'Backwards', id: 'c' })).toEqual(saved(guest('c', 'Backwards')));
+  expect(await run(guest('d'), guest('e'))).toEqual(saved(guest('d'), guest('e')));
+});
