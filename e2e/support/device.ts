@@ -11,7 +11,7 @@ async function seedStorage(page, values) {
         const opening = indexedDB.open('homepoker');
         opening.onupgradeneeded = () => {
           const store = opening.result.createObjectStore('values');
-          for (const [key, value] of entries) store.put(value, key);
+          for (const [key, value] of entries) store.put(JSON.stringify(value), key);
         };
         opening.onsuccess = () => resolve(opening.result.close());
       }),

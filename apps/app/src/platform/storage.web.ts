@@ -4,13 +4,22 @@ import * as idb from 'idb-keyval';
 const store = idb.createStore('homepoker', 'values');
 const otherTabs = new BroadcastChannel('homepoker');
 
+// Values are kept as JSON, since IndexedDB is several times slower to copy a long log as objects.
+function parse<Value>(text: string | undefined): Value | undefined {
+  return text === undefined ? undefined : (JSON.parse(text) as Value);
+}
+
 export const storage: Storage = {
   keys: () => idb.keys<string>(store),
-  get: (key) => idb.get(key, store),
+  get: async (key) => parse(await idb.get<string>(key, store)),
 
   async update<Value>(key: string, change: (value: Value | undefined) => Value) {
     let written: Value | undefined;
-    await idb.update<Value>(key, (value) => (written = change(value)), store);
+    await idb.update<string>(
+      key,
+      (text) => JSON.stringify((written = change(parse<Value>(text)))),
+      store,
+    );
     otherTabs.postMessage(key);
     return written as Value;
   },

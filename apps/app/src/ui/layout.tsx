@@ -1,7 +1,8 @@
 import { Children, Fragment, isValidElement, memo, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View, type ViewProps } from 'react-native';
+import { SKIPPED_OFF_SCREEN } from '@/platform/off-screen';
 import { Text } from './text';
-import { radius, size, type Space, space, themedStyles } from './theme';
+import { hasLargeText, radius, size, type Space, space, themedStyles } from './theme';
 
 interface BoxProps extends ViewProps {
   readonly gap?: Space | 'none';
@@ -66,16 +67,25 @@ export function Card({ style, ...rest }: BoxProps): ReactElement {
   return <Column gap="m" {...rest} style={[styles.card, styles.padded, style]} />;
 }
 
+const ROWS_PER_BLOCK = 10;
+const MOST_ROWS_UNBLOCKED = 30;
+
 /** A card of rows, with a line between each. */
 export function List({ children }: { readonly children: ReactNode }): ReactElement {
   const styles = useStyles();
+  const rows = Children.toArray(children).map((child, index) => (
+    <Fragment key={isValidElement(child) ? child.key : index}>
+      {index > 0 && <Divider />}
+      {child}
+    </Fragment>
+  ));
+  if (rows.length <= MOST_ROWS_UNBLOCKED) return <View style={styles.card}>{rows}</View>;
   return (
     <View style={styles.card}>
-      {Children.toArray(children).map((child, index) => (
-        <Fragment key={isValidElement(child) ? child.key : index}>
-          {index > 0 && <Divider />}
-          {child}
-        </Fragment>
+      {Array.from({ length: Math.ceil(rows.length / ROWS_PER_BLOCK) }, (_, block) => (
+        <View key={block} style={styles.block}>
+          {rows.slice(block * ROWS_PER_BLOCK, (block + 1) * ROWS_PER_BLOCK)}
+        </View>
       ))}
     </View>
   );
@@ -104,7 +114,7 @@ export function Section({ title, action, children }: SectionProps): ReactElement
   const styles = useStyles();
   return (
     <View role="region" aria-label={title} style={gaps.s}>
-      <Row spread style={styles.sectionHead}>
+      <Row spread wrap={hasLargeText()} style={styles.sectionHead}>
         <Text role="heading" aria-level={2} variant="label" tone="muted">
           {title}
         </Text>
@@ -120,6 +130,7 @@ const SECTION_HEAD = 32;
 const useStyles = themedStyles((theme) => ({
   card: { backgroundColor: theme.card, borderRadius: radius.card },
   flush: { marginHorizontal: -space.l },
+  block: SKIPPED_OFF_SCREEN,
   padded: { padding: space.l },
   divider: { height: 1, marginHorizontal: space.l, backgroundColor: theme.line },
   sectionHead: { minHeight: SECTION_HEAD },

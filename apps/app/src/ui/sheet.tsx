@@ -9,6 +9,7 @@ import {
   View,
 } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useCloseRequest } from '@/platform/close-request';
 import { IconButton } from './button';
 import { Column, Row } from './layout';
 import { noteUncovered, Steady } from './steady';
@@ -29,6 +30,7 @@ export function Sheet({ title, subtitle, onClose, children, footer }: SheetProps
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const isCentred = useWindowDimensions().width >= 600;
+  const onRequestClose = useCloseRequest(onClose);
   useEffect(() => noteUncovered, []);
   return (
     <Modal
@@ -36,7 +38,7 @@ export function Sheet({ title, subtitle, onClose, children, footer }: SheetProps
       statusBarTranslucent
       navigationBarTranslucent
       aria-label={title}
-      onRequestClose={onClose}
+      onRequestClose={onRequestClose}
     >
       <KeyboardAvoidingView
         behavior="padding"

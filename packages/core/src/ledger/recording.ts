@@ -50,7 +50,10 @@ function recordMoneyIn(
   tap: Tap,
   details: Pick<Entry, 'seatId' | 'amount' | 'multiplier'>,
 ): Game | Refusal {
-  const kind = boughtIn(game).has(details.seatId) ? 'rebuy' : 'buyin';
+  const isRebuy = game.entries.some(
+    (entry) => entry.seatId === details.seatId && isMoneyIn(entry) && !isUndone(entry),
+  );
+  const kind = isRebuy ? 'rebuy' : 'buyin';
   return record(game, newEntry(tap, { ...details, kind }));
 }
 

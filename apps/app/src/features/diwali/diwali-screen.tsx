@@ -11,14 +11,14 @@ import { Text } from '@/ui/text';
 import { count, dotted } from '@/ui/words';
 import { GuestRows, type OpenSeat } from './guest-rows';
 
-export function DiwaliScreen(): ReactElement {
+function Box(): ReactElement {
   const { game, money } = useCurrentGame();
   const { pot, cashedOut, onTable } = booksOf(game);
   const [open, setOpen] = useState<OpenSeat | null>(null);
   const [search, setSearch] = useState('');
   const seatIds = seatsInPlay(game);
   return (
-    <LiveFrame>
+    <>
       <LiveFigure label="In the box" amount={onTable} detail={count(seatIds.length, 'guest')} />
       <Text figures tone="muted">
         {dotted(`${money(pot)} put in`, `${money(cashedOut)} taken out`)}
@@ -40,6 +40,14 @@ export function DiwaliScreen(): ReactElement {
       )}
       <GuestRows seatIds={seatIds} search={search} onOpen={setOpen} />
       {open && <PlayerSheet {...open} onClose={() => setOpen(null)} />}
+    </>
+  );
+}
+
+export function DiwaliScreen(): ReactElement {
+  return (
+    <LiveFrame>
+      <Box />
     </LiveFrame>
   );
 }

@@ -1,5 +1,6 @@
 import { watchLinkItem } from '@/features/watch/watch-link-sheet';
 import { chipsItem } from '@/features/chip-count/chips-sheet';
+import { inviteItem } from '@/features/game/share-game';
 import { outlayItems } from '@/features/outlays/menu-items';
 import { editGameItem } from '@/features/scheduling/edit-game-sheet';
 import { tournamentItems } from '@/features/tournament/menu-items';
@@ -14,6 +15,7 @@ export const MENU_ITEMS: readonly MenuItem[] = [
   ...tournamentItems,
   ...outlayItems,
   chipsItem,
+  inviteItem,
   watchLinkItem,
   exportGameItem,
   reopenItem,

@@ -12,7 +12,7 @@ import { useLocalSearchParams } from 'expo-router';
 import CalendarX from 'lucide-react-native/icons/calendar-x';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import SearchX from 'lucide-react-native/icons/search-x';
-import { type ComponentType, type ReactElement, useEffect } from 'react';
+import { type ComponentType, createElement, type ReactElement, useEffect, useMemo } from 'react';
 import { useSession, useSync } from '@/data/session';
 import { DiwaliScreen } from '@/features/diwali/diwali-screen';
 import { CashScreen } from '@/features/live/cash-screen';
@@ -24,7 +24,12 @@ import { SummaryScreen } from '@/features/summary/summary-screen';
 import { TournamentScreen } from '@/features/tournament/tournament-screen';
 import { useKeepAwake } from '@/platform/keep-awake';
 import { Loading, Placeholder } from '@/ui/placeholder';
-import { CurrentGameContext, useCurrentGame, useCurrentGameValue } from './current-game';
+import {
+  CurrentGameProvider,
+  useCurrentGame,
+  useCurrentGameValue,
+  useGamePart,
+} from './current-game';
 
 const LIVE_SCREENS: Record<GameType, ComponentType> = {
   cash: CashScreen,
@@ -72,17 +77,17 @@ function StatusScreen({
   readonly local: LocalGame;
 }): ReactElement {
   const [status] = useMachine(gameStatusMachine, { snapshot: statusSnapshot(game.status) });
-  const Shown = SCREENS[status.value];
+  const shown = useMemo(() => createElement(SCREENS[status.value]), [status.value]);
   return (
-    <CurrentGameContext value={useCurrentGameValue(game, local)}>
+    <CurrentGameProvider value={useCurrentGameValue(game, local)}>
       {status.hasTag('recording') && <StayAwake />}
-      <Shown />
-    </CurrentGameContext>
+      {shown}
+    </CurrentGameProvider>
   );
 }
 
 function LiveScreen(): ReactElement {
-  const Shown = LIVE_SCREENS[useCurrentGame().game.type];
+  const Shown = LIVE_SCREENS[useGamePart(({ game }) => game.type)];
   return <Shown />;
 }
 

@@ -1,11 +1,12 @@
 import Share2 from 'lucide-react-native/icons/share-2';
 import { type ReactElement, useState } from 'react';
 import { useTable } from '@/data/home';
+import type { MenuItem } from '@/features/game-menu/menu-item';
 import { GameInviteSheet, LinkSheet, TableInviteSheet } from '@/features/invites/invite-sheet';
 import { IconButton } from '@/ui/button';
 import { useCurrentGame } from './current-game';
 
-export function InviteSheet({ onClose }: { readonly onClose: () => void }): ReactElement {
+function InviteSheet({ onClose }: { readonly onClose: () => void }): ReactElement {
   const { id, name, tableId } = useCurrentGame().game;
   const table = useTable(tableId);
   if (tableId === null) return <GameInviteSheet id={id} name={name} onClose={onClose} />;
@@ -33,3 +34,11 @@ export function InviteButton(): ReactElement | null {
     </>
   );
 }
+
+export const inviteItem: MenuItem = {
+  title: 'Invite',
+  detail: 'Let a friend with an account follow along',
+  icon: Share2,
+  isOffered: ({ game, isHost }) => isHost && game.status === 'live',
+  Sheet: InviteSheet,
+};

@@ -2,10 +2,9 @@ import type { Amount } from '@homepoker/core';
 import UserPlus from 'lucide-react-native/icons/user-plus';
 import { type ReactElement, type ReactNode, useState } from 'react';
 import { GameMenu } from '@/features/game-menu/game-menu';
-import { useCurrentGame } from '@/features/game/current-game';
+import { useCurrentGame, useGamePart } from '@/features/game/current-game';
 import { GameTimer } from '@/features/game/game-timer';
 import { LogColumn, UndoStrip } from '@/features/game/log';
-import { InviteButton } from '@/features/game/share-game';
 import { describeStakes } from '@/features/game/wording';
 import { countChipsNext } from '@/features/settle/count-sheet';
 import { AppScreen } from '@/features/shell/app-screen';
@@ -46,23 +45,24 @@ export function LiveFigure({ label, amount, detail, isAmiss }: LiveFigureProps):
 
 /** The header, log and footer of a game being played. */
 export function LiveFrame({ children }: { readonly children: ReactNode }): ReactElement {
-  const { game, isHost, act } = useCurrentGame();
+  const { id, name, stakes, isHost, act } = useGamePart(({ game, ...current }) => ({
+    id: game.id,
+    name: game.name,
+    stakes: describeStakes(game),
+    isHost: current.isHost,
+    act: current.act,
+  }));
   const isWide = useIsWide();
   const [isAdding, setIsAdding] = useState(false);
   const settle = (): Promise<boolean> => {
-    countChipsNext(game.id);
+    countChipsNext(id);
     return act({ type: 'settle' });
   };
   return (
     <AppScreen
-      title={game.name}
-      subtitle={describeStakes(game)}
-      actions={
-        <>
-          <InviteButton />
-          <GameMenu />
-        </>
-      }
+      title={name}
+      subtitle={stakes}
+      actions={<GameMenu />}
       aside={isWide && <LogColumn />}
       footer={
         <>

@@ -98,10 +98,11 @@ export function TransferRow({ transfer }: TransferProps): ReactElement {
             {isPaid && <Icon glyph={Check} tone="up" size={16} />}
             <Text variant="caption" tone={isPaid ? 'up' : 'muted'}>
               {isPaid ? 'Paid' : openState}
+              {!isPaid && mayMark && '\u00A0·'}
             </Text>
             {!isPaid && mayMark && (
               <Text variant="caption" tone="accent">
-                {handle && transfer.fromSeatId === mySeat?.id ? '· Copy handle' : '· Part paid?'}
+                {handle && transfer.fromSeatId === mySeat?.id ? 'Copy handle' : 'Part paid?'}
               </Text>
             )}
             {waiting.actions.some(

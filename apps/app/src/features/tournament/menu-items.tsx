@@ -1,13 +1,11 @@
 import { type Game, isBeingPlayed, playOf, RECORDING } from '@homepoker/core';
 import Handshake from 'lucide-react-native/icons/handshake';
 import Lock from 'lucide-react-native/icons/lock';
-import Share2 from 'lucide-react-native/icons/share-2';
 import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
 import UserPlus from 'lucide-react-native/icons/user-plus';
 import type { ReactElement } from 'react';
 import type { ClosableProps, MenuItem } from '@/features/game-menu/menu-item';
 import { type CurrentGame, useCurrentGame } from '@/features/game/current-game';
-import { InviteSheet } from '@/features/game/share-game';
 import { AddPlayerSheet } from '@/features/live/add-player-sheet';
 import { ConfirmSheet } from '@/ui/confirm-sheet';
 import { Sheet } from '@/ui/sheet';
@@ -88,12 +86,5 @@ export const tournamentItems: readonly MenuItem[] = [
     icon: Lock,
     isOffered: (current) => directs(current) && isClosedByHost(current.game),
     Sheet: CloseEntrySheet,
-  },
-  {
-    title: 'Invite',
-    detail: 'Let a friend with an account follow along',
-    icon: Share2,
-    isOffered: directs,
-    Sheet: InviteSheet,
   },
 ];

@@ -5,7 +5,7 @@ import Unlink from 'lucide-react-native/icons/unlink';
 import { type ReactElement, type ReactNode, useEffect, useMemo, useSyncExternalStore } from 'react';
 import { type Clock, ClockContext } from '@/data/clock';
 import { ports } from '@/data/ports';
-import { type CurrentGame, CurrentGameContext } from '@/features/game/current-game';
+import { type CurrentGame, CurrentGameProvider } from '@/features/game/current-game';
 import { onNetworkHint } from '@/platform/network';
 import { money } from '@/ui/money';
 import { Loading, Placeholder } from '@/ui/placeholder';
@@ -53,7 +53,7 @@ export function WatchedGame({ game, clock, mySeatId, children }: WatchedGameProp
   }, [game, mySeatId]);
   return (
     <ClockContext value={clock}>
-      <CurrentGameContext value={current}>{children}</CurrentGameContext>
+      <CurrentGameProvider value={current}>{children}</CurrentGameProvider>
     </ClockContext>
   );
 }

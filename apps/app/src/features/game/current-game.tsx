@@ -8,7 +8,18 @@ import {
   seatOfUser,
 } from '@homepoker/core';
 import { type LocalGame, pendingEntryIds } from '@homepoker/sync';
-import { createContext, useCallback, useContext, useMemo } from 'react';
+import {
+  createContext,
+  type ReactElement,
+  type ReactNode,
+  useCallback,
+  useContext,
+  useLayoutEffect,
+  useMemo,
+  useState,
+} from 'react';
+import { createStore, type StoreApi, useStore } from 'zustand';
+import { useShallow } from 'zustand/react/shallow';
 import { act, attempt } from '@/data/commands';
 import { useSession } from '@/data/session';
 import { useIsWaiting } from '@/features/shell/sync-status';
@@ -49,12 +60,33 @@ function waitingIn(game: Game, local: LocalGame): CurrentGame['waiting'] {
   return { entryIds, seatIds, actions: local.pending.map(({ action }) => action) };
 }
 
-export const CurrentGameContext = createContext<CurrentGame | null>(null);
+// A store, since a changing context value makes React search every row for its readers.
+const CurrentGameContext = createContext<StoreApi<CurrentGame> | null>(null);
+
+interface CurrentGameProviderProps {
+  readonly value: CurrentGame;
+  readonly children: ReactNode;
+}
+
+export function CurrentGameProvider({ value, children }: CurrentGameProviderProps): ReactElement {
+  const [store] = useState(() => createStore(() => value));
+  useLayoutEffect(() => store.setState(value, true), [store, value]);
+  return <CurrentGameContext value={store}>{children}</CurrentGameContext>;
+}
+
+function useGameStore(): StoreApi<CurrentGame> {
+  const store = useContext(CurrentGameContext);
+  if (!store) throw new Error('This must be inside a game screen');
+  return store;
+}
 
 export function useCurrentGame(): CurrentGame {
-  const current = useContext(CurrentGameContext);
-  if (!current) throw new Error('This must be inside a game screen');
-  return current;
+  return useStore(useGameStore());
+}
+
+/** Only a part of the game, so that a frame is not redrawn for every entry. */
+export function useGamePart<Part>(select: (current: CurrentGame) => Part): Part {
+  return useStore(useGameStore(), useShallow(select));
 }
 
 export function useCurrentGameValue(game: Game, local: LocalGame): CurrentGame {
