@@ -99,6 +99,7 @@ test('acceptance 6: the payee marks a payment paid, and the debt leaves Home', a
   );
   const [host, payee] = [await open(asha), await open(ben)];
   await expect(host.text('You owe Ben $60')).toBeVisible();
+  await payee.tap(/^Asha owes you \$60 .*nudge/);
   await payee.tap(/^Asha owes you \$60/);
   await payee.button('Mark paid: Asha pays you $60').dblclick();
   await expect(payee.id('payment')).toContainText('Paid');

@@ -65,8 +65,10 @@ test('a nudge reaches the payer, and Same as last time starts a game with no sig
   ];
   await asha.playGame(results, atTable);
   const [host, member] = [await open(asha), await open(ben)];
-  await host.tap('Nudge Ben');
-  await expect(host.button('Nudged Ben today')).toBeVisible();
+  await host.tap(/tap to nudge/);
+  await host.tap(/^Nudge Ben/);
+  await expect(host.button(/^Nudged Ben/)).toBeDisabled();
+  await host.tap('Close');
   await expect(member.text('sent a reminder')).toBeVisible();
   await inspect(host, 'home', 'Same as last time');
 

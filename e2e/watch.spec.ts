@@ -33,6 +33,7 @@ test('a guest follows a game by its watch link, until the host turns it off', as
   }));
   await asha.endGame(await asha.do(id, ...cashOuts, { type: 'settle' }));
   await visitor.regainSignal();
+  await visitor.tap('See who I pay');
   await visitor.choose('Elif');
   await expect(visitor.id('payment').first()).toContainText('You pay Asha $30');
   await visitor.page.reload();

@@ -112,6 +112,6 @@ export async function makeClaim(
     .executeTakeFirst();
   if (!taken) return WRONG_CODE;
   await changeAll(games, writer, locked, (game) => claimGuest(game, offer.guest.id, userId));
-  await dropGuestIfUnseated(sql, offer.guest.id);
+  await dropGuestIfUnseated(sql, offer.guest.id, userId);
   return claim;
 }

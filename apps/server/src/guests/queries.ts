@@ -1,6 +1,7 @@
 import type { GameStatus } from '@homepoker/core';
 import type { Sql } from '../db/database.ts';
 import type { Schema } from '../db/schema.ts';
+import { passNameMatches } from '../imports/name-matches.ts';
 
 export function readGuest(sql: Sql, guestId: string): Promise<Schema['guests'] | undefined> {
   return sql.selectFrom('guests').selectAll().where('id', '=', guestId).executeTakeFirst();
@@ -21,7 +22,17 @@ export async function readGuestGameIds(
 }
 
 /** A guest whose every seat has gone to someone else leaves the roster. */
-export async function dropGuestIfUnseated(sql: Sql, guestId: string): Promise<void> {
+export async function dropGuestIfUnseated(
+  sql: Sql,
+  guestId: string,
+  successorId: string,
+): Promise<void> {
   const seats = sql.selectFrom('seats').select('guestId').where('guestId', '=', guestId);
-  await sql.deleteFrom('guests').where('id', '=', guestId).where('id', 'not in', seats).execute();
+  const dropped = await sql
+    .deleteFrom('guests')
+    .where('id', '=', guestId)
+    .where('id', 'not in', seats)
+    .returning('id')
+    .executeTakeFirst();
+  if (dropped) await passNameMatches(sql, guestId, successorId);
 }

@@ -53,6 +53,6 @@ export async function mergeRosterGuests(
     .set({ guestId: intoId })
     .where('guestId', '=', guestId)
     .execute();
-  await dropGuestIfUnseated(sql, guestId);
+  await dropGuestIfUnseated(sql, guestId, intoId);
   return null;
 }

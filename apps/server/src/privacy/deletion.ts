@@ -2,6 +2,7 @@ import { FORMER_PLAYER } from '@homepoker/core';
 import type { Sql, Writer } from '../db/database.ts';
 import { lockGames } from '../games/change-all.ts';
 import { readGuestGameIds } from '../guests/queries.ts';
+import { passNameMatches } from '../imports/name-matches.ts';
 import { leaveAnyTable } from '../public-tables/seating.ts';
 import type { Services } from '../services.ts';
 import { leaveGame, leaveTables } from './succession.ts';
@@ -39,7 +40,12 @@ export async function deleteAccount(
   await leaveTables(services, writer, userId);
   await sql
     .updateTable('users')
-    .set({ displayName: FORMER_PLAYER, avatarUrl: null, deletedAt: services.now() })
+    .set({
+      displayName: FORMER_PLAYER,
+      avatarUrl: null,
+      paymentHandle: null,
+      deletedAt: services.now(),
+    })
     .where('id', '=', userId)
     .execute();
 
@@ -59,6 +65,11 @@ export async function deleteAccount(
   }
 
   await leaveAnyTable(writer, userId, services.now());
+  await passNameMatches(sql, userId, null);
+  await sql
+    .deleteFrom('nudges')
+    .where((is) => is('payeeId', '=', userId).or('payerId', '=', userId))
+    .execute();
   for (const table of OWN_ROWS) await sql.deleteFrom(table).where('userId', '=', userId).execute();
   writer.announce('sessions', [userId]);
 }

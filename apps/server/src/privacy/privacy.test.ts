@@ -1,6 +1,10 @@
 import { booksOf } from '@homepoker/core';
-import { units } from '@homepoker/core/testing';
+import { DEALT_SETUP, tournamentSetup, units } from '@homepoker/core/testing';
+import { nameDigest } from '@homepoker/ledger-io/games';
 import { expect, test } from 'vitest';
+import { newId } from '../secrets.ts';
+import { contentsOf } from '../testing/contents.ts';
+import { DealtTable } from '../testing/dealt.ts';
 import { newGuest } from '../testing/person.ts';
 import { startTable } from '../testing/server.ts';
 import { GAMES_A_PAGE } from './my-data.ts';
@@ -8,25 +12,60 @@ import { GAMES_A_PAGE } from './my-data.ts';
 const NAME = 'Zebulon Quillfeather';
 
 /** The tables in which any value matches, whichever features made them. */
-function tablesHolding({ services }, pattern) {
-  return services.database.read(async (sql) => {
-    const holding = [];
-    for (const { name } of await sql.introspection.getTables()) {
-      const rows = await sql.selectFrom(name).selectAll().execute();
-      if (pattern.test(JSON.stringify(rows))) holding.push(name);
-    }
-    return holding;
-  });
+async function tablesHolding({ services }, pattern) {
+  const contents = await contentsOf(services.database);
+  return Object.keys(contents).filter((name) => pattern.test(contents[name].join()));
 }
 
 async function join(server, table) {
   const person = await server.signIn(NAME);
-  await person.ok('PUT /api/profile', { displayName: NAME, currency: 'USD' });
+  await person.ok('PUT /api/profile', {
+    displayName: NAME,
+    currency: 'USD',
+    paymentHandle: 'zq@okbank',
+  });
   if (table) await person.ok(`POST /api/invites/${table.inviteCode}`);
   return person;
 }
 
-test("after a deletion no table holds the person's name, and others' books are unchanged", async () => {
+async function importNight(host, tableId, whos) {
+  const url = `/api/tables/${tableId}/imports/${newId()}`;
+  const people = whos.map(([who, name]) => ({ who, nameDigests: [nameDigest(name)] }));
+  const head = { source: 'old.csv', arrival: 'history', timeZone: 'UTC', gameCount: 1, people };
+  const results = people.map((_, person) => ({ person, moneyIn: null, net: 0 }));
+  const night = { key: nameDigest('night'), name: 'Old', currency: 'USD', startedAt: 1e12 };
+  await host.ok(`PUT ${url}`, head);
+  await host.ok(`PUT ${url}/games`, { from: 0, games: [{ ...night, results, fix: null }] });
+  await host.ok(`POST ${url}/save`);
+  await host.server.advance(1_000);
+}
+
+/** Leaves the person in the middle of everything else that the server keeps. */
+async function useEveryFeature({ server, table, asha }, person) {
+  const atTable = { tableId: table.id };
+  const players = [asha.player, person.player];
+  await person.ok('POST /api/account-key');
+  await person.ok('POST /api/device-links');
+  await person.ok('PATCH /api/notifications', { blinds: false });
+  await person.ok('POST /api/nudges', { userId: asha.id });
+  await person.createGame({ ...atTable, scheduledAt: Date.now() + 1e9, repeat: 'weekly' });
+  const tournament = await person.startGame(players, { ...tournamentSetup(), ...atTable });
+  expect(
+    await person.try(tournament.id, { type: 'invite', players: [person.player], rsvp: 'NO' }),
+  ).not.toBeNull();
+  await importNight(asha, table.id, [[{ id: person.id }, NAME]]);
+
+  const { id } = await asha.startGame(players, { ...DEALT_SETUP, ...atTable });
+  const playHand = async (dealt) => {
+    await dealt.wait();
+    await dealt.play('fold');
+    await dealt.wait();
+  };
+  await playHand(new DealtTable(server, id, [asha, person]));
+  await playHand(await DealtTable.sit(server, '2', [asha, person]));
+}
+
+test("after a deletion no table holds the person's name or handle, and others' books are unchanged", async () => {
   const { server, table, asha, ben } = await startTable();
   const zeb = await join(server, table);
   const atTable = { tableId: table.id };
@@ -38,9 +77,7 @@ test("after a deletion no table holds the person's name, and others' books are u
     ],
     atTable,
   );
-  await zeb.ok('POST /api/account-key');
-  await zeb.ok('POST /api/device-links');
-  await zeb.ok('PATCH /api/notifications', { blinds: false });
+  await useEveryFeature({ server, table, asha }, zeb);
   // A night claimed as a guest, and one at a table that he was seated at without being a member.
   const claimed = await ben.playGame([[newGuest(NAME), 0]]);
   const { code } = await ben.ok(`POST /api/games/${claimed.id}/seats/${claimed.seats[1].id}/code`, {
@@ -51,9 +88,9 @@ test("after a deletion no table holds the person's name, and others' books are u
   const standIn = await ben.startGame([zeb.player], { tableId: elsewhere.id });
   const socket = await zeb.connect();
   await socket.take();
-  const traces = /Zebulon|Quillfeather/i;
+  const traces = new RegExp(`Zebulon|Quillfeather|okbank|${nameDigest(NAME)}`, 'i');
   expect(await tablesHolding(server, traces)).toEqual(
-    expect.arrayContaining(['guests', 'identities', 'users']),
+    expect.arrayContaining(['guests', 'identities', 'nameMatches', 'users']),
   );
 
   await zeb.ok('DELETE /api/account');

@@ -117,6 +117,14 @@ test('a missed night can still be started, and three in a row pause the series',
   ]);
 });
 
+test('an edit that arrives after the series has moved on does not start a second', async () => {
+  const { server, asha, plan, upcoming } = await planner();
+  const { id } = await plan({ repeat: 'weekly' });
+  await server.advance(3 * DAY_MS);
+  await asha.do(id, edit({ repeat: 'weekly', place: 'Hill Road' }));
+  expect((await upcoming()).map(({ repeat }) => repeat)).toEqual([null, 'weekly']);
+});
+
 test('the calendar file keeps text as text, and a later one replaces it', async () => {
   const { asha, ben, plan } = await planner();
   const { id } = await plan({

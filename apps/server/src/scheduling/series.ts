@@ -40,6 +40,19 @@ async function isAbandoned(sql: Sql, { tableId, scheduledAt }: Game): Promise<bo
   return latest.filter(({ status }) => status === 'scheduled').length === MOST_MISSED;
 }
 
+/** An edit made offline can hand the series back to a night that has already passed it on. */
+async function isPlanned(sql: Sql, { tableId }: Game, scheduledAt: number): Promise<boolean> {
+  const twin = await sql
+    .selectFrom('games')
+    .select('id')
+    .where('tableId', '=', tableId)
+    .where('status', '=', 'scheduled')
+    .where('scheduledAt', '=', scheduledAt)
+    .where('repeat', 'is not', null)
+    .executeTakeFirst();
+  return twin !== undefined;
+}
+
 export async function makeNextNight(
   { games, now }: Services,
   writer: Writer,
@@ -60,5 +73,5 @@ export async function makeNextNight(
   );
   if (isRefusal(next)) throw new Error(`The next night was refused: ${next.message}`);
   await games.save(writer, stored, { ...game, repeat: null, repeatFrom: null });
-  await games.save(writer, null, next);
+  if (!(await isPlanned(sql, game, scheduledAt))) await games.save(writer, null, next);
 }

@@ -1,6 +1,7 @@
 import { booksOf, proposePayments } from '@homepoker/core';
-import { units } from '@homepoker/core/testing';
+import { DEALT_SETUP, units } from '@homepoker/core/testing';
 import { expect, test } from 'vitest';
+import { DealtTable } from '../testing/dealt.ts';
 import { newGuest } from '../testing/person.ts';
 import { startTable } from '../testing/server.ts';
 
@@ -84,6 +85,28 @@ test('a spectator who asks for another game is cut off', async () => {
   const socket = await spectate((await asha.ok(`POST ${link}`)).code);
   await socket.take();
   socket.send({ type: 'watch', gameId: other.id, since: 0 });
+  await expect.poll(socket.isClosed).toBe(true);
+  expect(socket.inbox).toEqual([]);
+});
+
+test('a spectator of a dealt game gets no card, handle or account id', async () => {
+  const { server, table, asha, ben, spectate } = await watchedNight();
+  await ben.ok('PUT /api/profile', { displayName: 'Ben', currency: 'USD', paymentHandle: 'b@ok' });
+  const { id } = await asha.startGame([asha.player, ben.player], {
+    ...DEALT_SETUP,
+    tableId: table.id,
+  });
+  const socket = await spectate((await asha.ok(`POST /api/games/${id}/watch`)).code);
+  const dealt = new DealtTable(server, id, [asha, ben]);
+  await dealt.wait();
+  await dealt.play(...Array(8).fill('call'));
+  await dealt.wait();
+  const sent = await socket.take();
+  expect(booksOf(sent[0].update.game).pot).toBe(units(40));
+  expect(JSON.stringify(sent)).not.toMatch(
+    new RegExp(`"[2-9TJQKA][cdhs]"|b@ok|${asha.id}|${ben.id}`),
+  );
+  socket.send({ type: 'follow', dealerId: id });
   await expect.poll(socket.isClosed).toBe(true);
   expect(socket.inbox).toEqual([]);
 });

@@ -10,6 +10,7 @@ import { Button } from '@/ui/button';
 import { Segmented } from '@/ui/choices';
 import { Copyable } from '@/ui/copyable';
 import { ErrorText } from '@/ui/field';
+import { QrCode } from '@/ui/qr-code';
 import { Sheet } from '@/ui/sheet';
 import { Text } from '@/ui/text';
 
@@ -83,6 +84,7 @@ function CodeSheet({ title, params, held, onClose }: CodeSheetProps): ReactEleme
         </Text>
       ) : (
         <>
+          <QrCode text={link} label="QR code of the claim link" />
           <Copyable text={code} what="guest code" />
           <Copyable text={link} what="claim link" />
           <LocalOnlyNotice link={link} />

@@ -14,7 +14,7 @@ import { StyleSheet } from 'react-native';
 import { act } from '@/data/commands';
 import { useSession, useUser } from '@/data/session';
 import { PaymentHandle, usePaymentHandle } from '@/features/summary/payment-handle';
-import { NudgeButton, useNudges } from '@/features/scheduling/nudge';
+import { NUDGE_NOTES, NudgeButton, useNudgeState } from '@/features/scheduling/nudge';
 import { Avatar } from '@/ui/avatar';
 import { Button } from '@/ui/button';
 import { Column, List, Row, SheetList } from '@/ui/layout';
@@ -88,7 +88,7 @@ function DebtRow({ debt }: { readonly debt: PersonDebt }): ReactElement {
   const [words, figure] = sentence(debt);
   const only = lines.length === 1 ? lines[0] : undefined;
   const handle = usePaymentHandle(debt.amount < 0 ? person.id : null);
-  const wasNudged = useNudges().nudgedBy.includes(person.id) && debt.amount < 0;
+  const nudge = useNudgeState(debt);
   const openGame = ({ gameId }: Debt): void => {
     setIsOpen(false);
     router.push(`/game/${gameId}`);
@@ -117,21 +117,18 @@ function DebtRow({ debt }: { readonly debt: PersonDebt }): ReactElement {
           only
             ? formatInstant(only.playedAt, 'day', only.timeZone)
             : count(new Set(lines.map(({ gameId }) => gameId)).size, 'game'),
-          wasNudged && 'sent a reminder',
+          nudge && NUDGE_NOTES[nudge],
         )}
-        onPress={() => (only && debt.amount > 0 ? openGame(only) : setIsOpen(true))}
+        onPress={() => (only && debt.amount > 0 && !nudge ? openGame(only) : setIsOpen(true))}
         actions={
-          <>
-            <NudgeButton debt={debt} />
-            <Steady>
-              <Button
-                compact
-                label="Mark paid"
-                spoken={`Mark paid: ${words}${figure}`}
-                onPress={markPaid}
-              />
-            </Steady>
-          </>
+          <Steady>
+            <Button
+              compact
+              label="Mark paid"
+              spoken={`Mark paid: ${words}${figure}`}
+              onPress={markPaid}
+            />
+          </Steady>
         }
       />
       {isOpen && (
@@ -153,6 +150,7 @@ function DebtRow({ debt }: { readonly debt: PersonDebt }): ReactElement {
               />
             ))}
           </SheetList>
+          <NudgeButton debt={debt} />
         </Sheet>
       )}
     </>

@@ -29,10 +29,11 @@ export function EditGameSheet({ onClose }: ClosableProps): ReactElement {
   const faults = draftFaults(draft, game.scheduledAt);
   const keepsPattern =
     game.repeat !== null && draft.repeat === game.repeat && draft.timeZone === game.timeZone;
+  const repeatFrom = keepsPattern && !movesSeries ? (game.repeatFrom ?? game.scheduledAt) : null;
 
   const save = handleSubmit(async ({ name }) => {
-    if (isRefusal(buyIn) || hasFaults(faults)) return;
-    const repeatFrom = keepsPattern && !movesSeries ? (game.repeatFrom ?? game.scheduledAt) : null;
+    if (isRefusal(buyIn) || hasFaults(faults))
+      return setError('Not saved. A field above says what is wrong.');
     const changes = { ...readDraft(draft, game.tableId), repeatFrom, name: tidyName(name), buyIn };
     const refusal = await attempt({ type: 'editGame', changes });
     if (refusal) setError(refusal.message);
@@ -53,6 +54,7 @@ export function EditGameSheet({ onClose }: ClosableProps): ReactElement {
       <ScheduleFields
         draft={draft}
         faults={formState.isSubmitted ? faults : {}}
+        repeatFrom={repeatFrom}
         canRepeat={game.tableId !== null}
         onChange={(changes) => setDraft((now) => ({ ...now, ...changes }))}
       >

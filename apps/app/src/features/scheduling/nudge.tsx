@@ -1,35 +1,43 @@
 import type { PersonDebt } from '@homepoker/core';
-import type { RouteReply } from '@homepoker/protocol';
 import Bell from 'lucide-react-native/icons/bell';
-import BellRing from 'lucide-react-native/icons/bell-ring';
 import type { ReactElement } from 'react';
 import { useApiMutation, useSavedQuery } from '@/data/queries';
-import { IconButton } from '@/ui/button';
-import { showToast } from '@/ui/toast';
+import { Button } from '@/ui/button';
+import { ErrorText } from '@/ui/field';
 
-/** Who can be nudged, and who has nudged the user today. Saved, so that no button arrives late. */
-export function useNudges(): RouteReply<'GET /api/nudges'> {
-  return useSavedQuery('GET /api/nudges', {}).data?.reply ?? { payers: [], nudgedBy: [] };
+type NudgeState = 'possible' | 'sent' | 'received';
+
+export const NUDGE_NOTES: Record<NudgeState, string> = {
+  possible: 'tap to nudge',
+  sent: 'nudged today',
+  received: 'sent a reminder',
+};
+
+/** Null where there is nobody to nudge, as with a guest. */
+export function useNudgeState({ person, amount }: PersonDebt): NudgeState | null {
+  const nudges = useSavedQuery('GET /api/nudges', {}).data?.reply;
+  if (amount < 0) return nudges?.nudgedBy.includes(person.id) ? 'received' : null;
+  const payer = nudges?.payers.find(({ userId }) => userId === person.id);
+  if (!payer || amount === 0) return null;
+  return payer.nudgedAt === null ? 'possible' : 'sent';
 }
 
-export function NudgeButton({
-  debt: { person, amount },
-}: {
-  readonly debt: PersonDebt;
-}): ReactElement | null {
-  const payer = useNudges().payers.find(({ userId }) => userId === person.id);
-  const nudge = useApiMutation('POST /api/nudges', () =>
-    showToast({ tone: 'up', title: `Nudged ${person.name}` }),
-  );
-  if (!payer || amount <= 0) return null;
-  const isSent = payer.nudgedAt !== null;
-  const onError = ({ message }: Error): void => showToast({ tone: 'down', title: message });
+export function NudgeButton({ debt }: { readonly debt: PersonDebt }): ReactElement | null {
+  const { id: userId, name } = debt.person;
+  const state = useNudgeState(debt);
+  const nudge = useApiMutation('POST /api/nudges');
+  if (state !== 'possible' && state !== 'sent') return null;
   return (
-    <IconButton
-      label={isSent ? `Nudged ${person.name} today` : `Nudge ${person.name}`}
-      icon={isSent ? BellRing : Bell}
-      tone={isSent ? 'muted' : 'accent'}
-      onPress={() => nudge.isPending || nudge.mutate({ body: { userId: person.id } }, { onError })}
-    />
+    <>
+      <Button
+        icon={Bell}
+        label={state === 'sent' ? `Nudged ${name}` : `Nudge ${name}`}
+        note="A reminder, once a day"
+        disabled={state === 'sent'}
+        busy={nudge.isPending}
+        onPress={() => nudge.mutate({ body: { userId } })}
+      />
+      <ErrorText>{nudge.error?.message}</ErrorText>
+    </>
   );
 }

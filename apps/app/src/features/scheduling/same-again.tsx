@@ -29,7 +29,7 @@ function SameAgainSheet({
   readonly onClose: () => void;
 }): ReactElement {
   const { client } = useSession();
-  const hostName = useUser().displayName;
+  const { id: hostId, displayName: hostName } = useUser();
   const [gameId] = useState(newId);
   const [absentIds, setAbsentIds] = useState<readonly string[]>([]);
   const [isStarting, setIsStarting] = useState(false);
@@ -40,6 +40,10 @@ function SameAgainSheet({
     const now = { scheduledAt: null, timeZone: deviceTimeZone(), repeat: null, repeatFrom: null };
     const setup = { ...last.setup, ...now };
     if (!(await act(client, gameId, { type: 'createGame', setup, hostName }))) return onClose();
+    if (!players.some(({ id }) => id === hostId)) {
+      const host = { id: hostId, kind: 'member', name: hostName } as const;
+      await act(client, gameId, { type: 'invite', players: [host], rsvp: 'no' });
+    }
     // Refused, as when too few are left for the prizes, it waits in the lobby with them ticked.
     if (!(await act(client, gameId, { type: 'start', players })))
       await act(client, gameId, { type: 'invite', players, rsvp: 'yes' });
@@ -102,11 +106,7 @@ export function SameAgain({ table, games }: SameAgainProps): ReactElement {
           <ListRow
             leading={<Icon glyph={RotateCw} tone="accent" size={24} />}
             title="Same as last time"
-            detail={dotted(
-              table.name,
-              describeStakes(last.setup),
-              count(last.players.length, 'player'),
-            )}
+            detail={dotted(table.name, count(last.players.length, 'player'))}
             trailing={<Icon glyph={ChevronRight} tone="muted" />}
             onPress={() => setOffered(last)}
           />

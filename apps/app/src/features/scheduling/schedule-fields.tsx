@@ -18,13 +18,15 @@ interface ScheduleFieldsProps {
   readonly faults: DraftFaults;
   /** Only a table's games can repeat. */
   readonly canRepeat: boolean;
+  /** The night that a series is counted from, if it is not the one in the draft. */
+  readonly repeatFrom?: number | null;
   readonly onChange: (changes: Partial<ScheduleDraft>) => void;
   /** Goes under the date and time. */
   readonly children?: ReactNode;
 }
 
-function RepeatChoice({ draft, onChange }: ScheduleFieldsProps): ReactElement {
-  const names = repeatNames(draft.scheduledAt || nextEvening(), draft.timeZone);
+function RepeatChoice({ draft, repeatFrom, onChange }: ScheduleFieldsProps): ReactElement {
+  const names = repeatNames(repeatFrom ?? (draft.scheduledAt || nextEvening()), draft.timeZone);
   return (
     <Labelled label="Repeat">
       <ChipChoice

@@ -1,4 +1,4 @@
-import { booksOf, type Game, gameDate, type GameStatus, isBeingPlayed } from '@homepoker/core';
+import { booksOf, type Game, type GameStatus, isBeingPlayed } from '@homepoker/core';
 import { router, useLocalSearchParams } from 'expo-router';
 import CalendarX from 'lucide-react-native/icons/calendar-x';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
@@ -7,6 +7,7 @@ import { type ComponentType, type ReactElement, useEffect } from 'react';
 import { useCurrentGame } from '@/features/game/current-game';
 import { GameTimer } from '@/features/game/game-timer';
 import { describeStakes } from '@/features/game/wording';
+import { describeTime } from '@/features/scheduling/wording';
 import { Results } from '@/features/settle/results';
 import { BlindsBanner } from '@/features/tournament/blinds-banner';
 import { BlindsAlarm, Overview, Tabs } from '@/features/tournament/lazy';
@@ -20,7 +21,6 @@ import { Notice } from '@/ui/notice';
 import { Placeholder } from '@/ui/placeholder';
 import { Screen } from '@/ui/screen';
 import { Text } from '@/ui/text';
-import { formatInstant } from '@/ui/time';
 import { count, dotted } from '@/ui/words';
 import { WatchedPayments } from './watched-payments';
 import { NothingToWatch, useWatchedGame, WatchedGame } from './watched-game';
@@ -43,7 +43,7 @@ function BeforeStart(): ReactElement {
         title={
           game.scheduledAt === null
             ? 'Not started yet'
-            : formatInstant(gameDate(game), 'dayTime', game.timeZone)
+            : describeTime(game.scheduledAt, 'dayTime', game.timeZone)
         }
         detail="This page turns into the live game when the host starts it."
       />
@@ -70,15 +70,21 @@ function TournamentInPlay(): ReactElement {
 
 function InPlay(): ReactElement {
   const { game, nameOf, money } = useCurrentGame();
-  const { pot, players } = booksOf(game);
+  const { pot, onTable, players } = booksOf(game);
+  const isBox = game.type === 'diwali';
   return (
     <>
       <Row wrap spread>
         <Column>
           <Text variant="caption" tone="muted">
-            Pot
+            {isBox ? 'In the box' : 'Pot'}
           </Text>
-          <Money testID="pot" variant="display" amount={pot} currency={game.currency} />
+          <Money
+            testID="pot"
+            variant="display"
+            amount={isBox ? onTable : pot}
+            currency={game.currency}
+          />
         </Column>
         <GameTimer game={game} variant="heading" />
       </Row>

@@ -1,12 +1,14 @@
-import { booksOf, type Game, type Payment, proposePayments } from '@homepoker/core';
+import { booksOf, type Game, leftToPay, type Payment, proposePayments } from '@homepoker/core';
 import { router } from 'expo-router';
-import type { ReactElement } from 'react';
+import UserSearch from 'lucide-react-native/icons/user-search';
+import { type ReactElement, useState } from 'react';
 import { useCurrentGame } from '@/features/game/current-game';
 import { involves, PaymentRow, viewersFirst } from '@/features/settle/payment-row';
 import { Button } from '@/ui/button';
 import { ChipChoice } from '@/ui/choices';
 import { Card, Column, List, Row, Section } from '@/ui/layout';
-import { Money } from '@/ui/money';
+import { Money, money } from '@/ui/money';
+import { Sheet } from '@/ui/sheet';
 import { Text } from '@/ui/text';
 import { count } from '@/ui/words';
 
@@ -15,44 +17,67 @@ interface ShownPayment extends Payment {
 }
 
 function paymentsOf(game: Game): ShownPayment[] {
-  return game.status === 'closed'
-    ? game.transfers.map((paid) => ({ ...paid, note: paid.paidAt === null ? 'Open' : 'Paid' }))
-    : proposePayments(game).map((payment) => ({ ...payment, note: 'Not final yet' }));
+  if (game.status !== 'closed')
+    return proposePayments(game).map((payment) => ({ ...payment, note: 'Not final yet' }));
+  return game.transfers.map((transfer) => {
+    const open =
+      transfer.paidSoFar > 0 ? `${money(leftToPay(transfer), game.currency)} to go` : 'Open';
+    return { ...transfer, note: transfer.paidAt === null ? open : 'Paid' };
+  });
+}
+
+function MyStanding({ payments }: { readonly payments: readonly Payment[] }): ReactElement {
+  const { game, mySeat } = useCurrentGame();
+  const mine = booksOf(game).players.find(({ seat }) => seat === mySeat);
+  return (
+    <Column>
+      <Text variant="caption" tone="muted">
+        {mine ? 'Your result' : 'You did not play.'}
+      </Text>
+      {mine && <Money variant="display" signed amount={mine.result} currency={game.currency} />}
+      {!payments.some((payment) => involves(payment, mySeat?.id)) && (
+        <Text variant="caption" tone="muted">
+          You have nothing to pay or collect.
+        </Text>
+      )}
+    </Column>
+  );
 }
 
 /** The choice is kept in the address, so that it outlasts a reload. */
 function WhoAreYou({ payments }: { readonly payments: readonly Payment[] }): ReactElement {
   const { game, mySeat, nameOf } = useCurrentGame();
-  const { players } = booksOf(game);
-  const mine = players.find(({ seat }) => seat === mySeat);
-  const choose = (me: string | undefined): void => router.setParams({ me });
-  if (!mine) {
-    return (
-      <Section title="Tap your name to see who you pay">
-        <ChipChoice
-          label="Your name"
-          options={players.map(({ seat }) => ({ value: seat.id, label: nameOf(seat.id) }))}
-          value=""
-          onChange={choose}
-        />
-      </Section>
-    );
-  }
+  const [isOpen, setIsOpen] = useState(false);
+  const choose = (me: string): void => {
+    setIsOpen(false);
+    router.setParams({ me });
+  };
   return (
-    <Row wrap spread>
-      <Column>
-        <Text variant="caption" tone="muted">
-          Your result
-        </Text>
-        <Money variant="display" signed amount={mine.result} currency={game.currency} />
-        {!payments.some((payment) => involves(payment, mine.seat.id)) && (
-          <Text variant="caption" tone="muted">
-            You have nothing to pay or collect.
-          </Text>
-        )}
-      </Column>
-      <Button kind="quiet" label="Not you?" onPress={() => choose(undefined)} />
-    </Row>
+    <>
+      {mySeat ? (
+        <Row wrap spread>
+          <MyStanding payments={payments} />
+          <Button kind="quiet" label="Not you?" onPress={() => setIsOpen(true)} />
+        </Row>
+      ) : (
+        <Button
+          kind="gold"
+          icon={UserSearch}
+          label="See who I pay"
+          onPress={() => setIsOpen(true)}
+        />
+      )}
+      {isOpen && (
+        <Sheet title="Who are you?" onClose={() => setIsOpen(false)}>
+          <ChipChoice
+            label="Your name"
+            options={game.seats.map(({ id }) => ({ value: id, label: nameOf(id) }))}
+            value={mySeat?.id ?? ''}
+            onChange={choose}
+          />
+        </Sheet>
+      )}
+    </>
   );
 }
 
