@@ -1,13 +1,14 @@
 import { type Amount, magnitude, type Payment } from '@homepoker/core/figures';
 import { type LedgerGame, plainAmount } from '@homepoker/ledger-io';
 
-export interface SettledGame extends LedgerGame {
+export interface SettledGame {
+  readonly game: LedgerGame;
   readonly discrepancy: Amount;
   /** Each player's name stands for their seat. */
   readonly payments: readonly Payment[];
 }
 
-function gameAsJson({ date, players, discrepancy, payments }: SettledGame): string {
+function gameAsJson({ game: { date, players }, discrepancy, payments }: SettledGame): string {
   // An object would move a name such as "4471" out of seat order.
   const nets = players.map(({ name, net }) => `${JSON.stringify(name)}:"${plainAmount(net)}"`);
   const transfers = payments.map(({ fromSeatId: from, toSeatId: to, amount }) => ({
@@ -24,9 +25,15 @@ function gameAsJson({ date, players, discrepancy, payments }: SettledGame): stri
   return `{${fields.join()}}`;
 }
 
-export function asJson(games: readonly SettledGame[]): string {
-  return `{"games":[${games.map(gameAsJson).join()}]}`;
+/** How games are printed, one at a time. */
+export interface Format {
+  readonly start: string;
+  readonly between: string;
+  readonly end: string;
+  readonly game: (game: SettledGame) => string;
 }
+
+export const AS_JSON: Format = { start: '{"games":[', between: ',', end: ']}\n', game: gameAsJson };
 
 type Width = (text: string) => number;
 
@@ -43,7 +50,7 @@ function aligned(rows: readonly string[][], widthOf: Width): string[] {
 }
 
 function gameAsTable(
-  { date, name, currency, players, discrepancy, payments }: SettledGame,
+  { game: { date, name, currency, players }, discrepancy, payments }: SettledGame,
   widthOf: Width,
 ): string {
   const title = [date ?? 'No date', name, currency].filter(Boolean).join(' · ');
@@ -69,7 +76,7 @@ function gameAsTable(
   ].join('\n');
 }
 
-export async function asTables(games: readonly SettledGame[]): Promise<string> {
+export async function asTables(): Promise<Format> {
   const { default: stringWidth } = await import('string-width');
   const widths = new Map<string, number>();
   const widthOf: Width = (text) => {
@@ -77,5 +84,5 @@ export async function asTables(games: readonly SettledGame[]): Promise<string> {
     if (!widths.has(text)) widths.set(text, stringWidth(text));
     return widths.get(text) ?? 0;
   };
-  return games.map((game) => gameAsTable(game, widthOf)).join('\n\n');
+  return { start: '', between: '\n\n', end: '\n', game: (game) => gameAsTable(game, widthOf) };
 }

@@ -1,5 +1,6 @@
 import { createReadStream } from 'node:fs';
 import { buffer } from 'node:stream/consumers';
+import { pipeline } from 'node:stream/promises';
 import { fewestPayments, POINTS, standardPayments } from '@homepoker/core/figures';
 import {
   type Answers,
@@ -15,7 +16,7 @@ import {
   type Question,
   readLedger,
 } from '@homepoker/ledger-io';
-import { asJson, asTables, type SettledGame } from './settle-report.ts';
+import { AS_JSON, asTables, type Format, type SettledGame } from './settle-report.ts';
 
 interface Options extends Omit<Answers, 'columns' | 'sheets'> {
   readonly columns?: string;
@@ -23,6 +24,8 @@ interface Options extends Omit<Answers, 'columns' | 'sheets'> {
   readonly fewest?: boolean;
   readonly json?: boolean;
 }
+
+const GAMES_A_WRITE = 200;
 
 const HOW_TO_ANSWER: Record<Question['kind'], string> = {
   units: 'Add --units cents or --units whole.',
@@ -71,10 +74,20 @@ function settleGame(game: LedgerGame, { fewest }: Options): SettledGame {
   const balances = new Map(game.players.map(({ name, net }) => [name, net]));
   const isPaid = discrepancy === 0 && game.currency !== POINTS;
   return {
-    ...game,
+    game,
     discrepancy,
     payments: isPaid ? (fewest ? fewestPayments : standardPayments)(balances) : [],
   };
+}
+
+function* printed({ games }: Ledger, format: Format, options: Options): Generator<string> {
+  for (let from = 0; from < games.length; from += GAMES_A_WRITE) {
+    const some = games
+      .slice(from, from + GAMES_A_WRITE)
+      .map((game) => format.game(settleGame(game, options)));
+    yield (from === 0 ? format.start : format.between) + some.join(format.between);
+  }
+  yield format.end;
 }
 
 export async function settle(path: string, options: Options): Promise<void> {
@@ -85,8 +98,13 @@ export async function settle(path: string, options: Options): Promise<void> {
     process.exitCode = 2;
     return;
   }
-  const games = ledger.games.map((game) => settleGame(game, options));
   for (const note of ledger.notes) console.error(`Note: ${note}`);
-  console.log(options.json ? asJson(games) : await asTables(games));
-  process.exitCode = games.every(({ discrepancy }) => discrepancy === 0) ? 0 : 1;
+  process.exitCode = ledger.games.every((game) => discrepancyOf(game) === 0) ? 0 : 1;
+  const format = options.json ? AS_JSON : await asTables();
+  await pipeline(printed(ledger, format, options), process.stdout).catch(
+    (error: NodeJS.ErrnoException) => {
+      // Whatever reads the output, such as `head`, has had enough.
+      if (error.code !== 'EPIPE') throw error;
+    },
+  );
 }

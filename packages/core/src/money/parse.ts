@@ -21,6 +21,7 @@ function westernDigit(digit: string): string {
 
 /** With the digits, spaces and marks of any keyboard turned into ASCII ones. */
 export function westernFigure(typed: string): string {
+  if (!/[^ -~£¥€₹]/.test(typed)) return typed.trim();
   return typed
     .normalize('NFKC')
     .replace(/\p{Cf}/gu, '')

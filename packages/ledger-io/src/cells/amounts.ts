@@ -3,9 +3,9 @@ import Big from 'big.js';
 import { type Cell, cellAt, type Row } from '../grid/grid.ts';
 import type { Answers } from '../ledger.ts';
 import { badCell, quoted, unreadable } from '../problem.ts';
-import { type DecimalMark, type Figure, figureOf, isBlank } from './figure.ts';
+import { type DecimalMark, figureOf, isBlank } from './figure.ts';
 
-const PLAIN = /^(-?)(\d{1,9})(?:\.(\d\d))?$/;
+const PLAIN = /^(-?)(\d{1,9})(?:\.(\d\d?))?$/;
 const FLOAT_NOISE = new Big('0.001');
 const MARKS = { point: '.', comma: ',' } as const;
 
@@ -37,14 +37,28 @@ export class AmountReader {
     const inCents = this.#answers.units === 'cents';
     const plain = PLAIN.exec(String(cell));
     if (plain && !(inCents && plain[3])) {
-      return toAmount(Number(`${plain[1]}${plain[2]}${inCents ? '' : (plain[3] ?? '00')}`));
+      return toAmount(
+        Number(`${plain[1]}${plain[2]}${inCents ? '' : (plain[3] ?? '').padEnd(2, '0')}`),
+      );
     }
     if (isBlank(cell)) return null;
     const figure = figureOf(cell);
     if (!figure) throw badCell(cell, 'is not an amount.', row);
     this.unit = figure.unit;
+    const { digits, exponent, mark, negative } = figure;
+    const decimalMark = mark === 'either' ? this.#decide(digits, cell, row) : (mark ?? '.');
+    const [grouped = '', fraction = ''] = digits.split(decimalMark);
+    const whole = grouped.replace(/\D/g, '');
+    const isShort = !inCents && !exponent && whole.length < 10 && fraction.length <= 2;
+    const size = isShort
+      ? Number(whole + fraction.padEnd(2, '0'))
+      : this.#round(new Big(`0${whole}.${fraction}0${exponent}`), cell, row);
+    return toAmount(negative ? -size : size);
+  }
 
-    const exact = this.#value(figure, cell, row).times(inCents ? 1 : 100);
+  #round(written: Big, cell: Cell, row: number): number {
+    const inCents = this.#answers.units === 'cents';
+    const exact = written.times(inCents ? 1 : 100);
     if (exact.gt(LIMITS.amountInUnits * 100)) {
       throw unreadable(`${quoted(cell)} is too large. ${TOO_LARGE.message}`, row);
     }
@@ -53,13 +67,7 @@ export class AmountReader {
       if (inCents) throw badCell(cell, 'is not a whole number of cents.', row);
       this.roundedAt ??= row;
     }
-    return toAmount(rounded.toNumber() * (figure.negative ? -1 : 1));
-  }
-
-  #value({ digits, exponent, mark }: Figure, cell: Cell, row: number): Big {
-    const decimalMark = mark === 'either' ? this.#decide(digits, cell, row) : (mark ?? '.');
-    const [whole = '', fraction = ''] = digits.split(decimalMark);
-    return new Big(`0${whole.replace(/\D/g, '')}.${fraction}0${exponent}`);
+    return rounded.toNumber();
   }
 
   #decide(digits: string, cell: Cell, row: number): DecimalMark {

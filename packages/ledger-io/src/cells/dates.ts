@@ -72,7 +72,8 @@ export function readDates(
     if (cell === '' || written.has(cell)) continue;
     const date = writtenDate(cell);
     if (!date) throw badCell(cell, 'is not a date.', row);
-    written.set(cell, { ...date, cell, row });
+    const { year, month, day, open } = date;
+    written.set(cell, { year, month, day, open, cell, row });
   }
   const order = findOrder([...written.values()], separator, answers);
   const dates = new Map<Cell, string>();

@@ -12,6 +12,7 @@ export interface WrittenDate {
 }
 
 const LONGEST = 60;
+const ISO = /^(\d{4})-(\d\d)-(\d\d)(?:$|T\d)/;
 const TIME = /(?:T|\s|,)\s*(?:at\s+)?(?:\d{1,2}:\d\d.*|\d{1,2}\s*[ap]\.?m\.?)$/i;
 const FILLER = /^(st|nd|rd|th|er|of|the|de|del|г|年|月|日|년|월|일)$/i;
 const DAY_MS = 86_400_000;
@@ -44,6 +45,8 @@ function dateOfNumber(text: string): WrittenDate | null {
 /** Null where the cell is not a date. Any time of day is dropped. */
 export function writtenDate(cell: Cell): WrittenDate | null {
   if (String(cell).length > LONGEST) return null;
+  const [, isoYear, isoMonth = '', isoDay = ''] = ISO.exec(String(cell)) ?? [];
+  if (isoYear) return dateOf(isoYear, isoMonth, isoDay);
   const text = westernFigure(String(cell)).replace(TIME, '');
   if (/^\d{5,}([.,]\d+)?$/.test(text)) return dateOfNumber(text);
   if (typeof cell === 'number' || /[^\p{L}\p{M}\d\s.,/'()-]/u.test(text)) return null;

@@ -69,20 +69,26 @@ function repack(bytes: Uint8Array): Uint8Array {
   return zipSync(parts, { level: 0 });
 }
 
-function toCell(value: unknown): Cell {
+function toCell(value: unknown, dates: Map<number, string>): Cell {
   if (typeof value === 'number' || typeof value === 'string') return value;
-  if (value instanceof Date) return value.toJSON() ?? '#DATE!';
-  return typeof value === 'boolean' ? String(value) : '';
+  if (!(value instanceof Date)) return typeof value === 'boolean' ? String(value) : '';
+  const text = dates.get(value.getTime()) ?? value.toJSON() ?? '#DATE!';
+  dates.set(value.getTime(), text);
+  return text;
 }
 
 export async function gridsOfWorkbook(bytes: Uint8Array): Promise<Grid[]> {
   try {
     const sheets = await readXlsxFile(repack(bytes).buffer as ArrayBuffer);
+    const dates = new Map<number, string>();
     return sheets.map(({ sheet, data }) => ({
       name: sheet,
       separator: null,
       rows: data
-        .map((values, index) => ({ number: index + 1, cells: values.map(toCell) }))
+        .map((values, index) => ({
+          number: index + 1,
+          cells: values.map((value) => toCell(value, dates)),
+        }))
         .filter(({ cells }) => cells.some(isFilled)),
     }));
   } catch (error) {

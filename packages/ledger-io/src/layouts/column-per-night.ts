@@ -9,8 +9,7 @@ import { isGameLabel, isStatisticLabel, isTotalLabel } from '../table/vocabulary
 import { gamesOfNights } from './nights.ts';
 import { netOnly } from './player-columns.ts';
 import { checkWidth } from './player-rows.ts';
-import { hasFigures, ResultReader } from './results.ts';
-import type { Sitting } from './tally.ts';
+import { hasFigures, ResultReader, type Sitting } from './results.ts';
 
 /** A row a player, with a column of nets for each night. */
 export function readColumnPerNight(table: Table, answers: Answers): LedgerGame[] {
@@ -57,8 +56,8 @@ export function readColumnPerNight(table: Table, answers: Answers): LedgerGame[]
       throw unreadable(`${quoted(player)} has a second row of results.`, row.number);
     seen.add(player);
     for (const { money, sittings } of nights) {
-      const result = results.read(row, money);
-      if (result) sittings.push({ ...result, name: player });
+      const result = results.read(row, money, player);
+      if (result) sittings.push(result);
     }
   }
   results.noteRounding();

@@ -4,7 +4,8 @@ import { textOf } from '../cells/names.ts';
 import type { Cell } from '../grid/grid.ts';
 import type { Answers, LedgerGame } from '../ledger.ts';
 import type { Table } from '../table/table.ts';
-import { type Sitting, tally } from './tally.ts';
+import type { Sitting } from './results.ts';
+import { tally } from './tally.ts';
 
 /** A row, or a column, of a sheet that gives each night one. */
 export interface WrittenNight {

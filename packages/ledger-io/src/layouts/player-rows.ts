@@ -7,8 +7,7 @@ import { unreadable } from '../problem.ts';
 import type { MoneyColumns } from '../table/columns.ts';
 import { type Column, type Table, withRole } from '../table/table.ts';
 import { headingKey, isStatisticLabel, isTotalLabel, roleOf } from '../table/vocabulary.ts';
-import { allColumns, hasFigures, ResultReader } from './results.ts';
-import type { Sitting } from './tally.ts';
+import { allColumns, hasFigures, ResultReader, type Sitting } from './results.ts';
 
 /** What came between a player's row and the one before: nothing, a gap or total, or a heading. */
 export type Break = 'none' | 'gap' | 'heading';
@@ -105,11 +104,22 @@ export function readPlayerRows(table: Table, columns: RowColumns, answers: Answe
     }
 
     checkWidth(table, row);
-    const result = results.read(row, columns.money);
+    const player = isFilled(name) ? names.read(name, row.number) : '';
+    const result = results.read(row, columns.money, player);
     if (!result) continue;
     const unit = currency ? textOf(cellAt(row, currency.index)) || result.unit : result.unit;
-    const player = isFilled(name) ? names.read(name, row.number) : '';
-    rows.push({ ...result, unit, name: player, source: row, after, titleDate });
+    const { moneyIn, net, missing } = result;
+    rows.push({
+      name: player,
+      row: row.number,
+      moneyIn,
+      net,
+      missing,
+      unit,
+      source: row,
+      after,
+      titleDate,
+    });
     after = 'none';
     titleDate = '';
   }

@@ -9,7 +9,8 @@ import type { MoneyColumns } from '../table/columns.ts';
 import { choiceOf, type Column, sampleOf, type Table } from '../table/table.ts';
 
 /** One player's figures from one row. */
-export interface Result {
+export interface Sitting {
+  readonly name: string;
   readonly row: number;
   readonly moneyIn: Amount | null;
   readonly net: Amount;
@@ -51,7 +52,7 @@ export class ResultReader {
   }
 
   /** Null where every cell is blank. */
-  read(row: Row, money: MoneyColumns): Result | null {
+  read(row: Row, money: MoneyColumns, name: string): Sitting | null {
     this.#unit = '';
     const moneyIn = this.#moneyIn(row, money);
     const blankOut =
@@ -75,6 +76,7 @@ export class ResultReader {
     }
     const net = stated ?? worked;
     return {
+      name,
       row: row.number,
       moneyIn: moneyIn !== null && moneyIn + net >= 0 ? moneyIn : null,
       net,

@@ -9,8 +9,8 @@ import { headingKey, isStatisticLabel, roleOf } from '../table/vocabulary.ts';
 import { gamesOfNights, type WrittenNight } from './nights.ts';
 import { findPlayerColumns, type PlayerColumns } from './player-columns.ts';
 import { checkWidth } from './player-rows.ts';
-import { allColumns, hasFigures, ResultReader } from './results.ts';
-import { isBalanced, type Sitting } from './tally.ts';
+import { allColumns, hasFigures, ResultReader, type Sitting } from './results.ts';
+import { isBalanced } from './tally.ts';
 
 const NOT_NIGHTS = 'this is neither a row a player, with names and nets, nor a row a night.';
 
@@ -83,14 +83,14 @@ function looksLikeNights(
 function sittingsOf(row: Row, players: readonly PlayerColumns[], results: ResultReader): Sitting[] {
   const sittings = new Map<string, Sitting>();
   for (const { name, money } of players) {
-    const result = results.read(row, money);
+    const result = results.read(row, money, name);
     if (!result) continue;
     if (sittings.has(name))
       throw unreadable(
         `two columns are headed ${quoted(name)}, and both have a figure.`,
         row.number,
       );
-    sittings.set(name, { ...result, name });
+    sittings.set(name, result);
   }
   return [...sittings.values()];
 }
@@ -137,7 +137,6 @@ export function readRowPerNight(
   const first = table.columns.find((column) => !figures.includes(column));
   const written = own.body.flatMap((row): WrittenNight[] => {
     const night = {
-      row: row.number,
       date: cellAt(row, date?.index),
       label: cellAt(row, label?.index),
     };
@@ -146,7 +145,14 @@ export function readRowPerNight(
       if (!hasFigures(row, figures) || labels.some(isStatisticLabel)) return [];
     }
     checkWidth(table, row);
-    return [{ ...night, sittings: sittingsOf(row, players, results) }];
+    return [
+      {
+        row: row.number,
+        date: night.date,
+        label: night.label,
+        sittings: sittingsOf(row, players, results),
+      },
+    ];
   });
   results.noteRounding();
   const played = written.filter(({ sittings }) => sittings.length > 0);

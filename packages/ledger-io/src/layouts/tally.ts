@@ -2,15 +2,11 @@ import { LIMITS, nameFault, plus } from '@homepoker/core/figures';
 import { currencyOfUnit, unitsClash } from '../cells/currency.ts';
 import type { LedgerGame, LedgerPlayer } from '../ledger.ts';
 import { unreadable } from '../problem.ts';
-import type { Result } from './results.ts';
-
-export interface Sitting extends Result {
-  readonly name: string;
-}
+import type { Sitting } from './results.ts';
 
 const NO_ALIASES: readonly string[] = [];
 
-export function isBalanced(results: readonly Result[]): boolean {
+export function isBalanced(results: readonly Sitting[]): boolean {
   return results.reduce((total, { net }) => total + net, 0) === 0;
 }
 
