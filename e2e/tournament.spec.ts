@@ -57,6 +57,22 @@ test('a host sets up a tournament, is told what is wrong, and the table remember
   await host.tap('Rebuy: Dev');
   await expect(host.id('Prize pool')).toContainText('$65');
 
+  await host.tap('More');
+  await host.tap(/^Blinds and prizes/);
+  await host.tap(/^Prizes/);
+  for (const label of ['Pay one place more', 'Pay one place more']) await host.tap(label);
+  await expect(host.text('4 paid places for 3 players: 1 too many.')).toBeVisible();
+  for (const label of ['Close', 'Discard', 'Close', 'More', /^Close entry/, 'Close entry'])
+    await host.tap(label);
+  await expect(host.text('The host has closed entry.')).toBeVisible();
+  await expect(host.button(/^Rebuy/)).toHaveCount(0);
+  for (const label of ['Bust out: Dev', 'Asha', 'Bust out: Carla', 'Asha']) await host.tap(label);
+
+  await expect(host.text('Asha wins')).toBeVisible();
+  await host.tap('Settle up');
+  // $50 of the $65 pool after rounding, and three bounties, less her buy-in.
+  await expect(host.id('result Asha')).toContainText(/1st.*\+\$45/);
+
   await host.page.goto(`/new-game?tableId=${table.id}`);
   await host.choose('Tournament');
   await expect(host.text('2 places paid · 70.5 / 29.5%')).toBeVisible();
@@ -110,7 +126,14 @@ test('20 players with bounties play down to a three-way deal, with the TV beside
     await expect(tv.id('Players left')).toContainText('20 of 2021 entries');
     await expect(tv.id('Prize pool')).toContainText('$840');
     await expect(tv.id('Average stack')).toContainText('10,500');
+    await host.tap('Next level');
+    await expect(tv.id('level')).toHaveText('Level 2 · Blinds up');
     await inspect(tv, 'tv', '$378');
+    await host.page
+      .getByRole('status')
+      .filter({ hasText: 'Blinds up' })
+      .getByRole('button')
+      .click();
   });
 
   await test.step('a shared knockout of two players on one hand', async () => {
