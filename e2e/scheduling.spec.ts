@@ -9,12 +9,14 @@ test('a weekly night in another zone fills up, is moved, and is followed by the 
 }) => {
   const carla = await signIn('Carla');
   await carla.api(`POST /api/invites/${table.inviteCode}`);
-  const [host, member] = [await open(asha, '/new-game'), await open(ben)];
+  const [host, member] = [await open(asha, `/new-game?tableId=${table.id}`), await open(ben)];
   await host.field(/Buy-in/).fill('20');
   await host.choose('Later');
   await host.page.getByLabel('Date and time').fill('2099-03-05T20:00');
   await host.tap('Time zone: UTC');
-  await host.field('Search for a city').fill('los ang');
+  await host.field(/^Search/).fill('kolkata');
+  await expect(host.button(/^Kolkata/)).toContainText('India Standard Time');
+  await host.field(/^Search/).fill('los ang');
   await host.tap(/^Los Angeles/);
   await host.field('Place').fill('12 Hill Road');
   await host.field('Seat limit').fill('1');

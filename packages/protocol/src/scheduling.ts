@@ -5,7 +5,7 @@ import { gameParams, id, instant, nothing } from './fields.ts';
 export const schedulingApi = {
   'GET /api/time-zones': {
     summary: 'List the time zones',
-    reply: z.object({ timeZones: z.array(z.string()) }),
+    reply: z.object({ timeZones: z.array(z.object({ id: z.string(), name: z.string() })) }),
   },
   'GET /api/games/:gameId/calendar': {
     summary: 'Read a scheduled game as an iCalendar file',

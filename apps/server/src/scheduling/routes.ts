@@ -5,13 +5,12 @@ import type { Handlers } from '../http/routes.ts';
 import type { Services } from '../services.ts';
 import { calendarFile } from './calendar.ts';
 import { nudge, readNudges } from './payment-reminders.ts';
+import { listTimeZones } from './time-zones.ts';
 
 export function schedulingRoutes(services: Services): Handlers<keyof typeof schedulingApi> {
   const { database, games, linkOrigin, now } = services;
   return {
-    // Phones cannot list them by themselves.
-    'GET /api/time-zones': () =>
-      Promise.resolve({ timeZones: ['UTC', ...Intl.supportedValuesOf('timeZone')] }),
+    'GET /api/time-zones': () => Promise.resolve(listTimeZones()),
 
     async 'GET /api/games/:gameId/calendar'({ userId, params }) {
       const stored = await database.read((sql) =>

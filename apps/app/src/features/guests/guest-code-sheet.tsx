@@ -1,16 +1,15 @@
 import type { GuestCode } from '@homepoker/protocol';
-import Share2 from 'lucide-react-native/icons/share-2';
 import { type ReactElement, useState } from 'react';
 import { useApiMutation, useApiQuery } from '@/data/queries';
 import { useCurrentGame } from '@/features/game/current-game';
 import { LocalOnlyNotice, useLink } from '@/features/invites/links';
 import { QueryState } from '@/features/shell/query-state';
-import { shareText } from '@/platform/share';
 import { Button } from '@/ui/button';
 import { Segmented } from '@/ui/choices';
 import { Copyable } from '@/ui/copyable';
 import { ErrorText } from '@/ui/field';
 import { QrCode } from '@/ui/qr-code';
+import { shareButton } from '@/ui/share-button';
 import { Sheet } from '@/ui/sheet';
 import { Text } from '@/ui/text';
 
@@ -60,9 +59,7 @@ function CodeSheet({ title, params, held, onClose }: CodeSheetProps): ReactEleme
         code === null ? (
           <Button kind="gold" label="Make code" {...makeCode} />
         ) : (
-          shareText && (
-            <Button kind="gold" icon={Share2} label="Share" onPress={() => shareText?.(message)} />
-          )
+          shareButton('Share', message)
         )
       }
     >

@@ -1,13 +1,12 @@
 import type { UseMutationResult } from '@tanstack/react-query';
-import Share2 from 'lucide-react-native/icons/share-2';
 import type { ReactElement, ReactNode } from 'react';
 import { useApiMutation, useApiQuery } from '@/data/queries';
 import { QueryState } from '@/features/shell/query-state';
-import { shareText } from '@/platform/share';
 import { Button } from '@/ui/button';
 import { Copyable } from '@/ui/copyable';
 import { ErrorText } from '@/ui/field';
 import { QrCode } from '@/ui/qr-code';
+import { shareButton } from '@/ui/share-button';
 import { Sheet } from '@/ui/sheet';
 import { FromContacts } from './from-contacts';
 import { LocalOnlyNotice, useLink } from './links';
@@ -34,16 +33,7 @@ export function LinkSheet({
       title={`Invite to ${name}`}
       subtitle={subtitle}
       onClose={onClose}
-      footer={
-        shareText && (
-          <Button
-            kind="gold"
-            icon={Share2}
-            label="Share link"
-            onPress={() => shareText?.(message)}
-          />
-        )
-      }
+      footer={shareButton('Share link', message)}
     >
       <QrCode text={link} label="QR code of the invite link" />
       <Copyable text={link} what="invite link" />

@@ -25,16 +25,18 @@ function TimeZoneSheet({
 }: TimeZoneChoiceProps & { readonly onClose: () => void }): ReactElement {
   const query = useApiQuery('GET /api/time-zones', {});
   const [search, setSearch] = useState('');
-  const wanted = search.trim().toLowerCase().replaceAll(' ', '_');
+  const wanted = search.trim().toLowerCase();
   const shown = wanted
-    ? query.data?.timeZones.filter((zone) => zone.toLowerCase().includes(wanted))
-    : [...new Set([value, deviceTimeZone()])];
+    ? query.data?.timeZones.filter(({ id, name }) =>
+        `${cityOf(id)} ${id} ${name}`.toLowerCase().includes(wanted),
+      )
+    : [...new Set([value, deviceTimeZone()])].map((id) => ({ id, name: id }));
   return (
     <Sheet title="Time zone" onClose={onClose}>
       <Field
         autoFocus
-        label="Search for a city"
-        placeholder="London, New York, Kolkata"
+        label="Search for a city or zone"
+        placeholder="London, Eastern, India"
         value={search}
         onChangeText={setSearch}
       />
@@ -43,8 +45,8 @@ function TimeZoneSheet({
         <Text tone="muted">No zone has that name. Try a large city nearby.</Text>
       )}
       <SheetList>
-        {shown?.slice(0, MOST_SHOWN).map((zone) => (
-          <ListRow key={zone} title={cityOf(zone)} detail={zone} onPress={() => onChange(zone)} />
+        {shown?.slice(0, MOST_SHOWN).map(({ id, name }) => (
+          <ListRow key={id} title={cityOf(id)} detail={name} onPress={() => onChange(id)} />
         ))}
       </SheetList>
     </Sheet>

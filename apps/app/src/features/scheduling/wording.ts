@@ -1,9 +1,22 @@
 import { deviceTimeZone } from '@/platform/locale';
 import { formatInstant } from '@/ui/time';
 
+// Browsers and Node still give these zones their old ids.
+const RENAMED: Record<string, string> = {
+  Asmera: 'Asmara',
+  Calcutta: 'Kolkata',
+  Faeroe: 'Faroe',
+  Godthab: 'Nuuk',
+  Katmandu: 'Kathmandu',
+  Kiev: 'Kyiv',
+  Rangoon: 'Yangon',
+  Saigon: 'Ho Chi Minh City',
+};
+
 /** "Los Angeles" */
 export function cityOf(timeZone: string): string {
-  return timeZone.slice(timeZone.lastIndexOf('/') + 1).replaceAll('_', ' ');
+  const city = timeZone.slice(timeZone.lastIndexOf('/') + 1).replaceAll('_', ' ');
+  return RENAMED[city] ?? city;
 }
 
 /** A game's own time, naming its zone where this device's clock would read otherwise. */

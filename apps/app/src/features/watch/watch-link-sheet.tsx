@@ -1,5 +1,4 @@
 import Eye from 'lucide-react-native/icons/eye';
-import Share2 from 'lucide-react-native/icons/share-2';
 import Tv from 'lucide-react-native/icons/tv';
 import type { ReactElement } from 'react';
 import { Linking } from 'react-native';
@@ -8,11 +7,11 @@ import type { ClosableProps, MenuItem } from '@/features/game-menu/menu-item';
 import { useCurrentGame } from '@/features/game/current-game';
 import { LocalOnlyNotice, useLink } from '@/features/invites/links';
 import { QueryState } from '@/features/shell/query-state';
-import { shareText } from '@/platform/share';
 import { Button } from '@/ui/button';
 import { Copyable } from '@/ui/copyable';
 import { ErrorText } from '@/ui/field';
 import { QrCode } from '@/ui/qr-code';
+import { shareButton } from '@/ui/share-button';
 import { Sheet } from '@/ui/sheet';
 import { Text } from '@/ui/text';
 
@@ -59,16 +58,7 @@ export function WatchLinkSheet({ onClose }: ClosableProps): ReactElement {
     <Sheet
       {...sheet}
       subtitle="Anyone with this link can follow this game"
-      footer={
-        shareText && (
-          <Button
-            kind="gold"
-            icon={Share2}
-            label="Share link"
-            onPress={() => shareText?.(`Follow ${name} on Home Poker: ${link}`)}
-          />
-        )
-      }
+      footer={shareButton('Share link', `Follow ${name} on Home Poker: ${link}`)}
     >
       <QrCode text={link} label="QR code of the watch link" />
       <Copyable text={link} what="watch link" />
