@@ -1,1 +1,3 @@
-export { AppleReturnScreen as default } from '@/features/sign-in/apple-return-screen';
+import { later } from '@/features/shell/later';
+
+export default later('AppleReturnScreen');

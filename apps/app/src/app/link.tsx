@@ -1,1 +1,3 @@
-export { DeviceLinkScreen as default } from '@/features/sign-in/device-link-screen';
+import { later } from '@/features/shell/later';
+
+export default later('DeviceLinkScreen');

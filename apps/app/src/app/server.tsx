@@ -1,1 +1,3 @@
-export { ServerScreen as default } from '@/features/servers/server-screen';
+import { later } from '@/features/shell/later';
+
+export default later('ServerScreen');

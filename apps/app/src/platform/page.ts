@@ -10,5 +10,5 @@ export function setPageTitle(_title: string): void {}
 
 export function setPageColours(_colours: PageColours): void {}
 
-/** Makes every screen available with no network. A phone has them all already. */
+/** Lets the app open with no network, once every screen is loaded. A phone's always does. */
 export function prepareForOffline(): void {}

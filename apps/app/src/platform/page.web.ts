@@ -1,4 +1,3 @@
-import { ctx as routes } from 'expo-router/_ctx';
 import type { PageColours } from './page';
 
 export function setPageTitle(title: string): void {
@@ -12,18 +11,9 @@ export function setPageColours({ scheme, page, accent }: PageColours): void {
   document.querySelector('meta[name=theme-color]')?.setAttribute('content', page);
 }
 
-const RETRY_MS = 3_000;
-
-/** Over plain HTTP there is no service worker, so the open page must hold every screen itself. */
-function loadEveryScreen(): void {
-  Promise.all(routes.keys().map((key) => routes<Promise<unknown>>(key))).then(
-    () => document.documentElement.setAttribute('data-offline-ready', ''),
-    () => setTimeout(loadEveryScreen, RETRY_MS),
-  );
-}
-
+/** Over plain HTTP there is no service worker, and only the open page works offline. */
 export function prepareForOffline(): void {
-  loadEveryScreen();
+  document.documentElement.setAttribute('data-offline-ready', '');
   if ('serviceWorker' in navigator && !__DEV__) {
     navigator.serviceWorker.register('/sw.js').catch(() => undefined);
   }

@@ -1,1 +1,3 @@
-export { NewGameScreen as default } from '@/features/new-game/new-game-screen';
+import { later } from '@/features/shell/later';
+
+export default later('NewGameScreen');

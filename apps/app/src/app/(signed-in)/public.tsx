@@ -1,1 +1,3 @@
-export { PublicLobbyScreen as default } from '@/features/public/lobby-screen';
+import { later } from '@/features/shell/later';
+
+export default later('PublicLobbyScreen');

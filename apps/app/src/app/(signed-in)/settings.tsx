@@ -1,1 +1,3 @@
-export { SettingsScreen as default } from '@/features/settings/settings-screen';
+import { later } from '@/features/shell/later';
+
+export default later('SettingsScreen');

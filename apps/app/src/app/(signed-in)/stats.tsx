@@ -1,1 +1,3 @@
-export { StatsScreen as default } from '@/features/stats/lazy';
+import { later } from '@/features/shell/later';
+
+export default later('StatsScreen');

@@ -6,9 +6,9 @@ import { useHomeQuery, useLocalHome, useTables } from '@/data/home';
 import { useUser } from '@/data/session';
 import { SameAgain } from '@/features/scheduling/same-again';
 import { AppScreen } from '@/features/shell/app-screen';
+import { later, useLaterScript } from '@/features/shell/later';
 import { QueryState } from '@/features/shell/query-state';
 import { TableList } from '@/features/tables/table-list';
-import { NewTableSheet } from '@/features/tables/table-name-sheets';
 import { Avatar } from '@/ui/avatar';
 import { Button } from '@/ui/button';
 import { Placeholder } from '@/ui/placeholder';
@@ -17,7 +17,10 @@ import { Touchable } from '@/ui/touchable';
 import { Debts } from './debts';
 import { ClosedGames, LiveGames, UpcomingGames } from './game-lists';
 
+const NewTableSheet = later('NewTableSheet', 'part');
+
 export function HomeScreen(): ReactElement {
+  useLaterScript();
   const user = useUser();
   const query = useHomeQuery();
   const { games, debts } = useLocalHome();

@@ -1,10 +1,8 @@
 import { type GameSetup, isRefusal, type TournamentSetup } from '@homepoker/core';
 import type { ReactElement } from 'react';
 import { type Control, useController, useWatch } from 'react-hook-form';
-import { fetchTournamentScript, SetupRows } from '@/features/tournament/lazy';
+import { SetupRows } from '@/features/tournament/setup/setup-rows';
 import { type GameForm, readBuyIn } from './game-form';
-
-fetchTournamentScript();
 
 interface TournamentFieldProps {
   readonly control: Control<GameForm>;

@@ -3,7 +3,7 @@ import { StatusBar } from 'expo-status-bar';
 import { type ReactElement, useEffect } from 'react';
 import { followAccount } from '@/data/account';
 import { loadAppearance, useChosenTheme } from '@/data/appearance';
-import { prepareForOffline, setPageColours } from '@/platform/page';
+import { setPageColours } from '@/platform/page';
 import { ThemeContext } from '@/ui/theme';
 
 export function RootLayout(): ReactElement {
@@ -11,7 +11,6 @@ export function RootLayout(): ReactElement {
   useEffect(() => setPageColours(theme), [theme]);
   useEffect(() => {
     void loadAppearance();
-    prepareForOffline();
     return followAccount();
   }, []);
 

@@ -7,18 +7,25 @@ import { type Account, accountStore } from '@/data/account';
 import { useFollowHome } from '@/data/home';
 import { openSession, type Session, SessionContext } from '@/data/session';
 import { PhoneAlerts } from '@/features/notifications/on-phone';
-import { ProfileSetupScreen } from '@/features/sign-in/profile-setup-screen';
 import { SignInScreen } from '@/features/sign-in/sign-in-screen';
 import { MyAlarms } from '@/features/tournament/my-alarms';
 import { useIsWide } from '@/ui/theme';
+import { later, useLaterScript } from './later';
 import { SideBar, TABS } from './navigation';
 import { ReleaseLookout } from './new-release';
+
+const ProfileSetupScreen = later('ProfileSetupScreen');
 
 /** Sign-in takes the place of whatever was asked for, so that an invite link outlasts it. */
 export function SignedInLayout(): ReactElement | null {
   const account = useStore(accountStore);
   if (account === undefined) return null;
-  return account ? <WithSession key={account.user.id} account={account} /> : <SignInScreen />;
+  return account ? <WithSession key={account.user.id} account={account} /> : <SignedOut />;
+}
+
+function SignedOut(): ReactElement {
+  useLaterScript();
+  return <SignInScreen />;
 }
 
 function useOpenSession(userId: string): Session | null {

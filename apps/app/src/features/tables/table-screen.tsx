@@ -14,7 +14,7 @@ import { TableTransfer } from '@/features/import/table-transfer';
 import { ClosedGames, LiveGames, UpcomingGames } from '@/features/home/game-lists';
 import { AppScreen } from '@/features/shell/app-screen';
 import { QueryState } from '@/features/shell/query-state';
-import { TableRecords } from '@/features/stats/lazy';
+import { TableRecords } from '@/features/rivals/table-records';
 import { Button, IconButton } from '@/ui/button';
 import { Card } from '@/ui/layout';
 import { Placeholder } from '@/ui/placeholder';

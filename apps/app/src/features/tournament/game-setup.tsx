@@ -1,7 +1,7 @@
 import { standingsOf } from '@homepoker/core';
 import type { ReactElement } from 'react';
 import { useCurrentGame } from '@/features/game/current-game';
-import { SetupRows } from './lazy';
+import { SetupRows } from './setup/setup-rows';
 
 /** The set-up of a tournament that exists, which its host can change until it ends. */
 export function GameSetupRows({ inSheet }: { readonly inSheet?: boolean }): ReactElement | null {

@@ -10,7 +10,7 @@ import { AddPlayerSheet } from '@/features/live/add-player-sheet';
 import { ConfirmSheet } from '@/ui/confirm-sheet';
 import { Sheet } from '@/ui/sheet';
 import { GameSetupRows } from './game-setup';
-import { DealSheet } from './lazy';
+import { DealSheet } from './deal-sheet';
 
 function SetupSheet({ onClose }: ClosableProps): ReactElement {
   return (

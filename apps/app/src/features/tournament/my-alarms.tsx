@@ -1,7 +1,9 @@
 import { type Game, isBeingPlayed, seatOfUser, standingsOf } from '@homepoker/core';
 import type { ReactElement } from 'react';
 import { useSession, useSync } from '@/data/session';
-import { BlindsAlarm } from './lazy';
+import { later } from '@/features/shell/later';
+
+const BlindsAlarm = later('BlindsAlarm', 'part');
 
 export function isAtTheTables(game: Game, userId: string): boolean {
   const seatId = seatOfUser(game, userId)?.id ?? '';

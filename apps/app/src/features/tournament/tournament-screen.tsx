@@ -12,10 +12,11 @@ import { AppScreen } from '@/features/shell/app-screen';
 import { WatchLinkSheet } from '@/features/watch/watch-link-sheet';
 import { Button, IconButton } from '@/ui/button';
 import { useIsWide } from '@/ui/theme';
-import { BlindsAlarm, fetchTournamentScript, MovePrompt, Overview, Tabs } from './lazy';
+import { BlindsAlarm } from './blinds-alarm';
+import { MovePrompt } from './move-prompt';
+import { Overview } from './overview';
+import { Tabs } from './tabs';
 import { isAtTheTables } from './my-alarms';
-
-fetchTournamentScript();
 
 export function TournamentScreen(): ReactElement {
   const { game, isHost, act } = useCurrentGame();

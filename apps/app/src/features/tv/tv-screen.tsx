@@ -4,7 +4,7 @@ import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import { type ReactElement, useEffect } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { TvBoard } from '@/features/tournament/lazy';
+import { TvBoard } from './tv-board';
 import { NothingToWatch, useWatchedGame, WatchedGame } from '@/features/watch/watched-game';
 import { fillScreen } from '@/platform/full-screen';
 import { useKeepAwake } from '@/platform/keep-awake';

@@ -1,1 +1,3 @@
-export { ClaimScreen as default } from '@/features/guests/claim-screen';
+import { later } from '@/features/shell/later';
+
+export default later('ClaimScreen');

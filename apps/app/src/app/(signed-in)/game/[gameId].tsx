@@ -1,1 +1,3 @@
-export { GameScreen as default } from '@/features/game/game-screen';
+import { later } from '@/features/shell/later';
+
+export default later('GameScreen');

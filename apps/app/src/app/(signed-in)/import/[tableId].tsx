@@ -1,1 +1,3 @@
-export { LazyImportScreen as default } from '@/features/import/lazy-screen';
+import { later } from '@/features/shell/later';
+
+export default later('LazyImportScreen');

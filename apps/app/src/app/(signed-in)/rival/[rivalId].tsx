@@ -1,1 +1,3 @@
-export { RivalScreen as default } from '@/features/stats/lazy';
+import { later } from '@/features/shell/later';
+
+export default later('RivalScreen');

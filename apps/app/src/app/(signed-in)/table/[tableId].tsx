@@ -1,1 +1,3 @@
-export { TableScreen as default } from '@/features/tables/table-screen';
+import { later } from '@/features/shell/later';
+
+export default later('TableScreen');

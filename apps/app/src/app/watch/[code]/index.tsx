@@ -1,1 +1,3 @@
-export { WatchScreen as default } from '@/features/watch/watch-screen';
+import { later } from '@/features/shell/later';
+
+export default later('WatchScreen');

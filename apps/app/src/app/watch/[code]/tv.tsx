@@ -1,1 +1,3 @@
-export { TvScreen as default } from '@/features/tv/tv-screen';
+import { later } from '@/features/shell/later';
+
+export default later('TvScreen');

@@ -1,0 +1,22 @@
+// One script for all that Sign-in and Home do not need. Reach it only through `later`.
+export { GameScreen } from '@/features/game/game-screen';
+export { ClaimScreen } from '@/features/guests/claim-screen';
+export { HistoryScreen } from '@/features/history/history-screen';
+export { LazyImportScreen } from '@/features/import/lazy-screen';
+export { JoinScreen } from '@/features/invites/join-screen';
+export { NewGameScreen } from '@/features/new-game/new-game-screen';
+export { DeleteAccountScreen } from '@/features/privacy/delete-account-screen';
+export { PublicLobbyScreen } from '@/features/public/lobby-screen';
+export { RivalScreen } from '@/features/rivals/rival-screen';
+export { ServerScreen } from '@/features/servers/server-screen';
+export { SettingsScreen } from '@/features/settings/settings-screen';
+export { NotFoundScreen } from '@/features/shell/not-found-screen';
+export { AppleReturnScreen } from '@/features/sign-in/apple-return-screen';
+export { DeviceLinkScreen } from '@/features/sign-in/device-link-screen';
+export { ProfileSetupScreen } from '@/features/sign-in/profile-setup-screen';
+export { StatsScreen } from '@/features/stats/stats-screen';
+export { NewTableSheet } from '@/features/tables/table-name-sheets';
+export { TableScreen } from '@/features/tables/table-screen';
+export { BlindsAlarm } from '@/features/tournament/blinds-alarm';
+export { TvScreen } from '@/features/tv/tv-screen';
+export { WatchScreen } from '@/features/watch/watch-screen';
