@@ -23,7 +23,7 @@ function byPerson(rows: readonly Row[]): Map<string, Row> {
 }
 
 /** Takes a game out of every statistic. */
-export async function forgetResults(sql: Sql, gameId: string): Promise<void> {
+async function forgetResults(sql: Sql, gameId: string): Promise<void> {
   await tally(sql, gameId, -1);
   await sql.deleteFrom('results').where('gameId', '=', gameId).execute();
 }

@@ -2,10 +2,10 @@ import type { CurrencyStats } from '@homepoker/protocol';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { signedMoney } from '@/ui/money';
+import { Tile, type TileProps, Tiles } from '@/ui/tiles';
 import { formatDuration } from '@/ui/time';
 import { count, figure, percent } from '@/ui/words';
 import { formatDay } from './days';
-import { Tile, type TileProps, Tiles } from '@/ui/tiles';
 
 const HOUR_MS = 3_600_000;
 
