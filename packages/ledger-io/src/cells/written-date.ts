@@ -44,7 +44,7 @@ function dateOfNumber(text: string): WrittenDate | null {
 
 /** Null where the cell is not a date. Any time of day is dropped. */
 export function writtenDate(cell: Cell): WrittenDate | null {
-  if (String(cell).length > LONGEST) return null;
+  if (cell === '' || String(cell).length > LONGEST) return null;
   const [, isoYear, isoMonth = '', isoDay = ''] = ISO.exec(String(cell)) ?? [];
   if (isoYear) return dateOf(isoYear, isoMonth, isoDay);
   const text = westernFigure(String(cell)).replace(TIME, '');

@@ -11,7 +11,7 @@ import { Unreadable, unreadable } from '../problem.ts';
 import { type Cell, columnOfLetter, type Grid, isFilled } from './grid.ts';
 
 const NEEDED = /^xl\/(?!drawings|charts|pivot|theme|calcChain|externalLinks).*\.(xml|rels)$/;
-const FILLED_CELL = /<(?:\w+:)?c\s(?:[^<>]*?\s)?r=["']([A-Z]+)(\d+)["'][^<>]*(?<!\/)>/g;
+const FILLED_CELL = /<(?:\w+:)?c\s(?=[^<>]*[^/<>]>)(?:[^<>]*?\s)?r=["']([A-Z]+)(\d+)/g;
 const ROW_NUMBER = /<(?:\w+:)?row\s(?:[^<>]*?\s)?r=["']([^"']*)/g;
 const MOST_CELLS = 5_000_000;
 const LAST_EXCEL_ROW = 1_048_576;

@@ -26,6 +26,30 @@ describe('a row a player', () => {
     ['numbered buy-ins', 'Name,Buy-in 1,Buy-in 2,Out / Kim,20,,50 / Lou,20,10,0', ONE],
     ['winnings that are cash-outs', 'Name,Buy-in,Winnings / Kim,20,50 / Lou,30,0', ONE],
     ['winnings that are nets', 'Name,Buy-in,Winnings / Kim,20,30 / Lou,30,-30', ONE],
+    [
+      'a buy-in over several columns',
+      'Name,Buy-in,,Buy-in,Out / Kim,20,,,50 / Lou,10,10,10,0',
+      ONE,
+    ],
+    ['chips beside the money', 'Name,Chips out,In,Out / Kim,5000,20,50 / Lou,0,30,0', ONE],
+    [
+      'a result in words, and a percentage',
+      'Name,In,Out,Result,Profit % / Kim,20,50,Win,150% / Lou,30,0,Loss,-100%',
+      ONE,
+    ],
+    ['profits and losses apart', 'Name,Profit,Loss / Kim,30, / Lou,,30', ONE],
+    ['a start and an end', 'Name,Start,End / Kim,20,50 / Lou,30,0', ONE],
+    ['settings below it', 'Name,In,Out / Kim,20,50 / Lou,30,0 /  / Big blind,0.2,', ONE],
+    [
+      'a total in another language',
+      'Name,In,Out / Kim,10,50 / Kim,10,0 / Lou,10,0 / Lou,20,0 / Yhteensä,50,50',
+      ONE,
+    ],
+    [
+      'a date in parts',
+      'Month,Day,Name,Net / 5,16,Kim,30 / 5,16,Lou,-30 / 6,16,Kim,-5 / 6,16,Lou,5',
+      TWO_UNDATED,
+    ],
     ['no headings', 'Kim\t30 / Lou\t-30', ONE],
     ['no heading over the names', ',Buy-in,Cash-out / Kim,20,50 / Lou,30,0', ONE],
     ['a Markdown table', '| Name | +/- | / |---|---| / | Kim | +30 | / | Lou | -30 |', ONE],
@@ -85,6 +109,7 @@ describe('a row a player', () => {
     ['Name,In,Out / Kim,20,50 / Lou,-30,0', 'Row 3: a buy-in or cash-out cannot be negative'],
     ['Name,In,Out / Kim,20,50 / "Lou,30,0 / Max,1,1', 'Row 3: a quotation mark is not closed'],
     ['Name,Net,,Name,Net / Kim,0,,Kim,0', 'Row 1: another table starts at row 1, column D.'],
+    ['Name,In,Out / Kim,20,20 / Name,Out,In / Kim,5,5', 'Row 3: the headings change here.'],
     ['Kim,20,50 / Lou,30,0', 'Row 1: no column of nets'],
     ['Name,Owes / Kim,-30 / Lou,30', 'Row 1: no column of nets'],
     ['Date,Kuka,Sisään,Ulos / 5/16/25,Kim,-20,50 / 5/16/25,Lou,-30,0', 'Row 1: this is neither'],
@@ -127,6 +152,10 @@ describe('a row a night, or a column a night', () => {
       'summary rows',
       'Date,Kim,Lou / Total,25,-25 / 5/16/25,30,-30 / 5/23/25,-5,5 / 5/30/25,, / Yhteensä,25,-25 / ,25,-25 / Games played,2,2 / Win rate,50%,50%',
     ],
+    [
+      'a running total for each',
+      'Date,Kim,Lou,Kim total,Lou total / 5/16/25,30,-30,30,-30 / 5/23/25,-5,5,25,-25',
+    ],
     ['an empty corner', ',Kim,Lou / 5/16/25,30,-30 / 5/23/25,-5,5'],
     ['a column of other figures', 'Date,Kim,Lou,Beers / 5/16/25,30,-30,6 / 5/23/25,-5,5,4'],
     [
@@ -157,6 +186,10 @@ describe('a row a night, or a column a night', () => {
     expect(await summary(lines('Date,Nick,Lou,Max / 5/16/25,0,,0'))).toEqual([
       '2025-05-16: Nick 0, Max 0',
     ]);
+  });
+
+  test('without dates, a last row that adds up the others is their total', async () => {
+    expect(await summary(lines('Kim,Lou / 30,-30 / -5,5 / 25,-25'))).toEqual(TWO_UNDATED);
   });
 
   test('a night that does not balance, or has no date, is kept', async () => {

@@ -3,7 +3,7 @@ import { isAmount, isBlank } from '../cells/figure.ts';
 import { isSpreadsheetError, NameReader } from '../cells/names.ts';
 import { cellAt, columnLetter, isFilled } from '../grid/grid.ts';
 import { quoted } from '../problem.ts';
-import { moneyByHeading, type MoneyColumns } from '../table/columns.ts';
+import { moneyByHeading, type MoneyColumns } from '../table/money-columns.ts';
 import { type Column, mostly, sampleOf, type Table, withRole } from '../table/table.ts';
 import { isTotalLabel, roleOf } from '../table/vocabulary.ts';
 
@@ -12,6 +12,7 @@ export interface PlayerColumns {
   readonly money: MoneyColumns;
 }
 
+const RUNNING_TOTAL = /\s\(?(total|cumulative|running|ytd|balance)\b|^(cumulative|running|ytd)\s/i;
 const OWNED_HEADING = /^(.+?)[\s_:(-]+((?:buy|cash)?[ -]?(?:in|out)|net)\)?$/i;
 
 export function netOnly(net: Column): MoneyColumns {
@@ -50,7 +51,10 @@ export function findPlayerColumns(
   const grouped = groupBy(ownedColumns(table), ({ owner }) => owner)
     .map((owned) => ({
       owner: owned[0].owner,
-      money: moneyByHeading(owned.map(({ column }) => column)),
+      money: moneyByHeading(
+        owned.map(({ column }) => column),
+        table.body,
+      ),
     }))
     .filter(
       ({ owner, money }) =>
@@ -66,10 +70,9 @@ export function findPlayerColumns(
     const cells = sampleOf(table.body, index).filter((cell) => !isBlank(cell) && cell !== heading);
     if (taken.includes(column) || cells.length === 0) return [];
     const holdsAmounts = mostly(cells, (cell) => isAmount(cell) || isSpreadsheetError(cell));
-    // Nick is also a heading for names, and Win or Cash may be a person.
-    const isPlayer =
-      role === null || role === 'takings' || (role === 'name' && !/s$/i.test(String(heading)));
-    if (!isPlayer || isTotalLabel(heading)) return [];
+    // Win or Cash may be a person.
+    const isPlayer = role === null || role === 'takings';
+    if (!isPlayer || isTotalLabel(heading) || RUNNING_TOTAL.test(String(heading))) return [];
     if (holdsAmounts && isFilled(heading))
       return { name: names.read(heading, row), money: netOnly(column) };
     const what = isFilled(heading) ? quoted(heading) : columnLetter(index);

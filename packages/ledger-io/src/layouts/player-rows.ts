@@ -4,9 +4,15 @@ import { isPlainlyDate } from '../cells/written-date.ts';
 import { type Cell, cellAt, isFilled, type Row } from '../grid/grid.ts';
 import type { Answers } from '../ledger.ts';
 import { unreadable } from '../problem.ts';
-import type { MoneyColumns } from '../table/columns.ts';
+import type { MoneyColumns } from '../table/money-columns.ts';
 import { type Column, type Table, withRole } from '../table/table.ts';
-import { headingKey, isStatisticLabel, isTotalLabel, roleOf } from '../table/vocabulary.ts';
+import {
+  headingKey,
+  isStatisticLabel,
+  isTotalLabel,
+  type Role,
+  roleOf,
+} from '../table/vocabulary.ts';
 import { allColumns, hasFigures, ResultReader, type Sitting } from './results.ts';
 
 /** What came between a player's row and the one before: nothing, a gap or total, or a heading. */
@@ -36,12 +42,28 @@ function titleDateOf({ cells }: Row): Cell {
 
 /** A comma inside an amount without quotes pushes figures past the last heading. */
 export function checkWidth({ grid, header }: Table, row: Row): void {
-  if (grid.separator === ',' && header && row.cells.slice(header.cells.length).some(isAmount)) {
+  if (grid.separator === ',' && header && isAmount(cellAt(row, header.cells.length))) {
     throw unreadable(
       'there are more figures than headings. An amount with a comma needs quotes around it.',
       row.number,
     );
   }
+}
+
+/** A leaderboard is left out. More results under other headings must not be. */
+function leaveOutTable(
+  table: Table,
+  header: Row,
+  roles: readonly Role[],
+  { date }: RowColumns,
+): void {
+  if (roles.includes('date') || (!date && roles.includes('in') && roles.includes('out'))) {
+    throw unreadable(
+      'the headings change here. Put this table in a file of its own.',
+      header.number,
+    );
+  }
+  table.notes.push(`The table from row ${header.number} was left out.`);
 }
 
 function memo(test: (cell: Cell) => boolean): (cell: Cell) => boolean {
@@ -86,8 +108,7 @@ export function readPlayerRows(table: Table, columns: RowColumns, answers: Answe
       const isOtherHeader = roles.includes('name') && roles.length >= 2;
       if (dateHere || isOtherHeader || (table.header && isHeader(row))) {
         if (!dateHere) isInOtherTable = !isHeader(row);
-        if (!dateHere && isInOtherTable)
-          table.notes.push(`The table from row ${row.number} was left out.`);
+        if (!dateHere && isInOtherTable) leaveOutTable(table, row, roles, columns);
         titleDate = dateHere || titleDate;
         after = 'heading';
         continue;

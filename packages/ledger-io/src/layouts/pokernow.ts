@@ -5,12 +5,8 @@ import { isSpreadsheetError, textOf } from '../cells/names.ts';
 import { cellAt, isFilled } from '../grid/grid.ts';
 import type { Answers, LedgerGame } from '../ledger.ts';
 import { badCell, unreadable } from '../problem.ts';
-import {
-  askForColumns,
-  chosenColumns,
-  findMoneyColumns,
-  findNameColumn,
-} from '../table/columns.ts';
+import { chosenColumns, findNameColumn } from '../table/columns.ts';
+import { askForColumns, findMoneyColumns } from '../table/money-columns.ts';
 import type { Column, Table } from '../table/table.ts';
 import { headingKey } from '../table/vocabulary.ts';
 import { type PlayerRow, readPlayerRows } from './player-rows.ts';
@@ -28,8 +24,8 @@ function idOf({ source }: PlayerRow, column: Column | undefined): string {
   return isSpreadsheetError(cell) ? '' : textOf(cell);
 }
 
-/** For each row, the first row that it is linked to through ids and nicknames. */
-function firstLinkedRows(links: readonly (readonly string[])[]): number[] {
+/** For each list of keys, the first list that it is linked to through shared ones. */
+function firstLinked(links: readonly (readonly string[])[]): number[] {
   const parents = links.map((_, at) => at);
   const root = (start: number): number => {
     let at = start;
@@ -45,6 +41,39 @@ function firstLinkedRows(links: readonly (readonly string[])[]): number[] {
     }
   }
   return links.map((_, at) => root(at));
+}
+
+interface Person {
+  readonly id: string;
+  readonly name: string;
+  readonly aliases: readonly string[];
+  readonly rows: readonly PlayerRow[];
+}
+
+/** In order of first appearance, each under their first nickname. */
+function peopleOf(
+  rows: readonly PlayerRow[],
+  idColumn: Column | undefined,
+  { keepApart }: Answers,
+): Person[] {
+  const seats = groupBy(rows, (row) => `${cellAt(row.source, idColumn?.index)}\n${row.name}`).map(
+    (own) => ({
+      id: idOf(own[0], idColumn),
+      name: own[0].name,
+      rows: own,
+    }),
+  );
+  const roots = firstLinked(
+    seats.map(({ id, name }) =>
+      keepApart ? [] : [id && `id ${id}`, name && `name ${name}`].filter(isFilled),
+    ),
+  );
+  const linked = seats.map((seat, at) => ({ ...seat, root: String(roots[at]) }));
+  return groupBy(linked, ({ root }) => root).map((own) => {
+    const [name = own[0].id, ...aliases] = new Set(own.map((seat) => seat.name).filter(isFilled));
+    if (name === '') throw unreadable('the player has no nickname or id.', own[0].rows[0].row);
+    return { id: own[0].root, name, aliases, rows: own.flatMap((seat) => seat.rows) };
+  });
 }
 
 function startOf(
@@ -98,21 +127,13 @@ export function readPokerNow(table: Table, answers: Answers): LedgerGame[] {
     );
   }
 
-  const roots = firstLinkedRows(
-    rows.map((row) => {
-      const keys = [`id ${idOf(row, id)}`, `name ${row.name}`];
-      return answers.keepApart ? [keys.join()] : keys.filter((key) => !key.endsWith(' '));
-    }),
-  );
-  const linked = rows.map((row, at) => ({ ...row, person: String(roots[at]) }));
-  const people = groupBy(linked, ({ person }) => person).map((own) => {
-    const [nickname, ...aliases] = new Set(own.map((row) => row.name).filter(isFilled));
-    const fallback = idOf(own[0], id);
-    if (!nickname && !fallback) throw unreadable('the player has no nickname or id.', own[0].row);
-    return { id: own[0].person, name: nickname ?? fallback, aliases };
-  });
+  const people = peopleOf(rows, id, answers);
   const labels = distinctNames(people);
-  const sittings = linked.map((row) => ({ ...row, name: labels.get(row.person) ?? row.name }));
+  const personOf = new Map(people.flatMap((person) => person.rows.map((row) => [row, person.id])));
+  const sittings = rows.map((own) => {
+    const { row, moneyIn, net, unit, missing } = own;
+    return { name: labels.get(personOf.get(own) ?? '') ?? '', row, moneyIn, net, unit, missing };
+  });
   const game = tally(sittings, startOf(table, rows, answers), table.notes);
   return [
     {

@@ -5,7 +5,7 @@ import { figureOf, isAmount, isBlank } from '../cells/figure.ts';
 import { cellAt, type Row } from '../grid/grid.ts';
 import type { Answers } from '../ledger.ts';
 import { quoted, unreadable } from '../problem.ts';
-import type { MoneyColumns } from '../table/columns.ts';
+import type { MoneyColumns } from '../table/money-columns.ts';
 import { choiceOf, type Column, sampleOf, type Table } from '../table/table.ts';
 
 /** One player's figures from one row. */

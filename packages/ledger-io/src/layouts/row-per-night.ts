@@ -3,7 +3,8 @@ import { writtenDate } from '../cells/written-date.ts';
 import { cellAt, isFilled, type Row } from '../grid/grid.ts';
 import type { Answers, LedgerGame } from '../ledger.ts';
 import { quoted, unreadable } from '../problem.ts';
-import { askForColumns, findDateColumn } from '../table/columns.ts';
+import { findDateColumn } from '../table/columns.ts';
+import { askForColumns } from '../table/money-columns.ts';
 import { type Column, mostly, sampleOf, type Table, withRole } from '../table/table.ts';
 import { headingKey, isStatisticLabel, roleOf } from '../table/vocabulary.ts';
 import { gamesOfNights, type WrittenNight } from './nights.ts';
@@ -19,9 +20,16 @@ function addTo(totals: Map<string, number>, sittings: readonly Sitting[]): void 
 }
 
 /** Drops rows without a date that add up all the nights, those so far, or those since the last total. */
-function withoutTotals(nights: readonly WrittenNight[], notes: string[]): WrittenNight[] {
-  const isLabelled = ({ date, label }: WrittenNight): boolean =>
-    isFilled(date) ? writtenDate(date) !== null : isFilled(label);
+function withoutTotals(
+  nights: readonly WrittenNight[],
+  hasLabels: boolean,
+  notes: string[],
+): WrittenNight[] {
+  // Where no row has a date or a label, only the last of several can be told for a total.
+  const isLabelled = (night: WrittenNight): boolean => {
+    if (!hasLabels) return night !== nights.at(-1) || nights.length < 3;
+    return isFilled(night.date) ? writtenDate(night.date) !== null : isFilled(night.label);
+  };
   const [all, soFar, since] = [
     new Map<string, number>(),
     new Map<string, number>(),
@@ -157,7 +165,7 @@ export function readRowPerNight(
   results.noteRounding();
   const played = written.filter(({ sittings }) => sittings.length > 0);
   const nights = withoutSideFigures(
-    date || label ? withoutTotals(played, table.notes) : played,
+    withoutTotals(played, Boolean(date ?? label), table.notes),
     table.notes,
   );
   if (!looksLikeNights(own, nights, date)) throw askForColumns(table, NOT_NIGHTS, answers);

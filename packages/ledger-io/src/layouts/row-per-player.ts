@@ -5,13 +5,10 @@ import { spellingKey, textOf } from '../cells/names.ts';
 import { type Cell, cellAt, isFilled } from '../grid/grid.ts';
 import type { Answers, LedgerGame } from '../ledger.ts';
 import { unreadable } from '../problem.ts';
-import {
-  askForColumns,
-  findDateColumn,
-  findMoneyColumns,
-  findNameColumn,
-} from '../table/columns.ts';
+import { findDateColumn, findNameColumn } from '../table/columns.ts';
+import { askForColumns, findMoneyColumns } from '../table/money-columns.ts';
 import { type Column, type Table, withRole } from '../table/table.ts';
+import { withoutFooter } from './footer.ts';
 import { type PlayerRow, readPlayerRows } from './player-rows.ts';
 import { allColumns } from './results.ts';
 import { isBalanced, tally } from './tally.ts';
@@ -107,17 +104,21 @@ function nightsOf(
 }
 
 /** Parts a night by a column such as Game or Week, where the books bear that out. */
-function gamesOfNight({ date, rows }: Night, labels: readonly Column[]): PlayerRow[][] {
+function gamesOfNight({ date, rows }: Night, labels: readonly Column[]): (readonly PlayerRow[])[] {
   const hasRepeats = new Set(rows.map(({ name }) => name)).size < rows.length;
-  for (const label of labels) {
+  for (const [at, label] of labels.entries()) {
     const isNamed = label.role === 'game' || label.role === 'currency';
     if (!isNamed && (date !== null || !hasRepeats)) continue;
     const parts = byColumn(rows, label);
-    const whole = parts.filter((part) => part.length > 1 && isBalanced(part));
-    const isLikely = isNamed && date === null && parts.every((part) => part.length > 1);
-    if (parts.length > 1 && (whole.length === parts.length || isLikely)) return parts;
+    if (parts.length === 1 || parts.some((part) => part.length === 1)) continue;
+    const balanced = parts.filter(isBalanced).length;
+    // Some games do not balance, which is no reason to run them together.
+    const isLikely = isNamed && (date === null || hasRepeats) && !isBalanced(rows);
+    if (balanced === parts.length || isLikely || (isNamed && balanced * 2 >= parts.length)) {
+      return parts.flatMap((part) => gamesOfNight({ date, rows: part }, labels.slice(at + 1)));
+    }
   }
-  return [[...rows]];
+  return [rows];
 }
 
 export function readRowPerPlayer(table: Table, answers: Answers): LedgerGame[] {
@@ -129,14 +130,15 @@ export function readRowPerPlayer(table: Table, answers: Answers): LedgerGame[] {
     answers.columns,
   );
   const [id] = withRole(table.columns, 'gameId');
-  const rows = readPlayerRows(table, { name, money, date, id }, answers);
+  const written = readPlayerRows(table, { name, money, date, id }, answers);
+  const rows = id ? written : withoutFooter(written, date, table.notes);
 
   const used = [name, date, ...allColumns(money)];
   const spare = table.columns.filter((column) => !used.includes(column));
   const [title] = withRole(spare, 'game');
   const labels = [
     ...withRole(spare, 'game', 'currency'),
-    ...spare.filter(({ role }) => role === null || role === 'date'),
+    ...spare.filter(({ role }) => role === null || role === 'date' || role === 'side'),
   ];
   return nightsOf(table, rows, date, answers).flatMap((night) =>
     (id ? byColumn(night.rows, id) : gamesOfNight(night, labels)).map((game) => {

@@ -70,7 +70,7 @@ function layoutOf(
   if (!hasDateHeading && nights.length >= (name && !hasAmounts ? 1 : 2)) {
     return headings.some(isAmount) ? null : { layout: 'columnPerNight', isDated: true };
   }
-  // "Players, 6" is a fact above the table. Over a number, "Players" is a count and Nick a player.
+  // "Players, 6" is a fact above the table. Over a number, "Players" is a head count.
   const nameAt = name ? columns.indexOf(name) : -1;
   const firstName = below[nameAt] ?? '';
   const isOverNames = isFilled(firstName) && !isAmount(firstName);

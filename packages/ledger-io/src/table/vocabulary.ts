@@ -2,7 +2,7 @@ import type { Cell } from '../grid/grid.ts';
 
 /** Headings by what they hold, in lower case and without accents, spaces or punctuation. */
 const HEADINGS = {
-  name: `name names player players playername playernickname nickname nick person who member friend
+  name: `name names player players playername playernickname nickname person who member friend
     participant fullname firstname username spieler joueur joueurs nom jugador nombre jogador nome
     giocatore naam speler namn navn imie gracz имя игрок नाम खिलाडी 姓名 名字 玩家 名前 プレイヤー 이름`,
   date: `date dates gamedate dateplayed dateofgame sessiondate nightdate playdate played playedon when
@@ -28,8 +28,9 @@ const HEADINGS = {
   stack: 'stack',
   /** A cash-out in some files, and a net in others. */
   takings: `winnings won win gain gains earnings amount balance score points chips final end ending
-    finalchips chipcount cash prize return gewinn saldo bilanz ganancia winst`,
-  loss: 'loss losses lost verlust',
+    finalchips endingchips chipcount cash prize return gewinn saldo bilanz ganancia winst`,
+  /** What went in, if it stands beside takings and the books balance that way. */
+  outlay: 'loss losses lost verlust start starting startingchips startingstack',
   total: `total totals sum subtotal grandtotal gesamt summe insgesamt somme totale totaal
     итого всего कुल 合计 总计 合計 합계`,
   currency: 'currency ccy wahrung devise moneda',
@@ -63,6 +64,7 @@ const ROLES = new Map(
 /** Also knows a heading with a unit or a number: "Net ($)", "Buy-in EUR", "Rebuy 2". */
 export function roleOf(cell: Cell): Role | null {
   if (typeof cell === 'number' || cell.length > LONGEST_HEADING) return null;
+  if (cell.includes('%')) return 'side';
   const exact = ROLES.get(headingKey(cell));
   if (exact) return exact;
   const bare = headingKey(
