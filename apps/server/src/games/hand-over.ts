@@ -15,11 +15,22 @@ import { readMembers } from '../tables/queries.ts';
 import { canSee } from './access.ts';
 import type { StoredGame } from './stored-game.ts';
 
+/** A deleted account keeps its seat, but could never hand the game back. */
+export function readSeatedAccounts(sql: Sql, game: Game): Promise<{ id: string; name: string }[]> {
+  return sql
+    .selectFrom('seats')
+    .innerJoin('users', 'users.id', 'seats.userId')
+    .select(['users.id', 'users.displayName as name'])
+    .where('gameId', '=', game.id)
+    .where('deletedAt', 'is', null)
+    .execute();
+}
+
 /** A table's game can go to any of its members; a one-off, to any account with a seat. */
 async function findMember(sql: Sql, game: Game, userId: string): Promise<Player | undefined> {
   const people =
     game.tableId === null
-      ? game.seats.map(({ userId: id, name }) => ({ id, name }))
+      ? await readSeatedAccounts(sql, game)
       : await readMembers(sql, game.tableId);
   const person = people.find(({ id }) => id === userId);
   return person && { id: userId, kind: 'member', name: person.name };

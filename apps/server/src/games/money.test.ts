@@ -100,3 +100,14 @@ test('a game goes to one member at a time, who need not have a seat', async () =
     'rebuy',
   ]);
 });
+
+test('a one-off game is not handed to a deleted account, which could never hand it back', async () => {
+  const { asha, ben } = await startTable();
+  const { id } = await asha.createGame();
+  const { code } = await asha.ok(`POST /api/games/${id}/invite`);
+  await ben.ok(`POST /api/invites/${code}`);
+  await asha.do(id, { type: 'start', players: [asha.player, ben.player] });
+  await ben.ok('DELETE /api/account');
+  const reply = await asha.request(`PUT /api/games/${id}/host`, { userId: ben.id });
+  expect(reply.body.code).toBe('notAtTable');
+});

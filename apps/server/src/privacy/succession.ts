@@ -1,6 +1,7 @@
 // Who carries on with the tables and games of someone who deletes their account.
 import { type Game, withoutMember } from '@homepoker/core';
 import type { Sql, Writer } from '../db/database.ts';
+import { readSeatedAccounts } from '../games/hand-over.ts';
 import type { Services } from '../services.ts';
 import { removeMember } from '../tables/membership.ts';
 import { lockTable, readMembers } from '../tables/queries.ts';
@@ -31,17 +32,6 @@ export async function leaveTables(
   }
 }
 
-async function readLivingIds(sql: Sql, { id }: Game): Promise<Set<string | null>> {
-  const users = await sql
-    .selectFrom('seats')
-    .innerJoin('users', 'users.id', 'seats.userId')
-    .select('users.id')
-    .where('gameId', '=', id)
-    .where('deletedAt', 'is', null)
-    .execute();
-  return new Set(users.map((user) => user.id));
-}
-
 /** With nobody to host it, nobody could revoke its links or call it off. */
 async function archive(sql: Sql, game: Game): Promise<Game> {
   await sql.deleteFrom('watchLinks').where('gameId', '=', game.id).execute();
@@ -51,8 +41,8 @@ async function archive(sql: Sql, game: Game): Promise<Game> {
 
 /** A hosted game passes to the first other player with an account. Unplayed seats go. */
 export async function leaveGame(sql: Sql, game: Game, userId: string): Promise<Game> {
-  const living = await readLivingIds(sql, game);
-  const heir = game.seats.find((seat) => living.has(seat.userId));
+  const living = await readSeatedAccounts(sql, game);
+  const heir = game.seats.find((seat) => living.some(({ id }) => id === seat.userId));
   if (game.hostId === userId && !heir?.userId) return archive(sql, game);
   return withoutMember(game, userId, { id: heir?.userId ?? game.hostId, kind: 'member', name: '' });
 }

@@ -1,4 +1,4 @@
-import { distinctNames } from '@homepoker/core';
+import { distinctNames, FORMER_PLAYER } from '@homepoker/core';
 import Crown from 'lucide-react-native/icons/crown';
 import { type ReactElement, useState } from 'react';
 import { useTable } from '@/data/home';
@@ -16,7 +16,9 @@ import type { ClosableProps, MenuItem } from './menu-item';
 
 function HandOverSheet({ onClose }: ClosableProps): ReactElement {
   const { game } = useCurrentGame();
-  const seated = game.seats.flatMap(({ userId: id, name }) => (id === null ? [] : { id, name }));
+  const seated = game.seats.flatMap(({ userId: id, name }) =>
+    id === null || name === FORMER_PLAYER ? [] : { id, name },
+  );
   const people = (useTable(game.tableId)?.members ?? seated).filter(({ id }) => id !== game.hostId);
   const names = distinctNames(people);
   const [userId, setUserId] = useState<string | null>(null);
