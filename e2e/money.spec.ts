@@ -1,5 +1,6 @@
 import { units } from '@homepoker/core/testing';
 import { guest } from './support/account.ts';
+import { SMALL_PHONE } from './support/device.ts';
 import { expect, test } from './support/index.ts';
 import { inspect, look } from './support/looks.ts';
 
@@ -133,6 +134,42 @@ test('a messy night, offline: prepaid and credit, pizza, chips and books that ar
   await host.page.goto('/new-game');
   await host.field('Buy-in (USD)').fill('50');
   await expect(host.text('Everyone starts with $50, as 500 chips.')).toBeVisible();
+});
+
+test('whoever took the money up front stays the banker, tonight and next time', async ({
+  signIn,
+  open,
+}) => {
+  const asha = await signIn('Asha');
+  const table = await asha.createTable('Thursday');
+  const [carla, dev] = [guest('Carla'), guest('Dev')];
+  const { id } = await asha.startGame([asha.player, carla, dev], { tableId: table.id });
+  const nextWeek = Date.now() + 7 * 86_400_000;
+  await asha.createGame({ tableId: table.id, scheduledAt: nextWeek });
+  await asha.do(id, { type: 'cashOut', seatId: dev.id, amount: units(5), playsOn: false });
+  const host = await open(asha, `/game/${id}`, { ...EN_US, viewport: SMALL_PHONE });
+  await fromMenu(host, 'Paid up front');
+  await pick(host, 'Banker', 'Carla');
+  await host.tap(/^Record 2 payments/);
+  await fromMenu(host, 'Paid up front');
+  await expect(host.text('Everyone has paid Carla for what they bought.')).toBeVisible();
+  await host.tap('Close');
+
+  await host.openPlayer('Dev');
+  await host.tap('Settle now');
+  await inspect(host, 'early-leaver', 'Carla handed Dev $5.');
+  await host.tap('Details');
+  await expect(host.id('statement line').last()).toHaveText('Left to settle+$5');
+
+  const { guestId } = (await asha.game(id)).seats.find((seat) => seat.id === carla.id);
+  await host.page.goto('/new-game');
+  await expect(host.field('Buy-in (USD)')).toHaveValue('20');
+  await host.tap('Create game');
+  await host.page.waitForURL(/\/game\//);
+  const nextId = host.page.url().split('/').at(-1);
+  const nextGame = async () =>
+    (await asha.api('GET /api/home')).games.find((game) => game.id === nextId);
+  await expect.poll(nextGame).toMatchObject({ bankerSeatId: guestId });
 });
 
 test('after the night: a handle, a part payment, Reopen, fewest payments and hand-over', async ({

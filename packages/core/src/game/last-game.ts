@@ -16,12 +16,17 @@ export function personId({ id, userId, guestId }: Seat): string {
   return userId ?? guestId ?? id;
 }
 
+/** The banker, by the id that their seat will have in another game. */
+export function bankerToRemember({ seats, bankerSeatId }: Game): string | null {
+  const banker = seats.find(({ id }) => id === bankerSeatId);
+  return banker ? personId(banker) : bankerSeatId;
+}
+
 export function lastGameOf(game: Game): LastGame {
-  const banker = game.seats.find(({ id }) => id === game.bankerSeatId);
   return {
     id: game.id,
     playedAt: gameDate(game),
-    setup: { ...setupOf(game), bankerSeatId: banker ? personId(banker) : game.bankerSeatId },
+    setup: { ...setupOf(game), bankerSeatId: bankerToRemember(game) },
     players: booksOf(game).players.map(({ seat }) => ({ ...playerOf(seat), id: personId(seat) })),
   };
 }

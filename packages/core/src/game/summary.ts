@@ -1,6 +1,7 @@
 import { booksOf } from '../ledger/books.ts';
 import type { Amount } from '../money/amount.ts';
 import { type Game, type Rsvp, seatOfUser } from './game.ts';
+import { bankerToRemember } from './last-game.ts';
 
 /** A game as one line of a list, for one viewer. */
 export interface GameSummary extends Omit<Game, 'seats' | 'entries' | 'transfers'> {
@@ -18,6 +19,7 @@ export function summarise(game: Game, viewerId: string): GameSummary {
   const mine = books.players.find((player) => player.seat === mySeat);
   return {
     ...head,
+    bankerSeatId: bankerToRemember(game),
     playerCount:
       game.startedAt === null
         ? seats.filter((seat) => seat.rsvp === 'yes').length

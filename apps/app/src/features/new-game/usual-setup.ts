@@ -1,4 +1,4 @@
-import { gameDate, type GameSetup, type GameType, setupOf } from '@homepoker/core';
+import { type GameSetup, type GameType, setupOf } from '@homepoker/core';
 import { useLocalHome, useTables } from '@/data/home';
 
 export type UsualSetup = (tableId: string | null, type?: GameType) => GameSetup | undefined;
@@ -8,7 +8,8 @@ export function useUsualSetup(): UsualSetup {
   const { games } = useLocalHome();
   const newestFirst = [
     // This device may know of a later change than the server's table does.
-    ...games.map((game) => ({ playedAt: gameDate(game), setup: setupOf(game) })),
+    // A night that is only planned comes last, since it was set up before tonight's changes.
+    ...games.map((game) => ({ playedAt: game.startedAt ?? 0, setup: setupOf(game) })),
     ...useTables().flatMap(({ lastGames }) => lastGames),
   ].sort((a, b) => b.playedAt - a.playedAt);
   return (tableId, type) =>

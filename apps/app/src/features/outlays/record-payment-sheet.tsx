@@ -1,19 +1,26 @@
 import { type Payment, refuse, seatsPresent } from '@homepoker/core';
-import { type ReactElement, useState } from 'react';
+import { type ReactElement, type ReactNode, useState } from 'react';
 import { useCurrentGame } from '@/features/game/current-game';
 import { PersonChoice } from '@/features/game/person-choice';
 import { AmountField } from '@/ui/amount-field';
 import { useTypedAmount } from '@/ui/amount-pad';
 import { Button } from '@/ui/button';
+import { Row } from '@/ui/layout';
 import { Sheet } from '@/ui/sheet';
 
 interface RecordPaymentSheetProps {
   /** What to start from. */
   readonly offered?: Partial<Payment>;
+  /** A button beside Save. */
+  readonly other?: ReactNode;
   readonly onClose: () => void;
 }
 
-export function RecordPaymentSheet({ offered, onClose }: RecordPaymentSheetProps): ReactElement {
+export function RecordPaymentSheet({
+  offered,
+  other,
+  onClose,
+}: RecordPaymentSheetProps): ReactElement {
   const { game, nameOf, attempt } = useCurrentGame();
   const seatIds = seatsPresent(game).map(({ id }) => id);
   const [fromSeatId, setFrom] = useState(offered?.fromSeatId ?? null);
@@ -30,7 +37,12 @@ export function RecordPaymentSheet({ offered, onClose }: RecordPaymentSheetProps
       title="Record a payment"
       subtitle="It changes what is owed, not the results"
       onClose={onClose}
-      footer={<Button kind="gold" label="Save payment" onPress={save} />}
+      footer={
+        <Row>
+          {other}
+          <Button grow kind="gold" label="Save payment" onPress={save} />
+        </Row>
+      }
     >
       <AmountField
         label="Amount"

@@ -1,4 +1,4 @@
-import { bankerOf, seatsPresent, sum, upFrontPayments, ZERO } from '@homepoker/core';
+import { bankerOf, type Refusal, seatsPresent, sum, upFrontPayments, ZERO } from '@homepoker/core';
 import { type ReactElement, useState } from 'react';
 import { useCurrentGame } from '@/features/game/current-game';
 import { PersonChoice } from '@/features/game/person-choice';
@@ -18,8 +18,14 @@ export function UpFrontSheet({ onClose }: { readonly onClose: () => void }): Rea
   const due = upFrontPayments(game, bankerSeatId);
   const dueFrom = new Map(due.map(({ fromSeatId, amount }) => [fromSeatId, amount]));
   const payments = due.filter(({ fromSeatId }) => !onCredit.includes(fromSeatId));
-  const save = async (): Promise<unknown> =>
-    (await run(() => attempt({ type: 'recordPayments', payments }))) && onClose();
+  // Whoever holds the money is the banker for leavers and for the plan as well.
+  const nameBanker = (): Promise<Refusal | null> | null =>
+    bankerSeatId === bankerOf(game)
+      ? null
+      : attempt({ type: 'setPlan', plan: game.plan, bankerSeatId });
+  const record = async (): Promise<Refusal | null> =>
+    (await nameBanker()) ?? attempt({ type: 'recordPayments', payments });
+  const save = async (): Promise<unknown> => (await run(record)) && onClose();
   return (
     <Sheet
       title="Paid up front"

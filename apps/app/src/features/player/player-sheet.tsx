@@ -28,7 +28,9 @@ export function PlayerSheet({ seatId, startAt, onClose }: PlayerSheetProps): Rea
   const shared = { seatId, onClose };
 
   if (isRecording && view === 'settle') {
-    return <RecordPaymentSheet offered={onTheSpot ?? undefined} onClose={onClose} />;
+    return (
+      <RecordPaymentSheet offered={onTheSpot ?? undefined} other={details} onClose={onClose} />
+    );
   }
   if (isRecording && view !== 'statement' && game.type === 'diwali') {
     return (
