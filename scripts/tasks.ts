@@ -55,7 +55,11 @@ async function e2e(args: string[]): Promise<void> {
   run('playwright', ['test', ...args]);
 }
 
-function checkNative(): void {
+/** With arguments, it runs only the Jest tests that they select. */
+function checkNative(args: string[]): void {
+  run('jest', ['--maxWorkers=100%', ...args], APP);
+  if (args.length > 0) return;
+  run(process.execPath, ['scripts/check-prebuild.ts']);
   run('expo', ['export', '--platform=ios', '--platform=android', '--output-dir=dist/native'], APP);
 }
 

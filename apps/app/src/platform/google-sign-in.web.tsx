@@ -75,7 +75,7 @@ export function GoogleButton(props: GoogleButtonProps): ReactElement {
 
   const isShown = isAllowed && isDrawn;
   return (
-    <div>
+    <div style={{ display: 'grid' }}>
       {!isShown && standIn(isAllowed ? redraw : () => attempt(() => Promise.resolve(null)))}
       {isAllowed && (
         <div

@@ -1,0 +1,8 @@
+// Takes away what Hermes lacks, so that a library which needs it fails here as it would on a phone.
+for (const name of Object.getOwnPropertyNames(Intl)) {
+  if (!['Collator', 'DateTimeFormat', 'NumberFormat', 'getCanonicalLocales'].includes(name)) {
+    delete Intl[name];
+  }
+}
+delete Intl.NumberFormat.prototype.formatToParts;
+delete globalThis.crypto;
