@@ -76,7 +76,10 @@ test('nine seats fit a small phone, and a showdown says who won and why', async 
 }) => {
   const players = [];
   for (const name of 'ABCDEFGHI') players.push(await signIn(name));
-  const phone = await open(players[0], '/game/4', { viewport: SMALL_PHONE, appearance: 'light' });
+  const phone = await open(players[0], '/public-table/4', {
+    viewport: SMALL_PHONE,
+    appearance: 'light',
+  });
   await expect(phone.text('You have no seat here')).toBeVisible();
   await Promise.all(players.map((player) => player.api('PUT /api/public/tables/4/seat')));
   await expect(phone.id('my cards')).toBeVisible();

@@ -15,3 +15,9 @@ export function useClock(): Clock {
   if (!clock) throw new Error('This must be inside a sign-in or a watched game');
   return clock;
 }
+
+/** For `useSyncExternalStore`, to follow something that changes with the time alone. */
+export function everySecond(check: () => void): () => void {
+  const timer = setInterval(check, 1000);
+  return () => clearInterval(timer);
+}

@@ -12,3 +12,6 @@ export function isPublicTableId(id: string): boolean {
 }
 
 export const PRACTICE_TABLE_ID = '1';
+
+/** What a table's first chips or dealt cash game starts from. */
+export const USUAL_BLINDS = { small: 10, big: 20, ante: 0 } as const;

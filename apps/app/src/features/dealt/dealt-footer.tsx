@@ -14,8 +14,7 @@ import { potResults } from './words';
 
 /** What a public table or a game has to say or offer, when the viewer has no hand to play. */
 export interface Interlude {
-  readonly title?: string;
-  readonly detail?: string;
+  readonly note?: string | null;
   readonly buttons?: ReactNode;
 }
 
@@ -25,13 +24,14 @@ interface DealtFooterProps {
   readonly interlude: Interlude;
 }
 
-function messageFor(shown: ShownTable, { title, detail }: Interlude): ReactElement {
-  const { table, cards } = shown;
+function messageFor(shown: ShownTable, { note }: Interlude): ReactElement {
+  const { table, cards, nameOf } = shown;
   const toAct = seatToAct(table);
-  if (title) return <TableMessage title={title} detail={detail} />;
-  if (table.hand?.awards) return <Results results={potResults(table.hand, cards, youOr(shown))} />;
-  if (toAct) return <TableMessage tone="muted" title={`Waiting for ${shown.nameOf(toAct)}`} />;
-  return <TableMessage tone="muted" title={table.hand ? 'All in' : 'Shuffling'} />;
+  if (table.hand?.awards)
+    return <Results results={potResults(table.hand, cards, youOr(shown))} note={note} />;
+  const idle = table.hand ? 'All in' : 'Shuffling';
+  const happening = toAct ? `Waiting for ${nameOf(toAct)}` : idle;
+  return note ? <TableMessage title={note} /> : <TableMessage tone="muted" title={happening} />;
 }
 
 export function DealtFooter({ dealer, shown, interlude }: DealtFooterProps): ReactElement {

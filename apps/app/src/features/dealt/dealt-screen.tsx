@@ -7,7 +7,7 @@ import { Loading, Placeholder } from '@/ui/placeholder';
 import { DealtFooter, type Interlude } from './dealt-footer';
 import { OwnHand } from './own-hand';
 import { PokerTable } from './poker-table';
-import type { SeatChoice } from './seat-spot';
+import type { SeatChoice } from './seat-marks';
 import type { ShownTable } from './seats';
 import { TableMenu, type TableMenuItem } from './table-menu';
 import type { Dealer } from './use-dealer';

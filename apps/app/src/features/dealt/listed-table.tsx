@@ -8,7 +8,7 @@ import { count } from '@/ui/words';
 import { TABLE_COLOURS } from './colours';
 import type { TableProps } from './oval-table';
 import { Cards } from './playing-card';
-import { ButtonDisc, SeatStatusText } from './seat-spot';
+import { ButtonDisc, SeatStatusText } from './seat-marks';
 
 const CARD_WIDTH = 48;
 

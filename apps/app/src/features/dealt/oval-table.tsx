@@ -4,7 +4,8 @@ import { StyleSheet, View } from 'react-native';
 import Svg, { Defs, RadialGradient, Rect, Stop } from 'react-native-svg';
 import { space } from '@/ui/theme';
 import { TABLE_COLOURS } from './colours';
-import { HEADS, PLATE_AND_STATUS, type SeatExtras, SeatSpot } from './seat-spot';
+import type { SeatExtras } from './seat-marks';
+import { HEADS, PLATE_AND_STATUS, SeatSpot } from './seat-spot';
 import type { ShownSeat } from './seats';
 
 /** Across from −1 to 1, and down from 0 to 1, of the room that the seats' own size leaves. */

@@ -9,7 +9,7 @@ import { radius, space, themedStyles } from '@/ui/theme';
 import { Touchable } from '@/ui/touchable';
 import { figure } from '@/ui/words';
 import { CARD_SHAPE, Cards } from './playing-card';
-import { ButtonDisc, SeatStatusText } from './seat-spot';
+import { ButtonDisc, SeatStatusText } from './seat-marks';
 import type { ShownSeat } from './seats';
 import { describeHolding } from './words';
 
@@ -48,7 +48,7 @@ export function OwnHand({
   const hides = useStore(hidingCards);
   const [isPeeking, setIsPeeking] = useState(false);
   const isFaceUp = !hides || isPeeking || seat.shownCards !== null;
-  const isFolded = seat.status?.words === 'Folded';
+  const isFolded = seat.hasFolded;
   const cards = held && (
     <Cards
       testID="my cards"

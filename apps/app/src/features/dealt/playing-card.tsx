@@ -83,7 +83,13 @@ export function Cards(props: CardsProps): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  face: { alignItems: 'center', justifyContent: 'center', backgroundColor: TABLE_COLOURS.cardFace },
+  face: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderWidth: StyleSheet.hairlineWidth,
+    borderColor: TABLE_COLOURS.hollow,
+    backgroundColor: TABLE_COLOURS.cardFace,
+  },
   flat: { flexDirection: 'row' },
   back: {
     borderWidth: 1,

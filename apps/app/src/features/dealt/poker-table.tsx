@@ -10,7 +10,7 @@ import { TABLE_COLOURS } from './colours';
 import { ListedTable } from './listed-table';
 import { OvalTable } from './oval-table';
 import { Cards } from './playing-card';
-import type { SeatChoice } from './seat-spot';
+import type { SeatChoice } from './seat-marks';
 import { type ShownSeat, shownSeats, type ShownTable } from './seats';
 import { potResults } from './words';
 

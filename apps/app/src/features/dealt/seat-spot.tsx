@@ -1,76 +1,22 @@
-import type { Card } from '@homepoker/holdem/cards';
 import Bot from 'lucide-react-native/icons/bot';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { Avatar } from '@/ui/avatar';
 import { Icon } from '@/ui/icon';
-import { Text, type TextVariant } from '@/ui/text';
+import { Text } from '@/ui/text';
 import { radius, themedStyles } from '@/ui/theme';
 import { Touchable } from '@/ui/touchable';
 import { figure } from '@/ui/words';
-import { TABLE_COLOURS } from './colours';
 import { Cards } from './playing-card';
+import { ButtonDisc, type SeatExtras, SeatStatusText } from './seat-marks';
 import type { ShownSeat } from './seats';
-import { SecondsLeft } from './seconds-left';
 
 const AVATAR = 40;
 const TUCKED = 8;
-const PADDED = { paddingHorizontal: 5 };
 export const PLATE_AND_STATUS = 56;
 
 /** The room above a seat's plate: for an avatar, for small cards only, or for nothing. */
 export const HEADS = { roomy: AVATAR - TUCKED, tight: 22, none: 0 } as const;
-
-/** Lets seats be tapped: to open a player, or to tick the winners of a pot. */
-export interface SeatChoice {
-  readonly offers: (seatId: string) => boolean;
-  readonly chosen?: readonly string[];
-  readonly onPress: (seatId: string) => void;
-}
-
-export interface SeatExtras {
-  readonly hasCards: boolean;
-  readonly turnEndsAt?: number | null;
-  readonly winning: readonly Card[];
-  readonly choice?: SeatChoice;
-}
-
-export function ButtonDisc(): ReactElement {
-  const styles = useStyles();
-  return (
-    <View accessible role="img" aria-label="Has the button" style={styles.disc}>
-      <Text variant="label" tone="onGold" allowFontScaling={false} style={styles.discLetter}>
-        D
-      </Text>
-    </View>
-  );
-}
-
-interface StatusProps extends Pick<SeatExtras, 'turnEndsAt' | 'choice'> {
-  readonly seat: ShownSeat;
-  readonly variant: TextVariant;
-}
-
-export function SeatStatusText({
-  seat,
-  turnEndsAt,
-  choice,
-  variant,
-}: StatusProps): ReactElement | null {
-  const { id, status, isToAct } = seat;
-  const shown = choice?.chosen?.includes(id)
-    ? ({ words: 'Winner', tone: 'up' } as const)
-    : (status ?? (isToAct && !turnEndsAt ? ({ words: 'To act', tone: 'accent' } as const) : null));
-  const endsAt = isToAct && turnEndsAt;
-  if (!shown && !endsAt) return null;
-  return (
-    <Text figures variant={variant} tone={shown?.tone} numberOfLines={1} style={PADDED}>
-      {shown?.words}
-      {shown && endsAt ? ' · ' : ''}
-      {endsAt ? <SecondsLeft variant={variant} endsAt={endsAt} /> : null}
-    </Text>
-  );
-}
 
 interface SeatSpotProps extends SeatExtras {
   readonly seat: ShownSeat;
@@ -106,60 +52,53 @@ export function SeatSpot(props: SeatSpotProps): ReactElement {
   const { seat, width, head, choice } = props;
   const styles = useStyles();
   const isChosen = choice?.chosen?.includes(seat.id);
-  const plate = {
-    style: [
-      styles.plate,
-      { width },
-      seat.isToAct && styles.toAct,
-      (isChosen || seat.status?.tone === 'up') && styles.winner,
-    ],
+  const isWinner = isChosen || seat.status?.tone === 'up';
+  const spot = {
+    testID: `seat ${seat.name}`,
+    style: styles.spot,
     children: (
       <>
-        <Text
-          variant="small"
-          tone={seat.status?.words === 'Folded' ? 'muted' : 'text'}
-          numberOfLines={1}
-          style={styles.name}
+        <View style={[styles.head, { height: HEADS[head] }]}>
+          <Head {...props} />
+        </View>
+        <View
+          style={[styles.plate, { width }, seat.isToAct && styles.toAct, isWinner && styles.winner]}
         >
-          {seat.name}
-        </Text>
-        <Text figures variant="small" tone="muted" numberOfLines={1}>
-          {figure(seat.chips)}
-        </Text>
+          <Text
+            variant="small"
+            tone={seat.hasFolded ? 'muted' : 'text'}
+            numberOfLines={1}
+            style={styles.name}
+          >
+            {seat.name}
+          </Text>
+          <Text figures variant="small" tone="muted" numberOfLines={1}>
+            {figure(seat.chips)}
+          </Text>
+          <View style={styles.button}>{seat.hasButton && <ButtonDisc />}</View>
+        </View>
+        <View style={[styles.status, { maxWidth: width + 24 }]}>
+          <SeatStatusText {...props} variant="small" />
+        </View>
       </>
     ),
   };
+  if (!choice?.offers(seat.id)) return <View {...spot} />;
   return (
-    <View testID={`seat ${seat.name}`} style={styles.spot}>
-      <View style={[styles.head, { height: HEADS[head] }]}>
-        <Head {...props} />
-      </View>
-      <View>
-        {choice?.offers(seat.id) ? (
-          <Touchable
-            {...plate}
-            hitSlop={6}
-            role={choice.chosen ? 'checkbox' : 'button'}
-            aria-checked={isChosen}
-            onPress={() => choice.onPress(seat.id)}
-          />
-        ) : (
-          <View {...plate} />
-        )}
-        <View style={styles.button}>{seat.hasButton && <ButtonDisc />}</View>
-      </View>
-      <View style={[styles.status, { maxWidth: width + 24 }]}>
-        <SeatStatusText {...props} variant="small" />
-      </View>
-    </View>
+    <Touchable
+      {...spot}
+      role={choice.chosen ? 'checkbox' : 'button'}
+      aria-checked={isChosen}
+      onPress={() => choice.onPress(seat.id)}
+    />
   );
 }
 
 const useStyles = themedStyles((theme) => ({
-  spot: { alignItems: 'center' },
+  spot: { alignItems: 'center', minHeight: PLATE_AND_STATUS, borderRadius: 10 },
   head: { justifyContent: 'flex-end', alignItems: 'center' },
   tucked: { marginBottom: -TUCKED },
-  backs: { position: 'absolute', left: AVATAR - 8, bottom: TUCKED + 2 },
+  backs: { position: 'absolute', left: AVATAR - 3, bottom: TUCKED + 2 },
   bot: {
     width: AVATAR,
     height: AVATAR,
@@ -172,7 +111,7 @@ const useStyles = themedStyles((theme) => ({
     height: 38,
     alignItems: 'center',
     justifyContent: 'center',
-    paddingHorizontal: 4,
+    paddingHorizontal: 2,
     borderWidth: 1,
     borderColor: theme.line,
     borderRadius: 10,
@@ -183,16 +122,5 @@ const useStyles = themedStyles((theme) => ({
   name: { fontWeight: '600', flexShrink: 0, maxWidth: '100%' },
   // Its own ground keeps it readable wherever the cloth's edge falls.
   status: { marginTop: 2, borderRadius: 8, backgroundColor: theme.page },
-  button: { position: 'absolute', left: -5, bottom: -1, pointerEvents: 'none' },
-  disc: {
-    width: 16,
-    height: 16,
-    alignItems: 'center',
-    justifyContent: 'center',
-    borderWidth: 1,
-    borderColor: theme.outline,
-    borderRadius: radius.round,
-    backgroundColor: TABLE_COLOURS.cardFace,
-  },
-  discLetter: { fontSize: 10, lineHeight: 14 },
+  button: { position: 'absolute', left: -6, bottom: -2, pointerEvents: 'none' },
 }));

@@ -38,6 +38,7 @@ export interface ShownSeat {
   readonly hasButton: boolean;
   readonly isToAct: boolean;
   readonly isPlaying: boolean;
+  readonly hasFolded: boolean;
   readonly shownCards: readonly Card[] | null;
 }
 
@@ -74,6 +75,7 @@ export function shownSeats(shown: ShownTable): ShownSeat[] {
   const { hand } = table;
   const seats = table.seats.map((seat): ShownSeat => {
     const { id } = seat;
+    const player = hand?.seatIds.indexOf(id) ?? -1;
     return {
       id,
       name: nameOf(id),
@@ -84,7 +86,8 @@ export function shownSeats(shown: ShownTable): ShownSeat[] {
       hasButton: hand?.seatIds.at(-1) === id,
       isToAct: seatToAct(table) === id,
       isPlaying: isInHand(hand, id),
-      shownCards: cards?.holes[hand?.seatIds.indexOf(id) ?? -1] ?? null,
+      hasFolded: hand?.betting.players[player]?.folded ?? false,
+      shownCards: cards?.holes[player] ?? null,
     };
   });
   const first = Math.max(

@@ -1,14 +1,9 @@
 import { TURN_MS } from '@homepoker/core';
 import { type ReactElement, useSyncExternalStore } from 'react';
-import { useClock } from '@/data/clock';
+import { everySecond, useClock } from '@/data/clock';
 import { Text, type TextProps } from '@/ui/text';
 
 const RUNNING_OUT_S = 10;
-
-function oftenEnough(check: () => void): () => void {
-  const timer = setInterval(check, 250);
-  return () => clearInterval(timer);
-}
 
 /** Only this redraws as a turn runs down. */
 export function SecondsLeft({
@@ -16,7 +11,7 @@ export function SecondsLeft({
   ...text
 }: TextProps & { readonly endsAt: number }): ReactElement {
   const clock = useClock();
-  const seconds = useSyncExternalStore(oftenEnough, () =>
+  const seconds = useSyncExternalStore(everySecond, () =>
     Math.ceil(Math.min(TURN_MS, Math.max(0, endsAt - clock.now())) / 1000),
   );
   return (

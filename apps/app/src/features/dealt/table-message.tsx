@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { Column } from '@/ui/layout';
 import { Text } from '@/ui/text';
 import type { Tone } from '@/ui/theme';
+import { dotted } from '@/ui/words';
 import type { PotResult } from './words';
 
 interface TableMessageProps {
@@ -25,11 +26,17 @@ export function TableMessage({ title, detail, tone }: TableMessageProps): ReactE
   );
 }
 
+interface ResultsProps {
+  readonly results: readonly PotResult[];
+  /** What happens next, if not simply another hand. */
+  readonly note?: string | null;
+}
+
 /** Who won what, and why. Several pots take a line each. */
-export function Results({ results }: { readonly results: readonly PotResult[] }): ReactElement {
+export function Results({ results, note }: ResultsProps): ReactElement {
   const [only, another] = results;
   if (only && !another)
-    return <TableMessage tone="up" title={only.headline} detail={only.reason} />;
+    return <TableMessage tone="up" title={only.headline} detail={dotted(only.reason, note)} />;
   return (
     <Column role="status">
       {results.map(({ headline, reason }) => (
@@ -40,6 +47,11 @@ export function Results({ results }: { readonly results: readonly PotResult[] })
           {`  ${reason}`}
         </Text>
       ))}
+      {note ? (
+        <Text variant="small" centred>
+          {note}
+        </Text>
+      ) : null}
     </Column>
   );
 }

@@ -1,6 +1,7 @@
 import { watchLinkItem } from '@/features/watch/watch-link-sheet';
 import { chipsItem } from '@/features/chip-count/chips-sheet';
 import { inviteItem } from '@/features/game/share-game';
+import { tableItems } from '@/features/chips/menu-items';
 import { outlayItems } from '@/features/outlays/menu-items';
 import { editGameItem } from '@/features/scheduling/edit-game-sheet';
 import { tournamentItems } from '@/features/tournament/menu-items';
@@ -13,6 +14,7 @@ import { reopenItem } from './reopen';
 export const MENU_ITEMS: readonly MenuItem[] = [
   editGameItem,
   ...tournamentItems,
+  ...tableItems,
   ...outlayItems,
   chipsItem,
   inviteItem,

@@ -68,6 +68,7 @@ export function groupWords(entry: Entry, naming: Naming): EntryWords {
   if (first.kind === 'payment') {
     return says(`${count(group.length, 'player')} paid ${naming.nameOf(first.targetSeatId ?? '')}`);
   }
+  if (first.kind === 'cashout') return says(`${group.length} players cashed out`);
   if (first.kind === 'deal') return says(`${group.length} players made a deal for`);
   if (first.kind === 'bustout') {
     const named = (kind: Entry['kind']): string =>

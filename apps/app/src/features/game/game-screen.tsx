@@ -3,7 +3,6 @@ import {
   type GameStatus,
   gameStatusMachine,
   type GameType,
-  isPublicTableId,
   statusSnapshot,
 } from '@homepoker/core';
 import type { LocalGame } from '@homepoker/sync';
@@ -14,10 +13,10 @@ import CloudOff from 'lucide-react-native/icons/cloud-off';
 import SearchX from 'lucide-react-native/icons/search-x';
 import { type ComponentType, createElement, type ReactElement, useEffect, useMemo } from 'react';
 import { useSession, useSync } from '@/data/session';
+import { PlayedGameScreen } from '@/features/chips/played-game-screen';
 import { DiwaliScreen } from '@/features/diwali/diwali-screen';
 import { CashScreen } from '@/features/live/cash-screen';
 import { LobbyScreen } from '@/features/lobby/lobby-screen';
-import { PublicTableScreen } from '@/features/public/public-table-screen';
 import { SettleScreen } from '@/features/settle/settle-screen';
 import { AppScreen } from '@/features/shell/app-screen';
 import { SummaryScreen } from '@/features/summary/summary-screen';
@@ -45,18 +44,9 @@ const SCREENS: Record<GameStatus, ComponentType> = {
   cancelled: CancelledScreen,
 };
 
-/** Public tables share this route, which keeps the dealt table's script out of the first load. */
+/** A game has one address all night, and shows the screen for its status. */
 export function GameScreen(): ReactElement {
   const { gameId } = useLocalSearchParams<{ gameId: string }>();
-  return isPublicTableId(gameId) ? (
-    <PublicTableScreen key={gameId} tableId={gameId} />
-  ) : (
-    <PrivateGame gameId={gameId} />
-  );
-}
-
-/** A game has one address all night, and shows the screen for its status. */
-function PrivateGame({ gameId }: { readonly gameId: string }): ReactElement {
   const { client } = useSession();
   const isWellFormed = /^[\w-]{8,40}$/.test(gameId);
   useEffect(
@@ -87,8 +77,9 @@ function StatusScreen({
 }
 
 function LiveScreen(): ReactElement {
+  const isLedger = useGamePart(({ game }) => game.mode === 'ledger');
   const Shown = LIVE_SCREENS[useGamePart(({ game }) => game.type)];
-  return <Shown />;
+  return isLedger ? <Shown /> : <PlayedGameScreen />;
 }
 
 function StayAwake(): null {

@@ -63,6 +63,7 @@ function EntryText({
 
 /** An undo that something blocks is still offered, since its refusal says what to undo first. */
 function offersUndo(entry: Entry, { game, isHost }: CurrentGame): boolean {
+  if (game.holdem && (entry.kind === 'bustout' || entry.kind === 'bounty')) return false;
   return isHost && RECORDING.includes(game.status) && !isUndone(entry) && flowOf(entry) !== 'event';
 }
 

@@ -1,6 +1,7 @@
 import {
   type Game,
   type GameSetup,
+  type GameMode,
   type GameType,
   type Plan,
   type Rsvp,
@@ -13,6 +14,12 @@ export const TYPE_NAMES: Record<GameType, string> = {
   cash: 'Cash',
   tournament: 'Tournament',
   diwali: 'Diwali',
+};
+
+export const MODE_NAMES: Record<GameMode, string> = {
+  ledger: 'Ledger',
+  chips: 'Chips',
+  dealt: 'Dealt',
 };
 
 export const PLAN_NAMES: Record<Plan, string> = {

@@ -1,6 +1,7 @@
 import { isRefusal, type Player, playerOf, splitNames } from '@homepoker/core';
 import { type ReactElement, useState } from 'react';
 import { useTable } from '@/data/home';
+import { TableSetupRow } from '@/features/chips/setup-row';
 import { GameMenu } from '@/features/game-menu/game-menu';
 import { useCurrentGame } from '@/features/game/current-game';
 import { readPlayers, sittingOut, unseated } from '@/features/game/newcomers';
@@ -79,28 +80,31 @@ function HostLobby(): ReactElement {
       }
     >
       <ScheduleCard />
-      <Column gap="m">
-        <Field
-          label="Add guests"
-          placeholder="Ben, Carla, Dev"
-          hint="Separate names with commas. Guests need no account."
-          autoCapitalize="words"
-          autoComplete="off"
-          submitBehavior="submit"
-          blurOnSubmit={false}
-          value={typed}
-          error={error}
-          onChangeText={setTyped}
-          onSubmitEditing={() => void add(typedPlayers())}
-          action={<Button compact label="Add" onPress={() => add(typedPlayers())} />}
-        />
-        <TickLastPlayers />
-        <PeoplePicker
-          people={unseated(game, table).filter(({ kind }) => kind === 'guest')}
-          search={typed}
-          onPick={(player) => add([player])}
-        />
-      </Column>
+      <TableSetupRow />
+      {game.mode !== 'dealt' && (
+        <Column gap="m">
+          <Field
+            label="Add guests"
+            placeholder="Ben, Carla, Dev"
+            hint="Separate names with commas. Guests need no account."
+            autoCapitalize="words"
+            autoComplete="off"
+            submitBehavior="submit"
+            blurOnSubmit={false}
+            value={typed}
+            error={error}
+            onChangeText={setTyped}
+            onSubmitEditing={() => void add(typedPlayers())}
+            action={<Button compact label="Add" onPress={() => add(typedPlayers())} />}
+          />
+          <TickLastPlayers />
+          <PeoplePicker
+            people={unseated(game, table).filter(({ kind }) => kind === 'guest')}
+            search={typed}
+            onPick={(player) => add([player])}
+          />
+        </Column>
+      )}
       {isCancelling && <CancelGameSheet onClose={() => setIsCancelling(false)} />}
     </AppScreen>
   );

@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { TableSetupRow } from '@/features/chips/setup-row';
 import { useCurrentGame } from '@/features/game/current-game';
 import { describeStakes } from '@/features/game/wording';
 import { ScheduleCard } from '@/features/scheduling/schedule-card';
@@ -14,6 +15,7 @@ export function MemberLobby(): ReactElement {
   return (
     <AppScreen title={game.name} subtitle={describeStakes(game)} aside={<GuestList />}>
       <ScheduleCard />
+      <TableSetupRow />
       <Card>
         <Text tone="muted">
           Are you going? This page turns into the live game when the host starts it.

@@ -4,7 +4,7 @@ import { type Control, useWatch } from 'react-hook-form';
 import { FormField } from '@/ui/form-field';
 import { money } from '@/ui/money';
 import { count } from '@/ui/words';
-import { chipsFor, type GameForm, readBuyIn } from './game-form';
+import { type GameForm, playSetup, readBuyIn } from './game-form';
 
 interface BuyInFieldProps {
   readonly control: Control<GameForm>;
@@ -13,7 +13,10 @@ interface BuyInFieldProps {
 }
 
 export function BuyInField({ control, last, onEnter }: BuyInFieldProps): ReactElement {
-  const [type, buyIn, currency] = useWatch({ control, name: ['type', 'buyIn', 'currency'] });
+  const [type, mode, buyIn, currency] = useWatch({
+    control,
+    name: ['type', 'mode', 'buyIn', 'currency'],
+  });
   const amount = readBuyIn({ type, buyIn, currency });
 
   function hint(): string {
@@ -23,7 +26,7 @@ export function BuyInField({ control, last, onEnter }: BuyInFieldProps): ReactEl
     }
     if (type === 'tournament') return `Each entry costs ${figure ?? 'this'}, any bounty included.`;
     if (isRefusal(amount)) return 'What each player starts with.';
-    const chips = chipsFor(amount, last);
+    const chips = playSetup({ type, mode }, amount, last).chipsPerBuyIn;
     return `Everyone starts with ${figure}${chips === null ? '' : `, as ${count(chips, 'chip')}`}.`;
   }
 

@@ -1,10 +1,12 @@
 import {
   type Amount,
+  BIG_BLINDS_PER_BUY_IN,
   buyInFault,
   chipCountFault,
   chipRateOf,
   chipsToMoney,
   formatForTyping,
+  type GameMode,
   type GameSetup,
   type GameType,
   isRefusal,
@@ -14,6 +16,7 @@ import {
   type Refusal,
   tidyName,
   type TournamentSetup,
+  USUAL_BLINDS,
   ZERO,
 } from '@homepoker/core';
 import { draftOf, readDraft, type ScheduleDraft } from '@/features/scheduling/schedule-draft';
@@ -23,6 +26,8 @@ import type { UsualSetup } from './usual-setup';
 export interface GameForm {
   tableId: string | null;
   type: GameType;
+  /** Unset until the host changes the table's usual one. */
+  mode?: GameMode;
   name: string;
   buyIn: string;
   currency: string;
@@ -54,11 +59,35 @@ export function readBuyIn(form: Pick<GameForm, 'type' | 'buyIn' | 'currency'>): 
 }
 
 /** A chip is worth what it was last time, unless the new buy-in is not a whole number of them. */
-export function chipsFor(buyIn: Amount, last: GameSetup | undefined): number | null {
+function chipsFor(buyIn: Amount, last: GameSetup | undefined): number | null {
   const rate = last && chipRateOf(last);
   if (!rate) return null;
   const chips = moneyToChips(buyIn, rate);
   return !chipCountFault(chips, 1) && chipsToMoney(chips, rate) === buyIn ? chips : null;
+}
+
+export function modeOf(
+  { type, mode }: Pick<GameForm, 'type' | 'mode'>,
+  last: GameSetup | undefined,
+): GameMode {
+  return type === 'diwali' ? 'ledger' : (mode ?? last?.mode ?? 'ledger');
+}
+
+/** The mode, with the chips and blinds that it last had. The lobby can change those. */
+export function playSetup(
+  form: Pick<GameForm, 'type' | 'mode'>,
+  buyIn: Amount,
+  last: GameSetup | undefined,
+): Pick<GameSetup, 'mode' | 'chipsPerBuyIn' | 'holdem'> {
+  const mode = modeOf(form, last);
+  const usualChips = chipsFor(buyIn, (mode === 'ledger') === !last?.holdem ? last : undefined);
+  if (mode === 'ledger') return { mode, chipsPerBuyIn: usualChips, holdem: undefined };
+  const blinds = form.type === 'cash' ? (last?.holdem?.blinds ?? USUAL_BLINDS) : null;
+  return {
+    mode,
+    chipsPerBuyIn: blinds && (usualChips ?? BIG_BLINDS_PER_BUY_IN * blinds.big),
+    holdem: { blinds, ownPhones: last?.holdem?.ownPhones ?? false },
+  };
 }
 
 export function suggestedName({ type, schedule }: Pick<GameForm, 'type' | 'schedule'>): string {
@@ -88,7 +117,7 @@ export function toSetup(form: GameForm, last: GameSetup | undefined): GameSetup 
     type,
     currency,
     buyIn,
-    chipsPerBuyIn: chipsFor(buyIn, last),
+    ...playSetup(form, buyIn, last),
     tournament:
       type === 'tournament'
         ? (form.tournament ?? last?.tournament ?? form.firstTournament)

@@ -16,7 +16,8 @@ import { Labelled } from '@/ui/field';
 import { FormField } from '@/ui/form-field';
 import { Column } from '@/ui/layout';
 import { BuyInField } from './buy-in-field';
-import { type GameForm, suggestedName, toSetup, usualStakes } from './game-form';
+import { type GameForm, modeOf, suggestedName, toSetup, usualStakes } from './game-form';
+import { ModeField } from './mode-field';
 import { TournamentField } from './tournament-field';
 import { useUsualSetup } from './usual-setup';
 import { WhenField } from './when-field';
@@ -43,10 +44,12 @@ export function NewGameScreen(): ReactElement {
     },
   });
   const { dirtyFields, isSubmitting, isSubmitted } = formState;
-  const [tableId, type, currency, schedule] = useWatch({
+  const [tableId, type, chosenMode, currency, schedule] = useWatch({
     control,
-    name: ['tableId', 'type', 'currency', 'schedule'],
+    name: ['tableId', 'type', 'mode', 'currency', 'schedule'],
   });
+  const mode = modeOf({ type, mode: chosenMode }, usual(tableId, type));
+  const tucksModeAway = mode === 'ledger' && !chosenMode;
 
   /** Stakes that the host has not touched follow the table and the type. */
   function choose(kind: Pick<GameForm, 'tableId' | 'type'>): void {
@@ -105,6 +108,9 @@ export function NewGameScreen(): ReactElement {
           </Labelled>
         )}
         <WhenField control={control} last={usual(tableId, type)} />
+        {type !== 'diwali' && (showsMore || !tucksModeAway) && (
+          <ModeField value={mode} onChange={(next) => setValue('mode', next)} />
+        )}
         {showsMore ? (
           <>
             <CurrencyField value={currency} onChange={chooseCurrency} />
@@ -120,7 +126,7 @@ export function NewGameScreen(): ReactElement {
           <Button
             kind="quiet"
             icon={ChevronDown}
-            label="More: currency and name"
+            label={`More: ${type !== 'diwali' && tucksModeAway ? 'play mode, ' : ''}currency and name`}
             onPress={() => setShowsMore(true)}
           />
         )}

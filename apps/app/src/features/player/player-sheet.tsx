@@ -21,6 +21,7 @@ export function PlayerSheet({ seatId, startAt, onClose }: PlayerSheetProps): Rea
   const current = useCurrentGame();
   const { game, isHost } = current;
   const isRecording = isHost && RECORDING.includes(game.status);
+  const typesAmounts = isRecording && game.mode === 'ledger';
   const [view, setView] = useState<View>(startAt === 'statement' ? startAt : 'amounts');
   const onTheSpot = recordsOutlays(current) ? settlingNow(game, seatId) : null;
   const settleNow = onTheSpot && <Button label="Settle now" onPress={() => setView('settle')} />;
@@ -37,7 +38,7 @@ export function PlayerSheet({ seatId, startAt, onClose }: PlayerSheetProps): Rea
       <BoxSheet {...shared} startAt={startAt === 'boxOut' ? startAt : 'boxIn'} other={details} />
     );
   }
-  if (isRecording && view !== 'statement' && game.type === 'cash') {
+  if (typesAmounts && view !== 'statement' && game.type === 'cash') {
     return (
       <AmountsSheet
         {...shared}
@@ -47,6 +48,6 @@ export function PlayerSheet({ seatId, startAt, onClose }: PlayerSheetProps): Rea
     );
   }
   return (
-    <StatementSheet {...shared} onCorrect={isRecording ? setView : undefined} footer={settleNow} />
+    <StatementSheet {...shared} onCorrect={typesAmounts ? setView : undefined} footer={settleNow} />
   );
 }

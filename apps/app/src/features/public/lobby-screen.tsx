@@ -22,7 +22,7 @@ import { tableName } from './table-name';
 
 const REFRESH_MS = 5_000;
 
-const open = (tableId: string): void => router.push(`/game/${tableId}`);
+const open = (tableId: string): void => router.push(`/public-table/${tableId}`);
 
 function Wallet({ wallet, seat, topUp }: PublicLobby): ReactElement {
   return (
@@ -46,9 +46,7 @@ function Wallet({ wallet, seat, topUp }: PublicLobby): ReactElement {
 }
 
 function Tables({ tables, wallet, seat }: PublicLobby): ReactElement {
-  const sit = useApiMutation('PUT /api/public/tables/:dealerId/seat', ({ shared }) =>
-    open(shared.id),
-  );
+  const sit = useSit();
   const leave = useApiMutation('DELETE /api/public/tables/:dealerId/seat');
   return (
     <Section title="Open tables">
@@ -91,7 +89,32 @@ function Tables({ tables, wallet, seat }: PublicLobby): ReactElement {
   );
 }
 
-function Footer({ seat, topUp }: PublicLobby): ReactElement | null {
+function useSit(): ReturnType<typeof useApiMutation<'PUT /api/public/tables/:dealerId/seat'>> {
+  return useApiMutation('PUT /api/public/tables/:dealerId/seat', ({ shared }) => open(shared.id));
+}
+
+/** Sits at the cheapest table with someone at it, or else with the bots. */
+function PlayNow({ tables }: PublicLobby): ReactElement | null {
+  const sit = useSit();
+  const free = tables.filter(({ freeSeats }) => freeSeats > 0);
+  const best = free.find(({ players }) => players > 0) ?? free[0];
+  if (!best) return null;
+  return (
+    <>
+      {sit.error && <Notice tone="down" title={sit.error.message} />}
+      <Button
+        kind="gold"
+        label="Play now"
+        note={tableName(best.id)}
+        busy={sit.isPending}
+        onPress={() => sit.mutate({ params: { dealerId: best.id } })}
+      />
+    </>
+  );
+}
+
+function Footer(lobby: PublicLobby): ReactElement | null {
+  const { seat, topUp } = lobby;
   const takeTopUp = useApiMutation('POST /api/public/top-up');
   if (seat)
     return (
@@ -101,7 +124,8 @@ function Footer({ seat, topUp }: PublicLobby): ReactElement | null {
         onPress={() => open(seat.tableId)}
       />
     );
-  if (topUp !== 'available') return null;
+  if (topUp === 'notNeeded') return <PlayNow {...lobby} />;
+  if (topUp === 'tomorrow') return null;
   return (
     <>
       {takeTopUp.error && <Notice tone="down" title={takeTopUp.error.message} />}

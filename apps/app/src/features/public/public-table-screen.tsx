@@ -1,6 +1,7 @@
+import { isPublicTableId } from '@homepoker/core';
 import { MOST_PLAYERS, runningHand } from '@homepoker/holdem';
 import type { DealtView } from '@homepoker/protocol';
-import { router } from 'expo-router';
+import { router, useLocalSearchParams } from 'expo-router';
 import LogOut from 'lucide-react-native/icons/log-out';
 import type { ReactElement } from 'react';
 import { useSession } from '@/data/session';
@@ -8,6 +9,7 @@ import type { Interlude } from '@/features/dealt/dealt-footer';
 import { DealtScreen } from '@/features/dealt/dealt-screen';
 import { useDealer } from '@/features/dealt/use-dealer';
 import { describeBlinds } from '@/features/dealt/words';
+import { NotFoundScreen } from '@/features/shell/not-found-screen';
 import { useKeepAwake } from '@/platform/keep-awake';
 import { Button } from '@/ui/button';
 import { dotted } from '@/ui/words';
@@ -15,7 +17,16 @@ import { tableName } from './table-name';
 
 const toLobby = (): void => router.dismissTo('/public');
 
-export function PublicTableScreen({ tableId }: { readonly tableId: string }): ReactElement {
+export function PublicTableScreen(): ReactElement {
+  const { tableId } = useLocalSearchParams<{ tableId: string }>();
+  return isPublicTableId(tableId) ? (
+    <PublicTable key={tableId} tableId={tableId} />
+  ) : (
+    <NotFoundScreen />
+  );
+}
+
+function PublicTable({ tableId }: { readonly tableId: string }): ReactElement {
   const { api } = useSession();
   const dealer = useDealer(tableId);
   const view = typeof dealer.view === 'object' ? dealer.view : null;
@@ -31,15 +42,14 @@ export function PublicTableScreen({ tableId }: { readonly tableId: string }): Re
     const lobby = <Button grow label="Other tables" onPress={toLobby} />;
     if (own && leaving.includes(own.seatId)) {
       return {
-        title: 'You are leaving',
-        detail: 'Your chips come back after this hand.',
+        note: 'Your chips come back once you are out of this hand',
         buttons: lobby,
       };
     }
     if (!own) {
       const isFull = table.seats.length === MOST_PLAYERS;
       return {
-        title: runningHand(table) || !table.hand ? 'You have no seat here' : undefined,
+        note: 'You have no seat here',
         buttons: (
           <>
             {lobby}
@@ -56,9 +66,7 @@ export function PublicTableScreen({ tableId }: { readonly tableId: string }): Re
       };
     }
     const isAlone = table.seats.every(({ id, sittingOut }) => id === own.seatId || sittingOut);
-    return isAlone && !runningHand(table)
-      ? { title: 'Waiting for another player', detail: 'The practice table always has a game.' }
-      : {};
+    return isAlone && !runningHand(table) ? { note: 'Waiting for another player' } : {};
   }
 
   return (

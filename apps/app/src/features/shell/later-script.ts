@@ -7,6 +7,7 @@ export { JoinScreen } from '@/features/invites/join-screen';
 export { NewGameScreen } from '@/features/new-game/new-game-screen';
 export { DeleteAccountScreen } from '@/features/privacy/delete-account-screen';
 export { PublicLobbyScreen } from '@/features/public/lobby-screen';
+export { PublicTableScreen } from '@/features/public/public-table-screen';
 export { RivalScreen } from '@/features/rivals/rival-screen';
 export { ServerScreen } from '@/features/servers/server-screen';
 export { SettingsScreen } from '@/features/settings/settings-screen';

@@ -46,7 +46,17 @@ export function useDealDraft(game: Game): DealDraft {
   const { stillIn, prizesLeft } = standingsOf(game);
   const key = `${game.id} ${stillIn.join()}`;
   const draft = useStore(drafts, (all) => all[key] ?? BLANK);
-  const { stacks, way, edited } = draft;
+  const { way, edited } = draft;
+  // Where the app is the chips, it has counted them already.
+  const stacks = useMemo(
+    () => ({
+      ...Object.fromEntries(
+        game.felt?.table.seats.map(({ id, stack }) => [id, String(stack)]) ?? [],
+      ),
+      ...draft.stacks,
+    }),
+    [game.felt, draft.stacks],
+  );
 
   const suggestions = useMemo(() => {
     const typed = stillIn.map((seatId) => stacks[seatId] ?? '');
@@ -69,6 +79,7 @@ export function useDealDraft(game: Game): DealDraft {
   });
   return {
     ...draft,
+    stacks,
     suggestions,
     typedShares,
     readShare,

@@ -49,7 +49,7 @@ const directs = ({ game, isHost }: CurrentGame): boolean => isHost && isBeingPla
 const isClosedByHost = (game: Game): boolean => playOf(game).entryClosed;
 const takesEntries = (current: CurrentGame): boolean =>
   directs(current) &&
-  !current.check({ type: 'addPlayers', players: [{ id: 'anyone', kind: 'guest', name: '' }] });
+  !current.check({ type: 'addPlayers', players: [{ id: 'anyone', kind: 'member', name: '' }] });
 
 export const tournamentItems: readonly MenuItem[] = [
   {

@@ -74,7 +74,7 @@ export function PlayersTab({ onStatement, onLateEntry }: PlayersTabProps): React
   function mainFor({ bustOut }: Standing): PlayerRowProps['main'] {
     if (!isHost) return null;
     if (bustOut) return reentryAllowed && !whyClosed ? 'reenter' : null;
-    return isOver ? null : 'bustOut';
+    return isOver || game.holdem ? null : 'bustOut';
   }
 
   const chairs = new Map(playOf(game).draw?.chairs.map((chair) => [chair.seatId, chair]));
@@ -129,7 +129,7 @@ export function PlayersTab({ onStatement, onLateEntry }: PlayersTabProps): React
       {isHost && open?.tap === 'open' && (
         <RunSheet
           seatId={open.seatId}
-          onBustOut={() => setOpen({ ...open, tap: 'bustOut' })}
+          onBustOut={game.holdem ? undefined : () => setOpen({ ...open, tap: 'bustOut' })}
           onStatement={onStatement}
           onClose={close}
         />

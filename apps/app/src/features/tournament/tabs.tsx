@@ -11,7 +11,9 @@ const TABS = ['Players', 'Prizes', 'Seats'] as const;
 export function Tabs(props: PlayersTabProps): ReactElement {
   const { game, isHost } = useCurrentGame();
   const [tab, setTab] = useState<(typeof TABS)[number]>('Players');
-  const offered = TABS.filter((name) => name !== 'Seats' || isHost || playOf(game).draw);
+  const offered = TABS.filter(
+    (name) => name !== 'Seats' || (isHost && !game.holdem) || playOf(game).draw,
+  );
   return (
     <>
       <Segmented

@@ -1,6 +1,6 @@
 import { clockAt, type ClockReading, entryClosedFault, type Game } from '@homepoker/core';
 import { useEffect, useState, useSyncExternalStore } from 'react';
-import { useClock } from '@/data/clock';
+import { everySecond, useClock } from '@/data/clock';
 
 /** Redraws its caller as each second of the blind clock turns, so keep the caller small. */
 export function useClockReading(game: Game): ClockReading {
@@ -15,11 +15,6 @@ export function useClockReading(game: Game): ClockReading {
     return () => clearTimeout(timer);
   });
   return reading;
-}
-
-function everySecond(check: () => void): () => void {
-  const timer = setInterval(check, 1000);
-  return () => clearInterval(timer);
 }
 
 /** Why entry is closed, or null. It redraws its caller only when that changes. */
