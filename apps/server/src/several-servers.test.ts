@@ -7,6 +7,7 @@ import { DealtTable } from './testing/dealt.ts';
 import { Person } from './testing/person.ts';
 import { emptyDatabase, startServer } from './testing/server.ts';
 
+const DAY_MS = 86_400_000;
 const LEVEL_MS = 15 * 60_000;
 const PATIENCE = { timeout: 20_000 };
 
@@ -99,6 +100,34 @@ describe.runIf(inject('postgresUrl'))('two servers', () => {
     await servers[0].app.close();
     await servers[1].advance(LEVEL_MS);
     expect(alertsToBen(await servers[1].takePushes())).toEqual(level(3));
+  });
+
+  test('each reminder is sent once, and a series makes one next night', async () => {
+    const { asha, ben, atTable, advance, takePushes } = await twoServers();
+    await asha.playGame(
+      [
+        [asha.player, 10],
+        [ben.player, -10],
+      ],
+      atTable,
+    );
+    const { id } = await asha.createGame({
+      ...atTable,
+      scheduledAt: Date.now() + 2 * DAY_MS,
+      repeat: 'weekly',
+    });
+    await ben.do(id, { type: 'rsvp', player: ben.player, rsvp: 'yes' });
+    await takePushes();
+    const toBenAfter = async (ms) => {
+      await advance(ms);
+      return (await takePushes())
+        .filter(({ userId }) => userId === ben.id)
+        .map(({ message }) => message.type);
+    };
+    expect(await toBenAfter(DAY_MS)).toEqual(['paymentReminder']);
+    expect(await toBenAfter(DAY_MS - LEVEL_MS)).toEqual(['gameReminder']);
+    expect(await toBenAfter(DAY_MS)).toEqual(['invitation']);
+    expect((await ben.home()).games.filter(({ status }) => status === 'scheduled')).toHaveLength(2);
   });
 
   test('a hand is dealt once, and a turn times out once', async () => {
