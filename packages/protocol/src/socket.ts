@@ -3,15 +3,17 @@ import { dealerId, type DealtView } from './dealer.ts';
 import { id, version } from './fields.ts';
 import type { GameUpdate } from './game-view.ts';
 
-export const clientMessage = z.discriminatedUnion('type', [
-  z.object({ type: z.literal('hello'), session: z.string().max(200) }),
-  z.object({ type: z.literal('spectate'), code: z.string().max(200) }),
-  z.object({ type: z.literal('watch'), gameId: id, since: version }),
-  z.object({ type: z.literal('unwatch'), gameId: id }),
-  z.object({ type: z.literal('follow'), dealerId }),
-  z.object({ type: z.literal('unfollow'), dealerId }),
-  z.object({ type: z.literal('ping') }),
-]);
+export const clientMessage = z
+  .discriminatedUnion('type', [
+    z.object({ type: z.literal('hello'), session: z.string().max(200) }),
+    z.object({ type: z.literal('spectate'), code: z.string().max(200) }),
+    z.object({ type: z.literal('watch'), gameId: id, since: version }),
+    z.object({ type: z.literal('unwatch'), gameId: id }),
+    z.object({ type: z.literal('follow'), dealerId }),
+    z.object({ type: z.literal('unfollow'), dealerId }),
+    z.object({ type: z.literal('ping') }),
+  ])
+  .meta({ id: 'SocketMessage' });
 export type ClientMessage = z.infer<typeof clientMessage>;
 
 export type ServerMessage =

@@ -1,5 +1,6 @@
 import { existsSync, readdirSync, readFileSync, statSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
+import { CASH_SETUP } from '@homepoker/core/testing';
 import { SyncClient } from '@homepoker/sync';
 import { ManualTime, MemoryDisk } from '@homepoker/sync/testing';
 import { describe, expect, inject, test } from 'vitest';
@@ -191,6 +192,32 @@ test('devices that are ahead of a restored backup come right, and keep their out
     [...backedUp, unsent],
   ]);
   expect([host.unsent, host.notSaved]).toEqual([[], []]);
+});
+
+test('a game that a restore lost, made again, outranks its earlier life', async () => {
+  const { settings, server, asha } = await evening();
+  const file = await backupOf(settings);
+  const id = newId();
+  const setup = { ...CASH_SETUP, scheduledAt: Date.now() + DAY_MS };
+  const create = asha.command(id, { type: 'createGame', setup, hostName: 'Asha' });
+  const versions = async () => [
+    (await asha.ok(`GET /api/games/${id}`)).version,
+    Number(/SEQUENCE:(\d+)/.exec((await asha.ok(`GET /api/games/${id}/calendar`)).text)[1]),
+  ];
+  await asha.post([create]);
+  await asha.do(id, { type: 'cancel' });
+  const [heldVersion, heldSequence] = await versions();
+
+  await server.app.close();
+  await restoreInto(settings, file, true);
+  await server.restart();
+  await asha.post([create]);
+  const [version, sequence] = await versions();
+  expect([version > heldVersion, sequence > heldSequence, sequence < 2 ** 31]).toEqual([
+    true,
+    true,
+    true,
+  ]);
 });
 
 test('every column can be copied, and every version can enter a new era', async () => {

@@ -1,6 +1,7 @@
 import { feltOf, findSeat, type Game } from '@homepoker/core';
 import { isSameTurn, seatToAct, turnOf } from '@homepoker/holdem';
 import type { Writer } from '../db/database.ts';
+import { startingVersion } from '../db/eras.ts';
 import type { GameFollower } from '../games/store.ts';
 import { notify } from '../push/notify.ts';
 import { sceneOf } from './game-venue.ts';
@@ -18,7 +19,7 @@ async function tellPlayerToAct(writer: Writer, game: Game): Promise<void> {
 async function wakeDealer(writer: Writer, game: Game, now: number): Promise<void> {
   const wait = await writer.sql
     .insertInto('dealers')
-    .values({ id: game.id, version: 0 })
+    .values({ id: game.id, version: await startingVersion(writer.sql) })
     .onConflict((conflict) => conflict.column('id').doUpdateSet({ id: game.id }))
     .returning(['awaits', 'dueAt'])
     .executeTakeFirstOrThrow();

@@ -1,6 +1,7 @@
 import type { Game } from '@homepoker/core';
 import { LRUCache } from 'lru-cache';
 import { isSnapshot, type Sql, type Writer } from '../db/database.ts';
+import { startingVersion } from '../db/eras.ts';
 import { describeStorageFault } from '../db/faults.ts';
 import type { Schema } from '../db/schema.ts';
 import { readMemberIds } from '../tables/queries.ts';
@@ -96,7 +97,7 @@ export class GameStore {
   ): Promise<StoredGame> {
     if (before?.game === after) return before;
     const { sql } = writer;
-    const version = (before?.version ?? 0) + 1;
+    const version = (before?.version ?? (await startingVersion(sql))) + 1;
     await saveGame(sql, before?.game, after, version);
     if (mark) await saveMark(sql, { gameId: after.id, ...mark });
 

@@ -66,6 +66,22 @@ test('a request that is too large or unreadable is told why', async () => {
   }
 });
 
+test('the OpenAPI document is whole', async () => {
+  const { body } = await (await startServer()).request('GET /openapi.json');
+  const references = [...JSON.stringify(body).matchAll(/"\$ref":"#\/([^"]+)"/g)].map(
+    ([, path]) => path,
+  );
+  expect(references.length).toBeGreaterThan(0);
+  for (const path of [...references, 'components/schemas/SocketMessageInput'])
+    expect(body).toHaveProperty(path.split('/'));
+  for (const operation of Object.values(body.paths).flatMap(Object.values))
+    expect(operation).toMatchObject({
+      summary: expect.any(String),
+      responses: { 200: {}, default: {} },
+    });
+  expect(body.paths['/auth/login'].post.description).toMatch(/429 after 300 refusals/);
+});
+
 test('the log is JSON, and holds no sign-in, key, code or name', async () => {
   const lines = [];
   const server = await startServer(

@@ -8,7 +8,12 @@ export async function describeApi(app: FastifyInstance): Promise<void> {
   await app.register(swagger, {
     openapi: {
       openapi: '3.1.0',
-      info: { title: 'Home Poker', version: VERSION },
+      info: {
+        title: 'Home Poker',
+        version: VERSION,
+        description:
+          'Live updates come over the WebSocket at /api/live, which takes each `SocketMessageInput`.',
+      },
       components: { securitySchemes: { session: { type: 'http', scheme: 'bearer' } } },
     },
     transform: jsonSchemaTransform,

@@ -30,6 +30,11 @@ function allowancesOf(limit: RateLimit, address: string, userId?: string): Allow
   return allowances;
 }
 
+export function describeLimit({ counts, perAddress, perUser, minutes }: RateLimit): string {
+  const byUser = perUser ? `, or ${perUser} by one user,` : '';
+  return `Answers 429 after ${perAddress} ${counts} from one address${byUser} in ${minutes} minutes.`;
+}
+
 export function tooManyTries(waitMs: number): Error {
   const minutes = Math.ceil(waitMs / MINUTE_MS);
   const wait = minutes > 1 ? `${minutes} minutes` : 'a minute';

@@ -11,7 +11,7 @@ import type { FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
 import { authenticate, type Caller, SIGNED_OUT } from '../accounts/sessions.ts';
 import type { Services } from '../services.ts';
 import { sendRefusal } from './errors.ts';
-import { limitCalls } from './rate-limits.ts';
+import { describeLimit, limitCalls } from './rate-limits.ts';
 
 declare module 'fastify' {
   interface FastifyRequest {
@@ -49,6 +49,7 @@ export function addRoutes(
       url,
       schema: {
         summary: contract.summary,
+        description: contract.rateLimit && describeLimit(contract.rateLimit),
         security: isPrivate ? [{ session: [] }] : [],
         ...(contract.params && { params: contract.params }),
         ...(contract.query && { querystring: contract.query }),

@@ -2,6 +2,7 @@ import { PRACTICE_TABLE_ID } from '@homepoker/core';
 import { chipsBehind, MOST_PLAYERS, type Stakes } from '@homepoker/holdem';
 import type { PublicLobby } from '@homepoker/protocol';
 import type { Sql } from '../db/database.ts';
+import { startingVersion } from '../db/eras.ts';
 import { BOTS } from './public-venue.ts';
 import { loadTable } from './table-rows.ts';
 import { readSeatTableId, readWallet, topUpState } from './wallets.ts';
@@ -18,7 +19,7 @@ export async function openTableAfter(sql: Sql, fullId: string, stakes: Stakes): 
   const id = String(Number(fullId) + KINDS_OF_STAKES);
   const opened = await sql
     .insertInto('dealers')
-    .values({ id, version: 0 })
+    .values({ id, version: await startingVersion(sql) })
     .onConflict((conflict) => conflict.doNothing())
     .returning('id')
     .executeTakeFirst();

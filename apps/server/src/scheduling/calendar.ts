@@ -1,5 +1,6 @@
 import { formatMoney, type Refusal, refuse } from '@homepoker/core';
 import ical, { ICalEventStatus } from 'ical-generator';
+import { shortVersion } from '../db/eras.ts';
 import type { StoredGame } from '../games/stored-game.ts';
 
 const USUAL_LENGTH_MS = 4 * 3_600_000;
@@ -14,7 +15,7 @@ export function calendarFile(
   const calendar = ical({ prodId: { company: 'Home Poker', product: 'Home Poker' } });
   calendar.createEvent({
     id: `${game.id}@homepoker`,
-    sequence: version,
+    sequence: shortVersion(version),
     stamp: new Date(now),
     start: new Date(game.scheduledAt),
     end: new Date(game.scheduledAt + USUAL_LENGTH_MS),

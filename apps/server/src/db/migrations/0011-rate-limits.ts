@@ -6,4 +6,7 @@ export const rateLimits = statements(`
     used integer not null,
     "resetsAt" bigint not null
   );
+
+  create table era (version bigint not null);
+  insert into era (version) values (0);
 `);
