@@ -1,7 +1,7 @@
 import { booksOf } from '@homepoker/core';
 import { units } from '@homepoker/core/testing';
 import { nameDigest } from '@homepoker/ledger-io/games';
-import { expect, test } from 'vitest';
+import { expect, onTestFinished, test, vi } from 'vitest';
 import { newId } from '../secrets.ts';
 import { startTable } from '../testing/server.ts';
 
@@ -24,6 +24,9 @@ function night(n, nets = [30, -10, -20], more = {}) {
 const season = (length) => Array.from({ length }, (_, n) => night(n));
 
 async function startImporting() {
+  // With the clock stopped, an import goes one slice further each time that it is moved on.
+  vi.useFakeTimers({ toFake: ['Date'] });
+  onTestFinished(() => vi.useRealTimers());
   const world = await startTable();
   const { server, table, asha, ben } = world;
   const base = `/api/tables/${table.id}`;
@@ -191,11 +194,10 @@ test('a long import lets a live game through, survives a restart, and is undone 
 });
 
 test('an import whose player leaves part-way is taken back', async () => {
-  const { asha, ben, base, commit, finished, games, tallied } = await startImporting();
-  await commit(season(200));
-  await expect
-    .poll(async () => (await games()).length, { interval: 1, timeout: 20_000 })
-    .toBeGreaterThan(0);
+  const { server, asha, ben, base, commit, finished, games, tallied } = await startImporting();
+  await commit(season(30));
+  await server.advance(0);
+  expect((await games()).length).toBeGreaterThan(0);
   await asha.ok(`DELETE ${base}/members/${ben.id}`);
   expect(await finished()).toMatchObject({
     status: 'undone',

@@ -112,7 +112,10 @@ describe('a row a player', () => {
     ['Name,In,Out / Kim,20,20 / Name,Out,In / Kim,5,5', 'Row 3: the headings change here.'],
     ['Kim,20,50 / Lou,30,0', 'Row 1: no column of nets'],
     ['Name,Owes / Kim,-30 / Lou,30', 'Row 1: no column of nets'],
-    ['Date,Kuka,Sisään,Ulos / 5/16/25,Kim,-20,50 / 5/16/25,Lou,-30,0', 'Row 1: this is neither'],
+    [
+      'Date,Kuka,Sisään,Ulos / 5/16/25,Kim,-20,50 / 5/16/25,Lou,-30,0',
+      'Row 1: the columns of names and amounts cannot',
+    ],
     ['Date,Name,Net / 5/16/25,Kim,30 / 5/16/25,Lou,-20 / ,Max,-10', 'Row 4: the date is missing.'],
   ])('%s is refused', async (file, message) => {
     expect(await summary(lines(file))).toMatch(message);

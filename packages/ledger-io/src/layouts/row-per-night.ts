@@ -13,7 +13,7 @@ import { checkWidth } from './player-rows.ts';
 import { allColumns, hasFigures, ResultReader, type Sitting } from './results.ts';
 import { isBalanced } from './tally.ts';
 
-const NOT_NIGHTS = 'this is neither a row a player, with names and nets, nor a row a night.';
+const NOT_NIGHTS = 'the columns of names and amounts cannot be told apart.';
 
 function addTo(totals: Map<string, number>, sittings: readonly Sitting[]): void {
   for (const { name, net } of sittings) totals.set(name, (totals.get(name) ?? 0) + net);

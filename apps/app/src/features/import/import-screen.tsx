@@ -9,6 +9,7 @@ import { QueryState } from '@/features/shell/query-state';
 import { type PickedFile, pickFiles } from '@/platform/pick-files';
 import { Button } from '@/ui/button';
 import { Row } from '@/ui/layout';
+import { Text } from '@/ui/text';
 import { Layouts } from './layouts';
 import { PastImports } from './past-imports';
 import { PasteSheet } from './paste-sheet';
@@ -99,7 +100,6 @@ function Importing({ table, memory, onStartOver }: ImportingProps): ReactElement
     <AppScreen
       title="Import games"
       subtitle={table.name}
-      aside={sources.length === 0 && <PastImports tableId={table.id} />}
       footer={
         sources.length === 0 && (
           <Row wrap>
@@ -132,7 +132,18 @@ function Importing({ table, memory, onStartOver }: ImportingProps): ReactElement
           }
         />
       )}
-      {sources.length > 0 ? sourceList : pasteSheet}
+      {sources.length > 0 ? (
+        sourceList
+      ) : (
+        <>
+          <Text tone="muted">
+            Choose CSV or Excel files, or paste cells from a spreadsheet. You see every game before
+            anything is saved.
+          </Text>
+          <PastImports tableId={table.id} />
+          {pasteSheet}
+        </>
+      )}
       {!asked && <Layouts />}
     </AppScreen>
   );

@@ -49,25 +49,19 @@ function Example({ rows }: { readonly rows: readonly string[][] }): ReactElement
 /** What can be imported. */
 export function Layouts(): ReactElement {
   return (
-    <>
-      <Text tone="muted">
-        Choose CSV or Excel files, or paste cells from a spreadsheet. You see every game before
-        anything is saved.
-      </Text>
-      <Section title="What it reads">
-        <Card gap="xs">
-          <Text variant="strong">A PokerNow ledger</Text>
-          <Text variant="caption" tone="muted">
-            Download it from the game’s Ledger. Tonight’s can go straight to Settle up.
-          </Text>
+    <Section title="What it reads">
+      <Card gap="xs">
+        <Text variant="strong">A PokerNow ledger</Text>
+        <Text variant="caption" tone="muted">
+          Download it from the game’s Ledger. Tonight’s can go straight to Settle up.
+        </Text>
+      </Card>
+      {EXAMPLES.map(({ title, rows }) => (
+        <Card key={title} gap="s">
+          <Text variant="strong">{title}</Text>
+          <Example rows={rows} />
         </Card>
-        {EXAMPLES.map(({ title, rows }) => (
-          <Card key={title} gap="s">
-            <Text variant="strong">{title}</Text>
-            <Example rows={rows} />
-          </Card>
-        ))}
-      </Section>
-    </>
+      ))}
+    </Section>
   );
 }

@@ -93,7 +93,9 @@ export function QuestionCard({
         <Text role="heading" aria-level={2} variant="heading">
           {TITLES[question.kind]}
         </Text>
-        <Text tone="muted">{message}</Text>
+        <Text tone="muted">
+          {question.kind === 'columns' ? 'The headings do not say for certain.' : message}
+        </Text>
       </Column>
       <Column gap="s">
         {optionsFor(question, currency).map(([label, note, answer]) => (
