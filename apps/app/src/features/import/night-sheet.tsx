@@ -7,6 +7,7 @@ import {
   prepareUpload,
 } from '@homepoker/ledger-io/games';
 import { type ReactElement, useState } from 'react';
+import { WAYS } from '@/features/settle/fix-ways';
 import { DateTimeInput } from '@/platform/date-time-input';
 import { deviceTimeZone } from '@/platform/locale';
 import { Button } from '@/ui/button';
@@ -20,12 +21,6 @@ import { Text } from '@/ui/text';
 import { count, dotted } from '@/ui/words';
 import { dateOf, discrepancyWords, remarkOn } from './night-words';
 import type { Draft } from './use-draft';
-
-const WAYS = [
-  { value: 'everyone', label: 'Everyone equally' },
-  { value: 'winners', label: 'Winners in proportion' },
-  { value: 'one', label: 'One person' },
-] as const;
 
 /** Each player's net once the fix is made, worked out as the server will. */
 function adjustedNets(night: PlannedNight): Amount[] | null {

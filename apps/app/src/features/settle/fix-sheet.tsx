@@ -21,12 +21,7 @@ import { Sheet } from '@/ui/sheet';
 import { Text } from '@/ui/text';
 import { useSave } from '@/ui/use-save';
 import { count } from '@/ui/words';
-
-const WAYS = [
-  { value: 'everyone', label: 'Everyone equally' },
-  { value: 'winners', label: 'Winners in proportion' },
-  { value: 'one', label: 'One person' },
-] as const;
+import { WAYS } from './fix-ways';
 
 interface Suggestion {
   readonly title: string;
