@@ -37,7 +37,7 @@ export async function authenticate(
   token: string,
 ): Promise<Caller | null> {
   const tokenHash = digest(token);
-  const [session] = await database.read((sql) => findSession(sql, { tokenHash, now: now() }));
+  const [session] = await database.lookUp(findSession, { tokenHash, now: now() });
   if (!session) return null;
   const expiresAt = now() + SESSION_MS;
   if (expiresAt - session.expiresAt > DAY_MS) {

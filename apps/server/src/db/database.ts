@@ -1,5 +1,5 @@
 import { EventEmitter } from 'node:events';
-import type { Transaction } from 'kysely';
+import type { Kysely, Transaction } from 'kysely';
 import type { Settings } from '../settings.ts';
 import type { Engine } from './engine.ts';
 import { openPostgres } from './postgres.ts';
@@ -57,6 +57,14 @@ export class Database {
         })
       : openSqlite(dataDir));
     return new Database(engine, announcements);
+  }
+
+  /** A read of one statement, which needs no transaction around it. */
+  lookUp<Given, Rows>(
+    query: (sql: Kysely<Schema>, given: Given) => Promise<Rows>,
+    given: Given,
+  ): Promise<Rows> {
+    return query(this.#engine.kysely, given);
   }
 
   /** Every query in `work` sees the same moment. */

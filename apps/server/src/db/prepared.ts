@@ -1,8 +1,9 @@
-import type { Compilable, CompiledQuery } from 'kysely';
-import type { Sql } from './database.ts';
+import type { Compilable, CompiledQuery, Kysely } from 'kysely';
+import type { Schema } from './schema.ts';
 
 const STAND_IN = '\0';
 
+type Sql = Kysely<Schema>;
 type Values = Record<string, unknown>;
 type Query<Row> = (values: Values) => CompiledQuery<Row>;
 

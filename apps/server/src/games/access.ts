@@ -4,13 +4,17 @@ import { readMemberIds } from '../tables/queries.ts';
 import type { GameStore } from './store.ts';
 import type { StoredGame } from './stored-game.ts';
 
+export function isInGame(game: Game, userId: string): boolean {
+  return userId === game.hostId || seatOfUser(game, userId) !== undefined;
+}
+
 /** Which of these users may see the game: those with a seat in it, and its table's members. */
 export async function allowedViewers(
   sql: Sql,
   game: Game,
   userIds: readonly string[],
 ): Promise<Set<string>> {
-  const allowed = new Set(userIds.filter((id) => id === game.hostId || seatOfUser(game, id)));
+  const allowed = new Set(userIds.filter((id) => isInGame(game, id)));
   if (userIds.some((id) => !allowed.has(id))) {
     for (const memberId of await readMemberIds(sql, game.tableId)) allowed.add(memberId);
   }

@@ -55,10 +55,16 @@ export class GameStore {
     return this.#current(sql, gameId, await readVersion(sql, { gameId }));
   }
 
+  /** The game, if the cache holds this version of it. */
+  cached(gameId: string, version: number): StoredGame | null {
+    const cached = this.#cache.get(gameId);
+    return cached?.version === version ? cached : null;
+  }
+
   /** The rest of a game whose own row is at hand. */
   async complete(sql: Sql, row: Schema['games']): Promise<StoredGame> {
-    const cached = this.#cache.get(row.id);
-    if (cached?.version === row.version) return cached;
+    const cached = this.cached(row.id, row.version);
+    if (cached) return cached;
     const stored = await loadGame(sql, row);
     // Inside a write, the rows may yet be rolled back or changed under us.
     if (isSnapshot(sql)) this.#remember(stored);
@@ -135,8 +141,8 @@ export class GameStore {
     [found]: { version: number }[],
   ): Promise<StoredGame | null> {
     if (!found) return null;
-    const cached = this.#cache.get(gameId);
-    if (cached?.version === found.version) return cached;
+    const cached = this.cached(gameId, found.version);
+    if (cached) return cached;
     const row = await sql
       .selectFrom('games')
       .selectAll()
