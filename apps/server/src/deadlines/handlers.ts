@@ -1,5 +1,5 @@
 import { dealerDeadline } from '../dealer/deadline.ts';
-import { DEALER } from '../dealer/rooms.ts';
+import { DEALER } from '../dealer/dealer-rows.ts';
 import { IMPORT_WORK, importDeadline } from '../imports/work.ts';
 import { scheduleDeadlines } from '../scheduling/follower.ts';
 import type { Services } from '../services.ts';

@@ -5,8 +5,9 @@ import type { Writer } from '../db/database.ts';
 import type { DeadlineHandler } from '../deadlines/deadlines.ts';
 import type { Services } from '../services.ts';
 import { botMove } from './bot.ts';
+import { saveDealer } from './dealer-rows.ts';
 import { canDeal, certain, deal, type Dealing, move, timeOut } from './dealing.ts';
-import { lockRoom, readRoom, type Room, saveDealer, saveRoom } from './rooms.ts';
+import { lockRoom, readRoom, type Room, saveRoom } from './rooms.ts';
 import { cardsFor } from './view.ts';
 import { NO_WAIT } from './waiting.ts';
 

@@ -1,6 +1,15 @@
 import type { Felt, Game } from '@homepoker/core';
 import type { Sql } from '../db/database.ts';
+import { prepared } from '../db/prepared.ts';
+import type { Schema } from '../db/schema.ts';
 import { fromStoredJson, toStoredJson } from './stored-json.ts';
+
+const upsertFelt = prepared((sql, { gameId, ...row }: Schema['felts']) =>
+  sql
+    .insertInto('felts')
+    .values({ gameId, ...row })
+    .onConflict((conflict) => conflict.column('gameId').doUpdateSet(row)),
+);
 
 /** The parts of a chips or dealt game that a ledger game lacks. */
 export async function loadFelt(
@@ -23,16 +32,12 @@ export async function loadFelt(
 export async function saveFelt(sql: Sql, before: Game | undefined, after: Game): Promise<void> {
   const { id: gameId, holdem, felt } = after;
   if (!holdem || (holdem === before?.holdem && felt === before.felt)) return;
-  const row = {
+  await upsertFelt(sql, {
+    gameId,
     small: holdem.blinds?.small ?? null,
     big: holdem.blinds?.big ?? null,
     ante: holdem.blinds?.ante ?? null,
     ownPhones: holdem.ownPhones ? 1 : 0,
     state: felt ? toStoredJson(felt) : null,
-  } as const;
-  await sql
-    .insertInto('felts')
-    .values({ gameId, ...row })
-    .onConflict((conflict) => conflict.column('gameId').doUpdateSet(row))
-    .execute();
+  });
 }

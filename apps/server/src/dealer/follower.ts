@@ -4,8 +4,8 @@ import type { Writer } from '../db/database.ts';
 import { startingVersion } from '../db/eras.ts';
 import type { GameFollower } from '../games/store.ts';
 import { notify } from '../push/notify.ts';
+import { saveDealer } from './dealer-rows.ts';
 import { sceneOf } from './game-venue.ts';
-import { saveDealer } from './rooms.ts';
 import { nextWait } from './waiting.ts';
 
 async function tellPlayerToAct(writer: Writer, game: Game): Promise<void> {

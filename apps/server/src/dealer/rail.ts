@@ -1,4 +1,5 @@
 import { ownView, sharedView } from '@homepoker/protocol';
+import { z } from 'zod';
 import { type Connection, Groups, send } from '../live/connection.ts';
 import type { Services } from '../services.ts';
 import { readRoom } from './rooms.ts';
@@ -6,6 +7,9 @@ import { ownViewOf, sharedViewOf } from './view.ts';
 
 const MOST_TABLES_A_SOCKET = 10;
 const NOTHING_SENT = -1;
+
+const allowedShared = z.compile(sharedView);
+const allowedOwn = z.compile(ownView);
 
 /** Everyone who has a dealt table on screen, players and onlookers alike. */
 export class Rail {
@@ -58,8 +62,8 @@ export class Rail {
         held?.set(id, NOTHING_SENT);
         send(connection.socket, { type: 'noDealer', dealerId: id });
       } else if (since < room.version) {
-        shared ??= JSON.stringify(sharedView.parse(sharedViewOf(room)));
-        const own = JSON.stringify(ownView.parse(ownViewOf(room, connection.userId)));
+        shared ??= JSON.stringify(allowedShared.parse(sharedViewOf(room)));
+        const own = JSON.stringify(allowedOwn.parse(ownViewOf(room, connection.userId)));
         held?.set(id, room.version);
         connection.socket.send(`{"type":"dealt","view":{"shared":${shared},"own":${own}}}`);
       }

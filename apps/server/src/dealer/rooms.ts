@@ -1,18 +1,15 @@
 import { isPublicTableId } from '@homepoker/core';
 import { isSameTurn, turnOf } from '@homepoker/holdem';
 import type { Sql, Writer } from '../db/database.ts';
-import { setDeadline } from '../deadlines/deadlines.ts';
 import { loadPublicVenue } from '../public-tables/public-venue.ts';
 import type { Services } from '../services.ts';
+import { lockDealer, readDealer, saveDealer } from './dealer-rows.ts';
 import { type Dealing, type Deals, playForAbsent } from './dealing.ts';
 import { GameVenue } from './game-venue.ts';
 import type { DealerRow } from './schema.ts';
 import { fromStoredJson, toStoredJson } from './stored-json.ts';
 import type { Venue } from './venue.ts';
 import { nextWait, type Wait } from './waiting.ts';
-
-/** The kind of a dealer's deadline. */
-export const DEALER = 'dealer';
 
 /** A venue and its dealer, as one transaction finds them. No process keeps one beyond that. */
 export interface Room<At extends Venue = Venue> {
@@ -43,17 +40,7 @@ async function complete(
 }
 
 export async function readRoom(services: Services, sql: Sql, id: string): Promise<Room | null> {
-  const row = await sql.selectFrom('dealers').selectAll().where('id', '=', id).executeTakeFirst();
-  return complete(services, sql, row);
-}
-
-export function lockDealer({ sql }: Writer, id: string): Promise<DealerRow | undefined> {
-  return sql
-    .updateTable('dealers')
-    .set((column) => ({ version: column.ref('version') }))
-    .where('id', '=', id)
-    .returningAll()
-    .executeTakeFirst();
+  return complete(services, sql, await readDealer(sql, id));
 }
 
 /** Holds the room until the transaction ends. A game is locked before its dealer. */
@@ -64,23 +51,6 @@ export async function lockRoom(
 ): Promise<Room | null> {
   if (!isPublicTableId(id)) await services.games.lock(writer, id);
   return complete(services, writer.sql, await lockDealer(writer, id));
-}
-
-/** Raises a locked dealer's version, sets its deadline and announces it. Returns the version. */
-export async function saveDealer(
-  writer: Writer,
-  id: string,
-  changes: Wait & Partial<Pick<DealerRow, 'deals'>>,
-): Promise<number> {
-  const { version } = await writer.sql
-    .updateTable('dealers')
-    .set((column) => ({ ...changes, version: column('version', '+', 1) }))
-    .where('id', '=', id)
-    .returning('version')
-    .executeTakeFirstOrThrow();
-  await setDeadline(writer, DEALER, id, changes.dueAt);
-  writer.announce('dealer', [id]);
-  return version;
 }
 
 /** Plays any turns of absent players, and writes what a locked room has become. */

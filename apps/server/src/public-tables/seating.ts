@@ -1,7 +1,8 @@
 import { isPublicTableId, type Refusal, refuse } from '@homepoker/core';
 import { MOST_PLAYERS } from '@homepoker/holdem';
 import type { Writer } from '../db/database.ts';
-import { lockDealer, type Room, roomOf, saveRoom } from '../dealer/rooms.ts';
+import { lockDealer } from '../dealer/dealer-rows.ts';
+import { type Room, roomOf, saveRoom } from '../dealer/rooms.ts';
 import { sitterOf } from '../dealer/venue.ts';
 import { openTableAfter } from './lobby.ts';
 import { newNickname } from './nicknames.ts';

@@ -2,6 +2,7 @@ import { isDeepStrictEqual } from 'node:util';
 import { EMPTY_TABLE, type Table } from '@homepoker/holdem';
 import { sql as raw } from 'kysely';
 import type { Sql } from '../db/database.ts';
+import { prepared } from '../db/prepared.ts';
 import { fromStoredJson, toStoredJson } from '../dealer/stored-json.ts';
 import type { Sitter } from '../dealer/venue.ts';
 import type { PublicSeatRow, PublicTableRow } from './schema.ts';
@@ -11,6 +12,25 @@ const CHANGING_COLUMNS = Object.fromEntries(
     name,
     raw.ref(`excluded.${name}`),
   ]),
+);
+
+const selectTable = prepared((sql, { tableId }: { tableId: string }) =>
+  sql.selectFrom('publicTables').selectAll().where('id', '=', tableId),
+);
+
+const selectSeats = prepared((sql, { tableId }: { tableId: string }) =>
+  sql.selectFrom('publicSeats').selectAll().where('tableId', '=', tableId).orderBy('position'),
+);
+
+const upsertSeats = prepared((sql, ...rows: PublicSeatRow[]) =>
+  sql
+    .insertInto('publicSeats')
+    .values(rows)
+    .onConflict((conflict) => conflict.columns(['tableId', 'id']).doUpdateSet(CHANGING_COLUMNS)),
+);
+
+const updateHand = prepared((sql, { id, handState }: { id: string; handState: string }) =>
+  sql.updateTable('publicTables').set({ handState }).where('id', '=', id),
 );
 
 /** A public table as the database has it. */
@@ -26,18 +46,9 @@ function sitterAt({ id, userId, leaving }: PublicSeatRow): Sitter {
 }
 
 export async function loadTable(sql: Sql, tableId: string): Promise<SavedTable | null> {
-  const row = await sql
-    .selectFrom('publicTables')
-    .selectAll()
-    .where('id', '=', tableId)
-    .executeTakeFirst();
+  const [row] = await selectTable(sql, { tableId });
   if (!row) return null;
-  const seatRows = await sql
-    .selectFrom('publicSeats')
-    .selectAll()
-    .where('tableId', '=', tableId)
-    .orderBy('position')
-    .execute();
+  const seatRows = await selectSeats(sql, { tableId });
   const seats = seatRows.map(({ id, position, stack, timeouts, sittingOutSince }) => ({
     id,
     position,
@@ -72,17 +83,7 @@ export async function saveTable(
     };
   });
   const changed = seatRows.filter((row) => !isDeepStrictEqual(row, rowBefore(row.id)));
-  if (changed.length > 0) {
-    await sql
-      .insertInto('publicSeats')
-      .values(changed)
-      .onConflict((conflict) => conflict.columns(['tableId', 'id']).doUpdateSet(CHANGING_COLUMNS))
-      .execute();
-  }
-  await sql
-    .updateTable('publicTables')
-    .set({ handState: toStoredJson(handState) })
-    .where('id', '=', head.id)
-    .execute();
+  await upsertSeats(sql, ...changed);
+  await updateHand(sql, { id: head.id, handState: toStoredJson(handState) });
   return { head, seatRows, table, sitters: seatRows.map(sitterAt) };
 }
