@@ -58,8 +58,12 @@ test('Apple signs in, Google is linked, and cancelling either is no error', asyn
   phone.googleSheet = jest.fn(async () => ({ type: 'cancelled', data: null }));
   await app.tap('Sign in with Google');
   await app.until(() => expect(phone.googleSheet).toHaveBeenCalled());
+  await app.act(async () => {});
+  expect(app.text).not.toMatch(/unavailable|could not/);
+  phone.googleSheet = () => Promise.reject(Object.assign(new Error(), { code: 'DEVELOPER_ERROR' }));
+  await app.tap('Sign in with Google');
+  await app.sees('Google could not sign you in (DEVELOPER_ERROR).');
   phone.googleSheet = async ({ nonce, webClientId }) => {
-    expect(app.text).not.toMatch('unavailable');
     const { token } = await call('authorize', 'google', { nonce, aud: webClientId });
     return { type: 'success', data: { idToken: token } };
   };

@@ -9,7 +9,7 @@ import { ErrorText } from '@/ui/field';
 import type { AgeCheck } from './age-check';
 import { leaveForApple, newNonce, present, type Purpose } from './credentials';
 import { TestNameSheet } from './token-sheets';
-import { useAttempts } from './use-sign-in';
+import { SignInError, useAttempts } from './use-sign-in';
 
 type Provider = Credential['provider'];
 
@@ -51,7 +51,13 @@ export function ProviderButton({
 
   const attempt = (ask: () => Promise<Credential | null>): void => {
     const work = async (): Promise<void> => {
-      const credential = await ask();
+      const credential = await ask().catch((failure: { code?: unknown }) => {
+        // The phone's own sign-in names its faults, such as missing Play services.
+        if (typeof failure.code !== 'string') throw failure;
+        throw new SignInError(
+          `${PROVIDER_NAMES[provider]} could not sign you in (${failure.code}).`,
+        );
+      });
       if (credential) await present(credential, purpose);
     };
     if (!isBusy) guard(() => run(work))();

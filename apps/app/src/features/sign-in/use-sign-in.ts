@@ -15,7 +15,7 @@ export interface Attempts {
   readonly run: (work: () => Promise<unknown>) => Promise<boolean>;
 }
 
-export function explain(failure: unknown): string {
+function explain(failure: unknown): string {
   if (failure instanceof ApiError) return failure.isUnavailable ? UNAVAILABLE : failure.message;
   return failure instanceof SignInError ? failure.message : UNAVAILABLE;
 }
