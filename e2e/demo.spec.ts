@@ -10,7 +10,12 @@ test('the demo fills every screen, ignores real settings and leaves nothing', as
   browser,
 }) => {
   const TMPDIR = mkdtempSync(join(tmpdir(), 'homepoker-e2e-'));
-  const demo = new TestServer({ TMPDIR, HOST: '::1', PUBLIC_URL: 'https://poker.test' });
+  const demo = new TestServer({
+    TMPDIR,
+    NODE_DISABLE_COMPILE_CACHE: '1',
+    HOST: '::1',
+    PUBLIC_URL: 'https://poker.test',
+  });
   try {
     await demo.start('demo');
     expect(demo.url).toMatch(/^http:\/\/127\.0\.0\.1:/);
