@@ -8,6 +8,8 @@ import { Database } from './database.ts';
 import { describeStorageFault } from './faults.ts';
 import { lockDataFolder } from './folder-lock.ts';
 import { migrate, schemaState } from './migrate.ts';
+import { MIGRATIONS } from './migrations/index.ts';
+import { statements } from './migrations/statements.ts';
 import { databasePath, kyselyOnFile, withSqliteFile } from './sqlite-file.ts';
 
 async function open(settings) {
@@ -145,15 +147,18 @@ describe.skipIf(inject('postgresUrl'))('SQLite', () => {
   test('an upgrade keeps a backup from before it, and a plain start keeps none', async () => {
     const settings = await emptySettings();
     await withSqliteFile(databasePath(settings.dataDir), {}, async (file) => {
-      await migrate(kyselyOnFile(file), '0001-accounts');
+      await migrate(kyselyOnFile(file));
       await addGuest(kyselyOnFile(file), 'a');
     });
-    expect(await guestIds(await open(settings))).toEqual(['a']);
+    const released = Object.keys(MIGRATIONS).at(-1);
+    MIGRATIONS['9999'] = statements(`update guests set id = 'upgraded'`);
+    onTestFinished(() => delete MIGRATIONS['9999']);
+    expect(await guestIds(await open(settings))).toEqual(['upgraded']);
     await open(settings);
     const folder = join(settings.dataDir, 'backups');
     expect(readdirSync(folder)).toEqual([expect.stringMatching(/^before-upgrade-.*\.sqlite$/)]);
     await withSqliteFile(join(folder, readdirSync(folder)[0]), {}, async (file) => {
-      expect((await schemaState(kyselyOnFile(file))).latest).toBe('0001-accounts');
+      expect((await schemaState(kyselyOnFile(file))).latest).toBe(released);
       expect(file.prepare('select id from guests').pluck().all()).toEqual(['a']);
     });
   });

@@ -1,6 +1,4 @@
-import { statements } from './statements.ts';
-
-export const accounts = statements(`
+export const accounts = `
   create table users (
     id text not null primary key,
     "displayName" text not null,
@@ -9,7 +7,8 @@ export const accounts = statements(`
     "paymentHandle" text,
     "hasProfile" integer not null check ("hasProfile" in (0, 1)),
     "adultConfirmedAt" bigint not null,
-    "createdAt" bigint not null
+    "createdAt" bigint not null,
+    "deletedAt" bigint
   );
 
   create table identities (
@@ -57,4 +56,4 @@ export const accounts = statements(`
     "createdAt" bigint not null
   );
   create index "guestsByTable" on guests ("tableId");
-`);
+`;

@@ -1,6 +1,4 @@
-import { statements } from './statements.ts';
-
-export const stats = statements(`
+export const stats = `
   create table results (
     "gameId" text not null references games (id),
     "personId" text not null,
@@ -54,7 +52,4 @@ export const stats = statements(`
     primary key ("gameId", "userId")
   );
   create index "openSeatsByUser" on "openSeats" ("userId", "gameId");
-
-  create index "gamesByType" on games ("tableId", type, "startedAt");
-  create index "gamesByHost" on games ("hostId", status, "startedAt");
-`);
+`;

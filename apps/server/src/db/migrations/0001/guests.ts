@@ -1,6 +1,4 @@
-import { statements } from './statements.ts';
-
-export const guests = statements(`
+export const guests = `
   create table "guestCodes" (
     code text not null primary key,
     "guestId" text references guests (id) on delete cascade,
@@ -9,6 +7,4 @@ export const guests = statements(`
     check (("guestId" is null) <> ("claimedBy" is null))
   );
   create index "guestCodesByGuest" on "guestCodes" ("guestId");
-
-  alter table users add column "deletedAt" bigint;
-`);
+`;

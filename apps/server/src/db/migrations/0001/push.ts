@@ -1,6 +1,4 @@
-import { statements } from './statements.ts';
-
-export const push = statements(`
+export const push = `
   create table deadlines (
     kind text not null,
     "subjectId" text not null,
@@ -50,4 +48,4 @@ export const push = statements(`
     primary key (id, "sessionHash")
   );
   create index "pushesByTime" on pushes ("sendAt");
-`);
+`;

@@ -1,6 +1,4 @@
-import { statements } from './statements.ts';
-
-export const tournaments = statements(`
+export const tournaments = `
   create table tournaments (
     "gameId" text not null primary key references games (id) on delete cascade,
     "payoutStep" integer not null check ("payoutStep" in (0, 1, 5, 10, 100)),
@@ -56,4 +54,4 @@ export const tournaments = statements(`
     unique ("gameId", "table", chair),
     foreign key ("gameId", "seatId") references seats ("gameId", id) on delete cascade
   );
-`);
+`;

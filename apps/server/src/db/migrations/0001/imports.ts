@@ -1,6 +1,4 @@
-import { statements } from './statements.ts';
-
-export const imports = statements(`
+export const imports = `
   create table imports (
     id text not null primary key,
     "tableId" text not null references tables (id),
@@ -50,4 +48,4 @@ export const imports = statements(`
     "personId" text not null,
     primary key ("tableId", "nameDigest")
   );
-`);
+`;

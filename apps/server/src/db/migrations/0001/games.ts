@@ -1,6 +1,4 @@
-import { statements } from './statements.ts';
-
-export const games = statements(`
+export const games = `
   create table games (
     id text not null primary key,
     version bigint not null,
@@ -19,12 +17,17 @@ export const games = statements(`
     box text not null check (box in ('cash', 'paper')),
     "timeZone" text not null,
     "scheduledAt" bigint,
+    place text,
+    "seatLimit" integer check ("seatLimit" >= 2),
+    "repeat" text,
+    "repeatFrom" bigint,
     "createdAt" bigint not null,
     "startedAt" bigint,
     "endedAt" bigint
   );
   create index "gamesByTable" on games ("tableId", status, "startedAt");
   create index "gamesByTableAndType" on games ("tableId", type, "startedAt");
+  create index "gamesByHost" on games ("hostId", status, "startedAt");
 
   create table "chipKinds" (
     "gameId" text not null references games (id),
@@ -121,4 +124,4 @@ export const games = statements(`
     "refusalMessage" text,
     "createdAt" bigint not null
   );
-`);
+`;

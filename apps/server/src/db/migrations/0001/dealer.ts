@@ -1,6 +1,4 @@
-import { statements } from './statements.ts';
-
-export const dealer = statements(`
+export const dealer = `
   create table dealers (
     id text not null primary key,
     version bigint not null default 0,
@@ -65,4 +63,4 @@ export const dealer = statements(`
   insert into dealers (id) values ('1'), ('2'), ('3'), ('4');
   insert into "publicTables" (id, "smallBlind", "bigBlind")
     values ('1', 5, 10), ('2', 5, 10), ('3', 25, 50), ('4', 50, 100);
-`);
+`;

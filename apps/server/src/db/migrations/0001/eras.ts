@@ -1,0 +1,4 @@
+export const eras = `
+  create table era (version bigint not null);
+  insert into era (version) values (0);
+`;
