@@ -37,7 +37,7 @@ program
 program
   .command('replay')
   .description('play recorded Hold’em hands, and print their stacks and options as JSON')
-  .argument('<file>', 'one hand a line, as JSON with the field names of the PHH standard')
+  .argument('<file>', 'a .phh or .phhs file, or one hand a line as JSON with the same fields')
   .action(async (file: string) => (await import('./replay.ts')).replay(file));
 
 program

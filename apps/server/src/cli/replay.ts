@@ -1,20 +1,23 @@
-import { open } from 'node:fs/promises';
+import { pipeline } from 'node:stream/promises';
 import { FEWEST_PLAYERS, isIllegal, MOST_PLAYERS } from '@homepoker/holdem';
 import { type PhhHand, replayHand } from '@homepoker/holdem/phh';
 import { z } from 'zod';
+import { handsIn, NOT_JSON, Unreadable } from './hand-files.ts';
 
 // Nine such stacks still add up exactly.
 const MOST_CHIPS = 1e15;
+const MOST_FAULTS_NAMED = 3;
 const PLAYER_COUNT = `A hand has ${FEWEST_PLAYERS} to ${MOST_PLAYERS} players`;
 
-const chips = z.int().min(0).max(MOST_CHIPS);
+const chipCount = z.int('Expected a whole number of chips').min(-MOST_CHIPS).max(MOST_CHIPS);
+const chips = chipCount.min(0);
 
 const phhHand = z
   .object({
     variant: z.literal('NT', 'Only no-limit Texas Hold’em (NT) can be replayed').optional(),
     ante_trimming_status: z.boolean().default(false),
     antes: z.array(chips),
-    blinds_or_straddles: z.array(z.int().min(-MOST_CHIPS).max(MOST_CHIPS)),
+    blinds_or_straddles: z.array(chipCount),
     min_bet: chips.min(1),
     starting_stacks: z
       .array(chips.min(1))
@@ -28,15 +31,16 @@ const phhHand = z
     'antes and blinds_or_straddles need one value for each of starting_stacks',
   ) satisfies z.ZodType<PhhHand>;
 
-function answer(line: string): object {
-  let json: unknown;
-  try {
-    json = JSON.parse(line);
-  } catch {
-    return { error: 'This line is not JSON.' };
+function describeIssue({ path, message }: z.core.$ZodIssue): string {
+  return path.length > 0 ? `${z.core.toDotPath(path)}: ${message}.` : `${message}.`;
+}
+
+function answer(hand: unknown): object {
+  if (hand === NOT_JSON) return { error: 'This line is not JSON.' };
+  const record = phhHand.safeParse(hand);
+  if (!record.success) {
+    return { error: record.error.issues.slice(0, MOST_FAULTS_NAMED).map(describeIssue).join(' ') };
   }
-  const record = phhHand.safeParse(json);
-  if (!record.success) return { error: z.prettifyError(record.error) };
   const replayed = replayHand(record.data);
   if (isIllegal(replayed)) return { error: replayed.message };
   return {
@@ -50,16 +54,18 @@ function answer(line: string): object {
   };
 }
 
+async function* answersTo(path: string): AsyncGenerator<string> {
+  for await (const hand of handsIn(path)) yield `${JSON.stringify(answer(hand))}\n`;
+}
+
 /** Prints a line for each hand. A hand that cannot be played gets an error, and the rest go on. */
 export async function replay(path: string): Promise<void> {
   try {
-    const file = await open(path);
-    for await (const line of file.readLines()) {
-      // Trimming also drops a byte order mark.
-      if (line.trim() !== '') console.log(JSON.stringify(answer(line.trim())));
-    }
+    await pipeline(answersTo(path), process.stdout, { end: false });
   } catch (error) {
-    if (!(error instanceof Error && 'syscall' in error)) throw error;
+    // The reader has had enough, as `head` does.
+    if ((error as NodeJS.ErrnoException).code === 'EPIPE') return;
+    if (!(error instanceof Unreadable)) throw error;
     console.error(`${path} cannot be read: ${error.message}`);
     process.exitCode = 2;
   }
