@@ -37,7 +37,8 @@ export function suggestMoves(draw: SeatDraw, stillIn: ReadonlySet<string>): Bala
     const closing = emptiestFirst().slice(0, spare);
     for (const [table] of closing) tables.delete(table);
     const leavers = byLot(closing.flatMap(([, chairs]) => chairs));
-    return { closes: closing.map(([table]) => table), moves: leavers.map(move) };
+    const closes = closing.map(([table]) => table).sort((a, b) => a - b);
+    return { closes, moves: leavers.map(move) };
   }
 
   const moves = [];

@@ -19,7 +19,6 @@ export interface Run {
 }
 
 export interface Field {
-  /** In the order that players bought in, which breaks every tie. */
   readonly runs: Map<string, Run>;
   readonly bustOuts: Entry[];
   stillIn: number;

@@ -4,7 +4,6 @@ import { smallestUnit } from '../money/currency.ts';
 import { split } from '../money/split.ts';
 import { type Field, fieldOf, type Run } from './field.ts';
 import { prizesOf } from './payouts.ts';
-import type { TournamentSetup } from './setup.ts';
 import { tournamentOf } from './tournament.ts';
 
 export interface Standing extends Readonly<Run> {
@@ -18,7 +17,7 @@ export interface Standing extends Readonly<Run> {
 }
 
 export interface Standings extends Readonly<Pick<Field, 'deal' | 'breach'>> {
-  /** By seat id, in the order that players bought in. */
+  /** By seat id, in seat order, which places every odd cent. */
   readonly players: ReadonlyMap<string, Standing>;
   /** The seats of those who have not bust out, in the same order. */
   readonly stillIn: readonly string[];
@@ -35,11 +34,11 @@ export interface Standings extends Readonly<Pick<Field, 'deal' | 'breach'>> {
 }
 
 /** Runs in finishing order, best first. Those in one list are tied. */
-function finishingOrder({ runs, bustOuts, deal, stillIn }: Field): Run[][] {
+function finishingOrder(runs: readonly Run[], { bustOuts, deal, stillIn }: Field): Run[][] {
   const hands = new Map(bustOuts.map(({ groupId }, index) => [groupId, index]));
   const rank = ({ bustOut, dealt }: Run): [number, number] =>
     bustOut ? [hands.get(bustOut.groupId) ?? 0, bustOut.chips ?? 0] : [bustOuts.length, dealt ?? 0];
-  const ranked = [...runs.values()]
+  const ranked = runs
     .filter(({ bustOut }) => bustOut ?? deal ?? stillIn === 1)
     .map((run) => ({ run, rank: rank(run) }))
     .sort((a, b) => b.rank[0] - a.rank[0] || b.rank[1] - a.rank[1]);
@@ -54,7 +53,7 @@ function finishingOrder({ runs, bustOuts, deal, stillIn }: Field): Run[][] {
 function workOut(game: Game): Standings {
   const setup = tournamentOf(game);
   const field = fieldOf(game.entries);
-  const runs = [...field.runs.values()];
+  const runs = game.seats.flatMap(({ id }) => field.runs.get(id) ?? []);
   const entryCount = runs.reduce((count, run) => count + run.entries, 0);
   // A bounty that nobody claimed is neither won nor on a head, so it stays in the pool.
   const bounties = [times(setup.bounty, field.stillIn), ...runs.map((run) => run.bountiesWon)];
@@ -69,7 +68,7 @@ function workOut(game: Game): Standings {
     ]),
   );
   let above = isOver ? 0 : field.stillIn;
-  for (const tied of finishingOrder(field)) {
+  for (const tied of finishingOrder(runs, field)) {
     const won = sum(prizes.slice(above, above + tied.length));
     const shares =
       won === 0
@@ -105,13 +104,14 @@ function workOut(game: Game): Standings {
 }
 
 // A log never changes in place, and moving the clock or a chair leaves it as it is.
-const known = new WeakMap<object, { setup: TournamentSetup | undefined; standings: Standings }>();
+const known = new WeakMap<object, Pick<Game, 'tournament' | 'seats'> & { standings: Standings }>();
 
 /** Who is in, who placed where, and what they won. */
 export function standingsOf(game: Game): Standings {
-  const cached = known.get(game.entries);
-  if (cached && cached.setup === game.tournament) return cached.standings;
+  const { entries, tournament, seats } = game;
+  const cached = known.get(entries);
+  if (cached && cached.tournament === tournament && cached.seats === seats) return cached.standings;
   const standings = workOut(game);
-  known.set(game.entries, { setup: game.tournament, standings });
+  known.set(entries, { tournament, seats, standings });
   return standings;
 }

@@ -94,6 +94,20 @@ describe('places', () => {
     expect(nets(night)).toEqual([30, -10, -10, -20, 10]);
   });
 
+  test('an odd cent goes by seat order, even to a player who bought in last', () => {
+    const night = new Night(tournamentSetup({ bounty: 501, payoutPct: [50, 30, 20] }));
+    night.do({ type: 'invite', players: ['B', 'C', 'D', 'E'].map(member), rsvp: 'yes' });
+    night.do({ type: 'start', players: ['A', 'C', 'D', 'E'].map(member) });
+    play(night, late('B'), bustOut('E', 'C', 'B'), sameHand({ D: 500, C: 500, B: 500 }));
+    const won = (key) =>
+      booksOf(night.game).players.map(
+        ({ seat }) => standingsOf(night.game).players.get(seat.id)[key],
+      );
+    expect(won('bountiesWon')).toEqual([0, 251, 250, 0, 0]);
+    // Second and third come to 44.99, shared three ways.
+    expect(won('prize')).toEqual([4499, 1500, 1500, 1499, 0]);
+  });
+
   test('somebody is always left, and play cannot be settled before that', () => {
     const night = started('ABC');
     expect(night.try(sameHand({ A: 1, B: 2, C: 3 })).message).toBe(
