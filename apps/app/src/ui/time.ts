@@ -41,5 +41,7 @@ export function formatStopwatch(durationMs: number): string {
 /** "3 h 40 min" */
 export function formatDuration(durationMs: number): string {
   const minutes = Math.round(durationMs / 60_000);
-  return minutes < 60 ? `${minutes} min` : `${Math.floor(minutes / 60)} h ${minutes % 60} min`;
+  if (minutes < 60) return `${minutes} min`;
+  const hours = `${Math.floor(minutes / 60)} h`;
+  return minutes % 60 === 0 ? hours : `${hours} ${minutes % 60} min`;
 }

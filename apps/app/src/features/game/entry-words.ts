@@ -10,7 +10,24 @@ export interface EntryWords {
 
 type Naming = Pick<CurrentGame, 'game' | 'nameOf'>;
 
-export function entryWords(entry: Entry, { nameOf }: Naming): EntryWords {
+/** A bounty is told in the line of the bust-out that it belongs to. */
+export function hasOwnLine({ kind }: Entry): boolean {
+  return kind !== 'bounty';
+}
+
+function knockoutWords(entry: Entry, { game, nameOf }: Naming): EntryWords {
+  const outId = entry.targetSeatId ?? entry.seatId;
+  const bounties = groupOf(game.entries, entry).filter(
+    ({ targetSeatId }) => targetSeatId === outId,
+  );
+  if (bounties.length === 0) return { words: `${nameOf(outId)} went out`, amount: null };
+  const words = `${bounties.map(({ seatId }) => nameOf(seatId)).join(' and ')} knocked out ${nameOf(outId)}`;
+  const amount = sum(bounties.map((bounty) => bounty.amount));
+  return amount === 0 ? { words, amount: null } : { words: `${words} for`, amount };
+}
+
+export function entryWords(entry: Entry, naming: Naming): EntryWords {
+  const { nameOf } = naming;
   const name = nameOf(entry.seatId);
   const target = nameOf(entry.targetSeatId ?? '');
   const says = (words: string): EntryWords => ({ words, amount: magnitude(entry.amount) });
@@ -27,12 +44,8 @@ export function entryWords(entry: Entry, { nameOf }: Naming): EntryWords {
     case 'addon':
       return says(`${name} added on`);
     case 'bustout':
-      return { words: `${name} went out`, amount: null };
     case 'bounty':
-      return {
-        words: `${name} knocked out ${target}`,
-        amount: entry.amount === 0 ? null : entry.amount,
-      };
+      return knockoutWords(entry, naming);
     case 'deal':
       return says(`${name}'s share of the deal:`);
     case 'cashout':
@@ -69,7 +82,7 @@ export function groupWords(entry: Entry, naming: Naming): EntryWords {
     return says(`${count(group.length, 'player')} paid ${naming.nameOf(first.targetSeatId ?? '')}`);
   }
   if (first.kind === 'cashout') return says(`${group.length} players cashed out`);
-  if (first.kind === 'deal') return says(`${group.length} players made a deal for`);
+  if (first.kind === 'deal') return says(`${group.length}-way deal for`);
   if (first.kind === 'bustout') {
     const named = (kind: Entry['kind']): string =>
       [...new Set(group.filter((each) => each.kind === kind).map(({ seatId }) => seatId))]

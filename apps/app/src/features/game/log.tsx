@@ -25,7 +25,7 @@ import { formatInstant } from '@/ui/time';
 import { Touchable } from '@/ui/touchable';
 import { count, dotted } from '@/ui/words';
 import { type CurrentGame, useCurrentGame } from './current-game';
-import { entryDetail, type EntryWords, entryWords, groupWords } from './entry-words';
+import { entryDetail, type EntryWords, entryWords, groupWords, hasOwnLine } from './entry-words';
 
 const PAGE = 30;
 
@@ -88,7 +88,7 @@ function LogLine({
   const { game, waiting, money, attempt } = current;
   const says = entryWords(entry, current);
   const detail = entryDetail(entry, current);
-  const together = groupOf(game.entries, entry).length;
+  const together = groupOf(game.entries, entry).filter(hasOwnLine).length;
   const label = together > 1 ? `Undo all ${together}` : 'Undo';
   const [error, setError] = useState<string>();
   const stamp = (userId: string, at: number): string =>
@@ -129,7 +129,7 @@ function LogLine({
 
 /** Every entry, newest first. */
 function Log(): ReactElement {
-  const { entries } = useCurrentGame().game;
+  const entries = useCurrentGame().game.entries.filter(hasOwnLine);
   const [shown, setShown] = useState(PAGE);
   const repeats = findRepeats(entries);
   return (
@@ -153,7 +153,7 @@ export function LogSheet({ onClose }: { readonly onClose: () => void }): ReactEl
   return (
     <Sheet
       title="Log"
-      subtitle={count(useCurrentGame().game.entries.length, 'entry', 'entries')}
+      subtitle={count(useCurrentGame().game.entries.filter(hasOwnLine).length, 'entry', 'entries')}
       onClose={onClose}
     >
       <Log />

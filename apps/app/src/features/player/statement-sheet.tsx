@@ -63,10 +63,11 @@ export function StatementSheet(props: StatementSheetProps): ReactElement {
   const outlays = outlayLines(seatId, current);
   const balance = balanceLeft(game, seatId);
   const isFinal = !isUncounted && game.currency !== POINTS;
+  const toCome = game.tournament ? 'Prizes still to be won' : 'Chips still on the table';
   return (
     <Sheet
       title={isFinal ? describeBalance(seatId, balance, current) : nameOf(seatId)}
-      subtitle={isUncounted ? 'Chips still on the table are not in these figures' : 'Line by line'}
+      subtitle={isUncounted ? `${toCome} are not in these figures` : 'Line by line'}
       onClose={onClose}
       footer={footer}
     >

@@ -3,7 +3,6 @@ import {
   type BalanceLine,
   balanceLines,
   type Entry,
-  type Extra,
   isMoneyIn,
   isUndone,
   negate,
@@ -12,6 +11,7 @@ import {
 } from '@homepoker/core';
 import type { CurrentGame } from '@/features/game/current-game';
 import { entryDetail } from '@/features/game/entry-words';
+import { winningLines } from '@/features/tournament/winnings';
 import { formatInstant } from '@/ui/time';
 import { count, dotted } from '@/ui/words';
 
@@ -34,12 +34,6 @@ const ENTRY_NAMES: Partial<Record<Entry['kind'], string>> = {
   adjustment: 'Adjustment to balance the books',
   boxIn: 'Put in',
   boxOut: 'Taken out',
-};
-
-const EXTRA_NAMES: Record<Extra['kind'], string> = {
-  chipRounding: 'Rounding of the chip count',
-  prize: 'Prize',
-  bounties: 'Bounties',
 };
 
 function timeOf({ createdAt }: Entry, { game }: CurrentGame): string {
@@ -65,7 +59,11 @@ export function resultLines(seatId: string, current: CurrentGame): StatementLine
       ),
       amount: isMoneyIn(entry) ? negate(entry.amount) : entry.amount,
     })),
-    ...player.extras.map(({ kind, amount }) => ({ title: EXTRA_NAMES[kind], amount })),
+    ...player.extras.flatMap((extra) =>
+      extra.kind === 'chipRounding'
+        ? { title: 'Rounding of the chip count', amount: extra.amount }
+        : winningLines(extra, seatId, current),
+    ),
   ];
 }
 

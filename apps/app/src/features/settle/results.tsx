@@ -59,16 +59,16 @@ export function Results(): ReactElement {
     !hasLargeText() &&
     players.every(({ result }) => money(magnitude(result)).length <= LONGEST_BESIDE_BAR);
 
+  const detailsOf = (player: PlayerBooks): (string | false | null)[] =>
+    game.tournament
+      ? [placeName(standingOf(player)), player.moneyOut > 0 && `won ${money(player.moneyOut)}`]
+      : [`${money(player.moneyIn)} in`, !uncounted.has(player) && `${money(player.moneyOut)} out`];
   const cells = (player: PlayerBooks): ReactElement => (
     <>
       <Column style={styles.who}>
         <Text numberOfLines={2}>{nameOf(player.seat.id)}</Text>
         <Text variant="small" tone="muted">
-          {dotted(
-            placeName(standingOf(player)),
-            `${money(player.moneyIn)} in`,
-            !uncounted.has(player) && `${money(player.moneyOut)} out`,
-          )}
+          {dotted(...detailsOf(player))}
         </Text>
         {waiting.seatIds.has(player.seat.id) && <PendingMark />}
       </Column>
