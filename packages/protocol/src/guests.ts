@@ -50,6 +50,11 @@ export const guestApi = {
     body: z.object({ intoId: id }),
     reply: nothing,
   },
+  'DELETE /api/tables/:tableId/guests/:guestId': {
+    summary: "Take a guest who never played off a table's roster",
+    params: guestParams,
+    reply: nothing,
+  },
   'GET /api/games/:gameId/seats/:seatId/code': {
     summary: "Read the code that claims a guest's seat",
     params: seatParams,

@@ -32,7 +32,14 @@ export interface Schema {
 
   tables: { id: string; name: string; hostId: string; inviteCode: string; createdAt: number };
   members: { tableId: string; userId: string; joinedAt: number };
-  guests: { id: string; tableId: string | null; name: string; createdAt: number };
+  guests: {
+    id: string;
+    tableId: string | null;
+    name: string;
+    /** Who the guest is known to be: they claimed a night, or were seated without being a member. */
+    accountId: string | null;
+    createdAt: number;
+  };
 
   games: Omit<
     Game,

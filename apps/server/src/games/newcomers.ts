@@ -6,45 +6,43 @@ import {
   type Refusal,
   type Seat,
 } from '@homepoker/core';
-import type { Table } from '@homepoker/protocol';
 import type { Sql } from '../db/database.ts';
+import type { Schema } from '../db/schema.ts';
+import { readTableGuests } from '../guests/queries.ts';
 import { newId } from '../secrets.ts';
-import { NO_SUCH_TABLE, readMemberIds, readRoster, TABLE_FULL } from '../tables/queries.ts';
+import { NO_SUCH_TABLE, readMemberIds, TABLE_FULL } from '../tables/queries.ts';
 
-type Guest = Table['guests'][number];
+type Account = Pick<Schema['users'], 'id' | 'deletedAt'>;
 
-/** A roster guest who was picked keeps that identity; a typed name takes a free one of that name. */
+/** A picked guest keeps that identity. A typed name, or an account, takes a free one that fits. */
 function matchToRoster(
   newSeats: readonly Seat[],
   game: Game,
-  roster: readonly Guest[],
+  roster: readonly Schema['guests'][],
 ): Map<Seat, string> {
   const seated = new Set(game.seats.map((seat) => seat.guestId));
   const free = new Map(
-    roster.filter(({ id }) => !seated.has(id)).map(({ id, name }) => [id, nameKey(name)]),
+    roster
+      .filter(({ id }) => !seated.has(id))
+      .map(({ id, name, accountId }) => [id, { id, key: nameKey(name), accountId }]),
   );
   const matches = new Map<Seat, string>();
   for (const seat of newSeats) if (free.delete(seat.id)) matches.set(seat, seat.id);
-  // A member who has left is not the guest who shares their name.
-  for (const seat of newSeats.filter(({ userId }) => userId === null)) {
+  for (const seat of newSeats.filter((each) => !matches.has(each))) {
     const wanted = nameKey(seat.name);
-    const [guestId] = (!matches.has(seat) && [...free].find(([, key]) => key === wanted)) || [];
-    if (guestId !== undefined && free.delete(guestId)) matches.set(seat, guestId);
+    // A member who has left is not the guest who shares their name.
+    const guest = [...free.values()].find(({ key, accountId }) =>
+      seat.userId === null ? key === wanted : accountId === seat.userId,
+    );
+    if (guest && free.delete(guest.id)) matches.set(seat, guest.id);
   }
   return matches;
 }
 
-/** A device that was offline may still know a deleted account by its name. */
-async function readDeletedIds(sql: Sql, seats: readonly Seat[]): Promise<string[]> {
+async function readAccounts(sql: Sql, seats: readonly Seat[]): Promise<Account[]> {
   const userIds = seats.flatMap(({ userId }) => userId ?? []);
   if (userIds.length === 0) return [];
-  const users = await sql
-    .selectFrom('users')
-    .select('id')
-    .where('id', 'in', userIds)
-    .where('deletedAt', 'is not', null)
-    .execute();
-  return users.map(({ id }) => id);
+  return sql.selectFrom('users').select(['id', 'deletedAt']).where('id', 'in', userIds).execute();
 }
 
 /**
@@ -71,19 +69,21 @@ export async function admitNewcomers(
     ({ userId }) => userId === null || !memberIds.includes(userId),
   );
   if (guestSeats.length === 0) return after;
-  const roster = tableId === null ? [] : await readRoster(sql, tableId);
+  const roster = tableId === null ? [] : await readTableGuests(sql, tableId);
   const guestIds = matchToRoster(guestSeats, after, roster);
   const strangers = guestSeats.filter((seat) => !guestIds.has(seat));
   if (strangers.length > 0) {
     if (memberIds.length + roster.length + strangers.length > LIMITS.peoplePerTable)
       return TABLE_FULL;
-    const deletedIds = await readDeletedIds(sql, strangers);
+    const accounts = await readAccounts(sql, strangers);
     // A millisecond apart, so that the roster keeps the order they were typed in.
     const rows = strangers.map((seat, index) => {
       const id = newId();
       guestIds.set(seat, id);
-      const name = deletedIds.includes(seat.id) ? FORMER_PLAYER : seat.name;
-      return { id, tableId, name, createdAt: now + index };
+      const account = accounts.find((each) => each.id === seat.userId);
+      // A device that was offline may still know a deleted account by its name.
+      const name = account?.deletedAt ? FORMER_PLAYER : seat.name;
+      return { id, tableId, name, accountId: account?.id ?? null, createdAt: now + index };
     });
     await sql.insertInto('guests').values(rows).execute();
   }

@@ -6,6 +6,8 @@ const wrongCode = () => ({ code: 'AAAA-AAAA' });
 export const rows = {
   'PATCH /api/tables/:tableId/guests/:guestId': [HOST, () => ({ name: 'X' })],
   'POST /api/tables/:tableId/guests/:guestId/merge': [HOST, ({ intoId }) => ({ intoId })],
+  // The host gets as far as hearing that this guest has played.
+  'DELETE /api/tables/:tableId/guests/:guestId': [[401, 404, 404, 403, 409]],
   'GET /api/games/:closedGameId/seats/:seatId/code': [HOST],
   'POST /api/games/:closedGameId/seats/:seatId/code': [HOST, () => ({ allNights: true })],
   'POST /api/claims/preview': [[401, 404, 404, 404, 404], wrongCode],

@@ -16,7 +16,7 @@ import { changeAll, lockGames } from '../games/change-all.ts';
 import type { GameStore } from '../games/store.ts';
 import { tidyCode } from '../secrets.ts';
 import { lockTable } from '../tables/queries.ts';
-import { dropGuestIfUnseated, readGuest, readGuestGameIds } from './queries.ts';
+import { dropGuestIfUnseated, linkGuest, readFinishedGameIds, readGuest } from './queries.ts';
 
 const WRONG_CODE = refuse(
   'notFound',
@@ -39,7 +39,7 @@ async function findOffer(sql: Sql, code: string, userId: string): Promise<Offer 
   if (!row) return WRONG_CODE;
   const guest = row.guestId === null ? undefined : await readGuest(sql, row.guestId);
   if (!guest) return row.claimedBy === userId ? USED_BY_YOU : USED_CODE;
-  const gameIds = row.gameId ? [row.gameId] : await readGuestGameIds(sql, guest.id, 'closed');
+  const gameIds = row.gameId ? [row.gameId] : await readFinishedGameIds(sql, guest.id);
   return { guest, gameIds };
 }
 
@@ -49,7 +49,8 @@ function describeClaim(games: readonly Game[], { guest }: Offer, userId: string)
   for (const game of games.filter((played) => seatOfGuest(played, guest.id))) {
     const outcome = claimGuest(game, guest.id, userId);
     if (isRefusal(outcome)) return outcome;
-    claimed.push(outcome);
+    const wasMissed = outcome.seats.length < game.seats.length;
+    if (!wasMissed) claimed.push(outcome);
   }
   if (claimed.length === 0) return USED_CODE;
   const debts = debtsByPerson(claimed.flatMap((game) => openDebts(game, userId)));
@@ -112,6 +113,7 @@ export async function makeClaim(
     .executeTakeFirst();
   if (!taken) return WRONG_CODE;
   await changeAll(games, writer, locked, (game) => claimGuest(game, offer.guest.id, userId));
+  await linkGuest(sql, offer.guest.id, userId);
   await dropGuestIfUnseated(sql, offer.guest.id, userId);
   return claim;
 }

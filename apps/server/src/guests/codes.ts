@@ -1,14 +1,15 @@
-import { findSeat, type Game, isRefusal, type Refusal, refuse } from '@homepoker/core';
+import { booksOf, type Game, isRefusal, type Refusal, refuse } from '@homepoker/core';
 import type { GuestCode } from '@homepoker/protocol';
 import type { Sql } from '../db/database.ts';
 import { inGroupsOfFour, newCode } from '../secrets.ts';
-import { readGuestGameIds } from './queries.ts';
+import { countNightsPlayed } from './queries.ts';
 
 const CODE_LENGTH = 8;
 
 function guestIdOf(game: Game, seatId: string): string | Refusal {
   if (game.status !== 'closed') return refuse('wrongStatus', 'End the game first.');
-  return findSeat(game, seatId)?.guestId ?? refuse('notFound', "That is not a guest's seat.");
+  const player = booksOf(game).players.find(({ seat }) => seat.id === seatId);
+  return player?.seat.guestId ?? refuse('notFound', 'No guest played in that seat.');
 }
 
 /** Any member may host a game, but only the table's host speaks for its other nights. */
@@ -38,7 +39,7 @@ export async function readGuestCode(
   return {
     code: found ? inGroupsOfFour(found.code) : null,
     allNights: found?.gameId === null,
-    nights: isTableHost ? (await readGuestGameIds(sql, guestId, 'closed')).length : 1,
+    nights: isTableHost ? await countNightsPlayed(sql, guestId) : 1,
   };
 }
 

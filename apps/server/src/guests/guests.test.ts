@@ -139,6 +139,50 @@ test('a wrong code, a used code and a second seat each have their own message', 
   expect(await message(sam, code)).toMatch(/used, by you/);
 });
 
+test('a night that the guest missed is not claimed, and does not block the rest', async () => {
+  const { asha, ben, table, play, roster, issue } = await tableWithGuests();
+  const played = await play(['Benny']);
+  const invite = { type: 'invite', players: [newGuest('Benny')], rsvp: 'no' };
+  const cancelled = await asha.createGame({ tableId: table.id });
+  await asha.do(cancelled.id, invite, { type: 'cancel' });
+  const { id } = await asha.startGame([ben.player], { tableId: table.id });
+  const cashOut = { type: 'cashOut', seatId: ben.id, amount: units(20), playsOn: false };
+  const end = { type: 'endGame', results: [{ seatId: ben.id, result: 0 }], payments: [] };
+  await asha.do(id, invite, cashOut, { type: 'settle' }, end);
+
+  const idleSeat = codePath(await asha.game(id));
+  expect((await asha.request(`POST ${idleSeat}`, { allNights: false })).status).toBe(404);
+  expect((await asha.ok(`GET ${codePath(played)}`)).nights).toBe(1);
+  const { games } = (await claim(ben, await issue(played, true))).body;
+  expect(games).toMatchObject([{ id: played.id }]);
+  expect(names((await asha.game(id)).seats)).toEqual(['Asha', 'Ben']);
+  expect(await roster()).toEqual([]);
+});
+
+test("seating last time's players again finds the guest whose night was claimed", async () => {
+  const { server, asha, table, play, roster, issue } = await tableWithGuests();
+  await play(['Elif']);
+  const last = await play(['Elif']);
+  await claim(await server.signIn('Elif K'), await issue(last));
+  const [{ players }] = (await asha.home()).tables[0].lastGames;
+  const next = await asha.startGame(players, { tableId: table.id });
+  expect(next.seats[1].guestId).toBe(last.seats[1].guestId);
+  expect(names(await roster())).toEqual(['Elif']);
+});
+
+test('only a guest who never played, and is not expected, leaves the roster', async () => {
+  const { asha, table, play, roster, guestPath } = await tableWithGuests();
+  await play(['Elif'], { name: 'Big night' });
+  const { id } = await asha.createGame({ tableId: table.id, name: 'Next night' });
+  await asha.do(id, { type: 'invite', players: [newGuest('Typo')], rsvp: 'yes' });
+  const remove = async (name) => (await asha.request(`DELETE ${await guestPath(name)}`)).body;
+  expect((await remove('Elif')).message).toMatch(/^They have a seat in Big night on /);
+  expect((await remove('Typo')).message).toMatch(/^They have a seat in Next night on /);
+  await asha.do(id, { type: 'cancel' });
+  expect(await remove('Typo')).toEqual({});
+  expect(names(await roster())).toEqual(['Elif']);
+});
+
 test("only the table's host makes or reads a code for all nights", async () => {
   const { asha, ben, table, play, issue } = await tableWithGuests();
   const ashas = await play(['Elif']);

@@ -1,4 +1,4 @@
-import type { GameStatus } from '@homepoker/core';
+import { type GameStatus, UNFINISHED } from '@homepoker/core';
 import type { Sql } from '../db/database.ts';
 import type { Schema } from '../db/schema.ts';
 import { passNameMatches } from '../imports/name-matches.ts';
@@ -7,25 +7,52 @@ export function readGuest(sql: Sql, guestId: string): Promise<Schema['guests'] |
   return sql.selectFrom('guests').selectAll().where('id', '=', guestId).executeTakeFirst();
 }
 
-export async function readGuestGameIds(
-  sql: Sql,
-  guestId: string,
-  status?: GameStatus,
-): Promise<string[]> {
-  const seats = await sql
+export function readTableGuests(sql: Sql, tableId: string): Promise<Schema['guests'][]> {
+  return sql
+    .selectFrom('guests')
+    .selectAll()
+    .where('tableId', '=', tableId)
+    .orderBy('createdAt')
+    .orderBy('id')
+    .execute();
+}
+
+function readSeats(sql: Sql, guestId: string): Promise<{ gameId: string; status: GameStatus }[]> {
+  return sql
     .selectFrom('seats')
     .innerJoin('games', 'games.id', 'seats.gameId')
     .select(['gameId', 'status'])
     .where('guestId', '=', guestId)
     .execute();
-  return seats.flatMap((seat) => (status && seat.status !== status ? [] : seat.gameId));
 }
 
-/** A guest whose every seat has gone to someone else leaves the roster. */
+export async function readGuestGameIds(sql: Sql, guestId: string): Promise<string[]> {
+  return (await readSeats(sql, guestId)).map(({ gameId }) => gameId);
+}
+
+export async function readFinishedGameIds(sql: Sql, guestId: string): Promise<string[]> {
+  const seats = await readSeats(sql, guestId);
+  return seats.flatMap(({ gameId, status }) => (UNFINISHED.includes(status) ? [] : gameId));
+}
+
+export async function countNightsPlayed(sql: Sql, guestId: string): Promise<number> {
+  const { nights } = await sql
+    .selectFrom('results')
+    .select(({ fn }) => fn.countAll<number>().as('nights'))
+    .where('personId', '=', guestId)
+    .executeTakeFirstOrThrow();
+  return nights;
+}
+
+export async function linkGuest(sql: Sql, guestId: string, accountId: string): Promise<void> {
+  await sql.updateTable('guests').set({ accountId }).where('id', '=', guestId).execute();
+}
+
+/** A guest with no seat left leaves the roster. */
 export async function dropGuestIfUnseated(
   sql: Sql,
   guestId: string,
-  successorId: string,
+  successorId: string | null,
 ): Promise<void> {
   const seats = sql.selectFrom('seats').select('guestId').where('guestId', '=', guestId);
   const dropped = await sql

@@ -1,9 +1,9 @@
 import { type Refusal, refuse } from '@homepoker/core';
-import { mergeGuest, renameGuest } from '@homepoker/core/guests';
+import { mergeGuest, removeGuest, renameGuest } from '@homepoker/core/guests';
 import type { Sql, Writer } from '../db/database.ts';
 import { changeAll, lockGames } from '../games/change-all.ts';
 import type { GameStore } from '../games/store.ts';
-import { dropGuestIfUnseated, readGuest, readGuestGameIds } from './queries.ts';
+import { dropGuestIfUnseated, linkGuest, readGuest, readGuestGameIds } from './queries.ts';
 
 const NOT_ON_ROSTER = refuse('notFound', "That guest is no longer on this table's roster.");
 
@@ -53,6 +53,21 @@ export async function mergeRosterGuests(
     .set({ guestId: intoId })
     .where('guestId', '=', guestId)
     .execute();
+  const accountId = (await readGuest(sql, guestId))?.accountId;
+  if (accountId) await linkGuest(sql, intoId, accountId);
   await dropGuestIfUnseated(sql, guestId, intoId);
   return null;
+}
+
+export async function removeRosterGuest(
+  games: GameStore,
+  writer: Writer,
+  { tableId, guestId }: RosterGuest,
+): Promise<Refusal | null> {
+  const { sql } = writer;
+  if (!(await isOnRoster(sql, tableId, guestId))) return NOT_ON_ROSTER;
+  const locked = await lockGames(games, writer, await readGuestGameIds(sql, guestId));
+  const refusal = await changeAll(games, writer, locked, (game) => removeGuest(game, guestId));
+  if (!refusal) await dropGuestIfUnseated(sql, guestId, null);
+  return refusal;
 }

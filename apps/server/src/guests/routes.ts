@@ -5,7 +5,7 @@ import type { Services } from '../services.ts';
 import { changeTable } from '../tables/change.ts';
 import { makeClaim, previewClaim } from './claims.ts';
 import { issueGuestCode, readGuestCode } from './codes.ts';
-import { mergeRosterGuests, renameRosterGuest } from './roster.ts';
+import { mergeRosterGuests, removeRosterGuest, renameRosterGuest } from './roster.ts';
 
 export function guestRoutes(services: Services): Handlers<keyof typeof guestApi> {
   const { database, games } = services;
@@ -26,6 +26,14 @@ export function guestRoutes(services: Services): Handlers<keyof typeof guestApi>
         'host',
         async (writer) =>
           (await mergeRosterGuests(games, writer, request.params, request.body.intoId)) ?? {},
+      ),
+
+    'DELETE /api/tables/:tableId/guests/:guestId': (request) =>
+      changeTable(
+        database,
+        request,
+        'host',
+        async (writer) => (await removeRosterGuest(games, writer, request.params)) ?? {},
       ),
 
     'GET /api/games/:gameId/seats/:seatId/code': (request) =>

@@ -16,17 +16,19 @@ const OWN_ROWS = [
   'identities',
 ] as const;
 
-/** An account seated after leaving its table became a guest there, under the account's name. */
-async function eraseStandIns(sql: Sql, userId: string): Promise<string[]> {
-  const seats = sql.selectFrom('seats').select('guestId').where('id', '=', userId);
+/** Guests who are known to be this person lose their name too. Returns the games they sit in. */
+async function eraseAsGuest(sql: Sql, userId: string): Promise<string[]> {
   const guests = await sql
     .updateTable('guests')
     .set({ name: FORMER_PLAYER })
-    .where('id', 'in', seats)
+    .where('accountId', '=', userId)
     .returning('id')
     .execute();
   const gameIds = [];
-  for (const { id } of guests) gameIds.push(...(await readGuestGameIds(sql, id)));
+  for (const { id } of guests) {
+    await passNameMatches(sql, id, null);
+    gameIds.push(...(await readGuestGameIds(sql, id)));
+  }
   return gameIds;
 }
 
@@ -56,7 +58,7 @@ export async function deleteAccount(
     .execute();
   const gameIds = new Set([
     ...seats.map(({ gameId }) => gameId),
-    ...(await eraseStandIns(sql, userId)),
+    ...(await eraseAsGuest(sql, userId)),
   ]);
   for (const stored of await lockGames(services.games, writer, [...gameIds])) {
     const left = await leaveGame(sql, stored.game, userId);

@@ -40,6 +40,20 @@ async function importNight(host, tableId, whos) {
   await host.server.advance(1_000);
 }
 
+/** The guest stays on the roster, is imported by name, and is then merged with a nickname. */
+async function claimOneOfThreeNights(host, { id: tableId }, person) {
+  const play = (name) => host.playGame([[newGuest(name), 0]], { tableId });
+  const [claimed, unclaimed, nicknamed] = [await play(NAME), await play(NAME), await play('Quill')];
+  const { id: seatId, guestId } = claimed.seats[1];
+  await importNight(host, tableId, [[{ id: guestId }, NAME]]);
+  const path = `/api/games/${claimed.id}/seats/${seatId}/code`;
+  const { code } = await host.ok(`POST ${path}`, { allNights: false });
+  await person.ok('POST /api/claims', { code });
+  const intoId = nicknamed.seats[1].guestId;
+  await host.ok(`POST /api/tables/${tableId}/guests/${guestId}/merge`, { intoId });
+  return unclaimed;
+}
+
 /** Leaves the person in the middle of everything else that the server keeps. */
 async function useEveryFeature({ server, table, asha }, person) {
   const atTable = { tableId: table.id };
@@ -85,10 +99,12 @@ test("after a deletion no table holds the person's name or handle, and others' b
   });
   await zeb.ok('POST /api/claims', { code });
   const elsewhere = await ben.ok('POST /api/tables', { name: 'Elsewhere' });
-  const standIn = await ben.startGame([zeb.player], { tableId: elsewhere.id });
+  const unclaimed = await claimOneOfThreeNights(ben, elsewhere, zeb);
+  const third = await ben.ok('POST /api/tables', { name: 'Third' });
+  const standIn = await ben.startGame([zeb.player], { tableId: third.id });
   const socket = await zeb.connect();
   await socket.take();
-  const traces = new RegExp(`Zebulon|Quillfeather|okbank|${nameDigest(NAME)}`, 'i');
+  const traces = new RegExp(`Zebulon|Quill|okbank|${nameDigest(NAME)}`, 'i');
   expect(await tablesHolding(server, traces)).toEqual(
     expect.arrayContaining(['guests', 'identities', 'nameMatches', 'users']),
   );
@@ -108,7 +124,7 @@ test("after a deletion no table holds the person's name or handle, and others' b
     ['Elif', units(-10)],
   ]);
   expect((await asha.home()).debts).toMatchObject([{ person: { name: 'Former player' } }]);
-  for (const { id } of [claimed, standIn])
+  for (const { id } of [claimed, unclaimed, standIn])
     expect((await ben.game(id)).seats[1].name).toBe('Former player');
 
   const again = await server.signIn(NAME);

@@ -41,7 +41,7 @@ async function archive(sql: Sql, game: Game): Promise<Game> {
 
 /** A hosted game passes to the first other player with an account. Unplayed seats go. */
 export async function leaveGame(sql: Sql, game: Game, userId: string): Promise<Game> {
-  const living = await readSeatedAccounts(sql, game);
+  const living = game.hostId === userId ? await readSeatedAccounts(sql, game) : [];
   const heir = game.seats.find((seat) => living.some(({ id }) => id === seat.userId));
   if (game.hostId === userId && !heir?.userId) return archive(sql, game);
   return withoutMember(game, userId, { id: heir?.userId ?? game.hostId, kind: 'member', name: '' });

@@ -1,11 +1,11 @@
 import { isDeepStrictEqual } from 'node:util';
 import type { Game } from '@homepoker/core';
 import { resultsOf } from '@homepoker/core/stats';
-import type { Sql } from '../db/database.ts';
+import { prepared } from '../db/prepared.ts';
 import type { Schema } from '../db/schema.ts';
 import type { GameFollower } from '../games/store.ts';
 import { NO_TABLE } from './schema.ts';
-import { tally } from './tally.ts';
+import { addToTotals, takeFromTotals } from './tally.ts';
 
 type Row = Schema['results'];
 
@@ -18,29 +18,28 @@ function rowsOf(game: Game): Row[] {
   }));
 }
 
-function byPerson(rows: readonly Row[]): Map<string, Row> {
-  return new Map(rows.map((row) => [row.personId, { ...row }]));
-}
+const readResults = prepared((sql, { gameId }: { gameId: string }) =>
+  sql.selectFrom('results').selectAll().where('gameId', '=', gameId),
+);
+const insertResults = prepared((sql, ...rows: Row[]) => sql.insertInto('results').values(rows));
+const deleteResult = prepared((sql, { gameId, personId }: Row) =>
+  sql.deleteFrom('results').where('gameId', '=', gameId).where('personId', '=', personId),
+);
 
-/** Takes a game out of every statistic. */
-async function forgetResults(sql: Sql, gameId: string): Promise<void> {
-  await tally(sql, gameId, -1);
-  await sql.deleteFrom('results').where('gameId', '=', gameId).execute();
+function missingFrom(others: readonly Row[], rows: readonly Row[]): Row[] {
+  const byPerson = new Map(others.map((row) => [row.personId, { ...row }]));
+  return rows.filter((row) => !isDeepStrictEqual(byPerson.get(row.personId), { ...row }));
 }
 
 /** Keeps the results of closed games, and their totals, through closing, Reopen, claims and merges. */
 export const followResults: GameFollower = async ({ sql }, before, after) => {
+  const game = { gameId: after.id };
+  const kept = before?.status === 'closed' ? await readResults(sql, game) : [];
   const rows = rowsOf(after);
-  if (before?.status === 'closed') {
-    const kept = await sql
-      .selectFrom('results')
-      .selectAll()
-      .where('gameId', '=', after.id)
-      .execute();
-    if (isDeepStrictEqual(byPerson(kept), byPerson(rows))) return;
-    await forgetResults(sql, after.id);
-  }
-  if (rows.length === 0) return;
-  await sql.insertInto('results').values(rows).execute();
-  await tally(sql, after.id, 1);
+  const [stale, fresh] = [missingFrom(rows, kept), missingFrom(kept, rows)];
+  if (stale.length + fresh.length === 0) return;
+  if (kept.length > 0) await takeFromTotals(sql, game);
+  for (const row of stale) await deleteResult(sql, row);
+  await insertResults(sql, ...fresh);
+  if (rows.length > 0) await addToTotals(sql, game);
 };

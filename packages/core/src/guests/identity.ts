@@ -28,16 +28,29 @@ export function renameGuest(game: Game, guestId: string, name: string): Game {
   return changeGuest(game, guestId, { name });
 }
 
-export function claimGuest(game: Game, guestId: string, userId: string): Game | Refusal {
-  return seatOfUser(game, userId)
-    ? refuse('seatInUse', `You already have a seat in ${nameAndDate(game)}, and cannot hold two.`)
-    : changeGuest(game, guestId, { userId, guestId: null });
-}
-
-/** Once a game is over, a name that was entered twice but played once is no second seat. */
+/** Once a game is over, a name that was entered but never played is no seat. */
 function withoutIdleSeat(game: Game, seats: readonly Seat[]): Game | undefined {
   if (UNFINISHED.includes(game.status)) return undefined;
   return seats.map(({ id }) => removeSeat(game, id)).find((left): left is Game => !isRefusal(left));
+}
+
+export function removeGuest(game: Game, guestId: string): Game | Refusal {
+  const seat = seatOfGuest(game, guestId);
+  if (!seat) return game;
+  return (
+    withoutIdleSeat(game, [seat]) ??
+    refuse('seatInUse', `They have a seat in ${nameAndDate(game)}, so they stay on the roster.`)
+  );
+}
+
+/** A night that the guest missed is not theirs to claim, nor in the way of those they played. */
+export function claimGuest(game: Game, guestId: string, userId: string): Game | Refusal {
+  const seat = seatOfGuest(game, guestId);
+  const missed = seat ? withoutIdleSeat(game, [seat]) : game;
+  if (missed) return missed;
+  return seatOfUser(game, userId)
+    ? refuse('seatInUse', `You already have a seat in ${nameAndDate(game)}, and cannot hold two.`)
+    : changeGuest(game, guestId, { userId, guestId: null });
 }
 
 export function mergeGuest(game: Game, guestId: string, intoId: string): Game | Refusal {

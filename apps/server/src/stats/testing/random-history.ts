@@ -225,10 +225,11 @@ export class RandomHistory {
   }
 
   async claim() {
-    const isGuest = ({ userId }) => userId === null;
-    const { game, host } = await this.#anyGame('closed', ({ seats }) => seats.some(isGuest));
+    const guestsOf = (played) =>
+      booksOf(played).players.flatMap(({ seat }) => (seat.guestId ? seat : []));
+    const { game, host } = await this.#anyGame('closed', (each) => guestsOf(each).length > 0);
     if (!game) return false;
-    const seat = this.dice.pick(game.seats.filter(isGuest));
+    const seat = this.dice.pick(guestsOf(game));
     const { code } = await host.ok(`POST /api/games/${game.id}/seats/${seat.id}/code`, {
       allNights: game.tableId !== null && this.dice.chance(0.5),
     });

@@ -53,7 +53,9 @@ export const accounts = `
     id text not null primary key,
     "tableId" text references tables (id),
     name text not null,
+    "accountId" text references users (id),
     "createdAt" bigint not null
   );
   create index "guestsByTable" on guests ("tableId");
+  create index "guestsByAccount" on guests ("accountId") where "accountId" is not null;
 `;
