@@ -69,6 +69,7 @@ export async function buildServer(
     logError,
     linkOrigin: options.linkOrigin ?? (() => settings.publicOrigin),
   };
+  database.announcements.on('gap', () => services.games.forgetAll());
   const hub = new Hub(services, logError);
   await grantFreshTurns(services);
   const deadlines = new DeadlineSweeper(services, deadlineHandlers(services), logError);

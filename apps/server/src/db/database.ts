@@ -16,12 +16,14 @@ export type Sql = Transaction<Schema>;
 export interface Topic {
   readonly kind: 'game' | 'dealer' | 'home' | 'sessions' | 'deadline' | 'push';
   readonly id: string;
+  /** Of a game that was saved. A process that holds this version need not ask the database. */
+  readonly version?: number;
 }
 
 export interface Writer {
   readonly sql: Sql;
   /** Tells every server process, once the change is on disk. */
-  announce(kind: Topic['kind'], ids: Iterable<string>): void;
+  announce(kind: Topic['kind'], ids: Iterable<string>, version?: number): void;
   afterCommit(effect: () => void): void;
 }
 
@@ -51,7 +53,7 @@ export class Database {
     const announcements: Announcements = new EventEmitter();
     const engine = await (databaseUrl
       ? openPostgres(databaseUrl, {
-          message: (text) => announcements.emit('topic', JSON.parse(text) as Topic),
+          message: (topic) => announcements.emit('topic', topic as Topic),
           gap: () => announcements.emit('gap'),
           error: onIdleError,
         })
@@ -81,7 +83,7 @@ export class Database {
 
   /**
    * Every write passes through here. It resolves once the transaction is on disk. `work` is run
-   * again if its transaction is lost through no fault of its own, so anything else that it does
+   * again if its transaction is lost, as to a deadlock or a failing neighbour, so anything else that it does
    * belongs in `afterCommit`.
    */
   async write<Result>(work: (writer: Writer) => Promise<Result>): Promise<Result> {
@@ -91,11 +93,11 @@ export class Database {
       const result = await work({
         sql,
         afterCommit: (effect) => effects.push(effect),
-        announce(kind, ids) {
-          for (const id of ids) topics.set(JSON.stringify({ kind, id }), { kind, id });
+        announce(kind, ids, version) {
+          for (const id of ids) topics.set(`${kind} ${id}`, { kind, id, version });
         },
       });
-      if (topics.size > 0) await this.#engine.tellOthers(sql, [...topics.keys()]);
+      if (topics.size > 0) await this.#engine.tellOthers(sql, [...topics.values()]);
       return { result, effects, topics };
     });
     for (const effect of committed.effects) effect();

@@ -28,7 +28,7 @@ export class Listener {
       query_timeout: PROBE_MS,
     });
     this.#client = client;
-    client.on('notification', ({ payload }) => this.#events.message(payload ?? ''));
+    client.on('notification', ({ payload }) => this.#events.message(JSON.parse(payload ?? '{}')));
     client.on('error', (error) => this.#replace(client, error));
     await client.connect();
     await client.query(`select pg_advisory_lock_shared(${SERVERS_LOCK}); listen ${CHANNEL}`);

@@ -25,8 +25,9 @@ export async function openPostgres(
   const self = newId();
   const listener = new Listener(connectionString, {
     ...events,
-    message(text) {
-      if (!text.startsWith(self)) events.message(text.slice(self.length));
+    message(sent) {
+      const { from, message } = sent as { from: string; message: unknown };
+      if (from !== self) events.message(message);
     },
   });
   await listener.connect().catch(async (error: unknown) => {
@@ -50,7 +51,7 @@ export async function openPostgres(
     kysely,
     commit,
     async tellOthers(sql, messages) {
-      const payloads = messages.map((text) => self + text);
+      const payloads = messages.map((message) => JSON.stringify({ from: self, message }));
       await raw`select pg_notify(${CHANNEL}, payload) from unnest(${payloads}::text[]) as payload`.execute(
         sql,
       );

@@ -1,33 +1,15 @@
 import { setImmediate } from 'node:timers/promises';
-import { CompiledQuery, type Kysely, type Transaction } from 'kysely';
+import type { Kysely } from 'kysely';
 import type { Work } from './engine.ts';
 import type { Schema } from './schema.ts';
 
 // Bounds how long the first of a crowd waits, and how long reads are kept out.
 const MOST_WRITES_PER_COMMIT = 128;
 
-const SAVEPOINT = CompiledQuery.raw('savepoint write');
-const UNDO = CompiledQuery.raw('rollback to write');
-const RELEASE = CompiledQuery.raw('release write');
-
 interface Waiting {
-  readonly work: Work<never>;
-  readonly resolve: (result: never) => void;
+  readonly work: Work<unknown>;
+  readonly resolve: (result: unknown) => void;
   readonly reject: (error: unknown) => void;
-}
-
-/** Returns what to tell the writer once the transaction has committed. */
-async function inSavepoint(sql: Transaction<Schema>, write: Waiting): Promise<() => void> {
-  await sql.executeQuery(SAVEPOINT);
-  const answer = await write.work(sql).then(
-    (result) => () => write.resolve(result),
-    async (error: unknown) => {
-      await sql.executeQuery(UNDO);
-      return () => write.reject(error);
-    },
-  );
-  await sql.executeQuery(RELEASE);
-  return answer;
 }
 
 /** Writes that arrive together share one transaction, and so one wait for the disk. */
@@ -44,7 +26,7 @@ export class SharedCommits {
 
   add<Result>(work: Work<Result>): Promise<Result> {
     return new Promise((resolve, reject) => {
-      this.#waiting.push({ work: work as Work<never>, resolve, reject });
+      this.#waiting.push({ work, resolve: resolve as Waiting['resolve'], reject });
       this.#draining ??= this.#drain();
     });
   }
@@ -57,32 +39,25 @@ export class SharedCommits {
     while (this.#waiting.length > 0) {
       // Lets every request that has already arrived join in.
       await setImmediate();
-      const writes = this.#waiting.splice(0, MOST_WRITES_PER_COMMIT);
-      if (writes.length > 1 && (await this.#commitTogether(writes))) continue;
-      for (const write of writes) await this.#commit(write.work).then(write.resolve, write.reject);
+      await this.#commit(this.#waiting.splice(0, MOST_WRITES_PER_COMMIT));
     }
     this.#draining = null;
   }
 
-  /** False if the whole transaction was lost, as when one write fills the disk. */
-  async #commitTogether(writes: readonly Waiting[]): Promise<boolean> {
-    const answers: (() => void)[] = [];
+  /** After a failure each half is tried by itself, so a write only ever fails alone. */
+  async #commit(writes: readonly Waiting[]): Promise<void> {
+    const results: unknown[] = [];
     try {
-      await this.#commit(async (sql) => {
-        for (const write of writes) answers.push(await inSavepoint(sql, write));
+      await this.#kysely.transaction().execute(async (sql) => {
+        for (const { work } of writes) results.push(await work(sql));
+        this.#beforeCommit();
       });
-    } catch {
-      return false;
+    } catch (error) {
+      if (writes.length === 1) return writes[0]?.reject(error);
+      const half = Math.ceil(writes.length / 2);
+      await this.#commit(writes.slice(0, half));
+      return this.#commit(writes.slice(half));
     }
-    for (const answer of answers) answer();
-    return true;
-  }
-
-  #commit<Result>(work: Work<Result>): Promise<Result> {
-    return this.#kysely.transaction().execute(async (sql) => {
-      const result = await work(sql);
-      this.#beforeCommit();
-      return result;
-    });
+    for (const [index, { resolve }] of writes.entries()) resolve(results[index]);
   }
 }

@@ -1,4 +1,4 @@
-import { mkdirSync, statSync } from 'node:fs';
+import { mkdirSync, statSync, writeFileSync } from 'node:fs';
 import Sqlite from 'better-sqlite3';
 import { keepBackup } from '../backup/rotation.ts';
 import { copySqlite } from '../backup/files.ts';
@@ -11,6 +11,8 @@ import { databasePath, kyselyOnFile } from './sqlite-file.ts';
 export async function openSqlite(dataDir: string): Promise<Engine> {
   mkdirSync(dataDir, { recursive: true, mode: 0o700 });
   const path = databasePath(dataDir);
+  // SQLite would make it readable by every user of the computer. Its other files follow this one.
+  writeFileSync(path, '', { flag: 'a', mode: 0o600 });
   const file = new Sqlite(path);
   const kysely = kyselyOnFile(file);
   try {
@@ -20,7 +22,7 @@ export async function openSqlite(dataDir: string): Promise<Engine> {
     // The default in WAL mode acknowledges commits that a power cut would lose.
     file.pragma('synchronous = FULL');
     file.pragma('foreign_keys = ON');
-    // Savepoints would otherwise keep their undo log in a temporary file.
+    // A statement would otherwise keep its undo log in a temporary file.
     file.pragma('temp_store = MEMORY');
     await migrate(kysely);
   } catch (error) {

@@ -61,6 +61,11 @@ export class GameStore {
     return cached?.version === version ? cached : null;
   }
 
+  /** For when the database may have gone back in time, as in a failover, and may reuse versions. */
+  forgetAll(): void {
+    this.#cache.clear();
+  }
+
   /** The rest of a game whose own row is at hand. */
   async complete(sql: Sql, row: Schema['games']): Promise<StoredGame> {
     const cached = this.cached(row.id, row.version);
@@ -123,7 +128,7 @@ export class GameStore {
     };
     for (const follow of this.#followers) await follow(writer, before?.game ?? null, stored.game);
     writer.afterCommit(() => this.#remember(stored));
-    writer.announce('game', [after.id]);
+    writer.announce('game', [after.id], version);
     if (changesHome(before?.game, after)) {
       const memberIds = await readMemberIds(sql, after.tableId);
       writer.announce('home', [

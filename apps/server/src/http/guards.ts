@@ -1,13 +1,14 @@
-import helmet from '@fastify/helmet';
 import rateLimit from '@fastify/rate-limit';
 import type { FastifyInstance } from 'fastify';
+import helmet from 'helmet';
 import type { Settings } from '../settings.ts';
 
 export async function addGuards(app: FastifyInstance, settings: Settings): Promise<void> {
   const isHttps = settings.publicOrigin?.startsWith('https:') ?? false;
   const { google, endpoints } = settings.phoneApps;
   const { googleWeb } = endpoints;
-  await app.register(helmet, {
+  // Fastify's plugin for Helmet would read these options afresh for every request.
+  const setHeaders = helmet({
     contentSecurityPolicy: {
       directives: {
         // Providers host the profile pictures.
@@ -31,5 +32,8 @@ export async function addGuards(app: FastifyInstance, settings: Settings): Promi
     },
     originAgentCluster: false,
   });
+  app.addHook('onRequest', (request, reply, done) =>
+    setHeaders(request.raw, reply.raw, () => done()),
+  );
   await app.register(rateLimit, { global: false });
 }

@@ -16,9 +16,9 @@ export class Backlog {
     this.#limits = limits;
   }
 
-  send(socket: WebSocket, text: string): void {
+  send(socket: WebSocket, text: string | Buffer): void {
     if (socket.readyState !== socket.OPEN) return;
-    socket.send(text);
+    socket.send(text, { binary: false });
     this.check(socket);
   }
 

@@ -1,7 +1,8 @@
 import type { ServerMessage } from '@homepoker/protocol';
 
 export interface Socket {
-  send(text: string): void;
+  /** Text that goes to many is cheaper to encode once. */
+  send(text: string | Buffer): void;
   close(): void;
 }
 

@@ -162,11 +162,11 @@ export class Hub {
     });
   }
 
-  async #announce({ kind, id }: Topic): Promise<void> {
+  async #announce({ kind, id, version }: Topic): Promise<void> {
     if (kind === 'dealer') return this.#rail.push(id);
     if (kind === 'game') {
       const watchers = this.#byGame.of(id);
-      if (watchers.length > 0) await pushGame(this.#services, id, watchers);
+      if (watchers.length > 0) await pushGame(this.#services, id, watchers, version);
       return this.#audience.push(id);
     }
     for (const connection of this.#byUser.of(id)) {

@@ -8,14 +8,20 @@ import { type Connection, send } from './connection.ts';
 
 const allowedUpdate = z.compile(gameUpdate);
 
+function encodeUpdate(stored: StoredGame, since: number): Buffer {
+  const update = allowedUpdate.parse(updateSince(stored, since));
+  return Buffer.from(JSON.stringify({ type: 'game', update }));
+}
+
 async function readWithViewers(
   { database, games }: Services,
   gameId: string,
   userIds: readonly string[],
+  announcedVersion: number | undefined,
 ): Promise<{ stored: StoredGame | null; allowed: ReadonlySet<string> | null }> {
   // Mostly the game is cached and its watchers are its players, so its version settles both.
-  const [current] = await database.lookUp(readVersion, { gameId });
-  const cached = current && games.cached(gameId, current.version);
+  const version = announcedVersion ?? (await database.lookUp(readVersion, { gameId }))[0]?.version;
+  const cached = version !== undefined && games.cached(gameId, version);
   if (cached && userIds.every((userId) => isInGame(cached.game, userId)))
     return { stored: cached, allowed: new Set(userIds) };
   return database.read(async (sql) => {
@@ -32,11 +38,12 @@ export async function pushGame(
   services: Services,
   gameId: string,
   watchers: readonly Connection[],
+  announcedVersion?: number,
 ): Promise<number | null> {
   const userIds = watchers.map(({ userId }) => userId);
-  const { stored, allowed } = await readWithViewers(services, gameId, userIds);
+  const { stored, allowed } = await readWithViewers(services, gameId, userIds, announcedVersion);
 
-  const textSince = new Map<number, string>();
+  const messageSince = new Map<number, Buffer>();
   let seenVersion = null;
   for (const { socket, userId, watching } of watchers) {
     const since = watching.get(gameId);
@@ -48,12 +55,10 @@ export async function pushGame(
     }
     seenVersion = stored.version;
     if (since >= stored.version) continue;
-    const text =
-      textSince.get(since) ??
-      JSON.stringify({ type: 'game', update: allowedUpdate.parse(updateSince(stored, since)) });
-    textSince.set(since, text);
+    const message = messageSince.get(since) ?? encodeUpdate(stored, since);
+    messageSince.set(since, message);
     watching.set(gameId, stored.version);
-    socket.send(text);
+    socket.send(message);
   }
   return seenVersion;
 }
