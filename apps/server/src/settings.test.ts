@@ -2,7 +2,7 @@ import { expect, test } from 'vitest';
 import { readSettings } from './settings.ts';
 
 test('the defaults serve this computer only, with no test sign-in', () => {
-  expect(readSettings({ PORT: '' })).toMatchObject({
+  expect(readSettings({ PORT: ' ', HOST: '' })).toMatchObject({
     port: 8080,
     host: '127.0.0.1',
     authTest: false,
@@ -15,6 +15,8 @@ test.each([
   [{ PORT: 'eighty' }, /PORT/],
   [{ PORT: '70000' }, /PORT/],
   [{ DATABASE_URL: 'mysql://db' }, /DATABASE_URL: Expected a postgres/],
+  [{ DATABASE_URL: 'postgres://poker:a#b@db/poker' }, /password percent-encoded/],
+  [{ DATA_DIR: process.execPath }, /DATA_DIR: Expected a folder/],
   [{ PUBLIC_URL: 'poker.example.com' }, /PUBLIC_URL/],
   [{ PUBLIC_URL: 'https://example.com/poker' }, /PUBLIC_URL/],
   [{ TRUST_PROXY: 'true' }, /TRUST_PROXY: Expected your proxies/],

@@ -1,3 +1,4 @@
+import { existsSync, statSync } from 'node:fs';
 import { describeIssues } from '@homepoker/protocol';
 import envPaths from 'env-paths';
 import { z } from 'zod';
@@ -9,15 +10,25 @@ const proxy = z
   .union([z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6()])
   .refine((range) => !range.endsWith('/0'));
 
+function isFolderOrMissing(path: string): boolean {
+  return !existsSync(path) || statSync(path).isDirectory();
+}
+
 const environment = z
   .object({
     PORT: z.coerce.number('Expected a port number').int().min(0).max(65_535).default(8080),
     HOST: z
       .union([z.hostname(), z.ipv6()], 'Expected an address or a host name')
       .default('127.0.0.1'),
-    DATA_DIR: z.string().default(envPaths('homepoker', { suffix: '' }).data),
+    DATA_DIR: z
+      .string()
+      .refine(isFolderOrMissing, 'Expected a folder, and this is a file')
+      .default(envPaths('homepoker', { suffix: '' }).data),
     DATABASE_URL: z
-      .url({ protocol: /^postgres(ql)?$/, error: 'Expected a postgres:// URL' })
+      .url({
+        protocol: /^postgres(ql)?$/,
+        error: 'Expected a postgres:// URL, with any / ? or # in its password percent-encoded',
+      })
       .optional(),
     PUBLIC_URL: z
       .string()
@@ -58,7 +69,7 @@ export class StartupError extends Error {}
 
 function read<Value>(schema: z.ZodType<Value>, env: NodeJS.ProcessEnv): Value {
   const parsed = schema.safeParse(
-    Object.fromEntries(Object.entries(env).filter(([, value]) => value !== '')),
+    Object.fromEntries(Object.entries(env).filter(([, value]) => value?.trim())),
   );
   if (!parsed.success) throw new StartupError(`Bad setting. ${describeIssues(parsed.error)}.`);
   return parsed.data;

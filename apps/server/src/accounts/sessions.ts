@@ -33,7 +33,7 @@ const findSession = prepared((sql, { tokenHash, now }: { tokenHash: string; now:
 );
 
 export async function authenticate(
-  { database, now }: Services,
+  { database, now, logError }: Services,
   token: string,
 ): Promise<Caller | null> {
   const tokenHash = digest(token);
@@ -41,9 +41,12 @@ export async function authenticate(
   if (!session) return null;
   const expiresAt = now() + SESSION_MS;
   if (expiresAt - session.expiresAt > DAY_MS) {
-    await database.write(({ sql }) =>
-      sql.updateTable('sessions').set({ expiresAt }).where('tokenHash', '=', tokenHash).execute(),
-    );
+    // On a full disk this fails, and people must still be able to read their games.
+    await database
+      .write(({ sql }) =>
+        sql.updateTable('sessions').set({ expiresAt }).where('tokenHash', '=', tokenHash).execute(),
+      )
+      .catch(logError);
   }
   return { userId: session.userId, tokenHash };
 }

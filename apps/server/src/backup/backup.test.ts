@@ -119,7 +119,7 @@ test('restore replaces data only when asked, with no server on it, and keeps a c
 
   const kept = await restoreInto(settings, file, true);
   expect((await contentsAt(settings)).entries).toHaveLength(later.entries.length - 1);
-  await restoreInto(settings, settings.databaseUrl ? kept : databasePath(kept), true);
+  await restoreInto(settings, kept, true);
   expect(await contentsAt(settings)).toEqual(later);
 });
 
@@ -129,6 +129,7 @@ test('a file that is no sound backup is refused, and changes nothing', async () 
   await expect(backUp(settings, file)).rejects.toThrow(/already exists/);
   await server.app.close();
   const before = await contentsAt(settings, []);
+  await expect(restoreInto(settings, settings.dataDir, true)).rejects.toThrow(/no file at/);
   const bytes = readFileSync(file);
   const refusalOf = async (content, change = '') => {
     writeFileSync(file, content);
@@ -256,7 +257,7 @@ describe.skipIf(inject('postgresUrl'))('SQLite', () => {
     await server.app.close();
     writeFileSync(databasePath(settings.dataDir), 'damaged '.repeat(1_000));
     await expect(restoreInto(settings, file)).rejects.toThrow(/--replace/);
-    expect(existsSync(databasePath(await restoreInto(settings, file, true)))).toBe(true);
+    expect(existsSync(await restoreInto(settings, file, true))).toBe(true);
     expect(await contentsAt(settings)).toEqual(original);
   });
 });

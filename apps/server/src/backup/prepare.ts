@@ -1,4 +1,4 @@
-import { existsSync } from 'node:fs';
+import { statSync } from 'node:fs';
 import { startOfNewEra } from '../db/eras.ts';
 import { migrate, schemaState } from '../db/migrate.ts';
 import { kyselyOnFile, type SqliteFile, withSqliteFile } from '../db/sqlite-file.ts';
@@ -29,7 +29,8 @@ async function raiseVersions(file: SqliteFile, now: number): Promise<void> {
 
 /** Checks a backup and makes `draft` a copy of it that this release can serve. */
 export async function prepareBackup(path: string, draft: string, now: number): Promise<void> {
-  if (!existsSync(path)) throw new StartupError(`There is no file at ${path}`);
+  if (!statSync(path, { throwIfNoEntry: false })?.isFile())
+    throw new StartupError(`There is no file at ${path}`);
   const unusable = new StartupError(`${path} is not a Home Poker backup, or is damaged.`);
   try {
     await copySqlite(path, draft);

@@ -37,7 +37,7 @@ async function setAside(dataDir: string, now: number): Promise<string> {
   await mkdir(backupFolder(dataDir), { recursive: true, mode: 0o700 });
   const folder = await mkdtemp(join(backupFolder(dataDir), `replaced-${timeInName(now)}-`));
   for (const path of sqliteFiles(dataDir)) await rename(path, join(folder, basename(path)));
-  return folder;
+  return databasePath(folder);
 }
 
 function sqliteFiles(dataDir: string): string[] {
@@ -96,7 +96,7 @@ function intoPostgres(
   });
 }
 
-/** All or nothing. Resolves to where the replaced data was kept, if there was any. */
+/** All or nothing. Resolves to a file that restores the replaced data, if there was any. */
 export async function restore(
   { databaseUrl, dataDir }: Installation,
   path: string,

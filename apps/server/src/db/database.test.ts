@@ -1,4 +1,5 @@
-import { readdirSync, readFileSync, renameSync } from 'node:fs';
+import { once } from 'node:events';
+import { readdirSync, readFileSync, renameSync, statSync } from 'node:fs';
 import { join } from 'node:path';
 import { sql } from 'kysely';
 import { describe, expect, inject, onTestFinished, test } from 'vitest';
@@ -10,6 +11,7 @@ import { lockDataFolder } from './folder-lock.ts';
 import { migrate, schemaState } from './migrate.ts';
 import { MIGRATIONS } from './migrations/index.ts';
 import { statements } from './migrations/statements.ts';
+import { SERVERS_LOCK } from './postgres-listener.ts';
 import { databasePath, kyselyOnFile, withSqliteFile } from './sqlite-file.ts';
 
 async function open(settings) {
@@ -130,6 +132,17 @@ describe.skipIf(inject('postgresUrl'))('SQLite', () => {
     expect(await guestIds(database)).toEqual(['a', 'c']);
   });
 
+  test('while nothing can be saved, people still read their games', async () => {
+    const server = await startServer({}, { logStream: { write() {} } });
+    const asha = await server.signIn('Asha');
+    const game = await asha.startGame([asha.player]);
+    await server.services.database.read((handle) => sql`pragma query_only = on`.execute(handle));
+    // A week on, the sign-in is due to be extended.
+    server.skewMs += 7 * 86_400_000;
+    expect(await asha.game(game.id)).toEqual(game);
+    expect((await asha.request('POST /api/tables', { name: 'Thursday' })).status).toBe(503);
+  });
+
   test('nothing is acknowledged into a file that has gone', async () => {
     const settings = await emptySettings();
     const database = await open(settings);
@@ -163,6 +176,13 @@ describe.skipIf(inject('postgresUrl'))('SQLite', () => {
     });
   });
 
+  test.skipIf(process.platform === 'win32')('only their owner can read its files', async () => {
+    const settings = await emptySettings();
+    await open(settings);
+    const path = databasePath(settings.dataDir);
+    for (const file of [path, `${path}-wal`]) expect(statSync(file).mode & 0o077).toBe(0);
+  });
+
   test('a folder has one holder at a time', async () => {
     const { dataDir } = await emptySettings();
     const unlock = lockDataFolder(dataDir);
@@ -173,6 +193,15 @@ describe.skipIf(inject('postgresUrl'))('SQLite', () => {
 });
 
 describe.runIf(inject('postgresUrl'))('PostgreSQL', () => {
+  const dropListeners = (database) =>
+    database.read((handle) =>
+      sql`select pg_terminate_backend(pid) from pg_locks
+        where locktype = 'advisory' and objid = ${SERVERS_LOCK}
+        and database = (select oid from pg_database where datname = current_database())`.execute(
+        handle,
+      ),
+    );
+
   test('each process hears a commit once, and hears of a gap after reconnecting', async () => {
     const settings = await emptySettings();
     const [one, other] = await Promise.all([open(settings), open(settings)]);
@@ -182,10 +211,7 @@ describe.runIf(inject('postgresUrl'))('PostgreSQL', () => {
     await announce(one, 'a');
     await expect.poll(() => heard).toEqual([['a'], ['a']]);
 
-    await one.read((handle) =>
-      sql`select pg_terminate_backend(pid) from pg_stat_activity
-        where datname = current_database() and query like '%listen homepoker'`.execute(handle),
-    );
+    await dropListeners(one);
     await expect
       .poll(() => heard, { timeout: 20_000 })
       .toEqual([
@@ -199,6 +225,21 @@ describe.runIf(inject('postgresUrl'))('PostgreSQL', () => {
         ['a', 'gap', 'b'],
         ['a', 'gap', 'b'],
       ]);
+  });
+
+  test('after a failover to a standby that was behind, no game comes from memory', async () => {
+    const server = await startServer({}, { logStream: { write() {} } });
+    const { database } = server.services;
+    const asha = await server.signIn('Asha');
+    const { id } = await asha.startGame([asha.player]);
+    const reconnected = once(database.announcements, 'gap');
+    // The same version now stands for another game.
+    await database.write((writer) =>
+      writer.sql.updateTable('games').set({ name: 'On the standby' }).execute(),
+    );
+    await dropListeners(database);
+    await reconnected;
+    expect((await asha.game(id)).name).toBe('On the standby');
   });
 
   test('both sides of a deadlock go through', async () => {

@@ -6,8 +6,8 @@ import type { Settings } from '../settings.ts';
 import { handleError } from './errors.ts';
 import { logOptions, logRequests, type LogStream } from './logs.ts';
 
-// A request that trickles in would otherwise hold its connection for ever.
-const REQUEST_WITHIN_MS = 120_000;
+// A request that trickles in, or a reply that is not read, would otherwise be held for ever.
+const PATIENCE_MS = 120_000;
 
 /** The schema is the reply's allow-list. It is compiled when first used, to keep the start quick. */
 function serialiserFor({ schema }: { schema: z.ZodType }): (reply: unknown) => string {
@@ -21,7 +21,8 @@ export function createApp(
 ): FastifyInstance {
   const app = Fastify({
     bodyLimit: LIMITS.requestBytes,
-    requestTimeout: REQUEST_WITHIN_MS,
+    requestTimeout: PATIENCE_MS,
+    connectionTimeout: PATIENCE_MS,
     // While it drains, a request on an open connection is still answered.
     return503OnClosing: false,
     trustProxy: settings.trustedProxies ?? false,

@@ -118,6 +118,15 @@ export class Hub {
     return userId !== null;
   }
 
+  /** If the check itself fails, the sign-in may have ended, so the device must greet us afresh. */
+  async #checkAgain(connection: Connection): Promise<void> {
+    await this.#stillSignedIn(connection).catch((error: unknown) => {
+      this.#onError(error);
+      this.#forget(connection);
+      connection.socket.close();
+    });
+  }
+
   async #handle(connection: Connection, message: ClientMessage): Promise<void> {
     const { socket, watching } = connection;
     switch (message.type) {
@@ -171,7 +180,7 @@ export class Hub {
     }
     for (const connection of this.#byUser.of(id)) {
       if (kind === 'home') send(connection.socket, { type: 'homeChanged' });
-      else await this.#stillSignedIn(connection);
+      if (kind === 'sessions') await this.#checkAgain(connection);
     }
   }
 

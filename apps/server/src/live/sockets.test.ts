@@ -50,6 +50,18 @@ test('a socket that never signs in, or falls silent, is dropped', async () => {
   await expect.poll(held).toEqual([]);
 });
 
+test('a socket whose sign-in cannot be checked again is closed', async () => {
+  const server = await startServer({}, { logStream: { write() {} } });
+  const asha = await server.signIn('Asha');
+  const socket = await asha.connect();
+  await socket.take();
+  await server.services.database.write(async (writer) => {
+    await writer.sql.schema.alterTable('sessions').renameTo('unreadable').execute();
+    writer.announce('sessions', [asha.id]);
+  });
+  await expect.poll(socket.isClosed).toBe(true);
+});
+
 test('an oversized message or a flood ends the socket', async () => {
   const { server, greeted } = await listening({ messagesPerWindow: 20, windowMs: 600_000 });
   const asha = await server.signIn('Asha');
