@@ -1,7 +1,9 @@
 import { defineConfig, type TestProjectInlineConfiguration } from 'vitest/config';
 import { findPostgres } from './scripts/programs.ts';
 
-const server = { include: ['apps/server/**/*.test.ts'], testTimeout: 60_000, hookTimeout: 60_000 };
+// Loading the modules afresh for each file would cost more than the tests do.
+const shared = { isolate: false, testTimeout: 60_000, hookTimeout: 60_000 };
+const server = { ...shared, include: ['apps/server/**/*.test.ts'] };
 
 const onPostgres: TestProjectInlineConfiguration = {
   test: { ...server, name: 'postgres', globalSetup: 'apps/server/src/testing/postgres.ts' },
@@ -9,8 +11,9 @@ const onPostgres: TestProjectInlineConfiguration = {
 
 export default defineConfig({
   test: {
+    maxWorkers: '100%',
     projects: [
-      { test: { name: 'packages', include: ['packages/**/*.test.ts'], testTimeout: 60_000 } },
+      { test: { ...shared, name: 'packages', include: ['packages/**/*.test.ts'] } },
       { test: { ...server, name: 'sqlite' } },
       ...(findPostgres() ? [onPostgres] : []),
     ],

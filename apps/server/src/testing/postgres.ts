@@ -2,12 +2,15 @@ import { execFileSync } from 'node:child_process';
 import { chownSync, existsSync, mkdtempSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
+import { sql } from 'kysely';
 import { findPostgres } from '../../../../scripts/programs.ts';
+import { migrate } from '../db/migrate.ts';
+import { withPostgres } from '../db/postgres-pool.ts';
 
 const NOBODY = 65_534;
 
 /** Starts a throw-away PostgreSQL that listens only on a socket in its own folder. */
-export function startPostgres() {
+export function startPostgres(options = '') {
   const folder = mkdtempSync(join(tmpdir(), 'homepoker-pg-'));
   // PostgreSQL refuses to run as root.
   const owner = process.getuid?.() === 0 ? { uid: NOBODY, gid: NOBODY } : {};
@@ -33,7 +36,7 @@ export function startPostgres() {
       '-l',
       'log',
       '-o',
-      `-k ${folder} -c listen_addresses= -c max_connections=300`,
+      `-k ${folder} -c listen_addresses= -c max_connections=300 ${options}`,
       'start',
     );
   const crash = () => run('pg_ctl', '-m', 'immediate', 'stop');
@@ -49,8 +52,11 @@ export function startPostgres() {
   };
 }
 
-export default function setup(project) {
-  const { url, stop } = startPostgres();
+/** For the tests that share one PostgreSQL. Those that crash it start their own, which syncs. */
+export default async function setup(project) {
+  const { url, stop } = startPostgres('-c fsync=off -c full_page_writes=off -c autovacuum=off');
+  await withPostgres(url, (db) => sql`create database migrated`.execute(db));
+  await withPostgres(url.replace('/postgres?', '/migrated?'), migrate);
   project.provide('postgresUrl', url);
   return stop;
 }

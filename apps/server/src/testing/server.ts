@@ -1,30 +1,30 @@
 import { mkdtempSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
-import pg from 'pg';
+import { sql } from 'kysely';
 import { inject, onTestFinished } from 'vitest';
+import { withPostgres } from '../db/postgres-pool.ts';
 import { newCode } from '../secrets.ts';
 import { buildServer } from '../server.ts';
 import { readSettings } from '../settings.ts';
 import { Person } from './person.ts';
 
 /** Settings for an empty database: a folder, and a database of its own when the run is on PostgreSQL. */
-export async function emptyDatabase() {
+export async function emptyDatabase(template = 'template1') {
   const DATA_DIR = mkdtempSync(join(tmpdir(), 'homepoker-test-'));
   onTestFinished(() => rmSync(DATA_DIR, { recursive: true }));
   const url = inject('postgresUrl');
   if (!url) return { DATA_DIR };
   const name = `test_${newCode(12).toLowerCase()}`;
-  const admin = new pg.Client(url);
-  await admin.connect();
-  await admin.query(`create database ${name}`);
-  await admin.end();
+  const run = (statement) => withPostgres(url, (db) => sql.raw(statement).execute(db));
+  await run(`create database ${name} template ${template}`);
+  onTestFinished(() => run(`drop database ${name}`));
   return { DATA_DIR, DATABASE_URL: url.replace('/postgres?', `/${name}?`) };
 }
 
 /** The real server on a real database, closed when the test ends. `skewMs` moves its clock. */
 export async function startServer(env = {}, options = {}) {
-  const settings = readSettings({ AUTH_TEST: '1', ...(await emptyDatabase()), ...env });
+  const settings = readSettings({ AUTH_TEST: '1', ...(await emptyDatabase('migrated')), ...env });
   const sent = [];
   const pushSender = { send: async (push) => (sent.push(push), 'sent') };
   const now = () => Date.now() + server.skewMs;
