@@ -1,5 +1,5 @@
 import Delete from 'lucide-react-native/icons/delete';
-import type { ReactElement } from 'react';
+import { type ComponentRef, type ReactElement, useRef } from 'react';
 import { TextInput, useWindowDimensions } from 'react-native';
 import { ErrorText } from './field';
 import { Icon } from './icon';
@@ -31,7 +31,10 @@ export function NumberPad(props: NumberPadProps): ReactElement {
   const styles = useStyles();
   const theme = useTheme();
   const isShort = useWindowDimensions().height < 700;
+  const input = useRef<ComponentRef<typeof TextInput>>(null);
   const press = (key: string): void => {
+    // Or Enter would press this key again.
+    input.current?.focus();
     if (key === ERASE) onChange(text.slice(0, -1));
     else onChange(text === '' && /\D/.test(key) ? `0${key}` : text + key);
   };
@@ -39,6 +42,7 @@ export function NumberPad(props: NumberPadProps): ReactElement {
     <Column gap="s">
       <Row spread style={styles.readout}>
         <TextInput
+          ref={input}
           autoFocus
           aria-label={label}
           inputMode="none"

@@ -17,7 +17,7 @@ import { PaymentSheet } from './payment-sheet';
 import { PlanSheet } from './plan-sheet';
 import { paymentsSaved, useProposals } from './use-proposals';
 
-function whyNone(game: Game): string {
+export function whyNoPayments(game: Game): string {
   if (game.currency === POINTS) return 'This game is for points, so nobody pays.';
   if (booksOf(game).onTable !== 0) return 'Who pays whom appears once the books balance.';
   return game.type === 'diwali' && game.box === 'cash'
@@ -29,7 +29,7 @@ export function NoPayments(): ReactElement {
   return (
     <Section title="Payments">
       <Card>
-        <Text tone="muted">{whyNone(useCurrentGame().game)}</Text>
+        <Text tone="muted">{whyNoPayments(useCurrentGame().game)}</Text>
       </Card>
     </Section>
   );

@@ -12,7 +12,7 @@ import { useCurrentGame } from '@/features/game/current-game';
 import { PlayerSheet } from '@/features/player/player-sheet';
 import { PendingMark } from '@/features/shell/sync-status';
 import { placeName } from '@/features/tournament/place-name';
-import { Card, Column, Section } from '@/ui/layout';
+import { Card, Column, Row, Section } from '@/ui/layout';
 import { Money } from '@/ui/money';
 import { Text } from '@/ui/text';
 import { hasLargeText, radius, size, space, themedStyles } from '@/ui/theme';
@@ -66,11 +66,15 @@ export function Results(): ReactElement {
   const cells = (player: PlayerBooks): ReactElement => (
     <>
       <Column style={styles.who}>
-        <Text numberOfLines={2}>{nameOf(player.seat.id)}</Text>
+        <Row wrap>
+          <Text numberOfLines={2} style={styles.name}>
+            {nameOf(player.seat.id)}
+          </Text>
+          {waiting.seatIds.has(player.seat.id) && <PendingMark />}
+        </Row>
         <Text variant="small" tone="muted">
           {dotted(...detailsOf(player))}
         </Text>
-        {waiting.seatIds.has(player.seat.id) && <PendingMark />}
       </Column>
       {uncounted.has(player) ? (
         <Text variant="label" tone="accent">
@@ -120,6 +124,7 @@ const useStyles = themedStyles((theme) => ({
     borderRadius: space.s,
   },
   who: { flexGrow: 1, flexShrink: 1, flexBasis: hasLargeText() ? '100%' : 0, minWidth: 0 },
+  name: { flexShrink: 1 },
   loneFigure: { marginLeft: 'auto' },
   figure: { minWidth: 80, textAlign: 'right' },
   outcome: { width: '58%', flexDirection: 'row', alignItems: 'center', gap: space.s },

@@ -10,12 +10,16 @@ import { AppScreen } from '@/features/shell/app-screen';
 import { Button } from '@/ui/button';
 import { ConfirmSheet } from '@/ui/confirm-sheet';
 import { Row } from '@/ui/layout';
+import { useIsWide } from '@/ui/theme';
 import { hideToast, showToast } from '@/ui/toast';
 import { count, dotted } from '@/ui/words';
 import { BooksNotice } from './books-notice';
 import { countChipsNext, CountSheet, shouldCountChips } from './count-sheet';
-import { Proposal } from './proposal';
+import { Proposal, whyNoPayments } from './proposal';
 import { Results } from './results';
+
+// More results than this would push the payments far down a phone's screen.
+const MOST_ABOVE_PAYMENTS = 9;
 
 function EndGameSheet({
   shown,
@@ -24,13 +28,13 @@ function EndGameSheet({
   readonly shown: EndGame;
   readonly onClose: () => void;
 }): ReactElement {
-  const { attempt } = useCurrentGame();
+  const { game, attempt } = useCurrentGame();
   const [error, setError] = useState<string>();
   const payments = shown.payments.length;
   return (
     <ConfirmSheet
       title="End the game?"
-      message={`The results become final.${payments > 0 ? ` ${count(payments, 'payment stays', 'payments stay')} open until marked paid.` : ''}`}
+      message={`The results become final. ${payments > 0 ? `${count(payments, 'payment stays', 'payments stay')} open until marked paid.` : whyNoPayments(game)}`}
       confirm={{
         kind: 'gold',
         label: 'End game',
@@ -46,6 +50,8 @@ export function SettleScreen(): ReactElement {
   const { game, isHost, act, check } = useCurrentGame();
   const books = booksOf(game);
   const uncounted = uncountedPlayers(books);
+  const paymentsLead =
+    !useIsWide() && books.onTable === 0 && books.players.length > MOST_ABOVE_PAYMENTS;
   const [isCounting, setIsCounting] = useState(() => shouldCountChips(game.id));
   const [ending, setEnding] = useState<EndGame | null>(null);
   useEffect(() => countChipsNext(null), []);
@@ -69,7 +75,7 @@ export function SettleScreen(): ReactElement {
       actions={<GameMenu />}
       aside={
         <>
-          <Proposal />
+          {!paymentsLead && <Proposal />}
           <OutlayList />
         </>
       }
@@ -96,6 +102,7 @@ export function SettleScreen(): ReactElement {
     >
       <BooksNotice />
       {!isHost && <MyBalance />}
+      {paymentsLead && <Proposal />}
       <Results />
       {isHost && isCounting && (
         <CountSheet uncounted={uncounted} onClose={() => setIsCounting(false)} />
