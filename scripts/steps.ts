@@ -1,5 +1,5 @@
 // These run before anything is installed, so they use only Node itself.
-import { spawnSync } from 'node:child_process';
+import { spawn, type SpawnOptions, spawnSync } from 'node:child_process';
 import { createHash } from 'node:crypto';
 import {
   existsSync,
@@ -20,9 +20,8 @@ export function fail(message: string): never {
   process.exit(1);
 }
 
-/** Runs a program, ours or on PATH, and stops if it fails. */
-export function run(program: string, args: readonly string[], cwd: string = ROOT): void {
-  const { status, error } = spawnSync(program, args, {
+function spawnOptions(cwd: string): SpawnOptions {
+  return {
     cwd,
     stdio: 'inherit',
     shell: process.platform === 'win32',
@@ -32,9 +31,27 @@ export function run(program: string, args: readonly string[], cwd: string = ROOT
       EXPO_OFFLINE: '1',
       EXPO_NO_TELEMETRY: '1',
     },
+  };
+}
+
+function failed(program: string, args: readonly string[], error?: Error): never {
+  return fail(`${program} ${args.join(' ')} failed${error ? `: ${error.message}` : '.'}`);
+}
+
+/** Runs a program, ours or on PATH, and stops if it fails. */
+export function run(program: string, args: readonly string[], cwd: string = ROOT): void {
+  const { status, error } = spawnSync(program, args, spawnOptions(cwd));
+  if (status !== 0) failed(program, args, error);
+}
+
+/** The same, while later steps run too. If one of those fails, it is stopped. */
+export function runAlongside(program: string, args: readonly string[], cwd: string): Promise<void> {
+  const child = spawn(program, args, spawnOptions(cwd));
+  process.on('exit', () => child.kill());
+  return new Promise((resolve) => {
+    child.on('error', (error) => failed(program, args, error));
+    child.on('exit', (status) => (status === 0 ? resolve() : failed(program, args)));
   });
-  if (status !== 0)
-    fail(`${program} ${args.join(' ')} failed${error ? `: ${error.message}` : '.'}`);
 }
 
 function fingerprint(patterns: readonly string[]): string {

@@ -2,7 +2,7 @@
 import { existsSync } from 'node:fs';
 import { join } from 'node:path';
 import { findChromium, findPostgres } from './programs.ts';
-import { APP, fail, ROOT, run, whenChanged } from './steps.ts';
+import { APP, fail, ROOT, run, runAlongside, whenChanged } from './steps.ts';
 
 const WEB_INPUTS = [
   'package-lock.json',
@@ -56,11 +56,13 @@ async function e2e(args: string[]): Promise<void> {
 }
 
 /** With arguments, it runs only the Jest tests that they select. */
-function checkNative(args: string[]): void {
-  run('jest', ['--maxWorkers=100%', ...args], APP);
-  if (args.length > 0) return;
+function checkNative(args: string[]): Promise<void> {
+  // Each further worker would compile every file again, so the other cores make the bundles.
+  const tests = runAlongside('jest', ['--runInBand', ...args], APP);
+  if (args.length > 0) return tests;
   run(process.execPath, ['scripts/check-prebuild.ts']);
   run('expo', ['export', '--platform=ios', '--platform=android', '--output-dir=dist/native'], APP);
+  return tests;
 }
 
 async function launch(command: string, args: string[]): Promise<void> {

@@ -15,10 +15,13 @@ function project(platform) {
     `jest-expo/${platform}/jest-preset`,
   );
   const [babelJest, options] = preset.transform[SOURCE];
-  const babel = [babelJest, { ...options, plugins: ['@babel/plugin-transform-dynamic-import'] }];
+  const plugins = ['@babel/plugin-transform-dynamic-import'];
+  const babel = ['<rootDir>/jest.transform.js', { babelJest, options: { ...options, plugins } }];
   const [libraries, ...ignored] = preset.transformIgnorePatterns;
   return {
     ...preset,
+    // It names the folder of the cache, which the two projects share.
+    id: 'homepoker',
     testMatch: ['<rootDir>/src/**/*.test.ts'],
     transform: { ...preset.transform, [SOURCE]: babel, '\\.mjs$': babel },
     transformIgnorePatterns: [libraries.replace('(?!(', `(?!(${MODULES.join('|')}|`), ...ignored],
