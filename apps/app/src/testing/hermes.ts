@@ -5,4 +5,8 @@ for (const name of Object.getOwnPropertyNames(Intl)) {
   }
 }
 delete Intl.NumberFormat.prototype.formatToParts;
-delete globalThis.crypto;
+delete Array.prototype.toSorted;
+delete Array.fromAsync;
+delete Promise.try;
+delete RegExp.escape;
+for (const name of ['crypto', 'WebAssembly']) delete globalThis[name];

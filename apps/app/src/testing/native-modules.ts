@@ -28,6 +28,10 @@ jest.doMock('expo', () => ({
   reloadAppAsync: async () => void (phone.restarts += 1),
 }));
 
+jest.doMock('expo-file-system', () => ({
+  File: { pickFileAsync: async () => ({ result: phone.files, canceled: false }) },
+}));
+
 jest.doMock('expo-crypto', () => ({
   getRandomValues: (bytes) => require('node:crypto').randomFillSync(bytes),
 }));

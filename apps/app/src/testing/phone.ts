@@ -16,6 +16,8 @@ export class Phone extends EventEmitter {
   allows = { notifications: true, contacts: true, camera: true, exactAlarms: true };
   asked = [];
 
+  /** What the user will choose in the file picker. */
+  files = [];
   contacts = [];
   texts = [];
   shared = [];

@@ -1,5 +1,6 @@
 import { GAME_MODES, GAME_TYPES } from '@homepoker/core';
 import { CHIPS_SETUP, DEALT_SETUP, stepAction, tournamentSetup } from '@homepoker/core/testing';
+import { workbook } from '../../../../packages/ledger-io/src/testing/index.ts';
 import { guest } from '../../../../e2e/support/account.ts';
 import { fillTable } from '../../../../e2e/support/evening.ts';
 import { ROUTE_FILES, startSignedIn } from './app.ts';
@@ -95,4 +96,34 @@ test('games in play show to a member who uses large text', async () => {
   const app = await startSignedIn(server.origin, ben);
   await app.sees('Hi, Ben');
   for (const { id } of samples.live) await visit(app, `/game/${id}`);
+});
+
+test('a workbook and a UTF-16 CSV are read on the phone, and imported', async () => {
+  const zoe = await server.signIn('Zoë');
+  const table = await zoe.createTable('Old nights');
+  const files = {
+    'june.xlsx': workbook({
+      June: [
+        ['Date', 'Player', 'Buy-in', 'Cash-out'],
+        [new Date('2025-06-19'), 'Priya', 20, 32.5],
+        [new Date('2025-06-19'), 'Zoë', 20, 7.5],
+      ],
+    }),
+    'july.csv': Uint8Array.from(
+      Buffer.from('\uFEFFDate,Player,Net\n24 Juli 2025,Priya,-5\n24 Juli 2025,Zoë,5', 'utf16le'),
+    ),
+  };
+  phone.files = Object.entries(files).map(([name, bytes]) => {
+    return { name, size: bytes.length, bytes: async () => bytes };
+  });
+  phone.launchUrl = `homepoker://import/${table.id}`;
+  const app = await startSignedIn(server.origin, zoe);
+  await app.tap('Choose files');
+  await app.tap('Import 2 games');
+  await app.sees('2 games imported');
+  const { games } = await zoe.api('GET /api/results');
+  expect(games.map(({ date, players: [own] }) => [date, own.moneyOut - own.moneyIn])).toEqual([
+    ['2025-07-24', 500],
+    ['2025-06-19', -1_250],
+  ]);
 });

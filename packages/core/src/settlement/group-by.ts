@@ -1,4 +1,4 @@
-/** Hermes has no `Map.groupBy`. */
+/** Unlike `Map.groupBy`, its type says that no group is empty. */
 export function groupBy<Item>(
   items: readonly Item[],
   keyOf: (item: Item) => string,
