@@ -55,6 +55,11 @@ test.describe('on a server with default settings', () => {
     await laptop.field('Display name').fill('Asha R');
     await laptop.tap('Save');
     await expect(phone.text('Hi, Asha R')).toBeVisible();
+
+    await laptop.tap(/^Other devices/);
+    await laptop.tap('Sign them out');
+    await expect(laptop.text('1 device signed out')).toBeVisible();
+    await expect(phone.button(/^Sign in/)).toBeVisible();
   });
 
   test('sign-in says when the server is down, and retries', async ({ open, server }) => {

@@ -101,6 +101,10 @@ export const accountApi = {
     rateLimit: SIGN_IN_TRIES,
   },
   'DELETE /api/session': { summary: 'Sign out', reply: nothing },
+  'DELETE /api/other-sessions': {
+    summary: 'Sign out every other device, and void any device code',
+    reply: z.object({ ended: z.int().describe('How many sign-ins there were') }),
+  },
   'PUT /api/profile': {
     summary: 'Set the display name, currency and payment handle',
     body: profile,

@@ -95,6 +95,32 @@ test('a sign-in lasts while it is used, and signing out ends only that one', asy
   expect((await forgotten.request('GET /api/home')).status).toBe(401);
 });
 
+test('signing out other devices ends their sign-ins, pushes and codes, and no more', async () => {
+  const server = await startServer();
+  const [laptop, lost, ben] = [
+    await server.signIn('Asha'),
+    await server.signIn('Asha'),
+    await server.signIn('Ben'),
+  ];
+  await lost.ok('PUT /api/phone', { channel: 'fcm', token: 'lost' });
+  const lostTokens = () =>
+    server.services.database.read((sql) =>
+      sql.selectFrom('phones').select('token').where('token', '=', 'lost').execute(),
+    );
+  expect(await lostTokens()).toHaveLength(1);
+  const { code } = await lost.ok('POST /api/device-links');
+  const socket = await lost.connect();
+  await socket.take();
+
+  expect(await laptop.ok('DELETE /api/other-sessions')).toEqual({ ended: 1 });
+  await expect.poll(() => socket.inbox).toEqual([{ type: 'signedOut' }]);
+  const homes = await Promise.all([laptop, lost, ben].map((each) => each.request('GET /api/home')));
+  expect(homes.map(({ status }) => status)).toEqual([200, 401, 200]);
+  const body = { provider: 'deviceLink', token: code, adult: true };
+  expect((await server.request('POST /auth/login', { body })).status).toBe(401);
+  expect(await lostTokens()).toEqual([]);
+});
+
 test('a new name shows in games already played', async () => {
   const { asha, ben, table } = await startTable();
   const { id } = await asha.playGame(

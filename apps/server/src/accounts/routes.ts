@@ -8,7 +8,7 @@ import { issueNonce } from './attempts.ts';
 import { issueDeviceLink, keyIdentity, newAccountKey, replaceAccountKey } from './keys.ts';
 import { linkIdentity } from './linking.ts';
 import { authProviders, identityProviders, signInOptions } from './providers.ts';
-import { closeSession, openSession } from './sessions.ts';
+import { closeOtherSessions, closeSession, openSession } from './sessions.ts';
 import { findOrCreateUser, readUser, saveProfile } from './users.ts';
 
 const UNDER_AGE = refuse('underAge', 'Home Poker is only for people aged 18 or over.');
@@ -60,6 +60,9 @@ export function accountRoutes(services: Services): Handlers<keyof typeof account
       await database.write((writer) => closeSession(writer, caller));
       return {};
     },
+
+    'DELETE /api/other-sessions': (caller) =>
+      database.write(async (writer) => ({ ended: await closeOtherSessions(writer, caller) })),
 
     'PUT /api/profile': ({ userId, body }) =>
       database.write(async (writer) => {

@@ -55,3 +55,17 @@ export async function closeSession(writer: Writer, { userId, tokenHash }: Caller
   await writer.sql.deleteFrom('sessions').where('tokenHash', '=', tokenHash).execute();
   writer.announce('sessions', [userId]);
 }
+
+/** Resolves to how many ended. A device code goes too, since it would let its holder back in. */
+export async function closeOtherSessions(writer: Writer, caller: Caller): Promise<number> {
+  const { userId, tokenHash } = caller;
+  await writer.sql.deleteFrom('deviceLinks').where('userId', '=', userId).execute();
+  const ended = await writer.sql
+    .deleteFrom('sessions')
+    .where('userId', '=', userId)
+    .where('tokenHash', '!=', tokenHash)
+    .returning('tokenHash')
+    .execute();
+  writer.announce('sessions', [userId]);
+  return ended.length;
+}

@@ -11,6 +11,7 @@ import { Loading } from '@/ui/placeholder';
 import { QrCode } from '@/ui/qr-code';
 import { Sheet } from '@/ui/sheet';
 import { Text } from '@/ui/text';
+import { showToast } from '@/ui/toast';
 import { count } from '@/ui/words';
 
 interface Closable {
@@ -51,7 +52,7 @@ export function AccountKeySheet({ onClose }: Closable): ReactElement {
     return (
       <ConfirmSheet
         title="Account key"
-        message="A key is shown only once, when it is made. If yours is lost or someone has seen it, make a new one. The old key stops working."
+        message="A key is shown only once, when it is made. If yours is lost or someone has seen it, make a new one. The old key stops working, but devices that are signed in stay so."
         confirm={{
           kind: 'gold',
           label: 'Make a new key',
@@ -72,6 +73,23 @@ export function AccountKeySheet({ onClose }: Closable): ReactElement {
       <Text tone="muted">It is your password. Keep it somewhere safe.</Text>
       <Copyable text={replace.data.key} what="account key" />
     </Sheet>
+  );
+}
+
+export function OtherDevicesSheet({ onClose }: Closable): ReactElement {
+  const end = useApiMutation('DELETE /api/other-sessions', ({ ended }) => {
+    const title = ended ? `${count(ended, 'device')} signed out` : 'No other device was signed in';
+    showToast({ tone: 'up', title });
+    onClose();
+  });
+  return (
+    <ConfirmSheet
+      title="Sign out other devices?"
+      message="This device stays signed in. Entries that another has not sent wait there until you sign in on it again."
+      confirm={{ label: 'Sign them out', busy: end.isPending, onPress: () => end.mutate({}) }}
+      error={end.error?.message}
+      onClose={onClose}
+    />
   );
 }
 

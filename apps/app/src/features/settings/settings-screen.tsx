@@ -4,6 +4,7 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import KeyRound from 'lucide-react-native/icons/key-round';
 import Link2 from 'lucide-react-native/icons/link-2';
 import LogOut from 'lucide-react-native/icons/log-out';
+import MonitorOff from 'lucide-react-native/icons/monitor-off';
 import QrCode from 'lucide-react-native/icons/qr-code';
 import Server from 'lucide-react-native/icons/server';
 import Ticket from 'lucide-react-native/icons/ticket';
@@ -27,7 +28,7 @@ import { Icon } from '@/ui/icon';
 import { List, Section } from '@/ui/layout';
 import { ListRow } from '@/ui/list-row';
 import { Sheet } from '@/ui/sheet';
-import { AccountKeySheet, AddDeviceSheet, SignOutSheet } from './account-sheets';
+import { AccountKeySheet, AddDeviceSheet, OtherDevicesSheet, SignOutSheet } from './account-sheets';
 import { useProfileForm } from './profile-form';
 
 const APPEARANCES = [
@@ -43,6 +44,7 @@ const SHEETS = {
   signIns: LinkedSignInsSheet,
   device: AddDeviceSheet,
   key: AccountKeySheet,
+  otherDevices: OtherDevicesSheet,
   signOut: SignOutSheet,
 };
 
@@ -134,6 +136,13 @@ export function SettingsScreen(): ReactElement {
               onPress={() => router.push('/server')}
             />
           )}
+          <ListRow
+            title="Other devices"
+            detail="Sign out a lost phone or a shared computer"
+            leading={<Icon glyph={MonitorOff} tone="muted" />}
+            trailing={more}
+            onPress={() => setSheet('otherDevices')}
+          />
           <ListRow
             title="Sign out"
             leading={<Icon glyph={LogOut} tone="muted" />}
