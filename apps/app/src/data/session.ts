@@ -8,6 +8,7 @@ import { accountStore, saveAccount, updateAccount } from './account';
 import { ApiError, request } from './api';
 import { ports } from './ports';
 import { SavedReplies } from './saved-replies';
+import { revokeSession } from './sign-outs';
 
 /** Everything that the app holds for the signed-in user. */
 export interface Session {
@@ -74,8 +75,8 @@ export async function openSession(userId: string): Promise<Session> {
 export async function signOut(session: Session, unsent: 'keep' | 'discard'): Promise<void> {
   const { userId, outboxKey } = session.client;
   session.close();
-  // With no connection, forgetting the token is all that can be done.
-  void session.api('DELETE /api/session', {}).catch(() => undefined);
+  const token = accountStore.getState()?.session;
+  if (token) await revokeSession(token);
   await saveAccount(null);
   const keys = (await storage.keys()).filter(
     (key) => key.startsWith(`${userId}/`) && !(unsent === 'keep' && key === outboxKey),

@@ -30,7 +30,7 @@ async function ask(client: GoogleClient, nonce: string): Promise<Credential | nu
   await GoogleOneTapSignIn.checkPlayServices();
   const { type, data } = await GoogleOneTapSignIn.presentExplicitSignIn();
   if (type === 'cancelled') return null;
-  if (!data) throw new Error('Google found no account on this phone');
+  if (!data) throw new Error('This phone has no Google account.');
   // Only the token was wanted, and the next person may choose another account.
   GoogleOneTapSignIn.signOut().catch(() => undefined);
   return { provider: 'google', token: data.idToken };

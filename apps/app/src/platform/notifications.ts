@@ -3,6 +3,7 @@ import type { Phone, PushKind, PushMessage } from '@homepoker/protocol';
 import { getIosPushNotificationServiceEnvironmentAsync } from 'expo-application';
 import * as Notifications from 'expo-notifications';
 import { Platform } from 'react-native';
+import { takingTurns } from './turns';
 
 /** An alert that this phone scheduled names its server. A push is from the build's own. */
 export type Alerted = PushMessage & { readonly origin?: string };
@@ -54,7 +55,7 @@ export function onNewPushToken(listener: (phone: Phone) => void): () => void {
   return () => subscription.remove();
 }
 
-/** Makes the token worthless, so that pushes stop even if the server never hears of a sign-out. */
+/** Stops pushes before the server hears of a sign-out. On Android it needs a network. */
 export const voidPushToken: () => Promise<void> = Notifications.unregisterForNotificationsAsync;
 export const dismissAll: () => Promise<void> = Notifications.dismissAllNotificationsAsync;
 
@@ -67,11 +68,11 @@ export interface ScheduledAlert {
   readonly message: Alerted;
 }
 
-let lastChange: Promise<unknown> = Promise.resolve();
+const inTurn = takingTurns();
 
 /** Replaces all that is scheduled. Calls take turns, so the latest one is what remains. */
 export function scheduleOnly(alerts: readonly ScheduledAlert[]): Promise<void> {
-  const change = lastChange.then(async () => {
+  return inTurn(async () => {
     await Notifications.cancelAllScheduledNotificationsAsync();
     for (const { kind, at, title, body, message } of alerts) {
       // iOS counts in whole seconds, and refuses a wait of none.
@@ -88,12 +89,12 @@ export function scheduleOnly(alerts: readonly ScheduledAlert[]): Promise<void> {
           type: Notifications.SchedulableTriggerInputTypes.DATE,
           date: at,
           channelId: kind,
+          // Some Android phones put off any other kind of alarm by minutes, to save the battery.
+          delivery: 'alarmClock',
         },
       });
     }
   });
-  lastChange = change.catch(() => undefined);
-  return change;
 }
 
 function messageOf({ request }: Notifications.Notification): Alerted | null {

@@ -2,6 +2,7 @@
 // request, retry or write can carry one server's sign-in or entries to another.
 import { reloadAppAsync } from 'expo';
 import * as SecureStore from 'expo-secure-store';
+import { KEYCHAIN } from './keychain';
 
 const KEY = 'server';
 
@@ -13,7 +14,7 @@ interface Choice {
 }
 
 function save(choice: Choice): void {
-  SecureStore.setItem(KEY, JSON.stringify(choice));
+  SecureStore.setItem(KEY, JSON.stringify(choice), KEYCHAIN);
 }
 
 const chosen = JSON.parse(SecureStore.getItem(KEY) ?? '{"origin":null}') as Choice;

@@ -1,6 +1,7 @@
 import type { Storage } from '@homepoker/sync';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { serverOrigin } from './server-origin';
+import { takingTurns } from './turns';
 
 // Each server has storage of its own, as it would in a browser.
 const PREFIX = `${serverOrigin()} `;
@@ -11,13 +12,7 @@ async function get<Value>(key: string): Promise<Value | undefined> {
 }
 
 // A phone runs one copy of the app, so taking turns is all that an update needs.
-let lastWrite: Promise<unknown> = Promise.resolve();
-
-function inTurn<Result>(write: () => Promise<Result>): Promise<Result> {
-  const done = lastWrite.then(write);
-  lastWrite = done.catch(() => undefined);
-  return done;
-}
+const inTurn = takingTurns();
 
 export const storage: Storage = {
   get,

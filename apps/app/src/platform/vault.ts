@@ -1,4 +1,5 @@
 import * as SecureStore from 'expo-secure-store';
+import { KEYCHAIN } from './keychain';
 import { serverOrigin } from './server-origin';
 
 /** Storage for secrets. */
@@ -17,5 +18,5 @@ export const vault: Vault = {
     const text = await SecureStore.getItemAsync(keyFor(key));
     return text === null ? undefined : (JSON.parse(text) as Value);
   },
-  set: (key, value) => SecureStore.setItemAsync(keyFor(key), JSON.stringify(value)),
+  set: (key, value) => SecureStore.setItemAsync(keyFor(key), JSON.stringify(value), KEYCHAIN),
 };

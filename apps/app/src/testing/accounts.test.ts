@@ -60,9 +60,10 @@ test('Apple signs in, Google is linked, and cancelling either is no error', asyn
   await app.until(() => expect(phone.googleSheet).toHaveBeenCalled());
   await app.act(async () => {});
   expect(app.text).not.toMatch(/unavailable|could not/);
-  phone.googleSheet = () => Promise.reject(Object.assign(new Error(), { code: 'DEVELOPER_ERROR' }));
+  const fault = 'com.nitrogooglesignin.GoogleSignInException: No Play Services.\n\tat com.nitro';
+  phone.googleSheet = () => Promise.reject(new Error(fault));
   await app.tap('Sign in with Google');
-  await app.sees('Google could not sign you in (DEVELOPER_ERROR).');
+  await app.sees(/Google could not sign you in\. No Play Services\.( \||$)/);
   phone.googleSheet = async ({ nonce, webClientId }) => {
     const { token } = await call('authorize', 'google', { nonce, aud: webClientId });
     return { type: 'success', data: { idToken: token } };

@@ -3,7 +3,7 @@ import { comingLevels } from '@homepoker/core';
 import { tournamentSetup } from '@homepoker/core/testing';
 import { Platform } from 'react-native';
 import { Account } from '../../../../e2e/support/account.ts';
-import { startSignedIn } from './app.ts';
+import { startApp, startSignedIn } from './app.ts';
 import { serverAt, startBackend } from './backend.ts';
 import { asReceived } from './phone.ts';
 
@@ -68,9 +68,20 @@ test("a player's phone registers, shows and opens pushes, and is forgotten at si
   const token = phone.pushToken;
   await app.act(() => app.router.push('/settings'));
   await app.tap('Sign out');
+  phone.network.loseSignal();
   await app.tap('Sign out');
-  await app.until(async () => expect(await registration(token)).toBeUndefined());
+  await app.sees('I am 18 or over');
   expect([phone.pushToken, phone.shown]).toEqual([null, []]);
+
+  // The server is told once there is a signal, though the app has been closed meanwhile.
+  app = await startApp(server.origin);
+  await app.sees('Sign-in unavailable');
+  expect(await registration(token)).toBeDefined();
+  phone.network.hasSignal = true;
+  phone.emit('app change', 'active');
+  await app.until(async () => expect(await registration(token)).toBeUndefined());
+  await expect(ben.api('GET /api/home')).rejects.toThrow('Sign in again');
+  await app.until(() => expect(JSON.stringify([...phone.keychain])).not.toContain(ben.session));
 });
 
 test("the host's phone rings by itself, follows the clock offline, and tells the server", async () => {
@@ -82,7 +93,15 @@ test("the host's phone rings by itself, follows the clock offline, and tells the
   });
   await newPushToken();
   phone.launchUrl = `homepoker://game/${id}`;
+  phone.allows.exactAlarms = false;
   const app = await startSignedIn(server.origin, asha);
+  if (Platform.OS === 'android') {
+    await app.sees('Blinds alerts need alarms');
+    // A late alert would mislead, so until they are allowed the server's push stands in.
+    await app.until(async () => expect((await registration()).ringsFor).toBe('[]'));
+    expect(phone.scheduled).toEqual([]);
+    await app.tap('Allow alarms');
+  }
   const agreesWithServer = (levels) =>
     app.until(async () => {
       const coming = comingLevels(await asha.game(id), Date.now());
@@ -95,7 +114,7 @@ test("the host's phone rings by itself, follows the clock offline, and tells the
   await agreesWithServer([2, 3, 4]);
   expect(phone.scheduled[0]).toMatchObject({
     content: { title: 'Blinds up: 100 / 200', body: 'Level 2 · January tournament' },
-    trigger: { channelId: 'blinds' },
+    trigger: { channelId: 'blinds', delivery: 'alarmClock' },
   });
 
   phone.network.loseSignal();

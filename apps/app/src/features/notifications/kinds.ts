@@ -7,3 +7,6 @@ export const KIND_NAMES: Record<PushKind, string> = {
   changes: 'Game reminders and changes',
   payments: 'Payment reminders',
 };
+
+export const ALARMS_TITLE = 'Blinds alerts need alarms';
+export const ALARMS_WHY = 'With them, a locked phone rings on time even with no signal.';

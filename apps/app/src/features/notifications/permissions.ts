@@ -10,8 +10,6 @@ import {
 import { storage } from '@/platform/storage';
 import { KIND_NAMES } from './kinds';
 
-const ASKED_KEY = 'askedToNotify';
-
 const permissions = createStore<Permissions | null>(() => null);
 
 async function reread(): Promise<void> {
@@ -27,6 +25,14 @@ export async function ask(prompt: () => Promise<unknown>): Promise<void> {
   await reread();
 }
 
+/** True once on each phone. False if that cannot be stored, so that nobody is asked every time. */
+export async function isFirstAsking(about: 'notifications' | 'alarms'): Promise<boolean> {
+  const times = await storage
+    .update<number>(`asked ${about}`, (count = 0) => count + 1)
+    .catch(() => 0);
+  return times === 1;
+}
+
 /** Follows the phone's settings, and asks once, when there is first something to be told about. */
 export function useFollowPermissions(hasReason: boolean): void {
   const current = usePermissions();
@@ -37,11 +43,8 @@ export function useFollowPermissions(hasReason: boolean): void {
 
   const isTimeToAsk = hasReason && current !== null && !current.granted && current.canAsk;
   useEffect(() => {
-    const askOnce = async (): Promise<void> => {
-      if (await storage.get(ASKED_KEY)) return;
-      await storage.update(ASKED_KEY, () => true);
-      await ask(askToNotify);
-    };
+    const askOnce = async (): Promise<unknown> =>
+      (await isFirstAsking('notifications')) && ask(askToNotify);
     // Settings can still ask.
     if (isTimeToAsk) askOnce().catch(() => undefined);
   }, [isTimeToAsk]);

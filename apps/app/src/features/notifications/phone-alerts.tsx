@@ -14,6 +14,7 @@ import {
   voidPushToken,
 } from '@/platform/notifications';
 import { HOME_ORIGIN, serverOrigin } from '@/platform/server-origin';
+import { AlarmsOffer } from './alarms-offer';
 import { type Ringing, useClockAlerts } from './clock-alerts';
 import { useFollowPermissions, usePermissions } from './permissions';
 import { usePushToken, useRegistration } from './push-token';
@@ -62,17 +63,18 @@ function ringingFor({ granted, isPunctual }: Permissions, hasPush: boolean): Rin
   return isPunctual ? 'hosted' : 'none';
 }
 
-function Alerts({ permissions }: { readonly permissions: Permissions }): null {
+function Alerts({ permissions }: { readonly permissions: Permissions }): ReactElement | null {
   const wantsBlinds = useSavedQuery('GET /api/notifications', {}).data?.reply.blinds ?? true;
   const phone = usePushToken(IS_HOME && permissions.granted);
   const [canPush, setCanPush] = useState(true);
   const hasPush = phone !== null && canPush;
   const alerts = useClockAlerts(wantsBlinds ? ringingFor(permissions, hasPush) : 'none');
   useRegistration(phone, alerts, setCanPush);
-  return null;
+  const lacksAlarms = wantsBlinds && permissions.granted && !permissions.isPunctual;
+  return lacksAlarms ? <AlarmsOffer /> : null;
 }
 
-/** Pushes and on-device alerts, for as long as someone is signed in. It draws nothing. */
+/** Pushes and on-device alerts, for as long as someone is signed in. */
 export function PhoneAlerts(): ReactElement | null {
   const home = useHomeQuery().data?.reply;
   const permissions = usePermissions();

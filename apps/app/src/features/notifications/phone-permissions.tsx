@@ -4,6 +4,7 @@ import { askToBePunctual, askToNotify } from '@/platform/notifications';
 import { HOME_ORIGIN, serverOrigin } from '@/platform/server-origin';
 import { Button } from '@/ui/button';
 import { Notice } from '@/ui/notice';
+import { ALARMS_TITLE, ALARMS_WHY } from './kinds';
 import { ask, usePermissions } from './permissions';
 
 /** What stands between this phone and its notifications, if anything. */
@@ -21,8 +22,8 @@ export function PhonePermissions(): ReactElement | null {
     return (
       <Notice
         tone="pending"
-        title="Blinds alerts need alarms"
-        detail="With them, a locked phone rings on time even with no signal."
+        title={ALARMS_TITLE}
+        detail={ALARMS_WHY}
         action={allow(askToBePunctual)}
       />
     );

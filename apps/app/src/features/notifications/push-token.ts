@@ -2,7 +2,11 @@ import type { Phone } from '@homepoker/protocol';
 import { useEffect, useState } from 'react';
 import { useSession, useSync } from '@/data/session';
 import { onNewPushToken, readPushToken } from '@/platform/notifications';
+import { takingTurns } from '@/platform/turns';
 import type { ClockAlert } from './clock-alerts';
+
+// So that an older list never overtakes a newer one.
+const inTurn = takingTurns();
 
 /** Undefined until it is known, and null if this phone can have none. */
 export function usePushToken(isWanted: boolean): Phone | null | undefined {
@@ -36,9 +40,6 @@ export function useRegistration(
       phone
         ? onAnswer((await api('PUT /api/phone', { body: { ...phone, ringsFor } })).canPush)
         : api('DELETE /api/phone', {});
-    lastTold = lastTold.then(tell).catch(() => undefined);
+    inTurn(tell).catch(() => undefined);
   }, [api, isOnline, phone, alerts, onAnswer]);
 }
-
-// One at a time, so that an older list never overtakes a newer one.
-let lastTold: Promise<unknown> = Promise.resolve();

@@ -3,6 +3,7 @@ import { StatusBar } from 'expo-status-bar';
 import { type ReactElement, useEffect } from 'react';
 import { followAccount } from '@/data/account';
 import { loadAppearance, useChosenTheme } from '@/data/appearance';
+import { followSignOuts } from '@/data/sign-outs';
 import { setPageColours } from '@/platform/page';
 import { ThemeContext } from '@/ui/theme';
 
@@ -13,6 +14,7 @@ export function RootLayout(): ReactElement {
     void loadAppearance();
     return followAccount();
   }, []);
+  useEffect(() => followSignOuts(), []);
 
   const navigation = theme.scheme === 'dark' ? DarkTheme : DefaultTheme;
   return (

@@ -1,6 +1,7 @@
 import type { Credential, SignInOptions } from '@homepoker/protocol';
 import { usePathname } from 'expo-router';
 import { type ReactElement, useState } from 'react';
+import { ApiError } from '@/data/api';
 import { nativeApple } from '@/platform/apple-sign-in';
 import { GoogleButton, supportsGoogle } from '@/platform/google-sign-in';
 import { HOME_ORIGIN, serverOrigin } from '@/platform/server-origin';
@@ -29,6 +30,12 @@ function obstacle(provider: Provider, options: SignInOptions): string | undefine
   return isSetUp ? undefined : 'Not set up for this kind of device';
 }
 
+/** Google's library gives no code, only a message. On Android that is a Java class and its stack. */
+function providerFault(provider: Provider, { message }: Error): SignInError {
+  const cause = message.split('\n')[0]?.replace(/^[\w.]+Exception: /, '');
+  return new SignInError(`${PROVIDER_NAMES[provider]} could not sign you in. ${cause}`);
+}
+
 interface ProviderButtonProps {
   readonly provider: Provider;
   readonly options: SignInOptions | undefined;
@@ -51,12 +58,10 @@ export function ProviderButton({
 
   const attempt = (ask: () => Promise<Credential | null>): void => {
     const work = async (): Promise<void> => {
-      const credential = await ask().catch((failure: { code?: unknown }) => {
-        // The phone's own sign-in names its faults, such as missing Play services.
-        if (typeof failure.code !== 'string') throw failure;
-        throw new SignInError(
-          `${PROVIDER_NAMES[provider]} could not sign you in (${failure.code}).`,
-        );
+      const credential = await ask().catch((failure: unknown) => {
+        throw failure instanceof Error && !(failure instanceof ApiError)
+          ? providerFault(provider, failure)
+          : failure;
       });
       if (credential) await present(credential, purpose);
     };
