@@ -20,7 +20,12 @@ export const felt = z.object({
 
 export const tableActions = [
   turn.extend({ type: z.literal('dealHand'), stakes }),
-  turn.extend({ type: z.literal('playMove'), seatId: id, move }),
+  turn.extend({
+    type: z.literal('playMove'),
+    seatId: id,
+    move,
+    price: z.int().min(0).describe('The bet that the player faced'),
+  }),
   turn.extend({ type: z.literal('awardPots'), potWinners: z.array(seatIds).max(MOST_PLAYERS) }),
   turn.extend({ type: z.literal('takeBack') }),
   z.object({ type: z.literal('sitOut'), seatId: id, sittingOut: z.boolean() }),

@@ -1,5 +1,5 @@
 import { TURN_MS } from '@homepoker/core';
-import { seatToAct, type Table } from '@homepoker/holdem';
+import { isInHand, seatToAct, type Table } from '@homepoker/holdem';
 import { BOARD_SIZES, isShowdown } from '@homepoker/holdem/cards';
 import { canDeal } from './dealing.ts';
 import type { Awaited, DealerRow } from './schema.ts';
@@ -9,11 +9,9 @@ export type Wait = Pick<DealerRow, 'awaits' | 'dueAt'>;
 
 export const NO_WAIT: Wait = { awaits: null, dueAt: null };
 
-const WAIT_MS = {
-  player: TURN_MS,
-  bot: 900,
-  nextHand: 2_500,
-};
+const BOT_MS = 900;
+const BOTS_ALONE_MS = 250;
+const NEXT_HAND_MS = 2_500;
 const SHOWDOWN_MS = 3_500;
 const RUN_OUT_CARD_MS = 500;
 
@@ -21,6 +19,13 @@ const RUN_OUT_CARD_MS = 500;
 function showdownMs({ hand }: Table): number {
   if (!hand?.awards || !isShowdown(hand.betting)) return 0;
   return SHOWDOWN_MS + RUN_OUT_CARD_MS * (BOARD_SIZES.river - BOARD_SIZES[hand.betting.street]);
+}
+
+function waitMs(awaits: Exclude<Awaited, 'recheck'>, { table, sitters }: Scene): number {
+  if (awaits !== 'bot') return awaits === 'player' ? TURN_MS : NEXT_HAND_MS;
+  // A player who has folded is only waiting for the next hand.
+  const isPersonIn = sitters.some(({ seatId, isBot }) => !isBot && isInHand(table.hand, seatId));
+  return isPersonIn ? BOT_MS : BOTS_ALONE_MS;
 }
 
 function awaitedAt(scene: Scene, isHandJustOver: boolean): Awaited | null {
@@ -36,5 +41,8 @@ export function nextWait(wait: Wait, hasMovedOn: boolean, scene: Scene, now: num
   if (awaits === null) return NO_WAIT;
   if (awaits === 'recheck') return { awaits, dueAt: scene.recheckAt };
   if (awaits === wait.awaits && !hasMovedOn) return wait;
-  return { awaits, dueAt: now + WAIT_MS[awaits] + (hasMovedOn ? showdownMs(scene.table) : 0) };
+  return {
+    awaits,
+    dueAt: now + waitMs(awaits, scene) + (hasMovedOn ? showdownMs(scene.table) : 0),
+  };
 }

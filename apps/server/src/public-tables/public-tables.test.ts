@@ -119,6 +119,15 @@ test('a lone player plays the practice table’s bots, which stop when they leav
   while (runningHand(await table.table())) await table.wait();
   await table.wait();
   expect((await table.table()).handsDealt).toBe(3);
+
+  await people[0].ok('PUT /api/public/tables/1/seat');
+  expect(await table.view()).toMatchObject({
+    shared: { table: { hand: null }, cards: null },
+    own: { cards: null },
+  });
+  await table.wait();
+  expect((await table.table()).hand.no).toBe(4);
+  expect((await people[0].request('GET /api/dealt/1/last-hand')).status).toBe(404);
 });
 
 test('chips are conserved across wallets, stacks and pots while everyone races', async () => {

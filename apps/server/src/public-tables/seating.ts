@@ -1,5 +1,5 @@
 import { isPublicTableId, type Refusal, refuse } from '@homepoker/core';
-import { MOST_PLAYERS } from '@homepoker/holdem';
+import { MOST_PLAYERS, runningHand } from '@homepoker/holdem';
 import type { Writer } from '../db/database.ts';
 import { lockDealer } from '../dealer/dealer-rows.ts';
 import { type Room, roomOf, saveRoom } from '../dealer/rooms.ts';
@@ -35,7 +35,8 @@ export async function sit(
   if ((await readSeatTableId(sql, userId)) !== null) {
     return refuse('seatInUse', 'You have a seat at another table. Leave that one first.');
   }
-  if (wallet.chips === 0) return refuse('limit', 'You have no play chips left.');
+  if (wallet.chips === 0)
+    return refuse('limit', 'You have no play chips left. The lobby has a daily top-up.');
   const { seats, hand, previous } = room.venue.scene.table;
   if (seats.length === MOST_PLAYERS) return refuse('limit', 'That table has just filled up.');
 
@@ -52,7 +53,11 @@ export async function sit(
   if (venue.scene.table.seats.length === MOST_PLAYERS) {
     await openTableAfter(sql, tableId, venue.scene.rules.stakes);
   }
-  return saveRoom(writer, { ...room, venue }, { table: venue.scene.table }, now);
+  const { table } = venue.scene;
+  const wasDeserted = !runningHand(table) && room.venue.scene.sitters.every(({ isBot }) => isBot);
+  // Otherwise the newcomer would be shown the result of a hand that may be days old.
+  const shown = wasDeserted ? { ...table, hand: null, previous: null } : table;
+  return saveRoom(writer, { ...room, venue }, { table: shown }, now);
 }
 
 export async function leave(

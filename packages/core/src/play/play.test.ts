@@ -93,6 +93,15 @@ describe('a cash game', () => {
     expect(attempt(night, 'takeBack', { by: 'B' }).code).toBe('notHost');
   });
 
+  test('a late call is not made at a bet that its player never saw', () => {
+    const night = started({ holdem: { ...CHIPS_SETUP.holdem, ownPhones: true } });
+    play(night, 'deal', 6);
+    const callOfSix = stepAction(night.game, 'call');
+    play(night, 'takeBack', 160);
+    expect(night.try(callOfSix, { by: 'B' }).message).toMatch(/bet has changed/);
+    expect(stacks(night).B).toBe(199);
+  });
+
   test('refuses what the table does itself, a tenth seat, and a dealt game’s guests and moves', () => {
     const night = started();
     const cashOut = { type: 'cashOut', seatId: 'A', amount: units(20), playsOn: false };

@@ -22,10 +22,18 @@ import { recordBustOuts, undoBustOuts, withTable } from './bust-outs.ts';
 import { blindsFault, feltOf, type HoldemSetup, withFelt } from './felt.ts';
 import { cashOutStack } from './stacks.ts';
 
-/** A deal carries the stakes that the host saw, so that one made offline holds on the server. */
+/**
+ * A deal carries the stakes that the host saw, so that one made offline holds on the server. A move
+ * carries the bet that it faced, since a take-back or a second phone can change what a turn means.
+ */
 export type TableAction =
   | (Turn & { readonly type: 'dealHand'; readonly stakes: Stakes })
-  | (Turn & { readonly type: 'playMove'; readonly seatId: string; readonly move: Move })
+  | (Turn & {
+      readonly type: 'playMove';
+      readonly seatId: string;
+      readonly move: Move;
+      readonly price: number;
+    })
   | (Turn & { readonly type: 'awardPots'; readonly potWinners: readonly (readonly string[])[] })
   | (Turn & { readonly type: 'takeBack' })
   | { readonly type: 'sitOut'; readonly seatId: string; readonly sittingOut: boolean }
@@ -35,6 +43,7 @@ export type TableAction =
   | { readonly type: 'setHoldem'; readonly holdem: HoldemSetup };
 
 export const TURN_HAS_PASSED: Refusal = refuse('outOfDate', 'That turn has passed.');
+const BET_HAS_CHANGED = refuse('outOfDate', 'The bet has changed since that move was made.');
 
 const inChipsGame = { by: 'host', during: ['live'], modes: ['chips'] } as const;
 
@@ -67,9 +76,11 @@ function deal(game: Game, table: Table, stakes: Stakes, tap: Tap): Game | Refusa
 export const tableRules: Rules<TableAction> = {
   dealHand: onTurn((game, table, { stakes }, tap) => deal(game, table, stakes, tap)),
   playMove: {
-    ...onTurn((game, table, { seatId, move }, tap) =>
-      mayActFor(game, seatId, tap) ? withTable(game, playMove(table, seatId, move), tap) : NOT_HOST,
-    ),
+    ...onTurn((game, table, { seatId, move, price }, tap) => {
+      if (!mayActFor(game, seatId, tap)) return NOT_HOST;
+      if (price !== table.hand?.betting.price) return BET_HAS_CHANGED;
+      return withTable(game, playMove(table, seatId, move), tap);
+    }),
     by: 'anyone',
   },
   awardPots: onTurn((game, table, { potWinners }, tap) => {

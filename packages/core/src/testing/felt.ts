@@ -17,5 +17,11 @@ export function stepAction(game, step, now = 0) {
   if (Array.isArray(step)) return { type: 'awardPots', ...turn, potWinners: step };
   const to = step === 'allIn' ? optionsOf(table.hand.betting).raise?.max : step;
   const move = typeof to === 'number' ? { kind: 'raise', to } : { kind: to ?? 'call' };
-  return { type: 'playMove', ...turn, seatId: seatToAct(table), move };
+  return {
+    type: 'playMove',
+    ...turn,
+    seatId: seatToAct(table),
+    move,
+    price: table.hand?.betting.price,
+  };
 }

@@ -115,7 +115,7 @@ export function ChipsFooter({ winners }: { readonly winners: Winners }): ReactEl
       key={`${turn.handNo} ${turn.turn}`}
       hand={hand.betting}
       playerName={isMine ? undefined : nameOf(seatId)}
-      onMove={(move) => act({ type: 'playMove', ...turn, seatId, move })}
+      onMove={(move) => act({ type: 'playMove', ...turn, seatId, move, price: hand.betting.price })}
     />
   );
 }
