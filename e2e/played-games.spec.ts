@@ -36,18 +36,29 @@ test('a chips game runs from New game to End game with no signal', async ({
   await host.field('Big blind').fill('2');
   await inspect(host, 'table set-up', 'Worth about $0.20');
   await host.tap('Save');
-  await host.field('Add guests').fill('Carla, Dev');
+  await host.field('Add guests').fill('Dev, Carla');
   await host.tap(/^Start/);
+  await host.tap('Seat order');
+  await host.tick(/^Asha/);
+  await host.tick(/^Carla/);
+  await host.tap('Save order');
 
   // Asha has the button. Carla loses 1 and Dev wins it.
   await host.tap('Start a hand');
-  await host.tap('Call 2');
+  await host.tap('Type an amount');
+  await host.key(3);
+  await host.tap('Raise to 3');
+  await expect(host.sheet).toContainText('The smallest raise is to 4.');
+  await host.key(7);
+  await host.tap('Raise to 37');
+  await expect(host.id('seat Asha')).toContainText('163');
   await host.tap('Take back');
   await expect(host.id('prompt')).toContainText('Your turn');
   await host.tap('Fold');
   await expect(host.id('prompt')).toContainText('Carla');
   await host.tap('Fold');
   await expect(host.text('Dev wins 2')).toBeVisible();
+  await expect(host.id('prompt')).toHaveText('Next on the buttonCarla');
 
   // Three all-ins of 199, 201 and 200 make a side pot, and the host names the wrong winner first.
   await host.tap('Next hand');
@@ -124,7 +135,7 @@ test('a chips tournament on two phones records its own bust-out', async ({
 }) => {
   const holdem = { blinds: null, ownPhones: true };
   const setup = {
-    ...tournamentSetup({ payoutPct: [100] }),
+    ...tournamentSetup({ payoutPct: [100], rebuy: { price: units(10), chips: 50 } }),
     mode: CHIPS_SETUP.mode,
     holdem,
     ...atTable,
@@ -139,6 +150,15 @@ test('a chips tournament on two phones records its own bust-out', async ({
   await callAllIn(member, '9,900');
   await host.tick(/^Ben/);
   await host.tap('Award 20,000 to Ben');
+  await expect(member.text('Asha can still rebuy')).toBeVisible();
+  await host.tap('Rebuy $10');
+  await expect(member.id('seat Asha')).toContainText('Asha50');
+
+  // Her big blind puts her all in, and Ben's small one already matches it.
+  await host.tap('Next hand');
+  await host.tick(/^Ben/);
+  await host.tap('Award 100 to Ben');
+  await host.tap('Next hand');
   await expect(member.text('Ben won the tournament')).toBeVisible();
   await host.tap('Settle up');
   await endGame(host);

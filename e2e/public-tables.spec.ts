@@ -80,7 +80,7 @@ test('nine seats fit a small phone, and a showdown says who won and why', async 
     viewport: SMALL_PHONE,
     appearance: 'light',
   });
-  await expect(phone.text('You have no seat here')).toBeVisible();
+  await expect(phone.text('Sit to play the next hand')).toBeVisible();
   await Promise.all(players.map((player) => player.api('PUT /api/public/tables/4/seat')));
   await expect(phone.id('my cards')).toBeVisible();
 

@@ -10,7 +10,7 @@ import { hasLargeText, size, space, themedStyles, useIsWide } from './theme';
 
 export interface ScreenProps {
   readonly title: string;
-  readonly subtitle?: string;
+  readonly subtitle?: ReactNode;
   /** Without it the screen is a top-level one, with a large title. */
   readonly onBack?: () => void;
   readonly actions?: ReactNode;

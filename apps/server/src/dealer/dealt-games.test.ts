@@ -77,13 +77,16 @@ test('a dealt tournament records its bust-outs, and deals nothing during a break
   expect(booksOf(game).players.map(({ result }) => result)).toEqual([2650, -2000, -650]);
 });
 
-test('with rebuys open, the dealer waits a while before putting a player out', async () => {
+test('with rebuys open, the dealer waits a while, and through a pause, before putting a player out', async () => {
   const rebuy = { price: units(10), chips: 5_000 };
-  const { id, asha, dealt } = await started(tournament({ rebuy }));
+  const { server, id, asha, dealt } = await started(tournament({ rebuy }));
   await dealt.wait();
   await dealt.stackDeck(['Kh Kd', 'Qh Qd', 'Ah Ad'], BOARD);
   await dealt.play('allIn', 'call', 'fold');
   await dealt.wait();
+  await asha.do(id, { type: 'pauseClock', position: { level: 1, onBreak: false, elapsedMs: 0 } });
+  await server.advance(60_000);
+  await asha.do(id, { type: 'resumeClock' });
   expect(standingsOf(await asha.game(id)).stillIn).toHaveLength(3);
   await dealt.wait();
   expect(standingsOf(await asha.game(id)).stillIn).toHaveLength(2);

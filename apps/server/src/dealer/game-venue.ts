@@ -21,13 +21,15 @@ import type { Scene, Venue } from './venue.ts';
 
 const TIME_TO_REBUY_MS = 20_000;
 
-/** Nothing is dealt while a tournament's clock is paused or on a break. */
+/** Nothing is dealt, and nobody loses the chance to rebuy, while a tournament's clock is paused or on a break. */
 export function sceneOf(game: Game, now: number): Scene {
   const { table, paused } = feltOf(game);
   const clock = game.tournament && clockAt(game, now);
   const isPlaying = game.status === 'live' && !paused;
   const hasRebuysDue = isPlaying && feltedPlayers(game).length > 0;
+  const isClockPaused = clock?.levelEndsAt === null;
   const breakEndsAt = isPlaying && clock?.onBreak ? clock.levelEndsAt : null;
+  const rebuysEndAt = hasRebuysDue && !isClockPaused ? now + TIME_TO_REBUY_MS : null;
   return {
     table,
     sitters: table.seats.map(({ id: seatId }) => ({
@@ -37,8 +39,8 @@ export function sceneOf(game: Game, now: number): Scene {
       isLeaving: false,
     })),
     rules: { stakes: stakesAt(game, now), dealsInEveryone: game.tournament !== undefined },
-    isOpen: isPlaying && !hasRebuysDue && !clock?.onBreak && clock?.levelEndsAt !== null,
-    recheckAt: hasRebuysDue ? now + TIME_TO_REBUY_MS : breakEndsAt,
+    isOpen: isPlaying && !hasRebuysDue && !clock?.onBreak && !isClockPaused,
+    recheckAt: breakEndsAt ?? rebuysEndAt,
   };
 }
 

@@ -86,7 +86,9 @@ test('a player with nothing tops up once a UTC day, however the requests race', 
   const [loser, winner] = people;
   await bust(server, loser, winner);
   expect(await lobby(loser)).toMatchObject({ wallet: 0, seat: null, topUp: 'available' });
-  expect((await sit(loser, '2')).body.message).toBe('You have no play chips left.');
+  expect((await sit(loser, '2')).body.message).toBe(
+    'You have no play chips left. The lobby has a daily top-up.',
+  );
   const replies = await Promise.all([topUp(loser), topUp(loser), topUp(loser)]);
   expect(replies.map(({ status }) => status).sort()).toEqual([200, 409, 409]);
 

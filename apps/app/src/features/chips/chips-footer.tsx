@@ -1,6 +1,6 @@
 import { type Action, feltOf, stakesAt } from '@homepoker/core';
-import { seatToAct, type TableHand, tableSeat, turnOf } from '@homepoker/holdem';
-import type { ReactElement } from 'react';
+import { seatToAct, tableSeat, turnOf } from '@homepoker/holdem';
+import { type ReactElement, useState } from 'react';
 import { useClock } from '@/data/clock';
 import { BetControls, Controls, ThreeButtons } from '@/features/dealt/bet-controls';
 import { Results, TableMessage } from '@/features/dealt/table-message';
@@ -9,15 +9,34 @@ import { useCurrentGame } from '@/features/game/current-game';
 import { Button } from '@/ui/button';
 import { figure } from '@/ui/words';
 import { SettleUpButton } from './ledger-view';
+import { awaitedRebuyers, rebuyButtons } from './rebuy-buttons';
+import { SeatOrderSheet } from './seat-order-sheet';
+import type { TableFrame } from './table-frame';
 import type { Winners } from './use-winners';
-import { describeChampion } from './words';
+import { describeChampion, describeLastChance } from './words';
 
-function BetweenHands({ hand }: { readonly hand: TableHand | null }): ReactElement {
+interface FooterProps extends Pick<TableFrame, 'nameOf'> {
+  readonly winners: Winners;
+}
+
+/** Only someone who will have a turn on this phone has buttons to wait with. */
+function Waiting({ title }: { readonly title: string }): ReactElement {
+  const { game, mySeat } = useCurrentGame();
+  return (
+    <Controls above={<TableMessage tone="muted" title={title} />}>
+      {game.holdem?.ownPhones && mySeat && <ThreeButtons />}
+    </Controls>
+  );
+}
+
+function BetweenHands({ nameOf }: Pick<FooterProps, 'nameOf'>): ReactElement {
   const current = useCurrentGame();
-  const { game, isHost, mySeat, nameOf, check, act } = current;
+  const { game, isHost, mySeat, check, act } = current;
+  const [isArranging, setIsArranging] = useState(false);
   const clock = useClock();
   const { table } = feltOf(game);
-  const champion = describeChampion(current);
+  const { hand } = table;
+  const champion = describeChampion(game, nameOf);
   const deal = (): Action => ({
     type: 'dealHand',
     ...turnOf(table),
@@ -25,16 +44,24 @@ function BetweenHands({ hand }: { readonly hand: TableHand | null }): ReactEleme
   });
   const cannotDeal = isHost ? check(deal())?.message : undefined;
   const seat = game.holdem?.ownPhones && !game.tournament && tableSeat(table, mySeat?.id ?? '');
+  const rebuy = rebuyButtons(current, awaitedRebuyers(game), nameOf);
 
   const above = hand ? (
-    <Results results={potResults(hand, null, nameOf)} note={champion ?? cannotDeal} />
+    <Results
+      results={potResults(hand, null, nameOf)}
+      note={champion ?? describeLastChance(game, nameOf) ?? cannotDeal}
+    />
   ) : (
     <TableMessage title="Ready for the first hand" detail={cannotDeal} />
   );
   return (
     <Controls above={above}>
-      {isHost && (!game.tournament || champion) && <SettleUpButton isMain={champion !== null} />}
-      {isHost && !champion && (
+      {isHost && !hand && <Button grow label="Seat order" onPress={() => setIsArranging(true)} />}
+      {isHost && hand && (!game.tournament || champion) && (
+        <SettleUpButton isMain={champion !== null} />
+      )}
+      {rebuy}
+      {isHost && !champion && !(rebuy && cannotDeal) && (
         <Button
           grow
           kind="gold"
@@ -50,24 +77,15 @@ function BetweenHands({ hand }: { readonly hand: TableHand | null }): ReactEleme
           onPress={() => act({ type: 'sitOut', seatId: seat.id, sittingOut: !seat.sittingOut })}
         />
       )}
-      {!isHost && !seat && <ThreeButtons />}
+      {!isHost && !seat && game.holdem?.ownPhones && mySeat && <ThreeButtons />}
+      {isArranging && <SeatOrderSheet onClose={() => setIsArranging(false)} />}
     </Controls>
   );
 }
 
-function Showdown({
-  winners: { pot, chosen, confirm, startAgain },
-}: {
-  readonly winners: Winners;
-}): ReactElement {
-  const { nameOf } = useCurrentGame();
-  if (!pot) {
-    return (
-      <Controls above={<TableMessage tone="muted" title="The host names the winner" />}>
-        <ThreeButtons />
-      </Controls>
-    );
-  }
+function Showdown({ winners, nameOf }: FooterProps): ReactElement {
+  const { pot, chosen, confirm, startAgain } = winners;
+  if (!pot) return <Waiting title="The host names the winner" />;
   const [first, second] = chosen;
   const chips = figure(pot.chips);
   const label = second
@@ -86,33 +104,23 @@ function Showdown({
   );
 }
 
-export function ChipsFooter({ winners }: { readonly winners: Winners }): ReactElement {
-  const { game, isHost, mySeat, nameOf, act } = useCurrentGame();
+export function ChipsFooter({ winners, nameOf }: FooterProps): ReactElement {
+  const { game, isHost, mySeat, act } = useCurrentGame();
   const { table } = feltOf(game);
   const { hand } = table;
-  if (!hand || hand.awards) return <BetweenHands hand={hand} />;
+  if (!hand || hand.awards) return <BetweenHands nameOf={nameOf} />;
   const seatId = seatToAct(table);
-  if (seatId === null) return <Showdown winners={winners} />;
+  if (seatId === null) return <Showdown winners={winners} nameOf={nameOf} />;
 
   const isMine = seatId === mySeat?.id;
   if (!isHost && !(isMine && game.holdem?.ownPhones)) {
-    return (
-      <Controls
-        above={
-          <TableMessage
-            tone="muted"
-            title={isMine ? 'Tell the host your move' : `Waiting for ${nameOf(seatId)}`}
-          />
-        }
-      >
-        <ThreeButtons />
-      </Controls>
-    );
+    return <Waiting title={isMine ? 'Tell the host your move' : `Waiting for ${nameOf(seatId)}`} />;
   }
   const turn = turnOf(table);
   return (
     <BetControls
       key={`${turn.handNo} ${turn.turn}`}
+      hasKeypad
       hand={hand.betting}
       playerName={isMine ? undefined : nameOf(seatId)}
       onMove={(move) => act({ type: 'playMove', ...turn, seatId, move, price: hand.betting.price })}

@@ -1,5 +1,5 @@
-import { clockAt, feltedPlayers, feltOf } from '@homepoker/core';
-import { chipsBehind, isInHand, nextLineup, runningHand } from '@homepoker/holdem';
+import { clockAt, feltOf } from '@homepoker/core';
+import { nextLineup, runningHand } from '@homepoker/holdem';
 import type { DealtView } from '@homepoker/protocol';
 import Pause from 'lucide-react-native/icons/pause';
 import Play from 'lucide-react-native/icons/play';
@@ -11,12 +11,14 @@ import { useDealer } from '@/features/dealt/use-dealer';
 import { useCurrentGame } from '@/features/game/current-game';
 import { Button } from '@/ui/button';
 import { SettleUpButton } from './ledger-view';
+import { awaitedRebuyers, isBroke, rebuyButtons } from './rebuy-buttons';
 import type { TableFrame } from './table-frame';
-import { describeChampion } from './words';
+import { describeChampion, describeLastChance } from './words';
 
 export function DealtGameTable(frame: TableFrame): ReactElement {
   const current = useCurrentGame();
-  const { game, isHost, nameOf, act } = current;
+  const { game, isHost, act } = current;
+  const { nameOf } = frame;
   const dealer = useDealer(game.id);
   const clock = useClock();
   const { paused } = feltOf(game);
@@ -27,25 +29,31 @@ export function DealtGameTable(frame: TableFrame): ReactElement {
     if (paused) return 'Dealing is paused';
     if (reading?.levelEndsAt === null) return 'The clock is paused';
     if (reading?.onBreak) return 'Dealing starts again after the break';
-    const felted = feltedPlayers(game).map(({ seatId }) => nameOf(seatId));
-    if (felted.length > 0) return `${felted.join(' and ')} can rebuy before the next hand`;
-    return nextLineup(table, { stakes, dealsInEveryone: Boolean(reading) })
-      ? null
-      : 'Waiting for two players with chips';
+    const canDeal = nextLineup(table, { stakes, dealsInEveryone: Boolean(reading) }) !== null;
+    return (
+      describeLastChance(game, nameOf) ?? (canDeal ? null : 'Waiting for two players with chips')
+    );
   }
 
   function interlude({ shared, own }: DealtView): Interlude {
-    const { table } = shared;
-    if (runningHand(table)) {
-      const isBroke =
-        own && !isInHand(table.hand, own.seatId) && chipsBehind(table, own.seatId) === 0;
-      return isBroke ? { note: game.tournament ? 'You are out' : 'Ask the host for a rebuy' } : {};
+    const hand = runningHand(shared.table);
+    if (hand) {
+      // The game knows that an all-in has lost while the last cards are still being turned.
+      if (!own || hand.seatIds.includes(own.seatId) || !isBroke(game, own.seatId)) return {};
+      if (game.tournament) return { note: 'You are out' };
+      const buttons = rebuyButtons(current, [own.seatId], nameOf);
+      return { note: isHost ? 'You have no chips' : 'Ask the host for a rebuy', buttons };
     }
-    const champion = describeChampion(current);
+    const champion = describeChampion(game, nameOf);
     if (champion) return { note: champion, buttons: isHost && <SettleUpButton isMain /> };
-    const buttons = isHost && paused && (
+    const rebuy = rebuyButtons(current, awaitedRebuyers(game), nameOf);
+    const buttons = isHost && (paused || rebuy) && (
       <>
-        <Button grow kind={game.tournament ? 'gold' : 'plain'} label="Deal on" onPress={pause} />
+        {paused ? (
+          <Button grow kind={game.tournament ? 'gold' : 'plain'} label="Deal on" onPress={pause} />
+        ) : (
+          rebuy
+        )}
         {!game.tournament && <SettleUpButton isMain />}
       </>
     );
@@ -54,7 +62,7 @@ export function DealtGameTable(frame: TableFrame): ReactElement {
 
   return (
     <DealtScreen
-      {...{ ...frame, dealer, nameOf, interlude }}
+      {...{ ...frame, dealer, interlude }}
       menu={[
         isHost && {
           title: paused ? 'Deal on' : 'Pause dealing',

@@ -1,4 +1,4 @@
-import { feltOf, findSeat } from '@homepoker/core';
+import { feltOf, findSeat, type Game } from '@homepoker/core';
 import { seatToAct } from '@homepoker/holdem';
 import ListIcon from 'lucide-react-native/icons/list';
 import { type ReactElement, useState, useSyncExternalStore } from 'react';
@@ -6,22 +6,32 @@ import { everySecond, useClock } from '@/data/clock';
 import { GameMenu } from '@/features/game-menu/game-menu';
 import { useCurrentGame } from '@/features/game/current-game';
 import { IconButton } from '@/ui/button';
+import { Text } from '@/ui/text';
 import { useIsWide } from '@/ui/theme';
 import { ChipsTable } from './chips-table';
 import { DealtGameTable } from './dealt-game-table';
 import { Ledger, LedgerScreen } from './ledger-view';
 import { SeatSheet } from './stack-sheet';
 import type { TableFrame } from './table-frame';
-import { describeTableStakes } from './words';
+import { describeStakesAndTime, namesAtTable } from './words';
+
+/** Only this redraws as the seconds pass. */
+function StakesAndTime({ game }: { readonly game: Game }): ReactElement {
+  const clock = useClock();
+  const words = useSyncExternalStore(everySecond, () => describeStakesAndTime(game, clock.now()));
+  return (
+    <Text figures variant="caption" tone="muted">
+      {words}
+    </Text>
+  );
+}
 
 /** A live chips or dealt game: its table, with the ledger beside it or one tap away. */
 export function PlayedGameScreen(): ReactElement {
-  const { game, mySeat } = useCurrentGame();
-  const clock = useClock();
+  const { game, mySeat, nameOf } = useCurrentGame();
   const isWide = useIsWide();
   const [showsLedger, setShowsLedger] = useState(false);
   const [openSeatId, setOpenSeatId] = useState<string | null>(null);
-  const subtitle = useSyncExternalStore(everySecond, () => describeTableStakes(game, clock.now()));
 
   if (showsLedger && !isWide) {
     const isMyTurn = seatToAct(feltOf(game).table) === mySeat?.id;
@@ -29,14 +39,19 @@ export function PlayedGameScreen(): ReactElement {
   }
   const frame: TableFrame = {
     title: game.name,
-    subtitle,
+    subtitle: <StakesAndTime game={game} />,
     actions: isWide ? (
       <GameMenu />
     ) : (
       <IconButton label="Ledger" icon={ListIcon} onPress={() => setShowsLedger(true)} />
     ),
     aside: isWide && <Ledger />,
-    avatarOf: (seatId) => findSeat(game, seatId)?.avatarUrl ?? null,
+    nameOf: namesAtTable(game, nameOf),
+    isTournament: game.tournament !== undefined,
+    avatarOf: (seatId) => ({
+      name: nameOf(seatId),
+      url: findSeat(game, seatId)?.avatarUrl ?? null,
+    }),
     choice: { offers: () => true, onPress: setOpenSeatId },
   };
   return (

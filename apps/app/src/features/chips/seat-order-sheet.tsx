@@ -1,26 +1,27 @@
 import { feltOf } from '@homepoker/core';
-import ArrowUp from 'lucide-react-native/icons/arrow-up';
 import { type ReactElement, useState } from 'react';
 import type { ClosableProps } from '@/features/game-menu/menu-item';
 import { useCurrentGame } from '@/features/game/current-game';
-import { Button, IconButton } from '@/ui/button';
+import { Button } from '@/ui/button';
+import { Tick } from '@/ui/choices';
 import { ErrorText } from '@/ui/field';
 import { SheetList } from '@/ui/layout';
 import { ListRow } from '@/ui/list-row';
 import { Sheet } from '@/ui/sheet';
+import { Text } from '@/ui/text';
 import { useSave } from '@/ui/use-save';
 
+/** The host taps the players as they sit. Any who are left follow in the order that they had. */
 export function SeatOrderSheet({ onClose }: ClosableProps): ReactElement {
   const { game, nameOf, attempt } = useCurrentGame();
   const { table } = feltOf(game);
-  const [seatIds, setSeatIds] = useState(() => table.seats.map(({ id }) => id));
+  const [tapped, setTapped] = useState<readonly string[]>([]);
   const { error, run } = useSave();
+  const seated = table.seats.map(({ id }) => id);
+  const seatIds = [...new Set([...tapped, ...seated])];
 
-  function moveUp(seatId: string, place: number): void {
-    const others = seatIds.filter((id) => id !== seatId);
-    others.splice(place - 1, 0, seatId);
-    setSeatIds(others);
-  }
+  const toggle = (seatId: string): void =>
+    setTapped(tapped.includes(seatId) ? tapped.filter((id) => id !== seatId) : [...tapped, seatId]);
   const save = async (): Promise<unknown> =>
     (await run(() => attempt({ type: 'arrangeSeats', seatIds }))) && onClose();
   return (
@@ -28,8 +29,8 @@ export function SeatOrderSheet({ onClose }: ClosableProps): ReactElement {
       title="Seat order"
       subtitle={
         table.handsDealt === 0
-          ? 'Clockwise. The first has the button.'
-          : 'Clockwise round the table'
+          ? 'Tap the players clockwise, from the button'
+          : 'Tap the players clockwise'
       }
       onClose={onClose}
       footer={
@@ -40,19 +41,19 @@ export function SeatOrderSheet({ onClose }: ClosableProps): ReactElement {
       }
     >
       <SheetList>
-        {seatIds.map((seatId, place) => (
+        {seated.map((seatId) => (
           <ListRow
             key={seatId}
+            role="checkbox"
+            aria-checked={tapped.includes(seatId)}
             title={nameOf(seatId)}
-            actions={
-              place > 0 && (
-                <IconButton
-                  label={`Move ${nameOf(seatId)} up`}
-                  icon={ArrowUp}
-                  onPress={() => moveUp(seatId, place)}
-                />
-              )
+            leading={<Tick checked={tapped.includes(seatId)} />}
+            trailing={
+              <Text figures variant="strong" tone={tapped.includes(seatId) ? 'accent' : 'muted'}>
+                Seat {seatIds.indexOf(seatId) + 1}
+              </Text>
             }
+            onPress={() => toggle(seatId)}
           />
         ))}
       </SheetList>

@@ -1,12 +1,15 @@
 import type { ReactNode } from 'react';
 import type { SeatChoice } from '@/features/dealt/seat-marks';
+import type { Likeness } from '@/features/dealt/seats';
 
 /** What a game puts around its table, whether the cards are real or dealt. */
 export interface TableFrame {
   readonly title: string;
-  readonly subtitle: string;
+  readonly subtitle: ReactNode;
   readonly actions: ReactNode;
   readonly aside: ReactNode;
-  readonly avatarOf: (seatId: string) => string | null;
+  readonly nameOf: (seatId: string) => string;
+  readonly isTournament: boolean;
+  readonly avatarOf: (seatId: string) => Likeness;
   readonly choice: SeatChoice;
 }

@@ -11,6 +11,7 @@ import { Sheet } from '@/ui/sheet';
 import { Text } from '@/ui/text';
 import { radius, size, space, themedStyles } from '@/ui/theme';
 import { Touchable } from '@/ui/touchable';
+import type { TableFrame } from './table-frame';
 
 function describeLastStep(
   { no, seatIds, betting, awards }: TableHand,
@@ -24,9 +25,9 @@ function describeLastStep(
 }
 
 /** The last step of play, which the host can take back. It opens the last finished hand. */
-export function TakeBackStrip(): ReactElement {
+export function TakeBackStrip({ nameOf }: Pick<TableFrame, 'nameOf'>): ReactElement {
   const styles = useStyles();
-  const { game, isHost, nameOf, act } = useCurrentGame();
+  const { game, isHost, act } = useCurrentGame();
   const [isOpen, setIsOpen] = useState(false);
   const { table } = feltOf(game);
   const { hand, previous } = table;
@@ -34,7 +35,7 @@ export function TakeBackStrip(): ReactElement {
   return (
     <Row gap="none" testID="last step" style={styles.strip}>
       <Touchable onPress={() => setIsOpen(true)} style={styles.opener}>
-        <Text aria-live="polite" numberOfLines={1}>
+        <Text aria-live="polite" variant="caption" numberOfLines={2}>
           {hand ? describeLastStep(hand, nameOf) : 'No hand yet'}
         </Text>
       </Touchable>

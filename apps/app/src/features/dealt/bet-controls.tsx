@@ -7,16 +7,19 @@ import { ConfirmSheet } from '@/ui/confirm-sheet';
 import { Row } from '@/ui/layout';
 import { noteUncovered } from '@/ui/steady';
 import { count, figure } from '@/ui/words';
+import { RaiseSheet } from './raise-sheet';
 import { RaiseSizer, useSizerHeight } from './raise-sizer';
+import { raiseLabel } from './words';
 
 interface ControlsProps {
   /** Shown above the buttons, in the room that is kept for sizing a bet. */
   readonly above?: ReactNode;
-  readonly children: ReactNode;
+  readonly children?: ReactNode;
 }
 
-/** A table's footer, which is the same height whatever it holds. */
+/** A table's footer, which is the same height whatever it holds. Give new buttons a new key. */
 export function Controls({ above, children }: ControlsProps): ReactElement {
+  useEffect(noteUncovered, []);
   return (
     <>
       <View style={[styles.above, { minHeight: useSizerHeight() }]}>{above}</View>
@@ -44,7 +47,7 @@ export function ThreeButtons(props: ThreeButtonsProps): ReactElement {
     onPress?: () => void,
     isGold?: boolean,
   ): ReactElement => (
-    <Row style={{ flexGrow: share, flexShrink: 1, flexBasis: share * 22 * textScale() }}>
+    <Row style={{ flexGrow: share, flexShrink: 1, flexBasis: share * 20 * textScale() }}>
       <Button
         grow
         kind={isGold && onPress ? 'gold' : 'plain'}
@@ -57,8 +60,8 @@ export function ThreeButtons(props: ThreeButtonsProps): ReactElement {
   return (
     <>
       {button('Fold', 3, onFold)}
-      {button(call, 4, onCall, !onRaise)}
-      {button(raise, 6, onRaise, true)}
+      {button(call, 4.6, onCall, !onRaise)}
+      {button(raise, 6.4, onRaise, true)}
     </>
   );
 }
@@ -67,32 +70,52 @@ interface BetControlsProps {
   readonly hand: Hand;
   /** Named when the host acts for someone else. */
   readonly playerName?: string;
+  /** For bets that are called out at a real table, which can be any amount. */
+  readonly hasKeypad?: boolean;
   readonly onMove: (move: Move) => unknown;
 }
 
 /** The decision of the player to act. Give it a new key for each turn. */
-export function BetControls({ hand, playerName, onMove }: BetControlsProps): ReactElement | null {
+export function BetControls(props: BetControlsProps): ReactElement | null {
+  const { hand, playerName, hasKeypad, onMove } = props;
   const options = optionsOf(hand);
   const [to, setTo] = useState(options?.raise?.min ?? 0);
   const [allIn, setAllIn] = useState<Move | null>(null);
-  useEffect(noteUncovered, []);
+  const [isTyping, setIsTyping] = useState(false);
   if (!options) return null;
 
   const { player, call, raise } = options;
   const { stack } = itemAt(hand.players, player);
-  const isAllIn = to === raise?.max;
-  const verb = isAllIn ? 'All in' : hand.price === 0 ? 'Bet' : 'Raise to';
+  const raiseTo = (chips: number): unknown =>
+    (chips === raise?.max ? setAllIn : onMove)({ kind: 'raise', to: chips });
   return (
     <Controls
-      above={raise && <RaiseSizer {...{ hand, call, to }} range={raise} onChange={setTo} />}
+      above={
+        raise && (
+          <RaiseSizer
+            {...{ hand, call, to }}
+            range={raise}
+            onChange={setTo}
+            onType={hasKeypad ? () => setIsTyping(true) : undefined}
+          />
+        )
+      }
     >
       <ThreeButtons
         call={call === 0 ? 'Check' : `Call ${figure(call)}`}
-        raise={raise ? `${verb} ${figure(to)}` : undefined}
+        raise={raise ? raiseLabel(hand, raise, to) : undefined}
         onFold={() => onMove({ kind: 'fold' })}
         onCall={() => (call === stack ? setAllIn : onMove)({ kind: 'call' })}
-        onRaise={raise ? () => (isAllIn ? setAllIn : onMove)({ kind: 'raise', to }) : undefined}
+        onRaise={raise ? () => raiseTo(to) : undefined}
       />
+      {isTyping && raise && (
+        <RaiseSheet
+          {...{ hand, player, playerName }}
+          range={raise}
+          onRaise={raiseTo}
+          onClose={() => setIsTyping(false)}
+        />
+      )}
       {allIn && (
         <ConfirmSheet
           title={playerName ? `Is ${playerName} all in?` : 'Go all in?'}

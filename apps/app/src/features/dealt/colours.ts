@@ -9,7 +9,7 @@ export const TABLE_COLOURS = {
   onCloth: '#ECEFEA',
   cardFace: '#E9E5DA',
   cardBack: '#7A3B36',
-  winning: '#E6BE6A',
+  winning: '#E0A526',
 } as const;
 
 export const SUIT_COLOURS: Record<Suit, string> = {

@@ -50,7 +50,7 @@ export function DealtFooter({ dealer, shown, interlude }: DealtFooterProps): Rea
   }
   if (tableSeat(table, mySeatId ?? '')?.sittingOut && !interlude.buttons) {
     return (
-      <Controls above={<TableMessage title="You are sitting out" />}>
+      <Controls key="away" above={<TableMessage title="You are sitting out" />}>
         <Button
           grow
           kind="gold"
@@ -64,8 +64,8 @@ export function DealtFooter({ dealer, shown, interlude }: DealtFooterProps): Rea
   const toAct = seatToAct(table);
   if (checksOrFolds === null || interlude.buttons) {
     return (
-      <Controls above={messageFor(shown, interlude)}>
-        {interlude.buttons || <ThreeButtons />}
+      <Controls key={interlude.buttons ? 'interlude' : null} above={messageFor(shown, interlude)}>
+        {interlude.buttons || (mySeatId !== null && <ThreeButtons />)}
       </Controls>
     );
   }

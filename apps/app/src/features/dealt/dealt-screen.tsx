@@ -1,10 +1,15 @@
 import type { DealtView } from '@homepoker/protocol';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
+import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import SearchX from 'lucide-react-native/icons/search-x';
+import Spade from 'lucide-react-native/icons/spade';
 import type { ReactElement, ReactNode } from 'react';
 import { AppScreen } from '@/features/shell/app-screen';
+import { Card, Section } from '@/ui/layout';
 import { Loading, Placeholder } from '@/ui/placeholder';
+import { useIsWide } from '@/ui/theme';
 import { DealtFooter, type Interlude } from './dealt-footer';
+import { LastHand } from './last-hand';
 import { OwnHand } from './own-hand';
 import { PokerTable } from './poker-table';
 import type { SeatChoice } from './seat-marks';
@@ -12,14 +17,15 @@ import type { ShownTable } from './seats';
 import { TableMenu, type TableMenuItem } from './table-menu';
 import type { Dealer } from './use-dealer';
 
-interface DealtScreenProps extends Pick<ShownTable, 'nameOf' | 'avatarOf'> {
+interface DealtScreenProps extends Pick<ShownTable, 'nameOf' | 'avatarOf' | 'isTournament'> {
   readonly dealer: Dealer;
   readonly title: string;
-  readonly subtitle?: string;
+  readonly subtitle?: ReactNode;
   readonly actions?: ReactNode;
   readonly menu: readonly (TableMenuItem | false)[];
   readonly interlude: (view: DealtView) => Interlude;
   readonly choice?: SeatChoice;
+  /** A wide screen's second column, which is otherwise the last hand. */
   readonly aside?: ReactNode;
 }
 
@@ -40,6 +46,7 @@ export function DealtScreen(props: DealtScreenProps): ReactElement {
   const { dealer, title, subtitle, actions, menu, interlude, choice, aside, nameOf, avatarOf } =
     props;
   const { view } = dealer;
+  const isWide = useIsWide();
   if (typeof view !== 'object') {
     return (
       <AppScreen {...{ title, subtitle, actions, aside }}>
@@ -56,15 +63,32 @@ export function DealtScreen(props: DealtScreenProps): ReactElement {
     turnEndsAt,
     nameOf,
     avatarOf,
+    isTournament: props.isTournament,
     mySeatId: view.own?.seatId ?? null,
   };
   return (
     <AppScreen
-      {...{ title, subtitle, aside }}
+      {...{ title, subtitle }}
+      aside={
+        aside ??
+        (isWide && (
+          <Section title="Last hand">
+            <Card>
+              <LastHand dealerId={id} shown={shown} />
+            </Card>
+          </Section>
+        ))
+      }
       actions={
         <>
           {actions}
-          <TableMenu dealerId={id} shown={shown} more={menu} onSitOut={() => dealer.sitOut(true)} />
+          <TableMenu
+            icon={aside ? Spade : Ellipsis}
+            dealerId={id}
+            shown={shown}
+            more={menu}
+            onSitOut={() => dealer.sitOut(true)}
+          />
         </>
       }
       footer={<DealtFooter dealer={dealer} shown={shown} interlude={interlude(view)} />}
@@ -76,6 +100,7 @@ export function DealtScreen(props: DealtScreenProps): ReactElement {
           <OwnHand
             {...{ seat, cardWidth, winning, turnEndsAt }}
             held={view.own?.cards ?? null}
+            onOpen={choice && (() => choice.onPress(seat.id))}
             board={cards?.board ?? []}
           />
         )}

@@ -1,16 +1,17 @@
 import { chipsTaken, itemAt, STREETS, type TableHand } from '@homepoker/holdem';
 import { BOARD_SIZES, type SeenCards } from '@homepoker/holdem/cards';
 import type { ReactElement } from 'react';
-import { useApiQuery } from '@/data/queries';
-import { QueryState } from '@/features/shell/query-state';
+import { textScale } from '@/platform/type-scale';
 import { Column, Row, Section, SheetList } from '@/ui/layout';
 import { ListRow } from '@/ui/list-row';
-import { Sheet } from '@/ui/sheet';
 import { Text } from '@/ui/text';
 import { signedFigure } from '@/ui/words';
 import { Cards } from './playing-card';
-import { Results } from './table-message';
+import { PotMessages } from './table-message';
 import { describeHolding, describeMove, potResults, STREET_NAMES } from './words';
+
+// Wide enough that the cards beside it line up from row to row.
+const NET = { minWidth: 76 * textScale(), textAlign: 'right' } as const;
 
 interface ReviewProps {
   readonly hand: TableHand;
@@ -25,10 +26,10 @@ export function HandReview({ hand, cards, nameOf }: ReviewProps): ReactElement {
   const board = cards?.board ?? [];
   return (
     <>
-      <Results results={results} />
+      <PotMessages results={results} />
       {board.length > 0 && (
         <Column align="centred">
-          <Cards cards={board} width={44} winning={results[0]?.cards} />
+          <Cards isBoard cards={board} width={44} winning={results[0]?.cards} />
         </Column>
       )}
       <SheetList>
@@ -44,7 +45,12 @@ export function HandReview({ hand, cards, nameOf }: ReviewProps): ReactElement {
               trailing={
                 <Row gap="m">
                   {held && <Cards cards={held} width={28} />}
-                  <Text figures variant="strong" tone={net > 0 ? 'up' : net < 0 ? 'down' : 'muted'}>
+                  <Text
+                    figures
+                    variant="strong"
+                    style={NET}
+                    tone={net > 0 ? 'up' : net < 0 ? 'down' : 'muted'}
+                  >
                     {signedFigure(net)}
                   </Text>
                 </Row>
@@ -70,23 +76,5 @@ export function HandReview({ hand, cards, nameOf }: ReviewProps): ReactElement {
         );
       })}
     </>
-  );
-}
-
-interface LastHandProps extends Pick<ReviewProps, 'nameOf'> {
-  readonly dealerId: string;
-  readonly onClose: () => void;
-}
-
-export function LastHandSheet({ dealerId, nameOf, onClose }: LastHandProps): ReactElement {
-  const query = useApiQuery('GET /api/dealt/:dealerId/last-hand', { params: { dealerId } });
-  return (
-    <Sheet
-      title="Last hand"
-      subtitle={query.data && `Hand ${query.data.hand.no}`}
-      onClose={onClose}
-    >
-      {query.data ? <HandReview {...query.data} nameOf={nameOf} /> : <QueryState query={query} />}
-    </Sheet>
   );
 }

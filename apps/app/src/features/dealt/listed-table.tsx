@@ -29,7 +29,7 @@ export function ListedTable({ seats, centre, own, ...extras }: TableProps): Reac
             title={seat.name}
             leading={seat.hasButton && <ButtonDisc />}
             detail={
-              <Row wrap gap="none">
+              <Row wrap gap="none" style={styles.detail}>
                 <Text figures variant="caption" tone="muted">
                   {count(seat.chips, 'chip')}
                 </Text>
@@ -48,6 +48,7 @@ export function ListedTable({ seats, centre, own, ...extras }: TableProps): Reac
 }
 
 const styles = StyleSheet.create({
+  detail: { columnGap: space.s },
   cloth: {
     alignItems: 'center',
     padding: space.m,

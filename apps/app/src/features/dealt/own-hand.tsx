@@ -34,6 +34,7 @@ interface OwnHandProps {
   readonly winning: readonly Card[];
   readonly cardWidth: number;
   readonly turnEndsAt: number | null;
+  readonly onOpen?: () => void;
 }
 
 export function OwnHand({
@@ -43,6 +44,7 @@ export function OwnHand({
   winning,
   cardWidth,
   turnEndsAt,
+  onOpen,
 }: OwnHandProps): ReactElement {
   const styles = useStyles();
   const hides = useStore(hidingCards);
@@ -56,6 +58,24 @@ export function OwnHand({
       width={isFolded ? cardWidth * 0.7 : cardWidth}
       winning={winning}
     />
+  );
+  const plate = (
+    <Column align="centred" style={[styles.plate, seat.isToAct && styles.toAct]}>
+      <Row wrap gap="xs" style={styles.line}>
+        {seat.hasButton && <ButtonDisc />}
+        <Text figures variant="label">
+          You · {figure(seat.chips)}
+        </Text>
+        <SeatStatusText seat={seat} turnEndsAt={turnEndsAt} variant="caption" />
+      </Row>
+      <Text variant="small" tone="muted" centred>
+        {held && !isFolded
+          ? isFaceUp
+            ? describeHolding(held, board)
+            : 'Hold your cards to see them'
+          : seat.name}
+      </Text>
+    </Column>
   );
   return (
     <Column testID="my seat" gap="xs" align="centred">
@@ -72,22 +92,7 @@ export function OwnHand({
           cards
         )}
       </View>
-      <Column align="centred" style={[styles.plate, seat.isToAct && styles.toAct]}>
-        <Row wrap gap="xs" style={styles.line}>
-          {seat.hasButton && <ButtonDisc />}
-          <Text figures variant="label">
-            You · {figure(seat.chips)}
-          </Text>
-          <SeatStatusText seat={seat} turnEndsAt={turnEndsAt} variant="caption" />
-        </Row>
-        <Text variant="small" tone="muted" centred>
-          {held && !isFolded
-            ? isFaceUp
-              ? describeHolding(held, board)
-              : 'Hold your cards to see them'
-            : seat.name}
-        </Text>
-      </Column>
+      {onOpen ? <Touchable onPress={onOpen}>{plate}</Touchable> : plate}
     </Column>
   );
 }

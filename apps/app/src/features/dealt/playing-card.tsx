@@ -24,6 +24,8 @@ interface CardsProps {
   readonly height?: number;
   /** The cards of a winning hand, which are outlined. */
   readonly winning?: readonly Card[];
+  /** Once a hand has won, the board's cards that are not part of it shrink. */
+  readonly isBoard?: boolean;
   /** Empty places to draw after the cards. */
   readonly blanks?: number;
   readonly testID?: string;
@@ -48,7 +50,15 @@ function Face({ card, size }: { readonly card: Card; readonly size: number }): R
 }
 
 export function Cards(props: CardsProps): ReactElement {
-  const { cards, width, height = width * CARD_SHAPE, winning, blanks = 0, testID } = props;
+  const {
+    cards,
+    width,
+    height = width * CARD_SHAPE,
+    winning = [],
+    isBoard,
+    blanks = 0,
+    testID,
+  } = props;
   const isFlat = height < width;
   const box = { width, height, borderRadius: Math.min(width, height) / 7 };
   const names = cards.map((card) => (card ? cardName(card) : 'a hidden card'));
@@ -68,7 +78,9 @@ export function Cards(props: CardsProps): ReactElement {
               box,
               card ? styles.face : styles.back,
               isFlat && styles.flat,
-              card && winning?.includes(card) && styles.winning,
+              card && winning.includes(card)
+                ? styles.winning
+                : isBoard && winning.length > 0 && styles.spare,
             ]}
           >
             {card && <Face card={card} size={isFlat ? width * 0.42 : width * 0.5} />}
@@ -98,9 +110,10 @@ const styles = StyleSheet.create({
   },
   blank: { backgroundColor: TABLE_COLOURS.hollow },
   winning: {
-    transform: [{ translateY: -4 }],
     outlineWidth: 2,
+    outlineOffset: -1,
     outlineStyle: 'solid',
     outlineColor: TABLE_COLOURS.winning,
   },
+  spare: { transform: [{ scale: 0.72 }] },
 });

@@ -72,6 +72,7 @@ export function PokerTable({ shown, prompt, own, choice }: PokerTableProps): Rea
           <Pots table={table} />
           {prompt ?? (
             <Cards
+              isBoard
               testID="board"
               cards={board}
               blanks={BOARD_SIZES.river - board.length}

@@ -1,4 +1,5 @@
 import { type Hand, raiseByPot, type RaiseRange } from '@homepoker/holdem';
+import Calculator from 'lucide-react-native/icons/calculator';
 import Minus from 'lucide-react-native/icons/minus';
 import Plus from 'lucide-react-native/icons/plus';
 import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
@@ -16,7 +17,7 @@ const THUMB = 26;
 const PRESETS_HEIGHT = size.tap + 6;
 
 /** A short screen shows the presets or the slider, so that nine seats still fit above them. */
-function useIsShort(): boolean {
+export function useIsShort(): boolean {
   return useWindowDimensions().height < 760 * textScale();
 }
 
@@ -31,6 +32,8 @@ interface SizerProps {
   readonly range: RaiseRange;
   readonly to: number;
   readonly onChange: (to: number) => void;
+  /** Opens a keypad, which on a short screen stands in for the slider. */
+  readonly onType?: () => void;
 }
 
 function Presets({ hand, call, range, to, onChange }: SizerProps): ReactElement {
@@ -100,11 +103,18 @@ function Slider({ hand, range: { min, max }, to, onChange }: SizerProps): ReactE
 export function RaiseSizer(props: SizerProps): ReactElement {
   const isShort = useIsShort();
   const [slides, setSlides] = useState(false);
-  if (!isShort) {
+  if (!isShort || props.onType) {
     return (
       <Column gap="xs">
-        <Presets {...props} />
-        <Slider {...props} />
+        <Row gap="none">
+          <Column grow>
+            <Presets {...props} />
+          </Column>
+          {props.onType && (
+            <IconButton label="Type an amount" icon={Calculator} onPress={props.onType} />
+          )}
+        </Row>
+        {!isShort && <Slider {...props} />}
       </Column>
     );
   }

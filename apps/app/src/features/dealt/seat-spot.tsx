@@ -32,7 +32,7 @@ function Head({ seat, width, head, hasCards, winning }: SeatSpotProps): ReactEle
       <Cards cards={seat.shownCards} width={width / 2 - 2} height={height - 2} winning={winning} />
     );
   }
-  const backs = hasCards && seat.isPlaying && <Cards cards={[null, null]} width={12} />;
+  const backs = hasCards && seat.isPlaying && <Cards cards={[null, null]} width={11} />;
   if (head !== 'roomy') return backs || null;
   return (
     <View style={styles.tucked}>
@@ -41,7 +41,7 @@ function Head({ seat, width, head, hasCards, winning }: SeatSpotProps): ReactEle
           <Icon glyph={Bot} tone="muted" size={22} />
         </View>
       ) : (
-        <Avatar name={seat.name} url={seat.avatarUrl} size={AVATAR} />
+        <Avatar {...seat.avatar} size={AVATAR} />
       )}
       <View style={styles.backs}>{backs}</View>
     </View>
@@ -52,6 +52,7 @@ export function SeatSpot(props: SeatSpotProps): ReactElement {
   const { seat, width, head, choice } = props;
   const styles = useStyles();
   const isChosen = choice?.chosen?.includes(seat.id);
+  const isCandidate = choice?.chosen !== undefined && choice.offers(seat.id);
   const isWinner = isChosen || seat.status?.tone === 'up';
   const spot = {
     testID: `seat ${seat.name}`,
@@ -62,7 +63,13 @@ export function SeatSpot(props: SeatSpotProps): ReactElement {
           <Head {...props} />
         </View>
         <View
-          style={[styles.plate, { width }, seat.isToAct && styles.toAct, isWinner && styles.winner]}
+          style={[
+            styles.plate,
+            { width },
+            seat.isToAct && styles.toAct,
+            isCandidate && !isChosen && styles.candidate,
+            isWinner && styles.winner,
+          ]}
         >
           <Text
             variant="small"
@@ -98,7 +105,7 @@ const useStyles = themedStyles((theme) => ({
   spot: { alignItems: 'center', minHeight: PLATE_AND_STATUS, borderRadius: 10 },
   head: { justifyContent: 'flex-end', alignItems: 'center' },
   tucked: { marginBottom: -TUCKED },
-  backs: { position: 'absolute', left: AVATAR - 3, bottom: TUCKED + 2 },
+  backs: { position: 'absolute', left: AVATAR - 6, bottom: TUCKED + 2 },
   bot: {
     width: AVATAR,
     height: AVATAR,
@@ -118,6 +125,7 @@ const useStyles = themedStyles((theme) => ({
     backgroundColor: theme.page,
   },
   toAct: { borderWidth: 2, borderColor: theme.accent },
+  candidate: { borderWidth: 2, borderStyle: 'dashed', borderColor: theme.accent },
   winner: { borderWidth: 2, borderColor: theme.up },
   name: { fontWeight: '600', flexShrink: 0, maxWidth: '100%' },
   // Its own ground keeps it readable wherever the cloth's edge falls.

@@ -11,12 +11,19 @@ import type { Card, SeenCards } from '@homepoker/holdem/cards';
 import type { Tone } from '@/ui/theme';
 import { figure } from '@/ui/words';
 
+/** A player's whole name, which gives their avatar the colour that it has elsewhere. */
+export interface Likeness {
+  readonly name: string;
+  readonly url: string | null;
+}
+
 /** A table as one person has it on screen. */
 export interface ShownTable {
   readonly table: Table;
   readonly mySeatId: string | null;
   readonly nameOf: (seatId: string) => string;
-  readonly avatarOf?: (seatId: string) => string | null;
+  readonly avatarOf?: (seatId: string) => Likeness;
+  readonly isTournament?: boolean;
   readonly bots?: readonly string[];
   /** Null where the cards are real. */
   readonly cards: SeenCards | null;
@@ -31,7 +38,7 @@ export interface SeatStatus {
 export interface ShownSeat {
   readonly id: string;
   readonly name: string;
-  readonly avatarUrl: string | null;
+  readonly avatar: Likeness;
   readonly isBot: boolean;
   readonly chips: number;
   readonly status: SeatStatus | null;
@@ -60,12 +67,15 @@ function statusInHand({ betting, awards }: TableHand, player: number): SeatStatu
   return { words: `${word} ${figure(bet)}`, tone: 'accent' };
 }
 
-function statusOf({ hand }: Table, seat: TableSeat): SeatStatus | null {
+function statusOf(
+  { table: { hand }, isTournament }: ShownTable,
+  seat: TableSeat,
+): SeatStatus | null {
   const player = hand?.seatIds.indexOf(seat.id) ?? -1;
   const inHand = hand && player >= 0 ? statusInHand(hand, player) : null;
+  if (player < 0 && seat.stack === 0) return quiet(isTournament ? 'Out' : 'No chips');
   if (seat.sittingOut && (inHand?.tone ?? 'muted') === 'muted') return quiet('Sitting out');
   if (player >= 0) return inHand;
-  if (seat.stack === 0) return quiet('No chips');
   return hand && !hand.awards ? quiet('Next hand') : null;
 }
 
@@ -79,10 +89,10 @@ export function shownSeats(shown: ShownTable): ShownSeat[] {
     return {
       id,
       name: nameOf(id),
-      avatarUrl: avatarOf?.(id) ?? null,
+      avatar: avatarOf?.(id) ?? { name: nameOf(id), url: null },
       isBot: bots?.includes(id) ?? false,
       chips: chipsBehind(table, id),
-      status: statusOf(table, seat),
+      status: statusOf(shown, seat),
       hasButton: hand?.seatIds.at(-1) === id,
       isToAct: seatToAct(table) === id,
       isPlaying: isInHand(hand, id),

@@ -1,6 +1,5 @@
 import { tableSeat } from '@homepoker/holdem';
 import Coffee from 'lucide-react-native/icons/coffee';
-import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import Eye from 'lucide-react-native/icons/eye';
 import EyeOff from 'lucide-react-native/icons/eye-off';
 import History from 'lucide-react-native/icons/history';
@@ -11,9 +10,9 @@ import { type Glyph, Icon } from '@/ui/icon';
 import { SheetList } from '@/ui/layout';
 import { ListRow } from '@/ui/list-row';
 import { Sheet } from '@/ui/sheet';
-import { LastHandSheet } from './hand-review';
+import { LastHand } from './last-hand';
 import { hidingCards, setHidingCards } from './own-hand';
-import { type ShownTable, youOr } from './seats';
+import type { ShownTable } from './seats';
 
 export interface TableMenuItem {
   readonly title: string;
@@ -23,13 +22,15 @@ export interface TableMenuItem {
 }
 
 interface TableMenuProps {
+  readonly icon: Glyph;
   readonly dealerId: string;
   readonly shown: ShownTable;
   readonly more: readonly (TableMenuItem | false)[];
   readonly onSitOut: () => unknown;
 }
 
-export function TableMenu({ dealerId, shown, more, onSitOut }: TableMenuProps): ReactElement {
+export function TableMenu(props: TableMenuProps): ReactElement {
+  const { dealerId, shown, more, onSitOut } = props;
   const [open, setOpen] = useState<'menu' | 'lastHand' | null>(null);
   const hides = useStore(hidingCards);
   const seat = tableSeat(shown.table, shown.mySeatId ?? '');
@@ -57,7 +58,7 @@ export function TableMenu({ dealerId, shown, more, onSitOut }: TableMenuProps): 
   ].filter((item) => item !== false);
   return (
     <>
-      <IconButton label="Table menu" icon={Ellipsis} onPress={() => setOpen('menu')} />
+      <IconButton label="Table menu" icon={props.icon} onPress={() => setOpen('menu')} />
       {open === 'menu' && (
         <Sheet title="Table menu" onClose={close}>
           <SheetList>
@@ -76,7 +77,9 @@ export function TableMenu({ dealerId, shown, more, onSitOut }: TableMenuProps): 
         </Sheet>
       )}
       {open === 'lastHand' && (
-        <LastHandSheet dealerId={dealerId} nameOf={youOr(shown)} onClose={close} />
+        <Sheet title="Last hand" onClose={close}>
+          <LastHand dealerId={dealerId} shown={shown} />
+        </Sheet>
       )}
     </>
   );

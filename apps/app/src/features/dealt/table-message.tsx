@@ -1,9 +1,13 @@
 import type { ReactElement } from 'react';
 import { Column } from '@/ui/layout';
 import { Text } from '@/ui/text';
-import type { Tone } from '@/ui/theme';
-import { dotted } from '@/ui/words';
+import { hasLargeText, type Tone } from '@/ui/theme';
+import { count, dotted } from '@/ui/words';
+import { useIsShort } from './raise-sizer';
 import type { PotResult } from './words';
+
+const LINES = 3;
+const STRONG = { fontWeight: '600' } as const;
 
 interface TableMessageProps {
   readonly title: string;
@@ -32,24 +36,45 @@ interface ResultsProps {
   readonly note?: string | null;
 }
 
-/** Who won what, and why. Several pots take a line each. */
+export function PotMessages({ results }: ResultsProps): ReactElement {
+  return (
+    <>
+      {results.map(({ headline, pots, why }) => (
+        <TableMessage key={headline} tone="up" title={headline} detail={dotted(pots, why)} />
+      ))}
+    </>
+  );
+}
+
+/** Who won what, and why, in the few lines that a table's footer has. */
 export function Results({ results, note }: ResultsProps): ReactElement {
+  const isShort = useIsShort();
   const [only, another] = results;
-  if (only && !another)
-    return <TableMessage tone="up" title={only.headline} detail={dotted(only.reason, note)} />;
+  if (only && !another) {
+    return <TableMessage tone="up" title={only.headline} detail={dotted(only.why, note)} />;
+  }
+  if (!isShort && results.length === 2 && !note) return <PotMessages results={results} />;
+  const shown = results.slice(0, note || results.length > LINES ? LINES - 1 : LINES);
+  const more = results.length - shown.length;
   return (
     <Column role="status">
-      {results.map(({ headline, reason }) => (
-        <Text key={reason} variant="small" tone="muted" centred>
-          <Text variant="label" tone="up">
+      {shown.map(({ headline, why, pots }) => (
+        <Text
+          key={headline}
+          variant="small"
+          tone="muted"
+          centred
+          numberOfLines={hasLargeText() ? 2 : 1}
+        >
+          <Text variant="small" tone="up" style={STRONG}>
             {headline}
           </Text>
-          {`  ${reason}`}
+          {`  ${dotted(why, pots)}`}
         </Text>
       ))}
-      {note ? (
+      {more > 0 || note ? (
         <Text variant="small" centred>
-          {note}
+          {dotted(more > 0 && `${count(more, 'more winner')} under Last hand`, note)}
         </Text>
       ) : null}
     </Column>

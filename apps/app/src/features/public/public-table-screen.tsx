@@ -49,7 +49,7 @@ function PublicTable({ tableId }: { readonly tableId: string }): ReactElement {
     if (!own) {
       const isFull = table.seats.length === MOST_PLAYERS;
       return {
-        note: 'You have no seat here',
+        note: isFull ? 'You are watching' : 'Sit to play the next hand',
         buttons: (
           <>
             {lobby}
