@@ -9,7 +9,7 @@ Date;Shark;ben_77;Priya;Total
 05/06/2025;60,00 €;(45,00 €);-15,00 €;0
 12/06/2025;-20,00 €;;20,00 €;0
 03/07/2025;30,00 €;10,00 €;-36,00 €;4
-Total;70;-35;-31;4`;
+;70;-35;-31;4`;
 
 async function chooseFiles(device, files, button = 'Choose files') {
   const chooser = device.page.waitForEvent('filechooser');
@@ -41,6 +41,7 @@ test('a season is imported with its names matched, shows in Stats, and is export
   await phone.tap(/^Day first/);
 
   await expect(phone.id('night').last()).toContainText('Cash-outs are €4 more than the pot');
+  await expect(phone.text('Row 7 adds up the nights, and was left out.')).toBeVisible();
   await phone.id('name Shark').click();
   await phone.tap(/Asha/);
   await phone.tap(/^Ben\?/);

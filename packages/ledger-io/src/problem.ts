@@ -1,3 +1,4 @@
+import { NO_RESULT } from './grid/grid.ts';
 import type { Answers, ColumnChoice } from './ledger.ts';
 
 export interface ColumnSample {
@@ -9,7 +10,12 @@ export interface ColumnSample {
 /** What the host can say to get past a problem. Each kind fills the answer of the same name. */
 export type Question =
   | { readonly kind: 'units'; readonly example: number }
-  | { readonly kind: 'dates'; readonly dmy: string; readonly mdy: string }
+  | {
+      readonly kind: 'dates';
+      readonly dmy: string;
+      readonly mdy: string;
+      readonly hasYear: boolean;
+    }
   | { readonly kind: 'year' }
   | { readonly kind: 'decimal'; readonly example: string }
   | { readonly kind: 'rebuys' }
@@ -72,5 +78,7 @@ export const NOT_UTF8 = 'is not UTF-8 text. Save the file as "CSV UTF-8" or as .
 
 /** Why a cell cannot be read as what its column holds. */
 export function badCell(cell: string | number, fault: string, row: number): Unreadable {
+  if (cell === NO_RESULT)
+    return unreadable('a formula has no result yet. Open the workbook and save it again.', row);
   return unreadable(`${quoted(cell)} ${String(cell).includes('\uFFFD') ? NOT_UTF8 : fault}`, row);
 }

@@ -4,11 +4,13 @@ import { readColumnPerNight } from './layouts/column-per-night.ts';
 import { readPokerNow } from './layouts/pokernow.ts';
 import { readRowPerNight } from './layouts/row-per-night.ts';
 import { readRowPerPlayer } from './layouts/row-per-player.ts';
+import { readSideBySide } from './layouts/side-by-side.ts';
 import { type Answers, discrepancyOf, type Ledger, type LedgerGame } from './ledger.ts';
 import { attempt, Unreadable, unreadable } from './problem.ts';
 import { findNameColumn } from './table/columns.ts';
 import { findTable } from './table/find-table.ts';
 import { type Table, withRole } from './table/table.ts';
+import { repeatsResults } from './table/vocabulary.ts';
 
 const MOST_TABLES = 100;
 
@@ -38,12 +40,14 @@ function readStackedTables(first: Table, answers: Answers): LedgerGame[] {
 function readGames(table: Table, answers: Answers): LedgerGame[] {
   if (table.layout === 'pokerNow') return readPokerNow(table, answers);
   const { date: _, ...playerColumns } = answers.columns ?? {};
-  const hasPlayerRows =
-    Object.keys(playerColumns).length > 0 ||
-    (withRole(table.columns, 'out', 'net').length > 0 && findNameColumn(table)?.heading === '');
-  if (table.layout === 'rowPerNight' && !hasPlayerRows) return readStackedTables(table, answers);
-  if (table.layout === 'columnPerNight' && !hasPlayerRows)
-    return readColumnPerNight(table, answers);
+  if (Object.keys(playerColumns).length > 0) return readRowPerPlayer(table, answers);
+  if (table.layout === 'columnPerNight') {
+    const hasSubheadings = repeatsResults(table.body[0]?.cells ?? []);
+    return (hasSubheadings ? readSideBySide : readColumnPerNight)(table, answers);
+  }
+  const hasUnheadedNames =
+    withRole(table.columns, 'out', 'net').length > 0 && findNameColumn(table)?.heading === '';
+  if (table.layout === 'rowPerNight' && !hasUnheadedNames) return readStackedTables(table, answers);
   return readRowPerPlayer(table, answers);
 }
 

@@ -1,10 +1,11 @@
 import { readDates } from './cells/dates.ts';
-import { isPlainlyDate } from './cells/written-date.ts';
+import { dateInTitle } from './cells/title-date.ts';
 import type { Grid } from './grid/grid.ts';
 import type { OpenFile } from './grid/open.ts';
 import type { Answers, Ledger, LedgerGame } from './ledger.ts';
 import { attempt, type Problem, quoted, Unreadable, unreadable } from './problem.ts';
 import { readSheet } from './read-sheet.ts';
+import { isGameLabel } from './table/vocabulary.ts';
 
 const MOST_NOTES = 8;
 const SUMMARY_SHEET = /summary|total|leaderboard|standings|stats|overview|ranking|template/i;
@@ -29,30 +30,32 @@ function chosenSheets({ sheets }: OpenFile, answers: Answers): readonly Grid[] {
 }
 
 /** A sheet of one night may have its date on its tab. */
-function datedByTabs(sheets: readonly ReadSheet[], answers: Answers): ReadSheet[] {
+function datedByTabs(sheets: readonly ReadSheet[], answers: Answers, notes: string[]): ReadSheet[] {
   const tabs = sheets.filter(
-    ({ name, games }) => isPlainlyDate(name) && games.every(({ date }) => date === null),
+    ({ name, games }) => dateInTitle(name) && games.every(({ date }) => date === null),
   );
   const dates = readDates(
-    tabs.map(({ name }) => ({ cell: name, row: 1 })),
-    null,
+    tabs.map(({ name }) => ({ cell: dateInTitle(name), row: 1 })),
+    { separator: null, titles: [], notes },
     answers,
   );
   return sheets.map((sheet) => {
-    const date = dates.get(sheet.name);
+    const date = tabs.includes(sheet) && dates.get(dateInTitle(sheet.name));
     return date ? { ...sheet, games: sheet.games.map((game) => ({ ...game, date })) } : sheet;
   });
 }
 
-/** Two sheets may show the same nights, so all are taken only when their dates differ. */
+/** Two sheets may show the same nights, so all are taken only when their dates or numbers differ. */
 function holdDifferentNights(sheets: readonly ReadSheet[]): boolean {
-  const dates = sheets.flatMap(({ games }) => [...new Set(games.map(({ date }) => date))]);
+  const dates = sheets.flatMap(({ name, games }) => [
+    ...new Set(games.map(({ date }) => date ?? (isGameLabel(name) ? name : null))),
+  ]);
   return !dates.includes(null) && new Set(dates).size === dates.length;
 }
 
 function readWorkbook(grids: readonly Grid[], answers: Answers): Ledger {
   const read: ReadSheet[] = [];
-  const leftOut: string[] = [];
+  const ownNotes: string[] = [];
   let firstProblem: Unreadable | undefined;
   const results = grids.filter(({ name }) => !SUMMARY_SHEET.test(name ?? ''));
   for (const grid of grids) {
@@ -65,18 +68,18 @@ function readWorkbook(grids: readonly Grid[], answers: Answers): Ledger {
       read.push({ ...outcome, name });
       continue;
     }
-    leftOut.push(`Sheet ${quoted(name)} was left out.`);
+    ownNotes.push(`Sheet ${quoted(name)} was left out.`);
     if (!outcome) continue;
     const problem = new Unreadable(inSheet(name, outcome.message), outcome.question);
     const holdsNoResults =
-      outcome.question?.kind === 'columns' ||
+      (outcome.question?.kind === 'columns' && !dateInTitle(name) && !isGameLabel(name)) ||
       !(outcome.question ?? outcome.message.startsWith('Row'));
     if (answers.sheets || !holdsNoResults) throw problem;
     firstProblem ??= problem;
   }
   if (read.length === 0 && firstProblem) throw firstProblem;
 
-  const sheets = datedByTabs(read, answers);
+  const sheets = datedByTabs(read, answers, ownNotes);
   const names = sheets.map(({ name }) => name);
   if (!answers.sheets && sheets.length > 1 && !holdDifferentNights(sheets)) {
     const cause = `Several sheets hold results, which may be the same ones: ${names.map(quoted).join(', ')}.`;
@@ -85,7 +88,7 @@ function readWorkbook(grids: readonly Grid[], answers: Answers): Ledger {
   return {
     games: sheets.flatMap(({ games }) => games),
     notes: [
-      ...leftOut,
+      ...ownNotes,
       ...sheets.flatMap(({ name, notes }) => notes.map((note) => inSheet(name, note))),
     ],
   };
@@ -101,18 +104,19 @@ export function readLedger(file: OpenFile, answers: Answers = {}): Ledger | Prob
   const outcome = attempt(() => {
     const grids = chosenSheets(file, answers);
     const [only, another] = grids;
-    return only && !another && !isPlainlyDate(only.name ?? '')
+    return only && !another && !dateInTitle(only.name ?? '')
       ? readSheet(only, answers)
       : readWorkbook(grids, answers);
   });
   if (outcome instanceof Unreadable)
     return { message: outcome.message, question: outcome.question };
-  const more = outcome.notes.length - MOST_NOTES;
+  const notes = [...new Set(outcome.notes)];
+  const more = notes.length - MOST_NOTES;
   return {
     games: [...outcome.games].sort(byDate),
     notes:
       more > 1
-        ? [...outcome.notes.slice(0, MOST_NOTES), `There are ${more} more notes like these.`]
-        : outcome.notes,
+        ? [...notes.slice(0, MOST_NOTES), `There are ${more} more notes like these.`]
+        : notes,
   };
 }

@@ -17,7 +17,7 @@ export function addSettleCommand(program: Command): void {
     .argument('<file>', 'a CSV, TSV or .xlsx file')
     .addOption(choice('--units <units>', 'what the amounts count', ['cents', 'whole']))
     .addOption(choice('--dates <order>', 'day or month first', ['dmy', 'mdy']))
-    .option('--year <year>', 'the year of dates that have none', fourDigitYear)
+    .option('--year <year>', 'the year of the first date that has none', fourDigitYear)
     .addOption(choice('--decimal <mark>', 'the decimal mark', ['point', 'comma']))
     .addOption(
       choice('--rebuys <meaning>', 'what a rebuy column holds', ['amounts', 'counts', 'included']),

@@ -76,12 +76,18 @@ function gameAsTable(
   ].join('\n');
 }
 
-export async function asTables(): Promise<Format> {
-  const { default: stringWidth } = await import('string-width');
+const PLAIN_TEXT = /^[ -~]*$/;
+
+/** Measuring other scripts takes a library that is slow to load, so it waits until a name needs it. */
+export async function asTables(games: readonly LedgerGame[]): Promise<Format> {
+  const isPlain = games.every(({ players }) =>
+    players.every(({ name, aliases }) => PLAIN_TEXT.test(name + aliases.join())),
+  );
+  const measure = isPlain ? null : (await import('string-width')).default;
   const widths = new Map<string, number>();
   const widthOf: Width = (text) => {
-    if (/^[ -~]*$/.test(text)) return text.length;
-    if (!widths.has(text)) widths.set(text, stringWidth(text));
+    if (!measure || PLAIN_TEXT.test(text)) return text.length;
+    if (!widths.has(text)) widths.set(text, measure(text));
     return widths.get(text) ?? 0;
   };
   return { start: '', between: '\n\n', end: '\n', game: (game) => gameAsTable(game, widthOf) };

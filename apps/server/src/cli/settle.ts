@@ -30,7 +30,7 @@ const GAMES_A_WRITE = 200;
 const HOW_TO_ANSWER: Record<Question['kind'], string> = {
   units: 'Add --units cents or --units whole.',
   dates: 'Add --dates dmy or --dates mdy.',
-  year: 'Add --year, such as --year 2026.',
+  year: 'Add the year of that date, such as --year 2026.',
   decimal: 'Add --decimal point or --decimal comma.',
   rebuys: 'Add --rebuys amounts, --rebuys counts or, if the buy-ins cover them, --rebuys included.',
   columns: 'Name the columns, by heading or letter: --columns date=H,name=H,in=H,out=H,net=H',
@@ -100,7 +100,7 @@ export async function settle(path: string, options: Options): Promise<void> {
   }
   for (const note of ledger.notes) console.error(`Note: ${note}`);
   process.exitCode = ledger.games.every((game) => discrepancyOf(game) === 0) ? 0 : 1;
-  const format = options.json ? AS_JSON : await asTables();
+  const format = options.json ? AS_JSON : await asTables(ledger.games);
   await pipeline(printed(ledger, format, options), process.stdout).catch(
     (error: NodeJS.ErrnoException) => {
       // Whatever reads the output, such as `head`, has had enough.

@@ -102,6 +102,24 @@ describe('dates', () => {
     expect(await dated(['13/1/2025', '1/14/2025'])).toMatch(/^Row 3.*in row 2 is day-first/);
   });
 
+  test('dates without years carry on past New Year, whichever way they run', async () => {
+    expect(await dated(['11/20', '12/30', '1/2'], { year: 2024 })).toEqual([
+      '2024-11-20: Kim 0',
+      '2024-12-30: Kim 0',
+      '2025-01-02: Kim 0',
+    ]);
+    expect((await dated(['Jan 9', 'Jan 2', 'Dec 20'], { year: 2025 }))[0]).toMatch('2024-12-20');
+    expect((await dated(['Jan 9', 'Oct 2'], { year: 2025 }))[1]).toMatch('2025-10-02');
+    expect(await dated(['Mar 14', 'Jun 2', 'Dec 20', 'Mar 14'], { year: 2024 })).toMatch(
+      'Row 5: "Mar 14" may be in either of two years',
+    );
+  });
+
+  test('short dates that may start with their year are refused', async () => {
+    expect(await dated(['24-05-16', '24-05-23'])).toMatch('Row 2: "24-05-16" may start or end');
+    expect(await dated(['24-05-23', '24-05-24'])).toHaveLength(2);
+  });
+
   test('a missing year is asked for, and an impossible date refused', async () => {
     expect(await dated(['Mar 14'])).toBe('Row 2: "Mar 14" has no year.');
     expect(await dated(['Mar 14'], { year: 2024 })).toEqual(['2024-03-14: Kim 0']);

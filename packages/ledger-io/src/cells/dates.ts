@@ -3,6 +3,7 @@ import type { Cell } from '../grid/grid.ts';
 import type { Answers } from '../ledger.ts';
 import { badCell, quoted, unreadable } from '../problem.ts';
 import { type WrittenDate, writtenDate } from './written-date.ts';
+import { yearInTitles, yearsOf } from './years.ts';
 
 type Order = NonNullable<Answers['dates']>;
 
@@ -11,10 +12,19 @@ export interface DateCell {
   readonly row: number;
 }
 
+/** What a sheet says about its dates, outside them. */
+export interface DateSetting {
+  readonly separator: string | null;
+  /** The tab's name and the lines above the headings. */
+  readonly titles: readonly string[];
+  readonly notes: string[];
+}
+
 interface Written extends DateCell, WrittenDate {}
 
 const ORDER_NAMES = { dmy: 'day-first', mdy: 'month-first' };
 const FIRST_YEAR = 1970;
+const A_LEAP_YEAR = 2000;
 
 export function isoDate(year: number, month: number, day: number): string {
   return [year, month, day].map((part) => String(part).padStart(2, '0')).join('-');
@@ -24,15 +34,25 @@ function inOrder({ month, day, open }: WrittenDate, order: Order): [month: numbe
   return open && order === 'mdy' ? [day, month] : [month, day];
 }
 
-function yearOf({ year, cell, row }: Written, answers: Answers): number {
-  const known = year ?? answers.year;
-  if (known === undefined) throw unreadable(`${quoted(cell)} has no year.`, row, { kind: 'year' });
-  return known;
+/** 24-05-16, 24-05-23 and 24-05-30 are weeks apart, not years. */
+function checkYearIsLast(open: readonly Written[]): void {
+  const short = open.filter(({ cell }) => /^\d\d([./-])\d\d\1[0-3]\d(?!\d)/.test(String(cell)));
+  const firsts = new Set(short.map(({ day }) => day));
+  const lasts = new Set(short.map(({ year }) => year ?? 0));
+  const [first] = short;
+  const isSpread = Math.max(...lasts) - Math.min(...lasts) > lasts.size;
+  if (first && first.day > 12 && isSpread && firsts.size < lasts.size)
+    throw badCell(
+      first.cell,
+      'may start or end with its year. Write the years in full.',
+      first.row,
+    );
 }
 
 /** One date with a day past 12 settles the order for all. */
 function findOrder(dates: readonly Written[], separator: string | null, answers: Answers): Order {
   const open = dates.filter((date) => date.open);
+  checkYearIsLast(open);
   const dayFirst = open.find(({ day, month }) => day > 12 && month <= 12);
   const monthFirst = open.find(({ day, month }) => month > 12 && day <= 12);
   if (dayFirst && monthFirst) {
@@ -49,12 +69,13 @@ function findOrder(dates: readonly Written[], separator: string | null, answers:
   // Wherever spreadsheets write semicolons and dotted dates, the day comes first.
   if (!unclear || (separator === ';' && String(unclear.cell).includes('.'))) return 'dmy';
   const read = (order: Order): string =>
-    isoDate(yearOf(unclear, answers), ...inOrder(unclear, order));
+    isoDate(unclear.year ?? answers.year ?? A_LEAP_YEAR, ...inOrder(unclear, order));
   throw unreadable(
     `the date ${quoted(unclear.cell)} can be read day-first or month-first.`,
     unclear.row,
     {
       kind: 'dates',
+      hasYear: unclear.year !== null,
       dmy: read('dmy'),
       mdy: read('mdy'),
     },
@@ -64,21 +85,34 @@ function findOrder(dates: readonly Written[], separator: string | null, answers:
 /** The `YYYY-MM-DD` of each distinct cell. The dates of a table are read together. */
 export function readDates(
   cells: Iterable<DateCell>,
-  separator: string | null,
+  { separator, titles, notes }: DateSetting,
   answers: Answers,
 ): Map<Cell, string> {
   const written = new Map<Cell, Written>();
+  const yearless: Written[] = [];
   for (const { cell, row } of cells) {
-    if (cell === '' || written.has(cell)) continue;
-    const date = writtenDate(cell);
-    if (!date) throw badCell(cell, 'is not a date.', row);
-    const { year, month, day, open } = date;
-    written.set(cell, { year, month, day, open, cell, row });
+    if (cell === '') continue;
+    let date = written.get(cell);
+    if (!date) {
+      const parts = writtenDate(cell);
+      if (!parts) throw badCell(cell, 'is not a date.', row);
+      const { year, month, day, open } = parts;
+      written.set(cell, (date = { year, month, day, open, cell, row }));
+    }
+    if (date.year === null && yearless.at(-1)?.cell !== cell) yearless.push({ ...date, row });
   }
   const order = findOrder([...written.values()], separator, answers);
+  const years = yearsOf(
+    yearless.map((date) => {
+      const [month, day] = inOrder(date, order);
+      return { ...date, month, day };
+    }),
+    { answered: answers.year, inTitles: yearInTitles(titles) },
+    notes,
+  );
   const dates = new Map<Cell, string>();
   for (const date of written.values()) {
-    const year = yearOf(date, answers);
+    const year = date.year ?? years.get(date.cell) ?? 0;
     const [month, day] = inOrder(date, order);
     if (year < FIRST_YEAR || !isExists(year, month - 1, day)) {
       const how = date.open && answers.dates ? ` when read ${ORDER_NAMES[order]}` : '';

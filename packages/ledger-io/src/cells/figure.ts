@@ -47,7 +47,9 @@ export function figureOf(cell: Cell): Figure | null {
     return { negative: cell < 0, digits, exponent: power ? `e${power}` : '', mark: '.', unit: '' };
   }
   if (cell.length > LONGEST) return null;
-  const text = westernFigure(cell).replace(/[−–—‐]/g, '-');
+  const text = westernFigure(cell)
+    .replace(/[−–—‐]/g, '-')
+    .replace(/^even$/i, '0');
   const [unit = ''] = UNIT.exec(text) ?? [];
   const isUnknownWord =
     /^[a-z]{3,}$/i.test(unit) && !findCurrency(unit.toUpperCase()) && !UNIT_WORDS.test(unit);
@@ -72,8 +74,15 @@ export function figureOf(cell: Cell): Figure | null {
   };
 }
 
+export function isNegative(cell: Cell): boolean {
+  const figure = figureOf(cell);
+  return figure !== null && figure.negative && /[1-9]/.test(figure.digits);
+}
+
 export function isAmount(cell: Cell): boolean {
   return (
-    typeof cell === 'number' || /^-?\d+$/.test(cell) || (cell !== '' && figureOf(cell) !== null)
+    typeof cell === 'number' ||
+    /^-?\d+(\.\d\d?)?$/.test(cell) ||
+    (cell !== '' && figureOf(cell) !== null)
   );
 }

@@ -34,6 +34,10 @@ export class NameReader {
   readonly #byCell = new Map<Cell, string>();
   readonly #byKey = new Map<string, string>();
 
+  has(cell: Cell): boolean {
+    return this.#byKey.has(spellingKey(textOf(cell)));
+  }
+
   read(cell: Cell, row: number): string {
     const known = this.#byCell.get(cell);
     if (known !== undefined) return known;

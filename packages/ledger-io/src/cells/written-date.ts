@@ -14,6 +14,8 @@ export interface WrittenDate {
 const LONGEST = 60;
 const ISO = /^(\d{4})-(\d\d)-(\d\d)(?:$|T\d)/;
 const TIME = /(?:T|\s|,)\s*(?:at\s+)?(?:\d{1,2}:\d\d.*|\d{1,2}\s*[ap]\.?m\.?)$/i;
+// Which of a day's games, or where it was: "(2)", "#2", "game 2", "-2", "(at Kim's)".
+const REMARK = /(?<=\d)(?:\s*\([^()]*\)|,?\s*(?:#|game\s?)\d|\s-\d)$/i;
 const FILLER = /^(st|nd|rd|th|er|of|the|de|del|г|年|月|日|년|월|일)$/i;
 const DAY_MS = 86_400_000;
 // Spreadsheets count days from the last of 1899. These bounds are 1990 and 2060.
@@ -47,7 +49,7 @@ export function writtenDate(cell: Cell): WrittenDate | null {
   if (cell === '' || String(cell).length > LONGEST) return null;
   const [, isoYear, isoMonth = '', isoDay = ''] = ISO.exec(String(cell)) ?? [];
   if (isoYear) return dateOf(isoYear, isoMonth, isoDay);
-  const text = westernFigure(String(cell)).replace(TIME, '');
+  const text = westernFigure(String(cell)).replace(REMARK, '').replace(TIME, '');
   if (/^\d{5,}([.,]\d+)?$/.test(text)) return dateOfNumber(text);
   if (typeof cell === 'number' || /[^\p{L}\p{M}\d\s.,/'()-]/u.test(text)) return null;
 
@@ -64,6 +66,8 @@ export function writtenDate(cell: Cell): WrittenDate | null {
     if (first.length === 4) return second === undefined ? null : dateOf(first, month, second);
     return dateOf(second ?? null, month, first);
   }
+  // In "2 - 23 May 2025" the 2 is no month.
+  if (month !== undefined && !/\d[./-]\d+[./-]\d/.test(text)) return null;
   if (second === undefined) return null;
   if (first.length === 4) return third === null ? null : dateOf(first, second, third);
   return /[月월]/.test(text) && third === null

@@ -54,6 +54,12 @@ test('a night is new unless the table or an earlier file has it; two that end al
   expect(newNights(exported, { keys: [], games: [{ id: 'abc', startedAt: 0 }] })).toEqual([]);
 });
 
+test('a season whose ids start again from 1 is new', async () => {
+  const [old] = await nightsOf('Date,Name,Net,Game ID\n2024-01-04,Kim,0,1');
+  const next = await nightsOf('Date,Name,Net,Game ID\n2025-01-02,Kim,0,1');
+  expect(newNights(next, { ...EMPTY, keys: [old.key] })).toEqual(next);
+});
+
 test('each night says what it still needs', async () => {
   const nights = await nightsOf(
     'Date,Kim,Lou\n2025-01-02,-5,-4\n2025-01-09,0.5,-0.5\n2025-06-01,1,-1\n2025-06-02,2,-2\n,3,-3',

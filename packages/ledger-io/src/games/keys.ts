@@ -23,9 +23,9 @@ export function gameKeys(games: readonly LedgerGame[]): string[] {
   return games.map(({ sourceId, startedAt, date, players }) => {
     const nets = players.map(({ name, net }) => `${spellingKey(name)}\t${net}`).sort();
     // A PokerNow game is known by its first moment, whatever units and names it is given.
-    const key = digest(
-      sourceId ?? (startedAt === null ? [date, ...nets].join('\n') : String(startedAt)),
-    );
+    const byContent = startedAt === null ? [date, ...nets] : [startedAt];
+    // A host's own ids may start again from 1 each season.
+    const key = digest((sourceId && date ? [date, sourceId] : byContent).join('\n'));
     // Two games in one night can end alike.
     const count = seen.get(key) ?? 0;
     seen.set(key, count + 1);

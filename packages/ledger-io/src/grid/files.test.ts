@@ -35,6 +35,20 @@ describe('a workbook', () => {
     expect(await summary(workbook({ Sheet1: rows }))).toBe('Row 3: "#REF!" is not an amount.');
   });
 
+  test('with a formula that was never calculated is refused', async () => {
+    const rows = [...night('2025-02-01', 1), [new Date(0), { formula: '1-6' }, 5]];
+    expect(await summary(workbook({ Sheet1: rows }))).toMatch('Row 3: a formula has no result');
+  });
+
+  test('may have a tab for each numbered game, and one that is only a chart', async () => {
+    const rows = [
+      ['Name', 'Net'],
+      ['Kim', 0],
+    ];
+    const file = workbook({ 'Game 1': rows, Chart: null, 'Game 2': rows });
+    expect(await summary(file)).toEqual(['Kim 0', 'Kim 0']);
+  });
+
   test('is read whole when its sheets hold different nights', async () => {
     const tabbed = [
       ['Name', 'Net'],

@@ -1,6 +1,9 @@
 /** Text is trimmed, and empty for a blank. Only a workbook has numbers. */
 export type Cell = string | number;
 
+/** Stands for a formula in a workbook that was written by a program and never calculated. */
+export const NO_RESULT = '#FORMULA?';
+
 export interface Row {
   /** As a spreadsheet shows it, from 1. */
   readonly number: number;

@@ -48,7 +48,11 @@ export function gridOfText(raw: string): Grid {
     newline: '\n',
     step({ data, errors }) {
       number += 1;
-      if (errors.length > 0) throw unreadable('a quotation mark is not closed properly.', number);
+      // A nickname's own quotes, left single, do no harm while the row keeps its shape.
+      const isWhole = (): boolean =>
+        data.length === rows.at(-1)?.cells.length && !data.join().includes('\n');
+      if (errors.some(({ code }) => code !== 'InvalidQuotes' || !isWhole()))
+        throw unreadable('a quotation mark is not closed properly.', number);
       if (data.length > IMPORT_LIMITS.columns) throw tooManyColumns(number);
       const cells = data.map((cell) => cell.trim());
       if (cells.some(isFilled)) rows.push({ number, cells });

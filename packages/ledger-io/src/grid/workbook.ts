@@ -8,11 +8,13 @@ import {
   tooManyRows,
 } from '../limits.ts';
 import { Unreadable, unreadable } from '../problem.ts';
-import { type Cell, columnOfLetter, type Grid, isFilled } from './grid.ts';
+import { type Cell, columnOfLetter, type Grid, isFilled, NO_RESULT } from './grid.ts';
 
 const NEEDED = /^xl\/(?!drawings|charts|pivot|theme|calcChain|externalLinks).*\.(xml|rels)$/;
 const FILLED_CELL = /<(?:\w+:)?c\s(?=[^<>]*[^/<>]>)(?:[^<>]*?\s)?r=["']([A-Z]+)(\d+)/g;
 const ROW_NUMBER = /<(?:\w+:)?row\s(?:[^<>]*?\s)?r=["']([^"']*)/g;
+const BARE_FORMULA =
+  /<c (r="\w+")(?: s="\d+")?(?: t="n")?><f[^<>]*>[^<>]*<\/f>(?:<v ?\/>|<v><\/v>)?<\/c>/g;
 const MOST_CELLS = 5_000_000;
 const LAST_EXCEL_ROW = 1_048_576;
 
@@ -63,8 +65,11 @@ function repack(bytes: Uint8Array): Uint8Array {
     if (!xml.includes('sheetData')) continue;
     cells += cellsSpanned(xml);
     if (cells > MOST_CELLS) throw unreadable('A workbook can span at most 5,000,000 cells.');
-    // The library reads an error such as #REF! as a blank, which would mean "absent".
-    if (xml.includes(' t="e"')) parts[name] = strToU8(xml.replaceAll(' t="e"', ' t="str"'));
+    // The library reads an error such as #REF!, or a formula with no result, as a blank: "absent".
+    const marked = xml
+      .replaceAll(' t="e"', ' t="str"')
+      .replace(BARE_FORMULA, `<c $1 t="str"><v>${NO_RESULT}</v></c>`);
+    if (marked !== xml) parts[name] = strToU8(marked);
   }
   return zipSync(parts, { level: 0 });
 }
@@ -81,10 +86,11 @@ export async function gridsOfWorkbook(bytes: Uint8Array): Promise<Grid[]> {
   try {
     const sheets = await readXlsxFile(repack(bytes).buffer as ArrayBuffer);
     const dates = new Map<number, string>();
+    // A tab that is only a chart has no data, whatever the library's types say.
     return sheets.map(({ sheet, data }) => ({
       name: sheet,
       separator: null,
-      rows: data
+      rows: ((data as typeof data | undefined) ?? [])
         .map((values, index) => ({
           number: index + 1,
           cells: values.map((value) => toCell(value, dates)),

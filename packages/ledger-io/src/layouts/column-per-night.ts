@@ -1,56 +1,81 @@
 import { NameReader } from '../cells/names.ts';
-import { isPlainlyDate } from '../cells/written-date.ts';
-import { cellAt, isFilled } from '../grid/grid.ts';
+import { isPlainlyDate, writtenDate } from '../cells/written-date.ts';
+import { cellAt, columnLetter, isFilled, type Row } from '../grid/grid.ts';
 import type { Answers, LedgerGame } from '../ledger.ts';
-import { quoted, unreadable } from '../problem.ts';
+import { badCell, quoted, unreadable } from '../problem.ts';
 import { findNameColumn } from '../table/columns.ts';
 import { askForColumns } from '../table/money-columns.ts';
-import type { Table } from '../table/table.ts';
-import { isGameLabel, isStatisticLabel, isTotalLabel } from '../table/vocabulary.ts';
-import { gamesOfNights } from './nights.ts';
-import { netOnly } from './player-columns.ts';
+import { netOnly } from '../table/money-headings.ts';
+import { nightColumns } from '../table/night-columns.ts';
+import type { Column, Table } from '../table/table.ts';
+import { isStatisticLabel, roleOf } from '../table/vocabulary.ts';
+import { gamesOfNights, writtenNight } from './nights.ts';
+import { isPlayerLabel } from './player-columns.ts';
 import { checkWidth } from './player-rows.ts';
 import { hasFigures, ResultReader, type Sitting } from './results.ts';
+import { withoutSideFigures } from './side-figures.ts';
+
+const LIKE_A_DATE = /\d[./-]\d+[./-]\d/;
+
+function checkOtherColumns(table: Table, used: readonly Column[]): void {
+  for (const column of table.columns) {
+    const { heading, index, role } = column;
+    if (role !== null || used.includes(column) || isStatisticLabel(heading)) continue;
+    if (!table.body.some((row) => hasFigures(row, [column]))) continue;
+    if (LIKE_A_DATE.test(String(heading)))
+      throw badCell(heading, 'is not a date.', table.header?.number ?? 0);
+    const which = isFilled(heading) ? quoted(heading) : columnLetter(index);
+    table.notes.push(`Column ${which} is not headed by a date, and was left out.`);
+  }
+}
+
+/** Under "Game 1" and "Game 2", a second row of headings may give their dates. */
+function dateRowOf({ header, body: [first] }: Table, columns: readonly Column[]): Row | null {
+  const hasDates = columns.some(({ index }) => first && isPlainlyDate(cellAt(first, index)));
+  return hasDates && first ? first : header;
+}
 
 /** A row a player, with a column of nets for each night. */
 export function readColumnPerNight(table: Table, answers: Answers): LedgerGame[] {
-  const columns = table.columns.filter(
-    ({ heading }) => isPlainlyDate(heading) || isGameLabel(heading),
-  );
+  const columns = nightColumns(table.columns);
   const name = findNameColumn(table) ?? table.columns.find((column) => !columns.includes(column));
   if (!name) throw askForColumns(table, 'no column of names was found.', answers);
-  for (const column of table.columns) {
-    const isKnown =
-      column === name ||
-      column.role !== null ||
-      columns.includes(column) ||
-      isStatisticLabel(column.heading);
-    if (!isKnown && table.body.some((row) => hasFigures(row, [column]))) {
-      table.notes.push(
-        `Column ${quoted(column.heading)} is not headed by a date, and was left out.`,
-      );
-    }
-  }
+  checkOtherColumns(table, [name, ...columns]);
 
+  const dateRow = dateRowOf(table, columns);
   const results = new ResultReader(table, columns, answers);
   const names = new NameReader();
-  const nights = columns.map((column) => ({
-    money: netOnly(column),
-    row: table.header?.number ?? 0,
-    date: isGameLabel(column.heading) ? '' : column.heading,
-    label: isGameLabel(column.heading) ? column.heading : '',
-    sittings: [] as Sitting[],
-  }));
+  const nights = columns.map((column) => {
+    const isLabel = writtenDate(column.heading) === null;
+    const date =
+      dateRow && (dateRow !== table.header || !isLabel) ? cellAt(dateRow, column.index) : '';
+    return {
+      money: netOnly(column),
+      row: dateRow?.number ?? 0,
+      date,
+      label: isLabel ? column.heading : '',
+      sittings: [] as Sitting[],
+    };
+  });
   const seen = new Set<string>();
   for (const row of table.body) {
+    if (row === dateRow) continue;
     const cell = cellAt(row, name.index);
-    if (columns.some(({ index }) => isPlainlyDate(cellAt(row, index)))) {
+    const cells = columns.map(({ index }) => cellAt(row, index));
+    if (cells.some(isPlainlyDate)) {
       throw unreadable(
         'more nights start here. Put every night in the first row of headings.',
         row.number,
       );
     }
-    if (!isFilled(cell) || isTotalLabel(cell) || !hasFigures(row, columns)) continue;
+    if (!hasFigures(row, columns)) {
+      if (seen.size === 0 || roleOf(cell) !== 'name') continue;
+      table.notes.push(`The table from row ${row.number} was left out.`);
+      break;
+    }
+    if (!isFilled(cell) && cells.some((each) => /[1-9]/.test(String(each))))
+      table.notes.push(`Row ${row.number} has no name, and was left out.`);
+    if (!isFilled(cell) || !isPlayerLabel(cell, cells)) continue;
     checkWidth(table, row);
     const player = names.read(cell, row.number);
     if (seen.has(player))
@@ -62,5 +87,6 @@ export function readColumnPerNight(table: Table, answers: Answers): LedgerGame[]
     }
   }
   results.noteRounding();
-  return gamesOfNights(table, nights, answers);
+  const written = nights.map((night) => writtenNight(night, night.sittings, table.notes));
+  return gamesOfNights(table, withoutSideFigures(written, table.notes), answers);
 }

@@ -1,5 +1,6 @@
 import { cellAt, isFilled } from '../grid/grid.ts';
 import type { Column } from '../table/table.ts';
+import { isSurelyStatistic } from '../table/vocabulary.ts';
 import type { PlayerRow } from './player-rows.ts';
 import { isBalanced } from './tally.ts';
 
@@ -15,11 +16,24 @@ function addsUp(last: PlayerRow, others: readonly PlayerRow[]): boolean {
   );
 }
 
-/** Lines such as "Big blind, 0.20", set apart under a game that balances without them. */
-function areSettings(lines: readonly PlayerRow[], others: readonly PlayerRow[]): boolean {
+const A_PAYMENT = /\s(pays|owes|to|->|→)\s/i;
+
+/** Lines such as "Big blind, 0.20" or "Lou pays Kim, 30", under a game that balances without them. */
+function areRemarks(lines: readonly PlayerRow[], others: readonly PlayerRow[]): boolean {
   const players = new Set(others.map(({ name }) => name));
+  const isRemark = ({ missing, name }: PlayerRow): boolean =>
+    missing !== null || A_PAYMENT.test(name) || (name.includes(' ') && isSurelyStatistic(name));
+  return isBalanced(others) && lines.every((line) => !players.has(line.name) && isRemark(line));
+}
+
+/** Each player's sum over several dated nights. */
+function areStandings(lines: readonly PlayerRow[], others: readonly PlayerRow[]): boolean {
+  const totals = new Map<string, number>();
+  for (const { name, net } of others) totals.set(name, (totals.get(name) ?? 0) + net);
   return (
-    isBalanced(others) && lines.every(({ missing, name }) => missing !== null && !players.has(name))
+    others.length > totals.size &&
+    lines.length > 1 &&
+    lines.every(({ name, net }) => totals.get(name) === net)
   );
 }
 
@@ -31,13 +45,11 @@ export function withoutFooter(
 ): readonly PlayerRow[] {
   const lastGap = rows.findLastIndex(({ after }) => after !== 'none');
   const last = rows.at(-1);
+  const [lines, others] = [rows.slice(lastGap), rows.slice(0, lastGap)];
+  const isSetApart = lastGap > 0 && rows[lastGap]?.after === 'gap';
   let end = rows.length;
   if (last && addsUp(last, rows.slice(0, -1))) end -= 1;
-  else if (
-    lastGap > 0 &&
-    rows[lastGap]?.after === 'gap' &&
-    areSettings(rows.slice(lastGap), rows.slice(0, lastGap))
-  )
+  else if (isSetApart && (areRemarks(lines, others) || (date && areStandings(lines, others))))
     end = lastGap;
 
   const footer = rows.slice(end);

@@ -50,6 +50,76 @@ describe('a row a player', () => {
       'Month,Day,Name,Net / 5,16,Kim,30 / 5,16,Lou,-30 / 6,16,Kim,-5 / 6,16,Lou,5',
       TWO_UNDATED,
     ],
+    [
+      'a box of totals beside it',
+      'Name,In,Out,,Total In,Total Out / Kim,20,50,,50,50 / Lou,30,0',
+      ONE,
+    ],
+    [
+      'nets in big blinds and to date',
+      'Name,Net (BB),Net (total),Net / Kim,300,5,30 / Lou,-300,-5,-30',
+      ONE,
+    ],
+    ['amounts in cents', 'player,buy_in_cents,cash_out_cents / Kim,2000,5000 / Lou,3000,0', ONE],
+    [
+      'a count beside the buy-ins',
+      'Name,Buy-ins,Buy-in amount,Payout,Cash-out / Kim,1,20,30,50 / Lou,2,30,0,0',
+      ONE,
+    ],
+    [
+      'a count beside the rebuys',
+      'Name,In,Rebuys,Rebuy amount,Out / Kim,10,0,0,40 / Lou,10,2,20,0',
+      ONE,
+    ],
+    ['rebuys beside a net alone', 'Name,In,Rebuys,Net / Kim,10,0,30 / Lou,10,2,-30', ONE],
+    ['a profit that is a cash-out', 'Name,Buy-in,Profit / Kim,20,50 / Lou,30,0', ONE],
+    ['a name for the game too', 'Name,Player,Net / Friday,Kim,30 / Friday,Lou,-30', ONE],
+    [
+      'surnames',
+      'First name,Last name,Net / Kim,Lee,30 / Kim,Park,-30',
+      ['Kim Lee 30, Kim Park -30'],
+    ],
+    [
+      'remarks below it',
+      'Name,Net / Kim,30 / Lou,-30 /  / Notes:,Lou left early / Biggest win,30 / Lou pays Kim,30',
+      ONE,
+    ],
+    ['the stakes for a title', '1/2 / Name,Net / Kim,30 / Lou,-30', ONE],
+    [
+      'numbered titles',
+      'Name,Net / Game 1 / Kim,30 / Lou,-30 / Game 2 / Kim,-5 / Lou,5',
+      TWO_UNDATED,
+    ],
+    [
+      'dates inside titles, and payments between',
+      "At Kim's 16 May 2025 / Name,Net / Kim,30 / Lou,-30 / From,To / Lou,Kim / Game 2 - 23 May 2025 / Kim,-5 / Lou,5",
+      TWO,
+    ],
+    [
+      "each player's subtotal",
+      'Date,Name,Net / 5/16/25,Kim,30 / 5/23/25,Kim,-5 / ,Kim Total,25 / 5/16/25,Lou,-30 / 5/23/25,Lou,5 / ,Lou Total,-25',
+      TWO,
+    ],
+    [
+      'standings without headings',
+      'Date,Name,Net / 5/16/25,Kim,30 / 5/16/25,Lou,-30 / 5/23/25,Kim,-5 / 5/23/25,Lou,5 /  / ,Kim,25 / ,Lou,-25',
+      TWO,
+    ],
+    [
+      'a column of years',
+      'Year,Date,Name,Net / 2025,May 16,Kim,30 / 2025,May 16,Lou,-30 / 2024,May 16,Kim,0',
+      ['2024-05-16: Kim 0', TWO[0]],
+    ],
+    [
+      'times either side of midnight',
+      'Timestamp,Name,Net / 5/16/25 23:50,Kim,30 / 5/17/25 0:10,Lou,-30',
+      [TWO[0]],
+    ],
+    [
+      'numbered dates',
+      'Date,Name,Net / 5/16/25 (1),Kim,30 / 5/16/25 (1),Lou,-30 / 5/16/25 #2,Kim,-5 / 5/16/25 #2,Lou,5',
+      TWO_UNDATED.map((game) => `2025-05-16: ${game}`),
+    ],
     ['no headings', 'Kim\t30 / Lou\t-30', ONE],
     ['no heading over the names', ',Buy-in,Cash-out / Kim,20,50 / Lou,30,0', ONE],
     ['a Markdown table', '| Name | +/- | / |---|---| / | Kim | +30 | / | Lou | -30 |', ONE],
@@ -110,6 +180,14 @@ describe('a row a player', () => {
     ['Name,In,Out / Kim,20,50 / "Lou,30,0 / Max,1,1', 'Row 3: a quotation mark is not closed'],
     ['Name,Net,,Name,Net / Kim,0,,Kim,0', 'Row 1: another table starts at row 1, column D.'],
     ['Name,In,Out / Kim,20,20 / Name,Out,In / Kim,5,5', 'Row 3: the headings change here.'],
+    ['Name,Net,Name,Net / Kim,0,Kim,0', 'Row 1: another table starts at row 1, column C.'],
+    ['Name,In,Out,In,Out / Kim,20,20,5,5', 'Row 1: "Out" comes again in column E.'],
+    [
+      'Name,Net,Profit / Kim,30,5 / Lou,-30,-5',
+      'Row 1: "Net" and "Profit" could each hold the nets.',
+    ],
+    ['Name,Net / Kim,1.5k / Lou,-1.5k', 'Row 2: "1.5k" is not an amount.'],
+    ['Name,Date,Net / Kim,5/16/25,0 / ,5/23/25,5', 'Row 3: there are a date and figures, but no'],
     ['Kim,20,50 / Lou,30,0', 'Row 1: no column of nets'],
     ['Name,Owes / Kim,-30 / Lou,30', 'Row 1: no column of nets'],
     [
@@ -159,6 +237,47 @@ describe('a row a night, or a column a night', () => {
       'a running total for each',
       'Date,Kim,Lou,Kim total,Lou total / 5/16/25,30,-30,30,-30 / 5/23/25,-5,5,25,-25',
     ],
+    [
+      'a range of dates for a title',
+      'Season,1 Jan 2025,30 Jun 2025 / Date,Kim,Lou / 5/16/25,30,-30 / 5/23/25,-5,5',
+    ],
+    ['the year in its title', 'Poker 2025 / Date,Kim ($),Lou ($) / May 16,30,-30 / May 23,-5,5'],
+    [
+      'totals on top, under "Player"',
+      'Player,Kim,Lou / Total,25,-25 / 5/16/25,30,-30 / 5/23/25,-5,5',
+    ],
+    [
+      'columns that check the books',
+      'Date,Kim,Lou,Off by,Biggest loss / 5/16/25,30,-30,0,-30 / 5/23/25,-5,5,0,-5',
+    ],
+    [
+      'a night called off, and a leaderboard',
+      'Date,Kim,Lou / 5/16/25,30,-30 / 5/20/25,No game, / 5/23/25,-5,5 /  / Kim,25 / Lou,-25',
+    ],
+    [
+      'unlabelled summaries',
+      'Date,Kim,Lou / 5/16/25,30,-30 / 5/23/25,-5,5 / ,25,-25 / ,2,2 / ,12.5,-12.5',
+    ],
+    [
+      '"Date" beside the names',
+      'Date,Kim,,Lou, / ,In,Out,In,Out / 5/16/25,20,50,30,0 / 5/23/25,20,15,20,25',
+    ],
+    [
+      'In and Out under each date',
+      ',5/16/25,,5/23/25,,Total / Name,In,Out,In,Out,Net / Kim,20,50,20,15,25 / Lou,30,0,20,25,-25',
+    ],
+    [
+      'a table under each date',
+      '5/16/25,,,5/23/25, / Name,Net,,Name,Net / Kim,30,,Kim,-5 / Lou,-30,,Lou,5',
+    ],
+    [
+      'facts about each night among the players',
+      "Name,5/16/25,5/23/25 (at Kim's) / BB,10,20 / Kim,30,-5 / Lou,-30,5 / Players,2,2",
+    ],
+    [
+      'dates under numbered games',
+      ',Game 1,Game 2 / Player,5/16/25,5/23/25 / Kim,30,-5 / Lou,-30,5',
+    ],
     ['an empty corner', ',Kim,Lou / 5/16/25,30,-30 / 5/23/25,-5,5'],
     ['a column of other figures', 'Date,Kim,Lou,Beers / 5/16/25,30,-30,6 / 5/23/25,-5,5,4'],
     [
@@ -191,6 +310,25 @@ describe('a row a night, or a column a night', () => {
     ]);
   });
 
+  test.each([
+    'Name,1,2,Total / Kim,30,-5,25 / Lou,-30,5,-25',
+    'Name,Wk 1,Wk 2,Total / Kim,30,-5,25 / Lou,-30,5,-25',
+    "Game,Kim,Lou / Max's place,30,-30 / Xmas games,-5,5",
+  ])('nights need no dates: %s', async (file) => {
+    expect(await summary(lines(file))).toEqual(TWO_UNDATED);
+  });
+
+  test('a player may be named like a heading', async () => {
+    expect(await summary(lines('Date,Roi,Day,Zero / 5/16/25,-5,-5,10'))).toEqual([
+      '2025-05-16: Roi -5, Day -5, Zero 10',
+    ]);
+  });
+
+  test('figures that look like running totals are pointed out', async () => {
+    const file = 'A,B,C,D / 9,-9,1,-1 / 9,-9,2,-2 / 9,-9,4,-4 / 5,-5,4,-4';
+    expect((await read(lines(file))).notes).toEqual([expect.stringContaining('running totals')]);
+  });
+
   test('without dates, a last row that adds up the others is their total', async () => {
     expect(await summary(lines('Kim,Lou / 30,-30 / -5,5 / 25,-25'))).toEqual(TWO_UNDATED);
   });
@@ -205,6 +343,11 @@ describe('a row a night, or a column a night', () => {
   test.each([
     ['Date,Kim,Lou / 5/16/25,30,-30 / 5/23/25,lots,5', 'Row 3: "lots" is not an amount.'],
     ['Date,Kim,Lou / 5/16/25,30,-30 / Easter,-5,5', 'Row 3: "Easter" is not a date.'],
+    ['Name,5/16/25,5/233/25 / Kim,0,0', 'Row 1: "5/233/25" is not a date.'],
+    [
+      'Date,,Kim,Lou / 5/16/25,Buy-in,20,30 / 5/16/25,Cash-out,50,0',
+      'Row 2: buy-ins and cash-outs are in rows',
+    ],
     ['Date,Kim,Lou,kim / 5/16/25,30,-60,30', 'Row 2: two columns are headed "Kim"'],
   ])('%s is refused', async (file, message) => {
     expect(await summary(lines(file))).toMatch(message);
@@ -249,6 +392,11 @@ describe('a PokerNow ledger', () => {
     expect(await summary(file, { units: 'whole', columns: { net: 'net' } })).toEqual([
       'Kim 99, Lou -99',
     ]);
+  });
+
+  test('may count chips in escrow, and have quotes in a nickname', async () => {
+    const file = `${HEADINGS},nit_escrow / "Kim "K" L",a,,,20,,49,30,1 / Lou,b,,,30,0,0,-30,0`;
+    expect(await summary(lines(file), { units: 'whole' })).toEqual(['Kim "K" L 30, Lou -30']);
   });
 
   test('is not its hand log', async () => {

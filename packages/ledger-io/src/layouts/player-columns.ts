@@ -1,11 +1,11 @@
 import { groupBy } from '@homepoker/core/figures';
-import { isAmount, isBlank } from '../cells/figure.ts';
+import { isAmount, isBlank, isNegative } from '../cells/figure.ts';
 import { isSpreadsheetError, NameReader } from '../cells/names.ts';
-import { cellAt, columnLetter, isFilled } from '../grid/grid.ts';
+import { type Cell, cellAt, columnLetter, isFilled } from '../grid/grid.ts';
 import { quoted } from '../problem.ts';
-import { moneyByHeading, type MoneyColumns } from '../table/money-columns.ts';
+import { givesNets, moneyByHeading, type MoneyColumns, netOnly } from '../table/money-headings.ts';
 import { type Column, mostly, sampleOf, type Table, withRole } from '../table/table.ts';
-import { isTotalLabel, roleOf } from '../table/vocabulary.ts';
+import { isTotalLabel, type Role, roleOf } from '../table/vocabulary.ts';
 
 export interface PlayerColumns {
   readonly name: string;
@@ -13,10 +13,17 @@ export interface PlayerColumns {
 }
 
 const RUNNING_TOTAL = /\s\(?(total|cumulative|running|ytd|balance)\b|^(cumulative|running|ytd)\s/i;
-const OWNED_HEADING = /^(.+?)[\s_:(-]+((?:buy|cash)?[ -]?(?:in|out)|net)\)?$/i;
+const WORKED_OUT: readonly Role[] = ['in', 'totalIn', 'out', 'net', 'outlay', 'check'];
+const SIGN_AFTER = /(?<=\S) ?\(\p{Sc}\)$/u;
+const OWNED_HEADING =
+  /^(.+?)[\s_:(-]+((?:buy|cash)?[ -]?(?:in|out)|net|p[/&]?n?l|profit|result)\)?$/i;
 
-export function netOnly(net: Column): MoneyColumns {
-  return { in: [], rebuys: [], out: [], net };
+/** Win, Day and Roi may be people. A loss under such a word shows that it is one. */
+export function isPlayerLabel(label: Cell, figures: readonly Cell[]): boolean {
+  if (isTotalLabel(label) || RUNNING_TOTAL.test(String(label))) return false;
+  const role = roleOf(label);
+  if (role === null || role === 'takings') return true;
+  return !WORKED_OUT.includes(role) && figures.some(isNegative);
 }
 
 /** Each column's owner: the name above "In" and "Out", or the start of a heading like "Asha in". */
@@ -25,7 +32,7 @@ function ownedColumns({ above, columns, header }: Table): { owner: string; colum
   if (
     names &&
     withRole(columns, 'in', 'net').length > 1 &&
-    withRole(columns, 'in', 'out', 'net').length * 2 >= columns.length
+    withRole(columns, 'in', 'rebuy', 'out', 'net', 'total', 'check').length * 2 >= columns.length
   ) {
     let owner = '';
     return columns.map((column) => ({
@@ -56,25 +63,22 @@ export function findPlayerColumns(
         table.body,
       ),
     }))
-    .filter(
-      ({ owner, money }) =>
-        isFilled(owner) &&
-        !isTotalLabel(owner) &&
-        (money.net ?? (money.in.length > 0 && money.out.length > 0)),
-    );
+    .filter(({ owner, money }) => isFilled(owner) && !isTotalLabel(owner) && givesNets(money));
   if (grouped.length > 1)
     return grouped.map(({ owner, money }) => ({ name: names.read(owner, row), money }));
 
   return table.columns.flatMap((column) => {
-    const { heading, index, role } = column;
+    const { heading, index } = column;
     const cells = sampleOf(table.body, index).filter((cell) => !isBlank(cell) && cell !== heading);
     if (taken.includes(column) || cells.length === 0) return [];
-    const holdsAmounts = mostly(cells, (cell) => isAmount(cell) || isSpreadsheetError(cell));
-    // Win or Cash may be a person.
-    const isPlayer = role === null || role === 'takings';
-    if (!isPlayer || isTotalLabel(heading) || RUNNING_TOTAL.test(String(heading))) return [];
+    if (!isPlayerLabel(heading, cells)) return [];
+    const holdsAmounts =
+      cells.some(isNegative) || mostly(cells, (cell) => isAmount(cell) || isSpreadsheetError(cell));
     if (holdsAmounts && isFilled(heading))
-      return { name: names.read(heading, row), money: netOnly(column) };
+      return {
+        name: names.read(String(heading).replace(SIGN_AFTER, ''), row),
+        money: netOnly(column),
+      };
     const what = isFilled(heading) ? quoted(heading) : columnLetter(index);
     table.notes.push(`Column ${what} is not a player's, and was left out.`);
     return [];

@@ -7,12 +7,13 @@ import type { Answers, LedgerGame } from '../ledger.ts';
 import { badCell, unreadable } from '../problem.ts';
 import { chosenColumns, findNameColumn } from '../table/columns.ts';
 import { askForColumns, findMoneyColumns } from '../table/money-columns.ts';
-import type { Column, Table } from '../table/table.ts';
+import { type Column, dateSetting, type Table } from '../table/table.ts';
 import { headingKey } from '../table/vocabulary.ts';
 import { type PlayerRow, readPlayerRows } from './player-rows.ts';
 import { tally } from './tally.ts';
 
 const TIMESTAMP = /^(\d{4}-\d\d-\d\d)[T ](\d\d:[\d:.]+) ?(?:UTC|(Z|[+-]\d\d:?\d\d))?$/;
+const TIME_ALONE = /^\d+:[\d:.]+$/;
 
 function headed({ columns }: Table, key: string): Column | undefined {
   return columns.find(({ heading }) => headingKey(heading) === key);
@@ -91,7 +92,8 @@ function startOf(
     const [, day, time, zone = 'Z'] = TIMESTAMP.exec(String(cell)) ?? [];
     if (!day) {
       // A spreadsheet has rewritten the times, and only their days can be trusted.
-      const [date = null] = [...readDates(cells, table.grid.separator, answers).values()].sort();
+      const days = cells.filter((each) => !TIME_ALONE.test(String(each.cell)));
+      const [date = null] = [...readDates(days, dateSetting(table), answers).values()].sort();
       return { date, startedAt: null };
     }
     const moment = parseISO(`${day}T${time}${zone}`).getTime();
@@ -126,6 +128,12 @@ export function readPokerNow(table: Table, answers: Answers): LedgerGame[] {
       { kind: 'units', example },
     );
   }
+
+  const joint = rows.find(({ after }) => after === 'heading');
+  if (joint)
+    table.notes.push(
+      `Another ledger starts at row ${joint.row}. A file is one game, so they were added up.`,
+    );
 
   const people = peopleOf(rows, id, answers);
   const labels = distinctNames(people);

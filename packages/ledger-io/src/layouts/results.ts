@@ -1,11 +1,11 @@
 import { type Amount, magnitude, minus, plus, times, ZERO } from '@homepoker/core/figures';
 import { AmountReader, plainAmount } from '../cells/amounts.ts';
 import { unitsClash } from '../cells/currency.ts';
-import { figureOf, isAmount, isBlank } from '../cells/figure.ts';
-import { cellAt, type Row } from '../grid/grid.ts';
+import { figureOf, isAmount } from '../cells/figure.ts';
+import { cellAt, NO_RESULT, type Row } from '../grid/grid.ts';
 import type { Answers } from '../ledger.ts';
 import { quoted, unreadable } from '../problem.ts';
-import type { MoneyColumns } from '../table/money-columns.ts';
+import type { MoneyColumns } from '../table/money-headings.ts';
 import { choiceOf, type Column, sampleOf, type Table } from '../table/table.ts';
 
 /** One player's figures from one row. */
@@ -21,10 +21,7 @@ export interface Sitting {
 }
 
 const MOST_REBUYS = 30;
-
-export function allColumns(money: MoneyColumns): Column[] {
-  return [...money.in, ...money.rebuys, ...money.out, ...(money.net ? [money.net] : [])];
-}
+const IN_CENTS = /[\s_(]cents\)?$/i;
 
 export function hasFigures(row: Row, columns: readonly Column[]): boolean {
   return columns.some(({ index }) => isAmount(cellAt(row, index)));
@@ -37,18 +34,20 @@ export class ResultReader {
   readonly #amounts: AmountReader;
   readonly #negatedColumns = new Map<Column, boolean>();
   #rebuyMeaning: Answers['rebuys'];
+  #rebuysCouldCount: boolean | undefined;
   #unit = '';
 
   constructor(table: Table, columns: readonly Column[], answers: Answers) {
     this.#table = table;
-    this.#answers = answers;
     this.#rebuyMeaning = answers.rebuys;
     const cells = {
       rows: table.body,
       columns: columns.map(({ index }) => index),
       separator: table.grid.separator,
     };
-    this.#amounts = new AmountReader(cells, answers);
+    const inCents = columns.some(({ heading }) => IN_CENTS.test(String(heading)));
+    this.#answers = inCents ? { units: 'cents', ...answers } : answers;
+    this.#amounts = new AmountReader(cells, this.#answers);
   }
 
   /** Null where every cell is blank. */
@@ -58,12 +57,15 @@ export class ResultReader {
     const blankOut =
       this.#table.layout === 'pokerNow' && money.out.length > 0 && moneyIn !== null ? ZERO : null;
     const moneyOut = this.#total(row, money.out) ?? blankOut;
-    const stated = money.net ? this.#amount(row, money.net) : null;
+    const canWorkOut =
+      money.in.length > 0 && money.out.length > 0 && cellAt(row, money.net?.index) === NO_RESULT;
+    const stated = money.net && !canWorkOut ? this.#amount(row, money.net) : null;
     if (moneyIn === null && moneyOut === null && stated === null) return null;
 
     const worked = minus(moneyOut ?? ZERO, moneyIn ?? ZERO);
     const missing = moneyIn === null ? 'buy-in' : moneyOut === null ? 'cash-out' : null;
-    if (stated !== null && missing === null && stated !== worked && money.net) {
+    const disagrees = stated !== null && missing === null && stated !== worked;
+    if (disagrees && money.net && !this.#isEscrow(row, money, stated - worked)) {
       throw unreadable(
         `the net of ${this.#shown(stated)} disagrees with the row's other columns, which give ${this.#shown(worked)}.`,
         row.number,
@@ -90,6 +92,10 @@ export class ResultReader {
     const row = this.#amounts.roundedAt;
     if (row !== null)
       this.#table.notes.push(`Amounts with more than two decimals were rounded, as in row ${row}.`);
+  }
+
+  #isEscrow(row: Row, { escrow }: MoneyColumns, difference: number): boolean {
+    return escrow !== undefined && this.#amount(row, escrow) === difference;
   }
 
   #shown(amount: Amount): string {
@@ -137,6 +143,8 @@ export class ResultReader {
     const first = this.#total(row, money.in);
     const rebuys = money.in.length > 0 ? this.#total(row, money.rebuys) : null;
     if (rebuys === null || rebuys === 0) return first;
+    // Beside a net alone, the books cannot say what the rebuys mean, and the result is known.
+    if (!this.#rebuyMeaning && money.out.length === 0 && this.#couldCount(money)) return null;
     this.#rebuyMeaning ??= this.#findRebuyMeaning(row, money);
     if (this.#rebuyMeaning === 'included') return first;
     if (this.#rebuyMeaning === 'amounts') return plus(first ?? ZERO, rebuys);
@@ -147,15 +155,16 @@ export class ResultReader {
     return times(first, count + 1);
   }
 
-  #findRebuyMeaning(row: Row, { rebuys }: MoneyColumns): 'amounts' {
-    const cells = rebuys.flatMap(({ index }) => sampleOf(this.#table.body, index));
-    const couldCount = cells.every(
-      (cell) =>
-        isBlank(cell) ||
-        !isAmount(cell) ||
-        (/^\d+$/.test(String(cell)) && Number(cell) <= MOST_REBUYS),
-    );
-    if (!couldCount) return 'amounts';
+  #couldCount({ rebuys }: MoneyColumns): boolean {
+    return (this.#rebuysCouldCount ??= rebuys
+      .flatMap(({ index }) => sampleOf(this.#table.body, index))
+      .every(
+        (cell) => !isAmount(cell) || (/^\d+$/.test(String(cell)) && Number(cell) <= MOST_REBUYS),
+      ));
+  }
+
+  #findRebuyMeaning(row: Row, money: MoneyColumns): 'amounts' {
+    if (!this.#couldCount(money)) return 'amounts';
     throw unreadable(
       'the rebuys can be read as amounts or as a count of buy-ins.',
       row.number,

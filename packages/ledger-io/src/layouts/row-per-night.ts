@@ -1,73 +1,29 @@
-import { isAmount, isBlank } from '../cells/figure.ts';
+import { isAmount, isBlank, isNegative } from '../cells/figure.ts';
 import { writtenDate } from '../cells/written-date.ts';
-import { cellAt, isFilled, type Row } from '../grid/grid.ts';
+import { cellAt, type Row } from '../grid/grid.ts';
 import type { Answers, LedgerGame } from '../ledger.ts';
-import { quoted, unreadable } from '../problem.ts';
+import { attempt, quoted, Unreadable, unreadable } from '../problem.ts';
 import { findDateColumn } from '../table/columns.ts';
 import { askForColumns } from '../table/money-columns.ts';
+import { allColumns } from '../table/money-headings.ts';
 import { type Column, mostly, sampleOf, type Table, withRole } from '../table/table.ts';
-import { headingKey, isStatisticLabel, roleOf } from '../table/vocabulary.ts';
-import { gamesOfNights, type WrittenNight } from './nights.ts';
+import {
+  headingKey,
+  isStatisticLabel,
+  isSurelyStatistic,
+  isTotalLabel,
+  type Role,
+  roleOf,
+} from '../table/vocabulary.ts';
+import { gamesOfNights, type WrittenNight, writtenNight } from './nights.ts';
 import { findPlayerColumns, type PlayerColumns } from './player-columns.ts';
 import { checkWidth } from './player-rows.ts';
-import { allColumns, hasFigures, ResultReader, type Sitting } from './results.ts';
+import { hasFigures, ResultReader, type Sitting } from './results.ts';
+import { withoutSideFigures } from './side-figures.ts';
 import { isBalanced } from './tally.ts';
+import { withoutTotals } from './total-rows.ts';
 
 const NOT_NIGHTS = 'the columns of names and amounts cannot be told apart.';
-
-function addTo(totals: Map<string, number>, sittings: readonly Sitting[]): void {
-  for (const { name, net } of sittings) totals.set(name, (totals.get(name) ?? 0) + net);
-}
-
-/** Drops rows without a date that add up all the nights, those so far, or those since the last total. */
-function withoutTotals(
-  nights: readonly WrittenNight[],
-  hasLabels: boolean,
-  notes: string[],
-): WrittenNight[] {
-  // Where no row has a date or a label, only the last of several can be told for a total.
-  const isLabelled = (night: WrittenNight): boolean => {
-    if (!hasLabels) return night !== nights.at(-1) || nights.length < 3;
-    return isFilled(night.date) ? writtenDate(night.date) !== null : isFilled(night.label);
-  };
-  const [all, soFar, since] = [
-    new Map<string, number>(),
-    new Map<string, number>(),
-    new Map<string, number>(),
-  ];
-  for (const night of nights) if (isLabelled(night)) addTo(all, night.sittings);
-  return nights.filter((night) => {
-    const isSumOf = (totals: Map<string, number>): boolean =>
-      totals.size > 0 && night.sittings.every(({ name, net }) => (totals.get(name) ?? 0) === net);
-    if (!isLabelled(night) && night.sittings.every(({ net }) => net === 0)) return false;
-    if (!isLabelled(night) && [all, soFar, since].some(isSumOf)) {
-      notes.push(`Row ${night.row} adds up the nights, and was left out.`);
-      since.clear();
-      return false;
-    }
-    addTo(soFar, night.sittings);
-    addTo(since, night.sittings);
-    return true;
-  });
-}
-
-/** A column of figures, such as hours played, that alone keeps several nights from balancing. */
-function withoutSideFigures(nights: WrittenNight[], notes: string[]): WrittenNight[] {
-  const off = nights.filter(({ sittings }) => !isBalanced(sittings));
-  if (off.length < 2) return nights;
-  const without = (sittings: readonly Sitting[], name: string): Sitting[] =>
-    sittings.filter((sitting) => sitting.name !== name);
-  const [side, another] = (off[0]?.sittings ?? []).filter(({ name }) =>
-    nights.every(
-      ({ sittings }) =>
-        isBalanced(without(sittings, name)) &&
-        sittings.every((sitting) => sitting.name !== name || sitting.net >= 0),
-    ),
-  );
-  if (!side || another) return nights;
-  notes.push(`Column ${quoted(side.name)} was left out: every night balances without it.`);
-  return nights.map((night) => ({ ...night, sittings: without(night.sittings, side.name) }));
-}
 
 /** Unknown headings over a row a player would otherwise pass for players' names. */
 function looksLikeNights(
@@ -83,9 +39,40 @@ function looksLikeNights(
   );
   const dateCount = new Set(nights.map((night) => night.date)).size;
   if (hasTextColumn && nights.length > 1 && dateCount * 2 <= nights.length) return false;
-  const balanced = nights.filter(({ sittings }) => isBalanced(sittings));
-  const hasLosers = nights.some(({ sittings }) => sittings.some(({ net }) => net < 0));
+  const balanced = nights.filter(({ players }) => isBalanced(players));
+  const hasLosers = nights.some(({ players }) => players.some(({ net }) => net < 0));
   return balanced.length * 2 >= nights.length || (date !== undefined && hasLosers);
+}
+
+/** One remark in place of the results, such as "No game". */
+function isCalledOff(row: Row, figures: readonly Column[]): boolean {
+  let remarks = 0;
+  for (const { index } of figures) {
+    const cell = cellAt(row, index);
+    if (isBlank(cell)) continue;
+    if (!/^[\p{L} .!'-]+$/u.test(String(cell)) || isAmount(cell)) return false;
+    remarks += 1;
+  }
+  return remarks === 1;
+}
+
+/** The row after which there are only summaries: the first total or leaderboard past the last date. */
+function footerStart(
+  body: readonly Row[],
+  date: Column | undefined,
+  players: readonly PlayerColumns[],
+): number {
+  const last = body.findLastIndex((row) => writtenDate(cellAt(row, date?.index)) !== null);
+  const first = body.slice(last + 1).find((row) => {
+    const label = cellAt(row, date?.index);
+    return isTotalLabel(label) || players.some(({ name }) => name === label);
+  });
+  return last >= 0 && first ? first.number - 1 : Infinity;
+}
+
+function balances(read: () => Sitting[]): boolean {
+  const sittings = attempt(read);
+  return !(sittings instanceof Unreadable) && isBalanced(sittings);
 }
 
 function sittingsOf(row: Row, players: readonly PlayerColumns[], results: ResultReader): Sitting[] {
@@ -124,13 +111,27 @@ function nextHeaderAt(table: Table, figures: readonly Column[], date: Column | u
   });
 }
 
+/** A row of buy-ins and a row of cash-outs would pass for two nights. */
+function checkForCashOutRows({ body }: Table, beside: readonly Column[]): void {
+  for (const { index } of beside) {
+    const roles = sampleOf(body, index).map(roleOf);
+    const countOf = (role: Role): number => roles.filter((each) => each === role).length;
+    // One of each under many nights are only their totals.
+    if (Math.min(countOf('in'), countOf('out')) * 4 < Math.max(roles.length, 1)) continue;
+    throw unreadable(
+      'buy-ins and cash-outs are in rows here. Give each player a row instead.',
+      body.find((row) => roleOf(cellAt(row, index)) === 'in')?.number,
+    );
+  }
+}
+
 export function readRowPerNight(
   table: Table,
   answers: Answers,
 ): { games: LedgerGame[]; rest: readonly Row[] } {
   const date = findDateColumn(table, answers.columns);
   const [label] = withRole(table.columns, 'game', 'gameId', 'date').filter(
-    (column) => column !== date,
+    (column) => column !== date && !sampleOf(table.body, column.index).some(isNegative),
   );
   const guessed = findPlayerColumns({ ...table, notes: [] }, [date, label]).flatMap(({ money }) =>
     allColumns(money),
@@ -142,32 +143,38 @@ export function readRowPerNight(
 
   const figures = players.flatMap(({ money }) => allColumns(money));
   const results = new ResultReader(own, figures, answers);
-  const first = table.columns.find((column) => !figures.includes(column));
+  const beside = table.columns.filter((column) => !figures.includes(column));
+  checkForCashOutRows(own, beside);
+  const footerAt = footerStart(own.body, date, players);
+  const maySumUp = new Set<WrittenNight>();
   const written = own.body.flatMap((row): WrittenNight[] => {
-    const night = {
+    const head = {
+      row: row.number,
       date: cellAt(row, date?.index),
       label: cellAt(row, label?.index),
     };
-    if (!isFilled(night.date) || writtenDate(night.date) === null) {
-      const labels = [night.date, night.label, cellAt(row, first?.index)];
-      if (!hasFigures(row, figures) || labels.some(isStatisticLabel)) return [];
+    const isDated = writtenDate(head.date) !== null;
+    const labels = isDated ? [] : [head.date, head.label, cellAt(row, beside[0]?.index)];
+    if (!isDated && (!hasFigures(row, figures) || labels.some(isSurelyStatistic))) return [];
+    const isFooter = !isDated && row.number > footerAt;
+    const read = (): Sitting[] => sittingsOf(row, players, results);
+    // "Win rate" is not a night, and "Max's place" is.
+    const hasSummaryWord = labels.some(isStatisticLabel);
+    if (isFooter || isCalledOff(row, figures) || (hasSummaryWord && !balances(read))) {
+      table.notes.push(`Row ${row.number} is not a night, and was left out.`);
+      return [];
     }
     checkWidth(table, row);
-    return [
-      {
-        row: row.number,
-        date: night.date,
-        label: night.label,
-        sittings: sittingsOf(row, players, results),
-      },
-    ];
+    const night = writtenNight(head, read(), table.notes);
+    const saysTotal = beside.some(
+      (column) => column !== date && isTotalLabel(cellAt(row, column.index)),
+    );
+    if (hasSummaryWord || saysTotal) maySumUp.add(night);
+    return night.players.length > 0 ? [night] : [];
   });
   results.noteRounding();
-  const played = written.filter(({ sittings }) => sittings.length > 0);
-  const nights = withoutSideFigures(
-    withoutTotals(played, Boolean(date ?? label), table.notes),
-    table.notes,
-  );
+  const signs = { hasLabels: Boolean(date ?? label), maySumUp };
+  const nights = withoutSideFigures(withoutTotals(written, signs, table.notes), table.notes);
   if (!looksLikeNights(own, nights, date)) throw askForColumns(table, NOT_NIGHTS, answers);
   return {
     games: gamesOfNights(table, nights, answers),

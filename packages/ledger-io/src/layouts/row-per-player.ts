@@ -1,17 +1,19 @@
 import { groupBy } from '@homepoker/core/figures';
 import { readDates } from '../cells/dates.ts';
-import { isAmount } from '../cells/figure.ts';
 import { spellingKey, textOf } from '../cells/names.ts';
+import { writtenDate } from '../cells/written-date.ts';
 import { type Cell, cellAt, isFilled } from '../grid/grid.ts';
 import type { Answers, LedgerGame } from '../ledger.ts';
-import { unreadable } from '../problem.ts';
+import { attempt, quoted, Unreadable, unreadable } from '../problem.ts';
 import { findDateColumn, findNameColumn } from '../table/columns.ts';
 import { askForColumns, findMoneyColumns } from '../table/money-columns.ts';
-import { type Column, type Table, withRole } from '../table/table.ts';
+import { allColumns } from '../table/money-headings.ts';
+import { type Column, dateSetting, type Table, withRole } from '../table/table.ts';
 import { withoutFooter } from './footer.ts';
 import { type PlayerRow, readPlayerRows } from './player-rows.ts';
-import { allColumns } from './results.ts';
-import { isBalanced, tally } from './tally.ts';
+import { gameName, isBalanced, tally } from './tally.ts';
+
+const DAY_MS = 86_400_000;
 
 interface Night {
   readonly date: string | null;
@@ -28,8 +30,17 @@ function byColumn(rows: readonly PlayerRow[], { index }: Column): PlayerRow[][] 
 }
 
 /** Each row's date. Sheets that write a night's date once mean it for the rows below. */
-function dateCells(rows: readonly PlayerRow[], { index }: Column): Cell[] {
-  const cells = rows.map(({ source, titleDate }) => cellAt(source, index) || titleDate);
+function dateCells(
+  rows: readonly PlayerRow[],
+  { index }: Column,
+  year: Column | undefined,
+): Cell[] {
+  const cells = rows.map(({ source, titleDate }) => {
+    const cell = cellAt(source, index) || titleDate;
+    return year && writtenDate(cell)?.year === null
+      ? `${cell} ${cellAt(source, year.index)}`
+      : cell;
+  });
   const isWrittenOnce = !cells.some((cell, at) => isFilled(cell) && cell === cells[at - 1]);
   let last: Cell = '';
   let soFar = 0;
@@ -68,32 +79,73 @@ function blocksOf(rows: readonly PlayerRow[]): PlayerRow[][] {
   return games.map((game) => game.rows);
 }
 
+/** A lone title that is not clearly a date, such as the stakes 1/2, is no reason to stop. */
+function titleDates(table: Table, rows: readonly PlayerRow[], answers: Answers): Map<Cell, string> {
+  const cells = rows.flatMap(({ titleDate, row }) =>
+    titleDate ? { cell: titleDate, row: row - 1 } : [],
+  );
+  const dates = attempt(() => readDates(cells, dateSetting(table), answers));
+  if (!(dates instanceof Unreadable)) return dates;
+  if (cells.length > 1) throw dates;
+  table.notes.push(
+    `The title ${quoted(cells[0]?.cell ?? '')} is not a sure date, so the game has none.`,
+  );
+  return new Map();
+}
+
+/** A workbook gives a bare date as its midnight. */
+function hasTime(cell: Cell): boolean {
+  return /\d:\d\d/.test(String(cell)) && !String(cell).endsWith('T00:00:00.000Z');
+}
+
+/** Cash-outs that a form stamps after midnight belong to the night before. */
+function joinedOverMidnight(nights: readonly Night[], { index }: Column): Night[] {
+  const joined: Night[] = [];
+  for (const night of nights) {
+    const before = joined.at(-1);
+    const isSameNight =
+      before &&
+      Date.parse(night.date ?? '') - Date.parse(before.date ?? '') === DAY_MS &&
+      night.rows.every(({ source }) => hasTime(cellAt(source, index))) &&
+      !isBalanced(before.rows) &&
+      isBalanced([...before.rows, ...night.rows]);
+    if (isSameNight)
+      joined.splice(-1, 1, { date: before.date, rows: [...before.rows, ...night.rows] });
+    else joined.push(night);
+  }
+  return joined;
+}
+
+/** "5/16 (1)" and "5/16 (2)" are two games, if each balances. */
+function byDateCell(night: Night, column: Column): Night[] {
+  const firstCell = night.rows[0] && cellAt(night.rows[0].source, column.index);
+  if (night.rows.every(({ source }) => cellAt(source, column.index) === firstCell)) return [night];
+  const parts = byColumn(night.rows, column);
+  const areGames = parts.every((rows) => rows.length > 1 && isBalanced(rows));
+  return areGames ? parts.map((rows) => ({ date: night.date, rows })) : [night];
+}
+
 function nightsOf(
   table: Table,
   rows: readonly PlayerRow[],
   dateColumn: Column | undefined,
   answers: Answers,
 ): Night[] {
-  const { separator } = table.grid;
   if (!dateColumn) {
-    const dates = readDates(
-      rows.map(({ titleDate, row }) => ({ cell: titleDate, row: row - 1 })),
-      separator,
-      answers,
-    );
+    const dates = titleDates(table, rows, answers);
     return blocksOf(rows).map((block) => ({
       date: dates.get(block[0]?.titleDate ?? '') ?? null,
       rows: block,
     }));
   }
-  const cells = dateCells(rows, dateColumn);
+  const cells = dateCells(rows, dateColumn, withRole(table.columns, 'year')[0]);
   const dates = readDates(
     rows.map(({ row }, at) => ({ cell: cells[at] ?? '', row })),
-    separator,
+    dateSetting(table),
     answers,
   );
   const dated = rows.map((row, at) => ({ row, date: dates.get(cells[at] ?? '') ?? null }));
-  return groupBy(dated, ({ date }) => date ?? '').flatMap((group): Night[] => {
+  const nights = groupBy(dated, ({ date }) => date ?? '').flatMap((group): Night[] => {
     const [{ date }] = group;
     const night = group.map(({ row }) => row);
     if (date !== null) return [{ date, rows: night }];
@@ -101,6 +153,7 @@ function nightsOf(
       throw unreadable('the date is missing.', night[0]?.row);
     return blocksOf(night).map((block) => ({ date, rows: block }));
   });
+  return joinedOverMidnight(nights, dateColumn).flatMap((night) => byDateCell(night, dateColumn));
 }
 
 /** Parts a night by a column such as Game or Week, where the books bear that out. */
@@ -138,19 +191,20 @@ export function readRowPerPlayer(table: Table, answers: Answers): LedgerGame[] {
   const [title] = withRole(spare, 'game');
   const labels = [
     ...withRole(spare, 'game', 'currency'),
-    ...spare.filter(({ role }) => role === null || role === 'date' || role === 'side'),
+    ...spare.filter(
+      ({ role }) => role === null || role === 'date' || role === 'year' || role === 'side',
+    ),
   ];
   return nightsOf(table, rows, date, answers).flatMap((night) =>
     (id ? byColumn(night.rows, id) : gamesOfNight(night, labels)).map((game) => {
-      const [label, sourceId] = [title, id].map((column) =>
-        game[0] ? cellAt(game[0].source, column?.index) : '',
-      );
-      const name = label === undefined || isAmount(label) ? null : textOf(label);
-      return tally(
-        game,
-        { date: night.date, name, sourceId: textOf(sourceId ?? '') || null },
-        table.notes,
-      );
+      const under = (column: Column | undefined): Cell =>
+        game[0] ? cellAt(game[0].source, column?.index) : '';
+      const details = {
+        date: night.date,
+        name: gameName(under(title)),
+        sourceId: textOf(under(id)) || null,
+      };
+      return tally(game, details, table.notes);
     }),
   );
 }

@@ -1,13 +1,22 @@
 import { LIMITS, nameFault, plus } from '@homepoker/core/figures';
 import { currencyOfUnit, unitsClash } from '../cells/currency.ts';
+import { isAmount } from '../cells/figure.ts';
+import { textOf } from '../cells/names.ts';
+import type { Cell } from '../grid/grid.ts';
 import type { LedgerGame, LedgerPlayer } from '../ledger.ts';
 import { unreadable } from '../problem.ts';
 import type { Sitting } from './results.ts';
 
 const NO_ALIASES: readonly string[] = [];
 
-export function isBalanced(results: readonly Sitting[]): boolean {
+export function isBalanced(results: readonly Pick<Sitting, 'net'>[]): boolean {
   return results.reduce((total, { net }) => total + net, 0) === 0;
+}
+
+/** A label that can stand as a game's name: not a bare number, and not too long. */
+export function gameName(label: Cell): string | null {
+  const text = isAmount(label) ? '' : textOf(label);
+  return text === '' || nameFault(text) ? null : text;
 }
 
 /** Adds up one game's sittings by player. */
@@ -47,11 +56,10 @@ export function tally(
       if (missing) notes.push(`Row ${row} has no ${missing} for ${name}.`);
     }
   }
-  const name = details.name ?? '';
   return {
     date: details.date ?? null,
     startedAt: details.startedAt ?? null,
-    name: name !== '' && !nameFault(name) ? name : null,
+    name: details.name ?? null,
     sourceId: details.sourceId ?? null,
     currency: gameUnit === '' ? null : currencyOfUnit(gameUnit),
     row: sittings[0]?.row ?? 0,

@@ -47,7 +47,9 @@ export function findDateColumn(table: Table, choice: ColumnChoice = {}): Column 
     chosenColumns(table, choice.date)?.[0] ??
     withRole(columns, 'date').find(holds((cell) => writtenDate(cell) !== null)) ??
     withRole(columns, 'game').find(holds((cell) => (writtenDate(cell)?.year ?? null) !== null)) ??
-    columns.filter(({ role }) => role === null || role === 'game').find(holds(isPlainlyDate)) ??
+    columns
+      .filter(({ role }) => role === null || role === 'game' || role === 'name')
+      .find(holds(isPlainlyDate)) ??
     withRole(columns, 'date').find(({ heading }) => /^dat/i.test(String(heading)))
   );
 }
@@ -55,11 +57,13 @@ export function findDateColumn(table: Table, choice: ColumnChoice = {}): Column 
 export function findNameColumn(table: Table, choice: ColumnChoice = {}): Column | undefined {
   const isText = ({ index }: Column): boolean =>
     mostly(sampleOf(table.body, index), (cell) => !isAmount(cell) && !isPlainlyDate(cell));
+  const variety = ({ index }: Column): number => new Set(sampleOf(table.body, index)).size;
   const headed = withRole(table.columns, 'name');
   const unheaded = table.columns.filter((column) => column.heading === '' && isText(column));
   return (
     chosenColumns(table, choice.name)?.[0] ??
-    headed.find(isText) ??
+    // Beside "Player", "Name" may be the game's.
+    headed.filter(isText).sort((a, b) => variety(b) - variety(a))[0] ??
     headed[0] ??
     (unheaded.length === 1 ? unheaded[0] : undefined)
   );

@@ -1,11 +1,13 @@
+import { groupBy } from '@homepoker/core/figures';
 import { isAmount } from '../cells/figure.ts';
 import { isPlainlyDate } from '../cells/written-date.ts';
 import { cellAt, columnLetter, type Grid, isFilled, type Row } from '../grid/grid.ts';
 import type { ColumnChoice } from '../ledger.ts';
 import { IMPORT_LIMITS, tooManyRows } from '../limits.ts';
-import { unreadable } from '../problem.ts';
+import { quoted, unreadable } from '../problem.ts';
+import { nightColumns } from './night-columns.ts';
 import { type Column, type Layout, type Table, withRole } from './table.ts';
-import { headingKey, isGameLabel, roleOf } from './vocabulary.ts';
+import { headingKey, isTotalLabel, repeatsResults, roleOf } from './vocabulary.ts';
 
 const ROWS_SEARCHED = 60;
 const HAND_LOG =
@@ -25,13 +27,15 @@ function columnsOf(header: Row | null, width: number): Column[] {
   });
 }
 
-/** Tables side by side: a column without a heading, and then names, dates or a heading again. */
+/** Tables side by side: "Name" again, or a gap and then names, dates or a heading again. */
 function blocksOf(columns: readonly Column[]): Column[][] {
   const blocks: Column[][] = [];
   let block: Column[] = [];
   for (const column of columns) {
     const { heading, role, index } = column;
-    if (isFilled(heading) && columns[index - 1]?.heading === '') {
+    const isNamesAgain =
+      role === 'name' && block.some((other) => headingKey(other.heading) === headingKey(heading));
+    if (isFilled(heading) && (isNamesAgain || columns[index - 1]?.heading === '')) {
       const headed = block.filter((other) => isFilled(other.heading));
       const isWhole =
         (headed.length >= 2 && withRole(headed, 'name').length > 0) ||
@@ -47,6 +51,23 @@ function blocksOf(columns: readonly Column[]): Column[][] {
     block.push(column);
   }
   return [...blocks, block];
+}
+
+/** Dates above such a row are a title, such as a season's first and last day. */
+function isOwnHeader(row: Row | undefined): boolean {
+  if (!row || repeatsResults(row.cells) || row.cells.some(isPlainlyDate)) return false;
+  const roles = row.cells.map(roleOf);
+  const hasResults = roles.includes('net') || roles.includes('out');
+  return roles.includes('date') || (roles.includes('name') && hasResults);
+}
+
+/** The row that shows what lies under a row of headings: not their totals, or a night never played. */
+function rowBelow(rows: readonly Row[], at: number): Row | undefined {
+  return rows.slice(at + 1).find(({ cells }, step, later) => {
+    const [first = '', second] = cells.filter(isFilled);
+    const isInDates = isPlainlyDate(later[step + 1]?.cells[cells.indexOf(first)] ?? '');
+    return !(isInDates && (isTotalLabel(first) || (second === undefined && isPlainlyDate(first))));
+  });
 }
 
 function layoutOf(
@@ -65,15 +86,25 @@ function layoutOf(
   const [name] = withRole(columns, 'name');
   const hasDateHeading = withRole(columns, 'date').length > 0;
   const isDated = hasDateHeading || below.some(isPlainlyDate);
-  const nights = headings.filter((heading) => isPlainlyDate(heading) || isGameLabel(heading));
+  const nights = nightColumns(columns);
   const hasAmounts = withRole(columns, 'in', 'totalIn', 'out', 'net').length > 0;
-  if (!hasDateHeading && nights.length >= (name && !hasAmounts ? 1 : 2)) {
-    return headings.some(isAmount) ? null : { layout: 'columnPerNight', isDated: true };
+  // With dates along it, "Date" in the corner heads the row.
+  const hasDateColumn = withRole(columns, 'date').some(({ index }) =>
+    isPlainlyDate(next ? cellAt(next, index) : ''),
+  );
+  const isSoleNight = name && !hasDateHeading && !hasAmounts;
+  if (!hasDateColumn && nights.length >= (isSoleNight ? 1 : 2)) {
+    const hasFigures = columns.some(
+      (column) => isAmount(column.heading) && !nights.includes(column),
+    );
+    return hasFigures || isOwnHeader(next) ? null : { layout: 'columnPerNight', isDated: true };
   }
+  // Names over In and Out: the row below is the one that says what each column holds.
+  if (next && repeatsResults(next.cells)) return null;
   // "Players, 6" is a fact above the table. Over a number, "Players" is a head count.
   const nameAt = name ? columns.indexOf(name) : -1;
   const firstName = below[nameAt] ?? '';
-  const isOverNames = isFilled(firstName) && !isAmount(firstName);
+  const isOverNames = isFilled(firstName) && !isAmount(firstName) && !isPlainlyDate(firstName);
   const isNameColumn =
     name !== undefined &&
     !isAmount(columns[nameAt + 1]?.heading ?? '') &&
@@ -88,7 +119,7 @@ function layoutOf(
 
 function candidatesAt(rows: readonly Row[], at: number, width: number): Candidate[] {
   return blocksOf(columnsOf(rows[at] ?? null, width)).flatMap((columns) => {
-    const found = layoutOf(columns, rows[at + 1]);
+    const found = layoutOf(columns, rowBelow(rows, at));
     return found ? { at, columns, ...found } : [];
   });
 }
@@ -114,6 +145,19 @@ function unknownTable(rows: readonly Row[], named: number, width: number): Candi
   return { at, layout: 'unknown', columns: columnsOf(header, width), isDated: false };
 }
 
+/** A second "Out" or "Net" is another night's, and nothing says which. */
+function checkRepeats(columns: readonly Column[], header: Row | null): void {
+  const results = withRole(columns, 'out', 'net');
+  const [, again] =
+    groupBy(results, ({ heading }) => String(heading)).find((same) => same.length > 1) ?? [];
+  if (again) {
+    throw unreadable(
+      `${quoted(again.heading)} comes again in column ${columnLetter(again.index)}. Put each night's date above its columns.`,
+      header?.number,
+    );
+  }
+}
+
 function signature({ columns }: Candidate): string {
   return columns.map(({ heading }) => headingKey(heading)).join('');
 }
@@ -137,12 +181,14 @@ export function findTable(grid: Grid, choice: ColumnChoice = {}): Table {
   const body = grid.rows.slice(at + 1);
   if (body.length > IMPORT_LIMITS.rows) throw tooManyRows();
 
+  if (layout === 'rowPerPlayer' && Object.keys(choice).length === 0) checkRepeats(columns, header);
+
   const notes: string[] = [];
   for (const other of candidates.filter((candidate) => candidate !== found && candidate.at <= at)) {
     const place = `row ${top[other.at]?.number}, column ${columnLetter(other.columns[0]?.index ?? 0)}`;
     if (other.at === at && signature(other) === signature(found)) {
       throw unreadable(
-        `another table starts at ${place}. Put each night below the last, not beside it.`,
+        `another table starts at ${place}. Put each night below the last, or its date above it.`,
         header?.number,
       );
     }

@@ -1,9 +1,15 @@
-import { isAmount, isBlank } from '../cells/figure.ts';
-import { isSpreadsheetError } from '../cells/names.ts';
-import { columnLetter, type Row } from '../grid/grid.ts';
+import { isAmount, isBlank, isNegative } from '../cells/figure.ts';
+import { cellAt, columnLetter } from '../grid/grid.ts';
 import type { Answers, ColumnChoice } from '../ledger.ts';
-import { NOT_UTF8, quoted, type Unreadable, unreadable } from '../problem.ts';
+import { badCell, NOT_UTF8, quoted, type Unreadable, unreadable } from '../problem.ts';
 import { chosenColumns, findDateColumn, findNameColumn, headingsOf } from './columns.ts';
+import {
+  claimants,
+  givesNets,
+  moneyByHeading,
+  type MoneyColumns,
+  ownColumns,
+} from './money-headings.ts';
 import {
   choiceOf,
   type Column,
@@ -13,62 +19,8 @@ import {
   type Table,
   withRole,
 } from './table.ts';
-import { headingKey, type Role } from './vocabulary.ts';
 
-/** Where one player's figures are. Each list is added up. */
-export interface MoneyColumns {
-  readonly in: readonly Column[];
-  readonly rebuys: readonly Column[];
-  readonly out: readonly Column[];
-  readonly net: Column | undefined;
-}
-
-/** A buy-in may run over several columns: numbered, under one heading again, or under none. */
-function buyInColumns(first: Column, columns: readonly Column[], body: readonly Row[]): Column[] {
-  const later = columns.slice(columns.indexOf(first) + 1);
-  const unheaded = later.slice(
-    0,
-    Math.max(
-      0,
-      later.findIndex(({ heading }) => heading !== ''),
-    ),
-  );
-  const again = withRole(later, 'in').filter(
-    ({ heading }) => /\d/.test(String(heading)) || heading === first.heading,
-  );
-  return [
-    first,
-    ...unheaded.filter(({ index }) => mostly(sampleOf(body, index), isAmount)),
-    ...again,
-  ];
-}
-
-export function moneyByHeading(columns: readonly Column[], body: readonly Row[]): MoneyColumns {
-  // "Result" may hold Win or Loss, and "Paid out" a tick.
-  const holdsText = ({ index }: Column): boolean => {
-    const cells = sampleOf(body, index).filter((cell) => !isBlank(cell));
-    return cells.length > 1 && !cells.some((cell) => isAmount(cell) || isSpreadsheetError(cell));
-  };
-  const countsChips = ({ heading }: Column): number => Number(/chip|stack/i.test(String(heading)));
-  const best = (role: Role): Column | undefined =>
-    withRole(columns, role)
-      .filter((column) => !holdsText(column))
-      .sort((a, b) => countsChips(a) - countsChips(b))[0];
-  const [totalIn, firstIn, out, net, outlay] = (
-    ['totalIn', 'in', 'out', 'net', 'outlay'] as const
-  ).map(best);
-  if (net && outlay && !firstIn && !out && /^profit$/i.test(String(net.heading))) {
-    return { in: [outlay], rebuys: [], out: [net], net: undefined };
-  }
-  // PokerNow counts what a player took away and what they still hold apart.
-  const stacks = out && headingKey(out.heading) === 'buyout' ? withRole(columns, 'stack') : [];
-  return {
-    in: totalIn ? [totalIn] : firstIn ? buyInColumns(firstIn, columns, body) : [],
-    rebuys: totalIn ? [] : withRole(columns, 'rebuy'),
-    out: out ? [out, ...stacks] : [],
-    net,
-  };
-}
+const ROLE_NAMES = { in: 'buy-ins', out: 'cash-outs', net: 'nets' };
 
 export function askForColumns(
   table: Table,
@@ -109,12 +61,61 @@ function vagueReadings(
       ? figures
       : withRole(figures, 'takings', 'stack', 'total');
   const [outlay] = withRole(figures, 'outlay');
+  if (outlay && money.out.length > 0)
+    return [{ columns: { ...answers.columns, in: choiceOf(outlay) } }];
   const choices = vague.flatMap((column): ColumnChoice[] => {
     const asNet = { net: choiceOf(column) };
     if (money.in.length > 0) return [asNet, { out: choiceOf(column) }];
     return outlay ? [{ in: choiceOf(outlay), out: choiceOf(column) }] : [asNet];
   });
   return choices.map((choice) => ({ columns: { ...answers.columns, ...choice } }));
+}
+
+/** Two columns that could each be the net, the buy-in or the cash-out, and say different things. */
+function checkRivals(table: Table, money: MoneyColumns, answers: Answers): void {
+  const { body } = table;
+  const columns = ownColumns(table.columns, body);
+  const used = { in: money.in, out: money.out, net: money.net ? [money.net] : [] };
+  // With all three, each row checks itself.
+  if (Object.values(used).every((some) => some.length > 0)) return;
+  for (const role of money.net ? (['net'] as const) : (['in', 'out'] as const)) {
+    const [first] = used[role];
+    if (first?.role !== role || answers.columns?.[role]) continue;
+    const rivals = claimants(columns, body, role).filter(
+      (column) =>
+        !used[role].includes(column) &&
+        body.some((row) => cellAt(row, column.index) !== cellAt(row, first.index)),
+    );
+    const [rival] = rivals;
+    if (!rival) continue;
+    const trials = [used[role], ...rivals.map((column) => [column])].map((choice) => ({
+      columns: { ...answers.columns, [role]: choiceOf(...choice) },
+    }));
+    const cause = `${quoted(first.heading)} and ${quoted(rival.heading)} could each hold the ${ROLE_NAMES[role]}.`;
+    throw askForColumns(table, cause, answers, trials);
+  }
+}
+
+/** Nobody loses in such a column, so beside buy-ins it may be what each took home. */
+function checkForLosers(table: Table, money: MoneyColumns, answers: Answers): void {
+  const { net } = money;
+  if (!net || answers.columns?.net || money.in.length === 0 || money.out.length > 0) return;
+  const cells = sampleOf(table.body, net.index);
+  if (cells.some(isNegative) || cells.filter((cell) => /[1-9]/.test(String(cell))).length === 0)
+    return;
+  const columns = { ...answers.columns, in: choiceOf(...money.in), out: choiceOf(net) };
+  const cause = `nobody loses under ${quoted(net.heading)}, so it may hold cash-outs.`;
+  throw askForColumns(table, cause, answers, [{ columns }]);
+}
+
+/** A column of figures in a form that cannot be read, such as 1.5k. */
+function checkForms({ columns, body }: Table): void {
+  for (const { index } of withRole(columns, 'in', 'out', 'net')) {
+    const cells = sampleOf(body, index).filter((cell) => !isBlank(cell));
+    const row = body.find((each) => cellAt(each, index) === cells[0]);
+    if (row && cells.every((cell) => !isAmount(cell) && /\d/.test(String(cell))))
+      throw badCell(cellAt(row, index), 'is not an amount.', row.number);
+  }
 }
 
 /** Naming the net, or the buy-in and cash-out, also says to trust those over the others. */
@@ -131,8 +132,19 @@ export function findMoneyColumns(table: Table, name: Column, answers: Answers): 
     ),
     out: chosenOut && !isPartOfOut ? chosenOut : chosenNet && !chosenOut ? [] : found.out,
     net: chosenNet ?? (chosenIn && chosenOut ? undefined : found.net),
+    escrow: found.escrow,
   };
-  if (money.net || (money.in.length > 0 && money.out.length > 0)) return money;
+  if (givesNets(money)) {
+    checkRivals(table, money, answers);
+    checkForLosers(table, money, answers);
+    return money;
+  }
+  if (!answers.columns?.name) checkForms(table);
+  // Nobody cashes out less than nothing.
+  const [net, another] = withRole(table.columns, 'takings').filter(({ index }) =>
+    sampleOf(table.body, index).some(isNegative),
+  );
+  if (net && !another && !chosenOut) return { ...money, net };
   const missing =
     money.in.length > 0
       ? 'cash-outs or nets'

@@ -1,3 +1,4 @@
+import type { DateSetting } from '../cells/dates.ts';
 import { type Cell, cellAt, columnLetter, type Grid, isFilled, type Row } from '../grid/grid.ts';
 import type { ColumnChoice } from '../ledger.ts';
 import type { Question } from '../problem.ts';
@@ -26,6 +27,11 @@ export interface Table {
 }
 
 const SAMPLED_ROWS = 200;
+
+export function dateSetting({ grid, above, notes }: Table): DateSetting {
+  const titles = [grid.name ?? '', ...above.map(({ cells }) => cells.join(' '))];
+  return { separator: grid.separator, titles, notes };
+}
 
 export function withRole(columns: readonly Column[], ...roles: Role[]): Column[] {
   return columns.filter(({ role }) => role !== null && roles.includes(role));

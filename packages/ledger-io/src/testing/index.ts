@@ -25,6 +25,7 @@ function cellXml(value, at) {
   if (value === '') return '';
   if (value instanceof Date) return `<c r="${at}" s="1"><v>${value / 86_400_000 + 25_569}</v></c>`;
   if (typeof value === 'number') return `<c r="${at}"><v>${value}</v></c>`;
+  if (value.formula) return `<c r="${at}"><f>${value.formula}</f><v/></c>`;
   if (value.error) return `<c r="${at}" t="e"><v>${value.error}</v></c>`;
   return `<c r="${at}" t="inlineStr"><is><t>${escaped(value)}</t></is></c>`;
 }
@@ -38,18 +39,19 @@ function rowsXml(rows) {
     .join('');
 }
 
-/** An .xlsx file of `{ tab: rows }`. A sheet may also be given as the XML of its rows. */
+/** An .xlsx file of `{ tab: rows }`. A sheet may also be given as the XML of its rows, or null for a chart. */
 export function workbook(sheets) {
   const tabs = Object.entries(sheets);
   const type = 'http://schemas.openxmlformats.org/officeDocument/2006/relationships';
   const each = (xmlOf) => tabs.map(([name], index) => xmlOf(name, index + 1)).join('');
   const parts = {
     'xl/workbook.xml': `<workbook xmlns:r="${type}"><sheets>${each((name, id) => `<sheet name="${name}" sheetId="${id}" r:id="r${id}"/>`)}</sheets></workbook>`,
-    'xl/_rels/workbook.xml.rels': `<Relationships>${each((_, id) => `<Relationship Id="r${id}" Type="${type}/worksheet" Target="worksheets/${id}.xml"/>`)}</Relationships>`,
+    'xl/_rels/workbook.xml.rels': `<Relationships>${each((name, id) => `<Relationship Id="r${id}" Type="${type}/${sheets[name] ? 'work' : 'chart'}sheet" Target="worksheets/${id}.xml"/>`)}</Relationships>`,
     'xl/styles.xml':
       '<styleSheet><cellXfs><xf numFmtId="0"/><xf numFmtId="14"/></cellXfs></styleSheet>',
   };
   for (const [index, [, rows]] of tabs.entries()) {
+    if (!rows) continue;
     const xml = typeof rows === 'string' ? rows : rowsXml(rows);
     parts[`xl/worksheets/${index + 1}.xml`] =
       `<worksheet><sheetData>${xml}</sheetData></worksheet>`;

@@ -24,7 +24,7 @@ export function YearForm({ onAnswer }: FormProps): ReactElement {
         label="Year"
         inputMode="numeric"
         maxLength={4}
-        hint="For every date that has none."
+        hint="Of that date. The others follow from it."
         value={year}
         onChangeText={setYear}
       />
@@ -45,6 +45,13 @@ export function SheetsForm({
   const [sheets, setSheets] = useState(names.slice(0, 1));
   return (
     <>
+      {names.length > 2 && (
+        <Checkbox
+          label="All of them"
+          checked={sheets.length === names.length}
+          onChange={(checked) => setSheets(checked ? [...names] : [])}
+        />
+      )}
       {names.map((name) => (
         <Checkbox
           key={name}

@@ -110,6 +110,9 @@ export function Preview({ draft, upload, sourceList }: PreviewProps): ReactEleme
     >
       <Headline draft={draft} />
       {(kept.length === 0 || draft.hasUnread) && sourceList}
+      {draft.notes.length > 0 && (
+        <Notice tone="pending" title="Check how this was read" detail={draft.notes.join('\n')} />
+      )}
       <NightList title="To review first" nights={waiting} onOpen={onOpen} />
       {clashing.length > 0 && arrival === 'history' && (
         <Notice

@@ -26,18 +26,20 @@ type Option = readonly [label: string, note: string, answer: Answers];
 /** Each option shows what the file would then say. */
 function optionsFor(question: Question, currency: string): Option[] {
   const units = (figure: number): string => money(toAmount(Math.round(figure * 100)), currency);
-  const day = (date: string): string => formatInstant(Date.parse(date), 'date', 'UTC');
   switch (question.kind) {
     case 'units':
       return [
         ['Cents', `${question.example} is ${units(question.example / 100)}`, { units: 'cents' }],
         ['Whole units', `${question.example} is ${units(question.example)}`, { units: 'whole' }],
       ];
-    case 'dates':
+    case 'dates': {
+      const day = (date: string): string =>
+        formatInstant(Date.parse(date), question.hasYear ? 'date' : 'day', 'UTC');
       return [
         ['Day first', day(question.dmy), { dates: 'dmy' }],
         ['Month first', day(question.mdy), { dates: 'mdy' }],
       ];
+    }
     case 'decimal': {
       const { example } = question;
       const digits = Number(example.replace(/\D/g, ''));

@@ -25,26 +25,21 @@ function Outcome({
   const { reading, answers } = source;
   const games = isProblem(reading) ? [] : reading.nights.map(({ game }) => game);
   const hasAliases = games.some(({ players }) => players.some(({ aliases }) => aliases.length > 0));
-  const lines = isProblem(reading)
-    ? reading.question
-      ? ['Waiting for an answer']
-      : []
-    : [
-        dotted(
-          count(games.length, 'game'),
-          answers.units === 'cents' && 'in cents',
-          answers.dates && (answers.dates === 'dmy' ? 'day first' : 'month first'),
-        ),
-        ...reading.notes,
-      ];
+  const status = isProblem(reading)
+    ? reading.question && 'Waiting for an answer'
+    : dotted(
+        count(games.length, 'game'),
+        answers.units && (answers.units === 'cents' ? 'in cents' : 'in whole units'),
+        answers.dates && (answers.dates === 'dmy' ? 'day first' : 'month first'),
+      );
   return (
     <>
       {isProblem(reading) && !reading.question && <ErrorText>{reading.message}</ErrorText>}
-      {lines.map((line) => (
-        <Text key={line} variant="caption" tone="muted">
-          {line}
+      {status && (
+        <Text variant="caption" tone="muted">
+          {status}
         </Text>
-      ))}
+      )}
       <Row wrap>
         {Object.keys(answers).length > 0 && (
           <Button

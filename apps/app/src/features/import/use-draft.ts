@@ -28,6 +28,8 @@ export interface Draft {
   readonly knownCount: number;
   /** A file could not be read, and adds nothing. */
   readonly hasUnread: boolean;
+  /** What the reader left out or assumed. */
+  readonly notes: readonly string[];
   readonly matches: readonly NameMatch[];
   readonly currency: string;
   readonly arrival: ImportHead['arrival'];
@@ -43,6 +45,14 @@ function titleOf(sources: readonly Source[]): string {
     .slice(0, LIMITS.nameCharacters)
     .join('');
   return read.length === 1 && !nameFault(name) ? name : count(read.length, 'file');
+}
+
+function notesOf(sources: readonly Source[]): string[] {
+  return sources.flatMap(({ name, reading }) =>
+    isProblem(reading)
+      ? []
+      : reading.notes.map((note) => (sources.length > 1 ? `${name}: ${note}` : note)),
+  );
 }
 
 export function useDraft(table: Table, sources: readonly Source[], memory: ImportMemory): Draft {
@@ -89,6 +99,7 @@ export function useDraft(table: Table, sources: readonly Source[], memory: Impor
     kept,
     knownCount: found.length - fresh.length,
     hasUnread: sources.some(({ reading }) => isProblem(reading)),
+    notes: notesOf(sources),
     matches,
     currency,
     arrival,
