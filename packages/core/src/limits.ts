@@ -7,6 +7,8 @@ export const LIMITS = {
   nameCharacters: 60,
   placeCharacters: 200,
   handleCharacters: 100,
+  /** The start of the year 10000, which no calendar format can write. */
+  instant: 253_402_300_800_000,
   requestBytes: 256_000,
   commandsPerRequest: 200,
   gamesWatchedPerSocket: 100,

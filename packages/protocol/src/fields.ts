@@ -21,8 +21,7 @@ export const amount = z
     'Whole hundredths of the currency, even for one without minor units',
   ) as unknown as z.ZodType<Amount, number>;
 
-const YEAR_10000 = 253_402_300_800_000;
-export const instant = z.int().min(0).lt(YEAR_10000).describe('Epoch milliseconds');
+export const instant = z.int().min(0).lt(LIMITS.instant).describe('Epoch milliseconds');
 
 export const tableParams = z.object({ tableId: id });
 export const gameParams = z.object({ gameId: id });

@@ -125,6 +125,13 @@ test('an edit that arrives after the series has moved on does not start a second
   expect((await upcoming()).map(({ repeat }) => repeat)).toEqual([null, 'weekly']);
 });
 
+test('a series ends with the calendar, and Home still loads', async () => {
+  const { asha, plan, upcoming } = await planner();
+  const { id } = await plan({ scheduledAt: Date.UTC(9999, 11, 29), repeat: 'weekly' });
+  await asha.do(id, { type: 'cancel' });
+  expect(await upcoming()).toEqual([]);
+});
+
 test('the calendar file keeps text as text, and a later one replaces it', async () => {
   const { asha, ben, plan } = await planner();
   const { id } = await plan({

@@ -1,5 +1,5 @@
 // A series has one night on the calendar. Once that is under way or off, the next is made.
-import { createGame, type Game, isRefusal, lastGameOf } from '@homepoker/core';
+import { createGame, type Game, isRefusal, lastGameOf, MISSED_AFTER_MS } from '@homepoker/core';
 import { nextNightAt } from '@homepoker/core/repeating';
 import type { Sql, Writer } from '../db/database.ts';
 import { setDeadline } from '../deadlines/deadlines.ts';
@@ -8,8 +8,6 @@ import { newId } from '../secrets.ts';
 import type { Services } from '../services.ts';
 import { readMemberIds } from '../tables/queries.ts';
 
-/** A night never started is not cancelled, since its host may be playing it with no signal. */
-const MISSED_AFTER_MS = 12 * 3_600_000;
 /** A group that has stopped playing should not be invited for ever. */
 const MOST_MISSED = 3;
 

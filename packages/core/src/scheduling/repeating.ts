@@ -1,3 +1,4 @@
+import { LIMITS } from '../limits.ts';
 import type { Recurrence, Schedule } from './schedule.ts';
 import { DAY_MS, instantAt, wallTimeAt } from './wall-clock.ts';
 
@@ -44,6 +45,6 @@ export function nextNightAt(
   const first = wallTimeAt(from, timeZone);
   for (let n = Math.max(0, Math.floor((after - from) / periodMs) - 1); ; n += 1) {
     const instant = instantAt(nthWallTime(first, repeat, n), timeZone);
-    if (instant > after) return instant;
+    if (instant > after) return instant < LIMITS.instant ? instant : null;
   }
 }

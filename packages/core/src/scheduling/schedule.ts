@@ -19,6 +19,14 @@ export interface Schedule {
   readonly repeatFrom: number | null;
 }
 
+/** A night never started is not cancelled, since its host may be playing it with no signal. */
+export const MISSED_AFTER_MS: number = 12 * 3_600_000;
+
+/** Whether a game that has not started is long past its time. */
+export function isMissed({ scheduledAt }: Pick<Schedule, 'scheduledAt'>, now: number): boolean {
+  return scheduledAt !== null && now >= scheduledAt + MISSED_AFTER_MS;
+}
+
 export function placeFault(place: string | null): Refusal | null {
   if (place === null) return null;
   if (Array.from(place).length > LIMITS.placeCharacters) {
