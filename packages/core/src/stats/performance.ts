@@ -4,7 +4,6 @@ import { smallestUnit } from '../money/currency.ts';
 import type { GameResult } from './results.ts';
 
 const HOUR_MS = 3_600_000;
-/** A shorter game was typed in afterwards, so its length says nothing. */
 const SHORTEST_TIMED_MS = 10 * 60_000;
 
 type Played = Omit<GameResult, 'personId' | 'currency' | 'startedAt' | 'moneyIn'>;
@@ -26,9 +25,14 @@ export interface Performance {
   readonly knockouts: number;
 }
 
+/** A very short game was typed in afterwards, so its length says nothing. */
+export function isTimed(lengthMs: number): boolean {
+  return lengthMs >= SHORTEST_TIMED_MS;
+}
+
 /** One person's results in one currency, oldest first, and at least one. A tie goes to the later night. */
 export function performanceOf(results: readonly Played[], currency: string): Performance {
-  const timed = results.filter(({ lengthMs }) => lengthMs >= SHORTEST_TIMED_MS);
+  const timed = results.filter(({ lengthMs }) => isTimed(lengthMs));
   const timedMs = timed.reduce((total, { lengthMs }) => total + lengthMs, 0);
   return {
     games: results.length,

@@ -6,10 +6,11 @@ import {
   type PlayerBooks,
   standingsOf,
 } from '@homepoker/core';
+import { isTimed } from '@homepoker/core/stats';
 import type { CurrentGame } from '@/features/game/current-game';
-import { describeLength, describeStakes } from '@/features/game/wording';
+import { describeStakes } from '@/features/game/wording';
 import { signedMoney } from '@/ui/money';
-import { formatInstant } from '@/ui/time';
+import { formatDuration, formatInstant } from '@/ui/time';
 import { count, dotted } from '@/ui/words';
 
 export interface RecapLine {
@@ -25,12 +26,15 @@ export interface Recap {
   readonly date: string;
   readonly stakes: string;
   readonly facts: string;
+  /** What the first place is called. */
+  readonly honour: string;
   readonly lines: readonly RecapLine[];
   readonly openPayments: readonly string[];
 }
 
 export function recapOf({ game, nameOf, money }: CurrentGame): Recap {
   const { players, pot } = booksOf(game);
+  const lengthMs = (game.endedAt ?? 0) - gameDate(game);
   // A tournament is ranked by who lasted longest, whatever they paid to stay in.
   const placeOf = ({ seat, result }: PlayerBooks): number =>
     (game.tournament && standingsOf(game).players.get(seat.id)?.place) ??
@@ -39,7 +43,12 @@ export function recapOf({ game, nameOf, money }: CurrentGame): Recap {
     title: game.name,
     date: formatInstant(gameDate(game), 'date', game.timeZone),
     stakes: describeStakes(game),
-    facts: dotted(count(players.length, 'player'), `${money(pot)} pot`, describeLength(game)),
+    facts: dotted(
+      count(players.length, 'player'),
+      `${money(pot)} pot`,
+      isTimed(lengthMs) && formatDuration(lengthMs),
+    ),
+    honour: game.tournament ? 'Champion' : 'Biggest winner',
     lines: players
       .map((player) => ({
         place: placeOf(player),
