@@ -25,7 +25,14 @@ test('acceptance 8: a guest code adds results to History and Friends stats, once
   await play('Elif', -10, 'First night');
   const { id } = await play('Ellie', 45, 'Second night');
 
+  const unplayed = await asha.createGame(atTable);
+  await asha.do(unplayed.id, { type: 'invite', players: [guest('Typo')], rsvp: 'yes' });
+  await asha.do(unplayed.id, { type: 'cancel' });
+
   const host = await open(asha, `/table/${table.id}`);
+  await host.tap('Edit Typo');
+  await host.tap('Remove this guest');
+  await expect(host.text('Typo')).toHaveCount(0);
   await host.tap('Edit Elif');
   await host.field('Name').fill('Elif K');
   await host.tap('Save');
@@ -60,7 +67,10 @@ test('acceptance 8: a guest code adds results to History and Friends stats, once
   await expect(elif.text('+$35').first()).toBeVisible();
 
   await expect(host.id('result Elif')).toBeVisible();
-  await expect((await open(ben, link)).text('That code has already been used.')).toBeVisible();
+  const latecomer = await open(ben, link);
+  await expect(latecomer.text('That code has already been used.')).toBeVisible();
+  await latecomer.tap('Enter another code');
+  await expect(latecomer.field('Guest code')).toBeFocused();
 });
 
 test('a member downloads their data, sees what they owe, and deletes their account', async ({

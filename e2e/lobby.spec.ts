@@ -11,8 +11,7 @@ test('a scheduled game takes answers and roster guests, then starts', async ({
     ],
     atTable,
   );
-  const [host, member] = [await open(asha), await open(ben)];
-  await host.tap('New game');
+  const [host, member] = [await open(asha, '/new-game'), await open(ben)];
   await expect(host.field(/Buy-in/)).toHaveValue('100');
   for (const [typed, reason] of [
     ['0', 'above 0'],

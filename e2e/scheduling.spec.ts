@@ -25,7 +25,7 @@ test('a weekly night in another zone fills up, is moved, and is followed by the 
   await inspect(host, 'schedule', 'A seat limit is a whole number from 2 to 200.');
   await host.field('Seat limit').fill('2');
   await host.tap('Create game');
-  await expect(host.text(/Thu, Mar 5, 8:00\sPM Los Angeles time/)).toBeVisible();
+  await expect(host.text(/Thu, Mar 5, 8:00\sPM Los Angeles time · 2099/)).toBeVisible();
 
   await expect(member.text(/1 of 2 going/)).toBeVisible();
   const [{ id }] = (await carla.api('GET /api/home')).games;
@@ -66,12 +66,15 @@ test('a nudge reaches the payer, and Same as last time starts a game with no sig
     [guest('Femi'), 0],
   ];
   await asha.playGame(results, atTable);
+  await asha.createGame({ ...atTable, name: 'Missed night', scheduledAt: Date.now() - 86_400_000 });
   const [host, member] = [await open(asha), await open(ben)];
   await host.tap(/tap to nudge/);
   await host.tap(/^Nudge Ben/);
   await expect(host.button(/^Nudged Ben/)).toBeDisabled();
   await host.tap('Close');
   await expect(member.text('sent a reminder')).toBeVisible();
+  await expect(member.text('Missed night')).toHaveCount(0);
+  await expect(host.button(/Missed night/)).toContainText('Never started');
   await inspect(host, 'home', 'Same as last time');
 
   await host.loseSignal();

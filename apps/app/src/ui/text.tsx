@@ -70,7 +70,8 @@ export function Text({
 }
 
 const useStyles = themedStyles((theme) => ({
-  fits: { flexShrink: 1, minWidth: 0 },
+  // The web would set a right-to-left name against the far edge, away from its row's other words.
+  fits: { flexShrink: 1, minWidth: 0, textAlign: 'left' },
   figures: { fontVariant: ['tabular-nums'] },
   centred: { textAlign: 'center' },
   text: { color: theme.text },

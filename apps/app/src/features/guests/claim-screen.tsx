@@ -1,6 +1,6 @@
 import type { Claim } from '@homepoker/protocol';
 import { useLocalSearchParams } from 'expo-router';
-import { type ReactElement, useEffect } from 'react';
+import { type ReactElement, useEffect, useState } from 'react';
 import { useApiMutation } from '@/data/queries';
 import { AppScreen } from '@/features/shell/app-screen';
 import { goHome } from '@/features/shell/navigation';
@@ -14,6 +14,7 @@ import { Notice } from '@/ui/notice';
 import { Text } from '@/ui/text';
 import { formatInstant } from '@/ui/time';
 import { count } from '@/ui/words';
+import { EnterCodeSheet } from './enter-code-sheet';
 import { OwedList } from './owed-list';
 
 const TITLE = 'Claim guest games';
@@ -44,6 +45,7 @@ export function ClaimScreen(): ReactElement {
   // Asked once: a query would ask again at every change, and a used code counts as a guess.
   const { mutate: look, data: preview, error } = useApiMutation('POST /api/claims/preview');
   const claim = useApiMutation('POST /api/claims');
+  const [isTyping, setIsTyping] = useState(false);
   useEffect(() => look({ body: { code } }), [look, code]);
 
   if (claim.data) {
@@ -60,8 +62,12 @@ export function ClaimScreen(): ReactElement {
   }
   if (!preview) {
     return (
-      <AppScreen title={TITLE}>
+      <AppScreen
+        title={TITLE}
+        footer={error && <Button label="Enter another code" onPress={() => setIsTyping(true)} />}
+      >
         <QueryState query={{ error, refetch: () => look({ body: { code } }) }} />
+        {isTyping && <EnterCodeSheet onClose={() => setIsTyping(false)} />}
       </AppScreen>
     );
   }

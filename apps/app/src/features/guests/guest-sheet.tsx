@@ -1,9 +1,10 @@
 import { distinctNames, nameFault } from '@homepoker/core';
 import type { Table } from '@homepoker/protocol';
 import Merge from 'lucide-react-native/icons/merge';
+import UserMinus from 'lucide-react-native/icons/user-minus';
 import { type ReactElement, useState } from 'react';
 import { useForm } from 'react-hook-form';
-import { useApiMutation } from '@/data/queries';
+import { useApiMutation, useSavedQuery } from '@/data/queries';
 import { Button } from '@/ui/button';
 import { ChipChoice } from '@/ui/choices';
 import { ErrorText } from '@/ui/field';
@@ -57,6 +58,34 @@ function MergeSheet({ table, guest, onClose }: GuestSheetProps): ReactElement {
   );
 }
 
+/** A guest with results can be given them. One with none can go. */
+function WayOffRoster({ table, guest, onClose }: GuestSheetProps): ReactElement | null {
+  const tableId = table.id;
+  const records = useSavedQuery('GET /api/tables/:tableId/standings', { params: { tableId } });
+  const remove = useApiMutation('DELETE /api/tables/:tableId/guests/:guestId', onClose);
+  if (!records.data) return null;
+  const { standings } = records.data.reply;
+  if (standings.some(({ rows }) => rows.some(({ person }) => person.id === guest.id))) {
+    return (
+      <Text variant="caption" tone="muted">
+        To move their results to an account, open a game that they played and send a guest code.
+      </Text>
+    );
+  }
+  return (
+    <>
+      <Button
+        kind="quiet"
+        icon={UserMinus}
+        label="Remove this guest"
+        busy={remove.isPending}
+        onPress={() => remove.mutate({ params: { tableId, guestId: guest.id } })}
+      />
+      <ErrorText>{remove.error?.message}</ErrorText>
+    </>
+  );
+}
+
 export function GuestSheet(props: GuestSheetProps): ReactElement {
   const { table, guest, onClose } = props;
   const [isMerging, setIsMerging] = useState(false);
@@ -90,6 +119,7 @@ export function GuestSheet(props: GuestSheetProps): ReactElement {
           onPress={() => setIsMerging(true)}
         />
       )}
+      <WayOffRoster {...props} />
     </Sheet>
   );
 }

@@ -20,7 +20,7 @@ export function Roster({ table }: { readonly table: Table }): ReactElement | nul
         {isHost ? (
           <>
             <Text variant="caption" tone="muted">
-              Tap a name to change it, or to merge two that are one person.
+              Tap a name to change or remove it, or to merge two that are one person.
             </Text>
             <Row wrap>
               {[...labels].map(([id, label]) => (

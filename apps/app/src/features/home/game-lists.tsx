@@ -1,10 +1,10 @@
-import { gameDate, type GameSummary, RECORDING } from '@homepoker/core';
+import { gameDate, type GameSummary, isMissed, RECORDING } from '@homepoker/core';
 import type { HistoryLine } from '@homepoker/protocol';
 import { router } from 'expo-router';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { useUser } from '@/data/session';
+import { useSession, useUser } from '@/data/session';
 import { GameTimer } from '@/features/game/game-timer';
 import { TYPE_NAMES } from '@/features/game/wording';
 import { RsvpChoice } from '@/features/lobby/rsvp-choice';
@@ -88,12 +88,25 @@ export function DateTile({ game }: { readonly game: HistoryLine }): ReactElement
   );
 }
 
+function describePlan(game: GameSummary): string {
+  const { scheduledAt, timeZone, buyIn, currency, playerCount, seatLimit } = game;
+  return dotted(
+    scheduledAt === null ? 'Not started' : describeTime(scheduledAt, 'weekdayTime', timeZone),
+    buyIn > 0 && money(buyIn, currency),
+    describeGoing(playerCount, seatLimit),
+  );
+}
+
 export function UpcomingGames({ games }: GamesProps): ReactElement | null {
   const styles = useStyles();
   const user = useUser();
-  const upcoming = games
+  const now = useSession().client.clock.now();
+  const planned = games
     .filter(({ status }) => status === 'scheduled')
     .sort((a, b) => newestFirst(b, a));
+  // Only its host can do anything about a night that was never started.
+  const missed = planned.filter((game) => isMissed(game, now) && game.hostId === user.id);
+  const upcoming = [...planned.filter((game) => !isMissed(game, now)), ...missed];
   if (upcoming.length === 0) return null;
   return (
     <Section title="Upcoming">
@@ -103,13 +116,9 @@ export function UpcomingGames({ games }: GamesProps): ReactElement | null {
             <ListRow
               leading={<DateTile game={game} />}
               title={game.name}
-              detail={dotted(
-                game.scheduledAt === null
-                  ? 'Not started'
-                  : describeTime(game.scheduledAt, 'weekdayTime', game.timeZone),
-                money(game.buyIn, game.currency),
-                describeGoing(game.playerCount, game.seatLimit),
-              )}
+              detail={
+                missed.includes(game) ? 'Never started. Start or cancel it.' : describePlan(game)
+              }
               trailing={<Icon glyph={ChevronRight} tone="muted" />}
               onPress={() => open(game)}
             />

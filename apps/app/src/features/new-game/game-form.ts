@@ -19,6 +19,7 @@ import {
   USUAL_BLINDS,
   ZERO,
 } from '@homepoker/core';
+import { weekdayName } from '@/features/scheduling/game-name';
 import { draftOf, readDraft, type ScheduleDraft } from '@/features/scheduling/schedule-draft';
 import { deviceTimeZone, locale } from '@/platform/locale';
 import type { UsualSetup } from './usual-setup';
@@ -92,8 +93,7 @@ export function playSetup(
 
 export function suggestedName({ type, schedule }: Pick<GameForm, 'type' | 'schedule'>): string {
   if (type === 'diwali') return 'Diwali night';
-  const date = new Date(schedule.scheduledAt || Date.now());
-  return `${date.toLocaleDateString('en', { weekday: 'long', timeZone: schedule.timeZone })} game`;
+  return weekdayName(schedule.scheduledAt || Date.now(), schedule.timeZone);
 }
 
 export function scheduleDraft(

@@ -4,7 +4,7 @@ import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import { type ReactElement, useState } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { act } from '@/data/commands';
-import { useTables } from '@/data/home';
+import { useHomeQuery, useTables } from '@/data/home';
 import { useSession, useUser } from '@/data/session';
 import { TYPE_NAMES } from '@/features/game/wording';
 import { CurrencyField } from '@/features/settings/currency-field';
@@ -15,6 +15,7 @@ import { ChipChoice, Segmented } from '@/ui/choices';
 import { Labelled } from '@/ui/field';
 import { FormField } from '@/ui/form-field';
 import { Column } from '@/ui/layout';
+import { Loading } from '@/ui/placeholder';
 import { BuyInField } from './buy-in-field';
 import { type GameForm, modeOf, suggestedName, toSetup, usualStakes } from './game-form';
 import { ModeField } from './mode-field';
@@ -22,7 +23,18 @@ import { TournamentField } from './tournament-field';
 import { useUsualSetup } from './usual-setup';
 import { WhenField } from './when-field';
 
+/** The form starts from the host's table and its stakes, so it waits for one try at reading them. */
 export function NewGameScreen(): ReactElement {
+  const { data, isFetched } = useHomeQuery();
+  if (data || isFetched) return <NewGameForm />;
+  return (
+    <AppScreen title="New game">
+      <Loading />
+    </AppScreen>
+  );
+}
+
+function NewGameForm(): ReactElement {
   const { client } = useSession();
   const user = useUser();
   const tables = useTables();
@@ -31,10 +43,11 @@ export function NewGameScreen(): ReactElement {
   const [gameId] = useState(newId);
   const [showsMore, setShowsMore] = useState(false);
 
-  const first = {
-    tableId: params.tableId ?? tables.find(({ hostId }) => hostId === user.id)?.id ?? null,
-    type: 'cash',
-  } as const;
+  // A game at a table that the host has left would be refused only after the night was played.
+  const firstTable =
+    tables.find(({ id }) => id === params.tableId) ??
+    tables.find(({ hostId }) => hostId === user.id);
+  const first = { tableId: firstTable?.id ?? null, type: 'cash' } as const;
   const { control, handleSubmit, setValue, getValues, formState } = useForm<GameForm>({
     defaultValues: {
       ...first,

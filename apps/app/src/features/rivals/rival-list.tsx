@@ -43,7 +43,7 @@ export function RivalList({ rivals, choices }: RivalListProps): ReactElement | n
     );
   });
   return (
-    <Section title="Rivals">
+    <Section title={choices.currency ? `Rivals in ${choices.currency} games` : 'Rivals'}>
       <ShortList what="rivals" most={7} rows={rows} />
     </Section>
   );

@@ -1,4 +1,4 @@
-import { FORMER_PLAYER, type LastGame, lastGameOf } from '@homepoker/core';
+import { FORMER_PLAYER, type LastGame, lastGameOf, type Player } from '@homepoker/core';
 import type { Table } from '@homepoker/protocol';
 import { useSession, useSync } from '@/data/session';
 
@@ -11,6 +11,10 @@ export function useLastGame(table: Table | undefined): LastGame | undefined {
     return game?.tableId === table?.id && game?.startedAt ? lastGameOf(game) : [];
   });
   const [last] = [...local, ...(table?.lastGames ?? [])].sort((a, b) => b.playedAt - a.playedAt);
-  const players = last?.players.filter(({ name }) => name !== FORMER_PLAYER) ?? [];
+  // Someone who has left the table is seated as a guest, and a guest cannot be dealt to.
+  const canPlay = ({ id, name }: Player): boolean =>
+    name !== FORMER_PLAYER &&
+    (last?.setup.mode !== 'dealt' || table?.members.some((member) => member.id === id) === true);
+  const players = last?.players.filter(canPlay) ?? [];
   return last && players.length > 0 ? { ...last, players } : undefined;
 }

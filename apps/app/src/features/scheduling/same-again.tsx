@@ -16,6 +16,7 @@ import { Column, List } from '@/ui/layout';
 import { ListRow } from '@/ui/list-row';
 import { Sheet } from '@/ui/sheet';
 import { count, dotted } from '@/ui/words';
+import { nameOn } from './game-name';
 import { useLastGame } from './last-game';
 
 /** A night planned for within this long is the one to start. */
@@ -38,7 +39,8 @@ function SameAgainSheet({
   async function start(): Promise<void> {
     setIsStarting(true);
     const now = { scheduledAt: null, timeZone: deviceTimeZone(), repeat: null, repeatFrom: null };
-    const setup = { ...last.setup, ...now };
+    const name = nameOn(last.setup.name, client.clock.now(), now.timeZone);
+    const setup = { ...last.setup, ...now, name };
     if (!(await act(client, gameId, { type: 'createGame', setup, hostName }))) return onClose();
     if (!players.some(({ id }) => id === hostId)) {
       const host = { id: hostId, kind: 'member', name: hostName } as const;

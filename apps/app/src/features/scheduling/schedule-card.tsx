@@ -1,3 +1,4 @@
+import { DAY_MS } from '@homepoker/core/repeating';
 import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import Pencil from 'lucide-react-native/icons/pencil';
@@ -12,9 +13,13 @@ import { ErrorText } from '@/ui/field';
 import { type Glyph, Icon } from '@/ui/icon';
 import { Card, Row } from '@/ui/layout';
 import { Text } from '@/ui/text';
+import { formatInstant } from '@/ui/time';
+import { dotted } from '@/ui/words';
 import { EditGameSheet } from './edit-game-sheet';
 import { repeatNames } from './repeat-names';
 import { describeTime } from './wording';
+
+const FAR_MS = 180 * DAY_MS;
 
 function Fact({
   icon,
@@ -44,9 +49,14 @@ export function ScheduleCard(): ReactElement | null {
     },
   });
   if (scheduledAt === null) return null;
+  // The year is the easiest part to mistype, so a far one is spelled out.
+  const farYear =
+    scheduledAt - game.createdAt > FAR_MS && formatInstant(scheduledAt, 'year', timeZone);
   return (
     <Card>
-      <Text variant="heading">{describeTime(scheduledAt, 'dayTime', timeZone)}</Text>
+      <Text variant="heading">
+        {dotted(describeTime(scheduledAt, 'dayTime', timeZone), farYear)}
+      </Text>
       {place && <Fact icon={MapPin}>{place}</Fact>}
       {repeat && (
         <Fact icon={Repeat}>{repeatNames(repeatFrom ?? scheduledAt, timeZone)[repeat]}</Fact>

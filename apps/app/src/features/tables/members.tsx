@@ -1,9 +1,9 @@
 import type { Table } from '@homepoker/protocol';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
+import UserPlus from 'lucide-react-native/icons/user-plus';
 import { type ReactElement, useState } from 'react';
 import { useApiMutation } from '@/data/queries';
 import { useUser } from '@/data/session';
-import { TableInviteSheet } from '@/features/invites/invite-sheet';
 import { goHome } from '@/features/shell/navigation';
 import { Avatar } from '@/ui/avatar';
 import { Button } from '@/ui/button';
@@ -14,7 +14,6 @@ import { List, Section } from '@/ui/layout';
 import { ListRow } from '@/ui/list-row';
 import { Sheet } from '@/ui/sheet';
 import { dotted } from '@/ui/words';
-import UserPlus from 'lucide-react-native/icons/user-plus';
 
 type Member = Table['members'][number];
 
@@ -76,18 +75,20 @@ export function LeaveTableSheet({ table, onClose }: TableSheetProps): ReactEleme
   );
 }
 
-export function Members({ table }: { readonly table: Table }): ReactElement {
+interface MembersProps {
+  readonly table: Table;
+  readonly onInvite: () => void;
+}
+
+export function Members({ table, onInvite }: MembersProps): ReactElement {
   const user = useUser();
   const [chosen, setChosen] = useState<Member | null>(null);
-  const [isInviting, setIsInviting] = useState(false);
-  const { id, name, inviteCode, hostId } = table;
+  const { inviteCode, hostId } = table;
   return (
     <Section
       title="Members"
       action={
-        inviteCode && (
-          <Button kind="quiet" icon={UserPlus} label="Invite" onPress={() => setIsInviting(true)} />
-        )
+        inviteCode && <Button kind="quiet" icon={UserPlus} label="Invite" onPress={onInvite} />
       }
     >
       <List>
@@ -108,14 +109,6 @@ export function Members({ table }: { readonly table: Table }): ReactElement {
         })}
       </List>
       {chosen && <MemberSheet table={table} member={chosen} onClose={() => setChosen(null)} />}
-      {isInviting && inviteCode && (
-        <TableInviteSheet
-          id={id}
-          name={name}
-          code={inviteCode}
-          onClose={() => setIsInviting(false)}
-        />
-      )}
     </Section>
   );
 }

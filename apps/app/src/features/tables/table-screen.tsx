@@ -5,6 +5,7 @@ import LogOut from 'lucide-react-native/icons/log-out';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Plus from 'lucide-react-native/icons/plus';
 import SearchX from 'lucide-react-native/icons/search-x';
+import UserPlus from 'lucide-react-native/icons/user-plus';
 import { type ReactElement, useState } from 'react';
 import { useHomeQuery, useLocalHome, useTable } from '@/data/home';
 import { useSavedQuery } from '@/data/queries';
@@ -12,11 +13,12 @@ import { useUser } from '@/data/session';
 import { Roster } from '@/features/guests/roster';
 import { TableTransfer } from '@/features/import/table-transfer';
 import { ClosedGames, LiveGames, UpcomingGames } from '@/features/home/game-lists';
+import { TableInviteSheet } from '@/features/invites/invite-sheet';
 import { AppScreen } from '@/features/shell/app-screen';
 import { QueryState } from '@/features/shell/query-state';
 import { TableRecords } from '@/features/rivals/table-records';
 import { Button, IconButton } from '@/ui/button';
-import { Card } from '@/ui/layout';
+import { Card, Row } from '@/ui/layout';
 import { Placeholder } from '@/ui/placeholder';
 import { Text } from '@/ui/text';
 import { LeaveTableSheet, Members } from './members';
@@ -51,28 +53,37 @@ function TableDetail({ table }: { readonly table: Table }): ReactElement {
   const past =
     useSavedQuery('GET /api/tables/:tableId/games', { params: { tableId: table.id } }).data?.reply
       .games ?? [];
-  const [sheet, setSheet] = useState<'rename' | 'leave' | null>(null);
+  const [sheet, setSheet] = useState<'invite' | 'rename' | 'leave' | null>(null);
   const close = (): void => setSheet(null);
+  const invite = (): void => setSheet('invite');
   return (
     <AppScreen
       title={table.name}
       subtitle={describeTable(table)}
-      actions={
-        isHost && (
-          <IconButton label="Rename table" icon={Pencil} onPress={() => setSheet('rename')} />
-        )
-      }
+      actions={isHost && <IconButton label="Add members" icon={UserPlus} onPress={invite} />}
       aside={
         <>
-          <Members table={table} />
+          <Members table={table} onInvite={invite} />
           <Roster table={table} />
           <TableTransfer table={table} />
-          <Button
-            kind="quiet"
-            icon={LogOut}
-            label="Leave table"
-            onPress={() => setSheet('leave')}
-          />
+          <Row wrap>
+            {isHost && (
+              <Button
+                grow
+                kind="quiet"
+                icon={Pencil}
+                label="Rename table"
+                onPress={() => setSheet('rename')}
+              />
+            )}
+            <Button
+              grow
+              kind="quiet"
+              icon={LogOut}
+              label="Leave table"
+              onPress={() => setSheet('leave')}
+            />
+          </Row>
         </>
       }
       footer={
@@ -93,6 +104,9 @@ function TableDetail({ table }: { readonly table: Table }): ReactElement {
       <UpcomingGames games={current} />
       <TableRecords tableId={table.id} />
       <ClosedGames games={past} tableId={table.id} />
+      {sheet === 'invite' && table.inviteCode && (
+        <TableInviteSheet id={table.id} name={table.name} code={table.inviteCode} onClose={close} />
+      )}
       {sheet === 'rename' && <RenameTableSheet table={table} onClose={close} />}
       {sheet === 'leave' && <LeaveTableSheet table={table} onClose={close} />}
     </AppScreen>
