@@ -1,6 +1,8 @@
 FROM node:24-slim AS build
 WORKDIR /source
 COPY . .
+# npm would otherwise look for Python and make, though better-sqlite3 comes ready built.
+RUN npm ci --ignore-scripts
 RUN mkdir /package && npm pack --pack-destination /package \
   && npm install --global --prefix /installed /package/homepoker-*.tgz
 
