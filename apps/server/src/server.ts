@@ -72,7 +72,9 @@ export async function buildServer(
   database.announcements.on('gap', () => services.games.forgetAll());
   const hub = new Hub(services, logError);
   await grantFreshTurns(services);
-  const deadlines = new DeadlineSweeper(services, deadlineHandlers(services), logError);
+  const deadlines = new DeadlineSweeper(services, deadlineHandlers(services), logError, () =>
+    grantFreshTurns(services),
+  );
   const pushSender = options.pushSender ?? configuredSender(settings.phoneApps);
   const pushes = new PushDispatcher(database, pushSender, logError);
   const stopHousekeeping = startHousekeeping(services, logError);

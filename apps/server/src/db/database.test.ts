@@ -242,6 +242,20 @@ describe.runIf(inject('postgresUrl'))('PostgreSQL', () => {
     expect((await asha.game(id)).name).toBe('On the standby');
   });
 
+  test('a full disk and a read-only standby are told apart from a bug', async () => {
+    const database = await open(await emptySettings());
+    const faultOf = (statement) =>
+      database
+        .write(async (writer) => {
+          await statement.execute(writer.sql);
+          await addGuest(writer.sql, 'a');
+        })
+        .catch(describeStorageFault);
+    expect(await faultOf(sql`do $$ begin raise disk_full; end $$`)).toMatch(/disk is full/);
+    expect(await faultOf(sql`set transaction read only`)).toMatch(/cannot reach/);
+    expect(await faultOf(sql`select 1 / 0`)).toBeNull();
+  });
+
   test('both sides of a deadlock go through', async () => {
     const database = await open(await emptySettings());
     const holding = { a: Promise.withResolvers(), b: Promise.withResolvers() };

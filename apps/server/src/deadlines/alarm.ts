@@ -4,7 +4,7 @@ import { setImmediate } from 'node:timers/promises';
 const LONGEST_SLEEP_MS = 1_000;
 
 /** One round of work, which returns when it is next needed. */
-type Round = () => Promise<number | null>;
+type Round = (isAfterFailure: boolean) => Promise<number | null>;
 
 /** Runs rounds one at a time: when they ask for it, when woken, and at least once a second. */
 export class Alarm {
@@ -16,6 +16,8 @@ export class Alarm {
   #latest: Promise<void> = Promise.resolve();
   #isQueued = false;
   #isStopped = false;
+  /** Why the last round failed, if it did. */
+  #failure: string | null = null;
 
   constructor(round: Round, now: () => number, onError: (error: unknown) => void) {
     this.#round = round;
@@ -56,13 +58,16 @@ export class Alarm {
     this.#isQueued = false;
     try {
       while (!this.#isStopped) {
-        const nextAt = (await this.#round()) ?? Infinity;
+        const nextAt = (await this.#round(this.#failure !== null)) ?? Infinity;
+        this.#failure = null;
         if (nextAt > this.#now()) return this.wakeBy(nextAt);
         // SQLite never yields, so a backlog would otherwise hold up every request.
         await setImmediate();
       }
     } catch (error) {
-      this.#onError(error);
+      // An outage would otherwise be logged every second.
+      if (this.#failure !== String(error)) this.#onError(error);
+      this.#failure = String(error);
       this.wakeBy(Infinity);
     }
   }

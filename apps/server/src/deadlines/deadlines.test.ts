@@ -1,4 +1,6 @@
+import { TURN_MS } from '@homepoker/core';
 import { expect, onTestFinished, test } from 'vitest';
+import { DealtTable } from '../testing/dealt.ts';
 import { emptyDatabase, startServer } from '../testing/server.ts';
 import { gameDeadline, setDeadline } from './deadlines.ts';
 import { DeadlineSweeper } from './sweeper.ts';
@@ -114,4 +116,23 @@ test('sweepers and commands that race for a game fire each deadline once', async
   ]);
   expect(fired.sort((a, b) => a - b)).toEqual(Array.from({ length: 30 }, (_, at) => at + 1));
   expect(sweepers.flatMap(({ errors }) => errors)).toEqual([]);
+});
+
+test('an outage is logged once, and nobody is folded for the time that it took', async () => {
+  const logged = [];
+  const server = await startServer({}, { logStream: { write: (line) => logged.push(line) } });
+  const people = [await server.signIn('Asha'), await server.signIn('Ben')];
+  const table = await DealtTable.sit(server, '2', people);
+  await table.wait();
+  const { hand } = await table.table();
+  const rename = (from, to) =>
+    server.services.database.write(({ sql }) => sql.schema.alterTable(from).renameTo(to).execute());
+
+  await rename('deadlines', 'unreachable');
+  for (let round = 0; round < 3; round += 1) await server.advance(TURN_MS);
+  await rename('unreachable', 'deadlines');
+  await server.deadlines.sweep();
+  expect([logged.length, (await table.table()).hand]).toEqual([1, hand]);
+  await server.advance(TURN_MS);
+  expect((await table.table()).hand.betting.moves).toMatchObject([{ kind: 'fold' }]);
 });

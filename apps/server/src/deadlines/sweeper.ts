@@ -15,15 +15,24 @@ export class DeadlineSweeper {
   readonly #onError: (error: unknown) => void;
   readonly #alarm: Alarm;
 
+  /** `afterOutage` runs once the database is back, before anything overdue fires. */
   constructor(
     services: Services,
     handlers: Record<string, DeadlineHandler>,
     onError: (error: unknown) => void,
+    afterOutage?: () => Promise<void>,
   ) {
     this.#services = services;
     this.#handlers = handlers;
     this.#onError = onError;
-    this.#alarm = new Alarm(() => this.#round(), services.now, onError);
+    this.#alarm = new Alarm(
+      async (isAfterFailure) => {
+        if (isAfterFailure) await afterOutage?.();
+        return this.#round();
+      },
+      services.now,
+      onError,
+    );
     services.database.announcements.on('topic', ({ kind, id }) => {
       if (kind === 'deadline') this.#alarm.wakeBy(Number(id));
     });
