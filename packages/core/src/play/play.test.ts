@@ -1,4 +1,4 @@
-import { chipsBehind, potsOf, runningHand, seatToAct, total } from '@homepoker/holdem';
+import { chipsBehind, potsOf, potTotal, runningHand, seatToAct, total } from '@homepoker/holdem';
 import { drawing, moveBy, someNumbers } from '@homepoker/holdem/testing';
 import * as fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
@@ -19,6 +19,18 @@ const stacks = (night) =>
   Object.fromEntries(tableOf(night).seats.map(({ id }) => [id, chipsBehind(tableOf(night), id)]));
 const results = (night) => booksOf(night.game).players.map(({ result }) => result / 100);
 const undo = (entryId) => ({ type: 'undo', entryId });
+
+/** Any legal next step of play. */
+function playOn(night, draw) {
+  const hand = runningHand(tableOf(night));
+  if (!hand) return attempt(night, 'deal');
+  if (seatToAct(tableOf(night))) {
+    const { kind, to } = moveBy(draw(1000), hand.betting);
+    return attempt(night, to ?? kind);
+  }
+  const winnerOf = ({ players }) => [hand.seatIds[players[draw(players.length)]]];
+  return attempt(night, potsOf(hand.betting).map(winnerOf));
+}
 
 describe('a cash game', () => {
   const started = (setup) => Night.started('ABC', { ...CHIPS_SETUP, ...setup });
@@ -123,20 +135,7 @@ describe('a cash game', () => {
       fc.property(someNumbers, fc.integer({ min: 20, max: 999 }), (numbers, chipsPerBuyIn) => {
         const draw = drawing([...numbers, 1]);
         const night = started({ chipsPerBuyIn });
-        const step = () => {
-          const hand = runningHand(tableOf(night));
-          if (!hand) return attempt(night, 'deal');
-          if (seatToAct(tableOf(night))) {
-            const { kind, to } = moveBy(draw(1000), hand.betting);
-            return attempt(night, to ?? kind);
-          }
-          return attempt(
-            night,
-            potsOf(hand.betting).map(({ players }) => [
-              hand.seatIds[players[draw(players.length)]],
-            ]),
-          );
-        };
+        const step = () => playOn(night, draw);
         for (let count = 0; count < 80; count += 1) {
           const seatId = 'ABC'[draw(3)];
           const others = [
@@ -217,5 +216,50 @@ describe('a tournament', () => {
     play(night, 'deal');
     expect(places(night)).toEqual([null, null, 3]);
     expect(tableOf(night).hand.betting.setup.stacks.toSorted()).toEqual([30_000, 5_000]);
+  });
+
+  test('whatever the host does, the table holds the chips in play and plays on to a winner', async () => {
+    await fc.assert(
+      fc.property(someNumbers, fc.boolean(), (numbers, hasRebuys) => {
+        const draw = drawing([...numbers, 1]);
+        const topUp = { price: units(10), chips: 150 };
+        const rules = { bounty: units(5), reentryAllowed: true, startingStack: 300, addOn: topUp };
+        const night = Night.started('ABCD', {
+          ...tournamentSetup({ ...rules, rebuy: hasRebuys ? topUp : null }),
+          mode: 'chips',
+          holdem: { blinds: null, ownPhones: false },
+        });
+        const playsOn = () => runningHand(tableOf(night)) || !standingsOf(night.game).isOver;
+        for (let count = 0; count < 80; count += 1) {
+          const seatId = 'ABCDE'[draw(5)];
+          const others = [
+            { type: 'topUp', seatId, kind: ['rebuy', 'addon'][draw(2)] },
+            { type: 'reenter', seatId },
+            { type: 'addPlayers', players: [guest('E')] },
+            { type: 'closeEntry', closed: draw(3) === 0 },
+            undo(night.game.entries[draw(night.game.entries.length)].id),
+            undo(night.game.entries.at(-1).id),
+            stepAction(night.game, 'takeBack'),
+            stepAction(night.game, 'takeBack'),
+          ];
+          const other = others[draw(24)];
+          if (other) night.try(other);
+          else if (playsOn()) expect(playOn(night, draw)).toBeNull();
+
+          const hand = runningHand(tableOf(night));
+          const inPot = hand ? potTotal(hand.betting) : 0;
+          const { chipsInPlay, stillIn } = standingsOf(night.game);
+          expect(total(stillIn.map((id) => stacks(night)[id])) + inPot).toBe(chipsInPlay);
+        }
+        // Nobody folds from here on, so that the end comes soon.
+        while (playsOn()) {
+          const fault = seatToAct(tableOf(night)) ? attempt(night, 'allIn') : playOn(night, draw);
+          expect(fault).toBeNull();
+        }
+        night.do({ type: 'settle' });
+        expect(total(booksOf(night.game).players.map(({ result }) => result))).toBe(0);
+      }),
+      { seed: SEED, numRuns: 60 },
+    );
   });
 });
