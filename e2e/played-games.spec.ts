@@ -54,8 +54,9 @@ test('a chips game runs from New game to End game with no signal', async ({
   await expect(host.id('seat Asha')).toContainText('163');
   await host.tap('Take back');
   await expect(host.id('prompt')).toContainText('Your turn');
-  await host.tap('Fold');
+  await host.button('Fold').press('Enter');
   await expect(host.id('prompt')).toContainText('Carla');
+  await expect(host.button('Fold')).toBeFocused();
   await host.tap('Fold');
   await expect(host.text('Dev wins 2')).toBeVisible();
   await expect(host.id('prompt')).toHaveText('Next on the buttonCarla');
@@ -104,6 +105,8 @@ test('a dealt cash game feeds Settle-up, and a player downloads their hands', as
   await host.tap('Settle up');
   await inspect(host, 'ledger', 'This is the last hand');
   await host.tap(/^Back to the table/);
+  await host.tap('Ledger');
+  await host.tap('Back');
   await host.choose('Pot');
   await host.tap('Raise to 6');
   await member.tap('Table menu');

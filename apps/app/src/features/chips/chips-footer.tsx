@@ -119,7 +119,7 @@ export function ChipsFooter({ winners, nameOf }: FooterProps): ReactElement {
   const turn = turnOf(table);
   return (
     <BetControls
-      key={`${turn.handNo} ${turn.turn}`}
+      handNo={hand.no}
       hasKeypad
       hand={hand.betting}
       playerName={isMine ? undefined : nameOf(seatId)}

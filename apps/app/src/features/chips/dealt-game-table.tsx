@@ -38,8 +38,12 @@ export function DealtGameTable(frame: TableFrame): ReactElement {
   function interlude({ shared, own }: DealtView): Interlude {
     const hand = runningHand(shared.table);
     if (hand) {
+      if (!own)
+        return {
+          note: isHost || game.tournament ? 'You are watching' : 'Ask the host for a buy-in',
+        };
       // The game knows that an all-in has lost while the last cards are still being turned.
-      if (!own || hand.seatIds.includes(own.seatId) || !isBroke(game, own.seatId)) return {};
+      if (hand.seatIds.includes(own.seatId) || !isBroke(game, own.seatId)) return {};
       if (game.tournament) return { note: 'You are out' };
       const buttons = rebuyButtons(current, [own.seatId], nameOf);
       return { note: isHost ? 'You have no chips' : 'Ask the host for a rebuy', buttons };

@@ -77,6 +77,7 @@ export function LedgerScreen({ isMyTurn, onClose }: LedgerScreenProps): ReactEle
     <AppScreen
       title={game.name}
       subtitle={describeStakes(game)}
+      onBack={onClose}
       actions={
         <>
           <InviteButton />

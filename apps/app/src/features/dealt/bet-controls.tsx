@@ -67,6 +67,7 @@ export function ThreeButtons(props: ThreeButtonsProps): ReactElement {
 }
 
 interface BetControlsProps {
+  readonly handNo: number;
   readonly hand: Hand;
   /** Named when the host acts for someone else. */
   readonly playerName?: string;
@@ -75,17 +76,30 @@ interface BetControlsProps {
   readonly onMove: (move: Move) => unknown;
 }
 
-/** The decision of the player to act. Give it a new key for each turn. */
+/** What has been chosen so far, which holds for one decision only. */
+interface Draft {
+  readonly decision: string;
+  readonly to: number;
+  readonly isTyping: boolean;
+  /** A move that waits to be confirmed. */
+  readonly allIn: Move | null;
+}
+
+/** The decision of the player to act. Its buttons outlast a turn, so they keep the keyboard's focus. */
 export function BetControls(props: BetControlsProps): ReactElement | null {
-  const { hand, playerName, hasKeypad, onMove } = props;
+  const { handNo, hand, playerName, hasKeypad, onMove } = props;
   const options = optionsOf(hand);
-  const [to, setTo] = useState(options?.raise?.min ?? 0);
-  const [allIn, setAllIn] = useState<Move | null>(null);
-  const [isTyping, setIsTyping] = useState(false);
+  const decision = `${handNo} ${hand.moves.length} ${hand.price}`;
+  const blank: Draft = { decision, to: options?.raise?.min ?? 0, isTyping: false, allIn: null };
+  const [{ decision: draftedFor, to, isTyping, allIn }, setDraft] = useState(blank);
+  if (draftedFor !== decision) setDraft(blank);
+  useEffect(noteUncovered, [decision]);
   if (!options) return null;
 
   const { player, call, raise } = options;
   const { stack } = itemAt(hand.players, player);
+  const change = (changes: Partial<Draft>): void => setDraft((was) => ({ ...was, ...changes }));
+  const setAllIn = (move: Move | null): void => change({ allIn: move });
   const raiseTo = (chips: number): unknown =>
     (chips === raise?.max ? setAllIn : onMove)({ kind: 'raise', to: chips });
   return (
@@ -93,10 +107,11 @@ export function BetControls(props: BetControlsProps): ReactElement | null {
       above={
         raise && (
           <RaiseSizer
+            key={decision}
             {...{ hand, call, to }}
             range={raise}
-            onChange={setTo}
-            onType={hasKeypad ? () => setIsTyping(true) : undefined}
+            onChange={(chips) => change({ to: chips })}
+            onType={hasKeypad ? () => change({ isTyping: true }) : undefined}
           />
         )
       }
@@ -113,7 +128,7 @@ export function BetControls(props: BetControlsProps): ReactElement | null {
           {...{ hand, player, playerName }}
           range={raise}
           onRaise={raiseTo}
-          onClose={() => setIsTyping(false)}
+          onClose={() => change({ isTyping: false })}
         />
       )}
       {allIn && (

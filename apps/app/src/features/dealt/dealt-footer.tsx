@@ -46,7 +46,7 @@ export function DealtFooter({ dealer, shown, interlude }: DealtFooterProps): Rea
     );
   }
   if (turnKey && table.hand && !dealer.isBusy) {
-    return <BetControls key={turnKey} hand={table.hand.betting} onMove={dealer.move} />;
+    return <BetControls handNo={table.hand.no} hand={table.hand.betting} onMove={dealer.move} />;
   }
   if (tableSeat(table, mySeatId ?? '')?.sittingOut && !interlude.buttons) {
     return (

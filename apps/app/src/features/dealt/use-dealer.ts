@@ -3,7 +3,7 @@ import { BOARD_SIZES, isShowdown } from '@homepoker/holdem/cards';
 import type { DealtView } from '@homepoker/protocol';
 import { useCallback, useEffect, useState, useSyncExternalStore } from 'react';
 import { useSession, useSync } from '@/data/session';
-import { showToast } from '@/ui/toast';
+import { hideToast, showToast } from '@/ui/toast';
 import { useReducedMotion } from './appear';
 
 const RUN_OUT_CARD_MS = 600;
@@ -63,6 +63,8 @@ export function useDealer(dealerId: string): Dealer {
     setIsBusy(true);
     try {
       client.dealt.receive(await request);
+      // An earlier failure's message would cover the player's cards.
+      hideToast();
       return true;
     } catch (error) {
       showToast({ tone: 'down', title: (error as Error).message });

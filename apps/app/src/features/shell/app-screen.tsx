@@ -10,7 +10,7 @@ import { NewReleaseNotice } from './new-release';
 import { NotSavedNotice } from './not-saved';
 import { ConnectionBadge, ServerFaultNotice, SignedOutNotice } from './sync-status';
 
-interface AppScreenProps extends Omit<ScreenProps, 'onBack' | 'tabs' | 'notices'> {
+interface AppScreenProps extends Omit<ScreenProps, 'tabs' | 'notices'> {
   /** A screen of the tab bar, which has no Back. */
   readonly isTab?: boolean;
 }
@@ -25,7 +25,7 @@ export function AppScreen({ isTab, actions, ...screen }: AppScreenProps): ReactE
   return (
     <Screen
       {...screen}
-      onBack={isTab ? undefined : goBack}
+      onBack={isTab ? undefined : (screen.onBack ?? goBack)}
       tabs={isTab && !isWide && <TabBar />}
       actions={
         <>
