@@ -36,6 +36,9 @@ test('a scheduled game takes answers and roster guests, then starts', async ({
   await member.choose('Going');
   await expect(host.page.getByRole('checkbox', { name: 'Ben Going' })).toBeChecked();
   await host.tap('Add Elif');
+  await host.field('Add guests').fill('asha, Femi and Gus');
+  await host.tap(/^Start/);
+  await expect(host.page.getByRole('alert')).toContainText('Asha is already going');
   await host.field('Add guests').fill('Femi, Gus');
   await host.tap('Add');
   await host.tap('Remove Gus');

@@ -3,6 +3,9 @@ import { distinctNames, nameFault, splitNames } from './names.ts';
 
 test('several names are read from commas and lines', () => {
   expect(splitNames(' Ben,Mary  Jane\r\n\n明、Dev; ')).toEqual(['Ben', 'Mary Jane', '明', 'Dev']);
+  for (const typed of ['Ben, Anand and Dev', 'Ben, Anand, and Dev', 'Ben, Anand & Dev'])
+    expect(splitNames(typed)).toEqual(['Ben', 'Anand', 'Dev']);
+  expect(splitNames('Ann and Bo')).toEqual(['Ann and Bo']);
 });
 
 test('a name is visible text of at most 60 characters', () => {

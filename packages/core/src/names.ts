@@ -33,10 +33,10 @@ export function nameKey(name: string): string {
 
 /** Reads several names typed or pasted at once. */
 export function splitNames(typed: string): string[] {
-  return typed
-    .split(/[,;\n\t，、،]/)
-    .map(tidyName)
-    .filter((name) => name !== '');
+  const names = typed.split(/[,;\n\t，、،]/).map(tidyName);
+  // "Ben, Carla and Dev" is three people. By itself, "Ann and Bo" may be two who share a seat.
+  const last = names.length > 1 ? (names.pop()?.split(/(?:^| )(?:and|&) /) ?? []) : [];
+  return [...names, ...last].filter((name) => name !== '');
 }
 
 /** Numbers the later holders of a repeated name: Ben, Ben (2). */

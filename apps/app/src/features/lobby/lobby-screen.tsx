@@ -1,4 +1,12 @@
-import { isRefusal, type Player, playerOf, splitNames } from '@homepoker/core';
+import {
+  isRefusal,
+  nameKey,
+  type Player,
+  playerOf,
+  type Refusal,
+  refuse,
+  splitNames,
+} from '@homepoker/core';
 import { type ReactElement, useState } from 'react';
 import { useTable } from '@/data/home';
 import { TableSetupRow } from '@/features/chips/setup-row';
@@ -31,10 +39,27 @@ function HostLobby(): ReactElement {
   const [error, setError] = useState<string>();
   const [isCancelling, setIsCancelling] = useState(false);
   const ticked = game.seats.filter(({ rsvp }) => rsvp === 'yes').map(playerOf);
-  const typedPlayers = (): ReturnType<typeof readPlayers> =>
-    readPlayers(typed, sittingOut(game, table, new Set(ticked.map(({ id }) => id))));
 
-  async function add(players: Player[] | { message: string }): Promise<void> {
+  // A host who lists everyone at the table must not buy a member in twice.
+  function typedPlayers(): Player[] | Refusal {
+    const players = readPlayers(
+      typed,
+      sittingOut(game, table, new Set(ticked.map(({ id }) => id))),
+    );
+    if (isRefusal(players)) return players;
+    const guestNames = players.flatMap(({ kind, name }) => (kind === 'guest' ? nameKey(name) : []));
+    const twin = ticked.find(
+      ({ kind, name }) => kind === 'member' && guestNames.includes(nameKey(name)),
+    );
+    return twin
+      ? refuse(
+          'invalid',
+          `${twin.name} is already going. For another ${twin.name}, add an initial.`,
+        )
+      : players;
+  }
+
+  async function add(players: Player[] | Refusal): Promise<void> {
     const refusal = Array.isArray(players)
       ? await attempt({ type: 'invite', players, rsvp: 'yes' })
       : players;

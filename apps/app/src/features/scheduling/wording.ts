@@ -27,7 +27,8 @@ export function describeTime(
 ): string {
   const there = formatInstant(instant, format, timeZone);
   const here = formatInstant(instant, format, deviceTimeZone());
-  return there === here ? there : `${there} ${cityOf(timeZone)} time`;
+  if (there === here) return there;
+  return timeZone === 'UTC' ? `${there} UTC` : `${there} ${cityOf(timeZone)} time`;
 }
 
 export function describeGoing(going: number, seatLimit: number | null): string {

@@ -12,6 +12,14 @@ interface QueryStateProps {
 /** Stands in for a query that has nothing to show yet. */
 export function QueryState({ query: { error, refetch } }: QueryStateProps): ReactElement {
   if (!error) return <Loading />;
+  if (error instanceof ApiError && error.status === 400)
+    return (
+      <Placeholder
+        icon={SearchX}
+        title="This link is not right"
+        detail="It may have been cut short. Go back, or ask for it again."
+      />
+    );
   if (error instanceof ApiError && !error.isUnavailable)
     return <Placeholder icon={SearchX} title={error.message} />;
   return (

@@ -7,14 +7,19 @@ import { AppleReminder } from './apple-reminder';
 import { SignInChoices } from './sign-in-choices';
 import { Welcome } from './welcome';
 
+/** Why to sign in, by the first part of the address that someone followed. */
+const REASONS = new Map([
+  ['join', 'You have been invited to play. Sign in to join.'],
+  ['claim', 'Sign in, or create an account, to keep your results from games as a guest.'],
+  ['delete-account', 'Sign in to the account that you want to delete.'],
+]);
+
 export function SignInScreen(): ReactElement {
-  const isInvited = usePathname().startsWith('/join/');
+  const [, place = ''] = usePathname().split('/');
   return (
     <Welcome
       message={
-        isInvited
-          ? 'You have been invited to play. Sign in to join.'
-          : 'Buy-ins, cash-outs and who pays whom, for poker among friends.'
+        REASONS.get(place) ?? 'Buy-ins, cash-outs and who pays whom, for poker among friends.'
       }
     >
       <AppleReminder />
