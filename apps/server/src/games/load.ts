@@ -1,13 +1,18 @@
 import type { Entry, Seat } from '@homepoker/core';
 import type { Sql } from '../db/database.ts';
+import { prepared } from '../db/prepared.ts';
 import type { Schema } from '../db/schema.ts';
 import { loadFelt } from '../dealer/felts.ts';
 import { loadTournament } from '../tournaments/load.ts';
 import type { StoredGame } from './stored-game.ts';
 
-/** Names live with the user or guest, so that a new name shows in every game. */
-export function loadSeats(sql: Sql, gameId: string): Promise<Seat[]> {
-  return sql
+interface OfGame {
+  readonly gameId: string;
+}
+
+// A claim or a merge loads years of games while it holds the writer.
+const selectSeats = prepared((sql, { gameId }: OfGame) =>
+  sql
     .selectFrom('seats')
     .leftJoin('users', 'users.id', 'seats.userId')
     .leftJoin('guests', 'guests.id', 'seats.guestId')
@@ -20,8 +25,28 @@ export function loadSeats(sql: Sql, gameId: string): Promise<Seat[]> {
       'seats.rsvp',
     ])
     .where('gameId', '=', gameId)
-    .orderBy('position')
-    .execute();
+    .orderBy('position'),
+);
+const selectEntries = prepared((sql, { gameId }: OfGame) =>
+  sql.selectFrom('entries').selectAll().where('gameId', '=', gameId).orderBy('position'),
+);
+const selectChipSet = prepared((sql, { gameId }: OfGame) =>
+  sql
+    .selectFrom('chipKinds')
+    .select(['colour', 'value'])
+    .where('gameId', '=', gameId)
+    .orderBy('position'),
+);
+const selectTransfers = prepared((sql, { gameId }: OfGame) =>
+  sql.selectFrom('transfers').selectAll().where('gameId', '=', gameId).orderBy('position'),
+);
+const selectMarks = prepared((sql, { gameId }: OfGame) =>
+  sql.selectFrom('outboxMarks').select(['outbox', 'seq']).where('gameId', '=', gameId),
+);
+
+/** Names live with the user or guest, so that a new name shows in every game. */
+export function loadSeats(sql: Sql, gameId: string): Promise<Seat[]> {
+  return selectSeats(sql, { gameId });
 }
 
 async function loadSharers(
@@ -44,30 +69,12 @@ export async function loadGame(
   { version, ...head }: Schema['games'],
 ): Promise<StoredGame> {
   const seats = await loadSeats(sql, head.id);
-  const entries = await sql
-    .selectFrom('entries')
-    .selectAll()
-    .where('gameId', '=', head.id)
-    .orderBy('position')
-    .execute();
+  const ofGame = { gameId: head.id };
+  const entries = await selectEntries(sql, ofGame);
   const sharers = await loadSharers(sql, head.id, entries);
-  const chipSet = await sql
-    .selectFrom('chipKinds')
-    .select(['colour', 'value'])
-    .where('gameId', '=', head.id)
-    .orderBy('position')
-    .execute();
-  const transfers = await sql
-    .selectFrom('transfers')
-    .selectAll()
-    .where('gameId', '=', head.id)
-    .orderBy('position')
-    .execute();
-  const marks = await sql
-    .selectFrom('outboxMarks')
-    .select(['outbox', 'seq'])
-    .where('gameId', '=', head.id)
-    .execute();
+  const chipSet = await selectChipSet(sql, ofGame);
+  const transfers = await selectTransfers(sql, ofGame);
+  const marks = await selectMarks(sql, ofGame);
   return {
     version,
     entryVersions: entries.map((row) => row.version),
