@@ -106,6 +106,12 @@ function workOut(game: Game): Standings {
 // A log never changes in place, and moving the clock or a chair leaves it as it is.
 const known = new WeakMap<object, Pick<Game, 'tournament' | 'seats'> & { standings: Standings }>();
 
+/** Whether anyone has gone out yet, even if they came back. */
+export function hasHadBustOut(game: Game): boolean {
+  const { entryCount, stillIn } = standingsOf(game);
+  return entryCount > stillIn.length;
+}
+
 /** Who is in, who placed where, and what they won. */
 export function standingsOf(game: Game): Standings {
   const { entries, tournament, seats } = game;

@@ -55,7 +55,7 @@ function EntryText({
       <Text {...look} numberOfLines={oneLine ? 1 : undefined}>
         {words}
       </Text>
-      <Text>{'\u00A0'}</Text>
+      {amount !== null && <Text>{'\u00A0'}</Text>}
       {amount !== null && <Money {...look} amount={amount} currency={game.currency} />}
     </Row>
   );

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { useCurrentGame } from '@/features/game/current-game';
 import { Segmented } from '@/ui/choices';
-import { Column, Row } from '@/ui/layout';
+import { Row, Section } from '@/ui/layout';
 import { Text } from '@/ui/text';
 import { hasLargeText, space, themedStyles } from '@/ui/theme';
 import { type DealDraft, WAYS } from './deal-draft';
@@ -14,7 +14,7 @@ export function DealComparison({ draft }: { readonly draft: DealDraft }): ReactE
   const { game, nameOf, money } = useCurrentGame();
   const chosen = draft.edited ? null : draft.way;
   return (
-    <Column gap="s">
+    <Section title="Suggested shares">
       <Segmented
         label="Split by"
         options={WAYS.map((way) => ({ value: way, label: way }))}
@@ -45,7 +45,7 @@ export function DealComparison({ draft }: { readonly draft: DealDraft }): ReactE
           </Row>
         </View>
       ))}
-    </Column>
+    </Section>
   );
 }
 

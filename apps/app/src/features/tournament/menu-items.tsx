@@ -1,4 +1,5 @@
-import { type Game, isBeingPlayed, playOf, RECORDING } from '@homepoker/core';
+import { type Game, isBeingPlayed, playOf, RECORDING, tournamentOf } from '@homepoker/core';
+import Coins from 'lucide-react-native/icons/coins';
 import Handshake from 'lucide-react-native/icons/handshake';
 import Lock from 'lucide-react-native/icons/lock';
 import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
@@ -9,6 +10,7 @@ import { type CurrentGame, useCurrentGame } from '@/features/game/current-game';
 import { AddPlayerSheet } from '@/features/live/add-player-sheet';
 import { ConfirmSheet } from '@/ui/confirm-sheet';
 import { Sheet } from '@/ui/sheet';
+import { AddOnSheet } from './add-on-sheet';
 import { GameSetupRows } from './game-setup';
 import { DealSheet } from './deal-sheet';
 
@@ -30,7 +32,7 @@ function CloseEntrySheet({ onClose }: ClosableProps): ReactElement {
       message={
         closed
           ? 'There will be no more late entries, re-entries, rebuys or add-ons, and places become final.'
-          : 'It still closes after its last level, and when a paid place is decided.'
+          : 'It still closes after its last level, or once a prize is won.'
       }
       confirm={{
         kind: 'gold',
@@ -58,6 +60,13 @@ export const tournamentItems: readonly MenuItem[] = [
     icon: UserPlus,
     isOffered: takesEntries,
     Sheet: AddPlayerSheet,
+  },
+  {
+    title: 'Add-ons',
+    detail: 'Tick everyone who takes one',
+    icon: Coins,
+    isOffered: (current) => takesEntries(current) && tournamentOf(current.game).addOn !== null,
+    Sheet: AddOnSheet,
   },
   {
     title: 'Make a deal',

@@ -12,6 +12,12 @@ import { noteUncovered } from '@/ui/steady';
 import { count } from '@/ui/words';
 import { chairName } from './words';
 
+function reasonFor(closes: readonly number[], fitOneTable: boolean): string {
+  if (fitOneTable) return 'Time for the final table';
+  if (closes.length === 0) return 'The tables are uneven';
+  return `${closes.length > 1 ? 'Tables' : 'Table'} ${closes.join(', ')} can close`;
+}
+
 /** Says who should move, for as long as the tables are uneven or one can close. */
 export function MovePrompt(): ReactElement | null {
   const { game, nameOf, act } = useCurrentGame();
@@ -23,10 +29,7 @@ export function MovePrompt(): ReactElement | null {
 
   const { closes, moves } = advice;
   const only = moves.length === 1 ? moves[0] : undefined;
-  const reason =
-    closes.length === 0
-      ? 'The tables are uneven'
-      : `${closes.length > 1 ? 'Tables' : 'Table'} ${closes.join(', ')} can close`;
+  const reason = reasonFor(closes, stillIn.length <= draw.chairsPerTable);
   const move = (): Promise<boolean> => {
     noteUncovered();
     setIsOpen(false);
@@ -56,13 +59,15 @@ export function MovePrompt(): ReactElement | null {
           footer={<Button kind="gold" label="All moved" onPress={move} />}
         >
           <SheetList>
-            {moves.map(({ from, to }) => (
-              <ListRow
-                key={to.seatId}
-                title={nameOf(to.seatId)}
-                detail={`From table ${from.table} to ${chairName(to).toLowerCase()}`}
-              />
-            ))}
+            {[...moves]
+              .sort((a, b) => a.to.table - b.to.table || a.to.chair - b.to.chair)
+              .map(({ from, to }) => (
+                <ListRow
+                  key={to.seatId}
+                  title={nameOf(to.seatId)}
+                  detail={`From table ${from.table} to ${chairName(to).toLowerCase()}`}
+                />
+              ))}
           </SheetList>
         </Sheet>
       )}

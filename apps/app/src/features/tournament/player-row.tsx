@@ -7,7 +7,7 @@ import { ListRow } from '@/ui/list-row';
 import { Text } from '@/ui/text';
 import { space } from '@/ui/theme';
 
-export type RowTap = 'open' | 'bustOut' | 'reenter' | 'rebuy';
+export type RowTap = 'choices' | 'statement' | 'bustOut' | 'reenter' | 'rebuy';
 
 // Only plain values and a stable function, so that a bust-out redraws one or two rows of 200.
 export interface PlayerRowProps {
@@ -17,7 +17,7 @@ export interface PlayerRowProps {
   readonly isOut: boolean;
   readonly detail: string;
   readonly isPending: boolean;
-  readonly opens: boolean;
+  readonly opens: 'choices' | 'statement' | null;
   readonly main: 'bustOut' | 'reenter' | null;
   readonly offersRebuy: boolean;
   readonly onTap: (tap: RowTap, seatId: string) => void;
@@ -57,7 +57,7 @@ export const PlayerRow = memo(function PlayerRow(props: PlayerRowProps): ReactEl
           {isPending && <PendingMark />}
         </Row>
       }
-      onPress={opens ? () => onTap('open', seatId) : undefined}
+      onPress={opens ? () => onTap(opens, seatId) : undefined}
       actions={
         main && (
           <>

@@ -11,6 +11,7 @@ import { noteUncovered, Steady } from '@/ui/steady';
 import { Text } from '@/ui/text';
 import { count, dotted } from '@/ui/words';
 import { KnockoutSheet } from './knockout-sheet';
+import { inNameOrder } from './name-order';
 import { placeName } from './place-name';
 import { PlayerRow, type PlayerRowProps, type RowTap } from './player-row';
 import { RunSheet } from './run-sheet';
@@ -40,20 +41,25 @@ function describeRun(
       bountiesWon > 0 && money(bountiesWon),
       entries > 1 && `${entries} entries`,
       rebuys > 0 && count(rebuys, 'rebuy'),
-      hasAddOn && 'add-on',
+      hasAddOn && 'Add-on',
       chair && !place && chairName(chair),
     ) || 'Playing'
   );
 }
 
-export function PlayersTab({ onStatement, onLateEntry }: PlayersTabProps): ReactElement {
+interface OutFilter {
+  readonly hidesOut: boolean;
+  readonly onHideOut: (hidesOut: boolean) => void;
+}
+
+export function PlayersTab(props: PlayersTabProps & OutFilter): ReactElement {
+  const { onStatement, onLateEntry, hidesOut, onHideOut } = props;
   const current = useCurrentGame();
   const { game, isHost, mySeat, waiting, nameOf, act } = current;
   const { bounty, reentryAllowed, rebuy } = tournamentOf(game);
   const { players, isOver } = standingsOf(game);
   const whyClosed = useEntryClosed(game);
   const [search, setSearch] = useState('');
-  const [hidesOut, setHidesOut] = useState(false);
   const [open, setOpen] = useState<{ tap: RowTap; seatId: string } | null>(null);
   const close = (): void => setOpen(null);
 
@@ -65,10 +71,10 @@ export function PlayersTab({ onStatement, onLateEntry }: PlayersTabProps): React
       else if (tap === 'rebuy') void act({ type: 'topUp', seatId, kind: 'rebuy' });
       else if (tap === 'bustOut' && bounty === 0)
         void act({ type: 'bustOut', out: [{ seatId, winnerIds: [], stack: null }] });
-      else if (isHost) setOpen({ tap, seatId });
-      else onStatement?.(seatId);
+      else if (tap === 'statement') onStatement?.(seatId);
+      else setOpen({ tap, seatId });
     },
-    [act, bounty, isHost, onStatement],
+    [act, bounty, onStatement, setOpen],
   );
 
   function mainFor({ bustOut }: Standing): PlayerRowProps['main'] {
@@ -77,11 +83,20 @@ export function PlayersTab({ onStatement, onLateEntry }: PlayersTabProps): React
     return isOver || game.holdem ? null : 'bustOut';
   }
 
+  function opensFor({ place }: Standing): PlayerRowProps['opens'] {
+    if (!onStatement) return null;
+    return isHost && place === null ? 'choices' : 'statement';
+  }
+
   const chairs = new Map(playOf(game).draw?.chairs.map((chair) => [chair.seatId, chair]));
-  const shown = [...players.values()].filter(
-    ({ seatId, bustOut }) =>
-      !(hidesOut && bustOut) && (!search || matchesSearch(nameOf(seatId), search)),
-  );
+  const isMe = (seatId: string): boolean => seatId === mySeat?.id && !isHost;
+  const shown = inNameOrder(players.keys(), current)
+    .sort((a, b) => Number(isMe(b)) - Number(isMe(a)))
+    .flatMap((seatId) => players.get(seatId) ?? [])
+    .filter(
+      ({ seatId, bustOut }) =>
+        !(hidesOut && bustOut) && (!search || matchesSearch(nameOf(seatId), search)),
+    );
   return (
     <>
       {players.size > MOST_WITHOUT_SEARCH && (
@@ -92,7 +107,7 @@ export function PlayersTab({ onStatement, onLateEntry }: PlayersTabProps): React
           selectTextOnFocus
           value={search}
           onChangeText={setSearch}
-          action={<Checkbox label="Still in" checked={hidesOut} onChange={setHidesOut} />}
+          action={<Checkbox label="Still in" checked={hidesOut} onChange={onHideOut} />}
         />
       )}
       <Steady>
@@ -102,7 +117,7 @@ export function PlayersTab({ onStatement, onLateEntry }: PlayersTabProps): React
               key={run.seatId}
               seatId={run.seatId}
               name={nameOf(run.seatId)}
-              isMe={run.seatId === mySeat?.id && !isHost}
+              isMe={isMe(run.seatId)}
               isOut={run.bustOut !== null}
               detail={describeRun(
                 run,
@@ -111,7 +126,7 @@ export function PlayersTab({ onStatement, onLateEntry }: PlayersTabProps): React
                 current,
               )}
               isPending={waiting.seatIds.has(run.seatId)}
-              opens={onStatement !== undefined}
+              opens={opensFor(run)}
               main={mainFor(run)}
               offersRebuy={rebuy !== null && !whyClosed && !run.bustOut}
               onTap={onTap}
@@ -126,7 +141,7 @@ export function PlayersTab({ onStatement, onLateEntry }: PlayersTabProps): React
         <Button icon={UserPlus} label="Late entry" onPress={onLateEntry} />
       )}
       {isHost && open?.tap === 'bustOut' && <KnockoutSheet seatId={open.seatId} onClose={close} />}
-      {isHost && open?.tap === 'open' && (
+      {isHost && open?.tap === 'choices' && (
         <RunSheet
           seatId={open.seatId}
           onBustOut={game.holdem ? undefined : () => setOpen({ ...open, tap: 'bustOut' })}

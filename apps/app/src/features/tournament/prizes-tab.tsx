@@ -1,5 +1,6 @@
 import { standingsOf, tournamentOf } from '@homepoker/core';
 import Handshake from 'lucide-react-native/icons/handshake';
+import Pencil from 'lucide-react-native/icons/pencil';
 import { type ReactElement, useState } from 'react';
 import { useCurrentGame } from '@/features/game/current-game';
 import { Button } from '@/ui/button';
@@ -9,15 +10,20 @@ import { Money } from '@/ui/money';
 import { Text } from '@/ui/text';
 import { count, dotted, figure } from '@/ui/words';
 import { DealSheet } from './deal-sheet';
+import { FieldGrid } from './field-grid';
+import { editingOf } from './game-setup';
 import { ordinal } from './place-name';
+import { PrizesSheet } from './setup/prizes-sheet';
 import { holdersOf } from './words';
 
 export function PrizesTab(): ReactElement {
-  const { game, isHost, nameOf, money } = useCurrentGame();
+  const current = useCurrentGame();
+  const { game, isHost, nameOf, money } = current;
   const { payoutPct, bounty } = tournamentOf(game);
   const standings = standingsOf(game);
   const { prizes, entryCount, isOver, deal } = standings;
-  const [isDealing, setIsDealing] = useState(false);
+  const [sheet, setSheet] = useState<'deal' | 'prizes' | null>(null);
+  const close = (): void => setSheet(null);
   return (
     <>
       <List>
@@ -43,9 +49,13 @@ export function PrizesTab(): ReactElement {
         )}
       </Text>
       {isHost && !isOver && (
-        <Button icon={Handshake} label="Make a deal" onPress={() => setIsDealing(true)} />
+        <FieldGrid narrowest={150}>
+          <Button compact icon={Pencil} label="Edit prizes" onPress={() => setSheet('prizes')} />
+          <Button compact icon={Handshake} label="Make a deal" onPress={() => setSheet('deal')} />
+        </FieldGrid>
       )}
-      {isHost && isDealing && <DealSheet onClose={() => setIsDealing(false)} />}
+      {isHost && sheet === 'deal' && <DealSheet onClose={close} />}
+      {isHost && sheet === 'prizes' && <PrizesSheet {...editingOf(current)} onClose={close} />}
     </>
   );
 }

@@ -4,6 +4,8 @@ import { useCurrentGame } from '@/features/game/current-game';
 import { matchesSearch } from '@/features/game/person-choice';
 import { Field } from '@/ui/field';
 import { Row } from '@/ui/layout';
+import { Text } from '@/ui/text';
+import { inNameOrder } from './name-order';
 
 const MOST_SHOWN = 24;
 
@@ -17,26 +19,37 @@ interface RivalsProps {
 
 /** Those who may have been in the hand: the same table, and anyone else by search. */
 export function Rivals({ outIds, chosen = [], children }: RivalsProps): ReactElement {
-  const { game, nameOf } = useCurrentGame();
+  const current = useCurrentGame();
+  const { game, nameOf } = current;
   const [search, setSearch] = useState('');
   const tables = new Map(playOf(game).draw?.chairs.map(({ seatId, table }) => [seatId, table]));
-  const others = standingsOf(game).stillIn.filter((seatId) => !outIds.includes(seatId));
-  const atHand = others
-    .filter((seatId) => tables.get(seatId) === tables.get(outIds[0] ?? ''))
-    .slice(0, MOST_SHOWN);
-  const found = search ? others.filter((seatId) => matchesSearch(nameOf(seatId), search)) : atHand;
+  const others = inNameOrder(standingsOf(game).stillIn, current).filter(
+    (seatId) => !outIds.includes(seatId),
+  );
+  const sameTable = others.filter((seatId) => tables.get(seatId) === tables.get(outIds[0] ?? ''));
+  const atHand = sameTable.length <= MOST_SHOWN ? sameTable : [];
+  const matches = search ? others.filter((seatId) => matchesSearch(nameOf(seatId), search)) : [];
+  const found = [...new Set([...matches.slice(0, MOST_SHOWN), ...chosen])].filter(
+    (seatId) => !atHand.includes(seatId),
+  );
   return (
     <>
+      {atHand.length > 0 && <Row wrap>{atHand.map(children)}</Row>}
       {atHand.length < others.length && (
         <Field
-          label="Someone else"
-          placeholder="Search by name"
+          label={atHand.length > 0 ? 'Someone at another table' : 'Find the player'}
+          placeholder="Name"
           autoComplete="off"
           value={search}
           onChangeText={setSearch}
         />
       )}
-      <Row wrap>{[...new Set([...found.slice(0, MOST_SHOWN), ...chosen])].map(children)}</Row>
+      {found.length > 0 && <Row wrap>{found.map(children)}</Row>}
+      {search !== '' && matches.length === 0 && (
+        <Text variant="caption" tone="muted">
+          Nobody who is still in matches.
+        </Text>
+      )}
     </>
   );
 }

@@ -1,6 +1,7 @@
 import {
   type Action,
   freeChairAt,
+  isUndone,
   playOf,
   standingsOf,
   tablesInUse,
@@ -16,6 +17,7 @@ import { Sheet } from '@/ui/sheet';
 import { Steady } from '@/ui/steady';
 import { useSave } from '@/ui/use-save';
 import { count, dotted } from '@/ui/words';
+import { useEntryClosed } from './use-clock-reading';
 import { chairName } from './words';
 
 interface RunSheetProps {
@@ -44,6 +46,12 @@ export function RunSheet({ seatId, onBustOut, onStatement, onClose }: RunSheetPr
       ? freeChairAt(tables, table, seatId)
       : [],
   );
+  const buyIn = game.entries.find(
+    (entry) => entry.kind === 'buyin' && entry.seatId === seatId && !isUndone(entry),
+  );
+  const withdrawal = buyIn && ({ type: 'undo', entryId: buyIn.id } as const);
+  // Once entry has closed, a slip of the thumb could not be put right.
+  const isEntryOpen = useEntryClosed(game) === null;
   const topUps = [
     { kind: 'rebuy', label: 'Rebuy', topUp: rebuy },
     { kind: 'addon', label: 'Add-on', topUp: addOn },
@@ -84,6 +92,14 @@ export function RunSheet({ seatId, onBustOut, onStatement, onClose }: RunSheetPr
               ))}
             </Row>
           </Labelled>
+        )}
+        {isEntryOpen && withdrawal && !check(withdrawal) && (
+          <Button
+            kind="quiet"
+            label="Did not play"
+            note={`Undoes the ${money(buyIn.amount)} buy-in`}
+            onPress={() => save(withdrawal)}
+          />
         )}
         {onStatement && (
           <Button

@@ -1,4 +1,11 @@
-import { playOf, standingsOf, tablesInUse } from '@homepoker/core';
+import {
+  hasHadBustOut,
+  playOf,
+  standingsOf,
+  startOf,
+  tablesInUse,
+  UNSTARTED_CLOCK,
+} from '@homepoker/core';
 import Shuffle from 'lucide-react-native/icons/shuffle';
 import { type ReactElement, useState } from 'react';
 import { useCurrentGame } from '@/features/game/current-game';
@@ -9,8 +16,10 @@ import { Labelled } from '@/ui/field';
 import { Card, List, Section } from '@/ui/layout';
 import { ListRow } from '@/ui/list-row';
 import { Text } from '@/ui/text';
+import { hasLargeText } from '@/ui/theme';
 import { count, dotted } from '@/ui/words';
 import { RunSheet } from './run-sheet';
+import { useFromClock } from './use-clock-reading';
 
 const TABLE_SIZES = [4, 5, 6, 7, 8, 9, 10, 11, 12].map((value) => ({
   value,
@@ -26,9 +35,16 @@ export function SeatsTab(): ReactElement {
   const [isRedrawing, setIsRedrawing] = useState(false);
   const [movingId, setMovingId] = useState<string | null>(null);
 
+  // The clock starts with the game, but nobody can play before the first draw.
+  const level = useFromClock(game, (reading) => reading.level);
+  const holdsClock = !draw && level === 1 && !hasHadBustOut(game);
+
   const drawSeats = async (): Promise<void> => {
-    await act({ type: 'drawSeats', chairsPerTable });
     setIsRedrawing(false);
+    if (!(await act({ type: 'drawSeats', chairsPerTable })) || !holdsClock) return;
+    const position = startOf(UNSTARTED_CLOCK);
+    const isRunning = playOf(game).clock.runningSince !== null;
+    await act({ type: isRunning ? 'pauseClock' : 'moveClock', position });
   };
   const tableCount = count(Math.ceil(stillIn.length / chairsPerTable), 'table');
   const sizeChoice = (
@@ -46,7 +62,12 @@ export function SeatsTab(): ReactElement {
     return (
       <Card>
         {sizeChoice}
-        <Button icon={Shuffle} label="Draw seats" onPress={drawSeats} />
+        <Button
+          icon={Shuffle}
+          label="Draw seats"
+          note={holdsClock ? 'The clock waits while everyone sits down' : undefined}
+          onPress={drawSeats}
+        />
       </Card>
     );
   }
@@ -59,7 +80,8 @@ export function SeatsTab(): ReactElement {
               <ListRow
                 key={seatId}
                 title={dotted(nameOf(seatId), seatId === mySeat?.id && 'you')}
-                trailing={<Text figures tone="muted">{`Seat ${chair}`}</Text>}
+                detail={hasLargeText() && `Seat ${chair}`}
+                trailing={!hasLargeText() && <Text figures tone="muted">{`Seat ${chair}`}</Text>}
                 onPress={isHost ? () => setMovingId(seatId) : undefined}
               />
             ))}

@@ -17,6 +17,15 @@ export function useClockReading(game: Game): ClockReading {
   return reading;
 }
 
+/** Something that follows from the clock. It redraws its caller only when that changes. */
+export function useFromClock<Part extends string | number | null>(
+  game: Game,
+  pick: (reading: ClockReading) => Part,
+): Part {
+  const clock = useClock();
+  return useSyncExternalStore(everySecond, () => pick(clockAt(game, clock.now())));
+}
+
 /** Why entry is closed, or null. It redraws its caller only when that changes. */
 export function useEntryClosed(game: Game): string | null {
   const clock = useClock();

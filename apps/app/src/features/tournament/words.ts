@@ -21,7 +21,7 @@ export function chairName({ table, chair }: Chair): string {
 export function describeEntry(game: Pick<Game, 'tournament'>): string {
   const { lastEntryLevel, reentryAllowed } = tournamentOf(game);
   const until =
-    lastEntryLevel === null ? 'until the paid places' : `through level ${lastEntryLevel}`;
+    lastEntryLevel === null ? 'until a prize is won' : `through level ${lastEntryLevel}`;
   return `${reentryAllowed ? 'Re-entry' : 'Late entry'} ${until}`;
 }
 

@@ -156,7 +156,7 @@ export function EntrySheet({ setup, buyIn, currency, onSave, onClose }: EditorPr
         control={control}
         name="lastEntryLevel"
         label="Last level for entry"
-        placeholder="Until the paid places"
+        placeholder="Until a prize is won"
         hint="After it and its break there is no late entry, re-entry, rebuy or add-on."
         check={(level) => lastEntryLevelFault(level, setup.levels.length)}
       />

@@ -2,7 +2,7 @@ import type { Level } from '@homepoker/core';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactElement } from 'react';
 import { Icon } from '@/ui/icon';
-import { SheetList } from '@/ui/layout';
+import { List, SheetList } from '@/ui/layout';
 import { ListRow } from '@/ui/list-row';
 import { Text } from '@/ui/text';
 import { dotted } from '@/ui/words';
@@ -10,12 +10,15 @@ import { blindsAndAnte } from '../words';
 
 interface LevelListProps {
   readonly levels: readonly Level[];
+  /** The level being played. Given only on the game's own screen, and not in a sheet. */
+  readonly present?: number;
   readonly onOpen?: (index: number) => void;
 }
 
-export function LevelList({ levels, onOpen }: LevelListProps): ReactElement {
+export function LevelList({ levels, present, onOpen }: LevelListProps): ReactElement {
+  const Rows = present === undefined ? SheetList : List;
   return (
-    <SheetList>
+    <Rows>
       {levels.map((level, index) => {
         const then =
           index === levels.length - 1
@@ -32,11 +35,19 @@ export function LevelList({ levels, onOpen }: LevelListProps): ReactElement {
             }
             title={blindsAndAnte(level)}
             detail={dotted(`${level.minutes} min`, then)}
-            trailing={onOpen && <Icon glyph={ChevronRight} tone="muted" />}
+            trailing={
+              present === index + 1 ? (
+                <Text variant="label" tone="accent">
+                  Now
+                </Text>
+              ) : (
+                onOpen && <Icon glyph={ChevronRight} tone="muted" />
+              )
+            }
             onPress={onOpen && (() => onOpen(index))}
           />
         );
       })}
-    </SheetList>
+    </Rows>
   );
 }

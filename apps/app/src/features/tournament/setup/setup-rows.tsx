@@ -37,12 +37,14 @@ function firstSetup(players: number): TournamentSetup {
   };
 }
 
-function summaries(setup: TournamentSetup, currency: string): Record<Part, string> {
+function summaries(setup: TournamentSetup, { currency, players }: Occasion): Record<Part, string> {
   const { payoutPct, bounty, rebuy, addOn, levels } = setup;
   const opening = levelAt(levels, 1);
   const shares = payoutPct.length <= MOST_SHARES_SHOWN && `${payoutPct.map(figure).join(' / ')}%`;
+  const usual = suggestPaidPlaces(players);
+  const advice = usual > payoutPct.length && `${players} players usually pay ${usual}`;
   return {
-    Prizes: dotted(`${count(payoutPct.length, 'place')} paid`, shares),
+    Prizes: dotted(`${count(payoutPct.length, 'place')} paid`, shares, advice),
     Blinds: dotted(
       count(setup.startingStack, 'chip'),
       `from ${blindsText(opening)}`,
@@ -94,7 +96,7 @@ export function SetupRows({
   }, [setup, onFirst, players]);
   if (!setup) return null;
 
-  const details = summaries(setup, occasion.currency);
+  const details = summaries(setup, occasion);
   const faults = misfits(setup, occasion);
   const Rows = inSheet ? SheetList : List;
   const Editor = open && EDITORS[open];
