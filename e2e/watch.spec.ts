@@ -38,6 +38,14 @@ test('a guest follows a game by its watch link, until the host turns it off', as
   await expect(visitor.id('payment').first()).toContainText('You pay Asha $30');
   await visitor.page.reload();
   await inspect(visitor, 'watched payments', 'You pay Asha $30');
+  await visitor.tap('TV view');
+  await expect(visitor.id(/^tv /)).toHaveText([
+    'Asha+$35',
+    'Ben−$5',
+    'Elif−$30',
+    'Ben pays Asha$5',
+    'Elif pays Asha$30',
+  ]);
 
   await openWatchLink();
   await host.tap(/^Turn off/);

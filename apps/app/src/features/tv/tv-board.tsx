@@ -9,6 +9,7 @@ import { useSoundNeedsTap } from '@/platform/sound';
 import { Row } from '@/ui/layout';
 import { TvLedger } from './tv-ledger';
 import { TV, TvText, useTvScale } from './tv-parts';
+import { isTakingSeats, TvSeats } from './tv-seats';
 import { TvTournament } from './tv-tournament';
 
 function TournamentNote({ game }: { readonly game: Game }): ReactElement {
@@ -27,6 +28,8 @@ export function TvBoard({ isOffline }: { readonly isOffline: boolean }): ReactEl
   const { game } = useCurrentGame();
   const scaled = useTvScale();
   const hasClock = isBeingPlayed(game);
+  const Playing = isTakingSeats(game) ? TvSeats : TvTournament;
+  const Body = hasClock ? Playing : TvLedger;
   const frame = {
     width: scaled(TV.width),
     height: scaled(TV.height),
@@ -47,7 +50,7 @@ export function TvBoard({ isOffline }: { readonly isOffline: boolean }): ReactEl
           {hasClock && <TournamentNote game={game} />}
         </View>
       </Row>
-      {hasClock ? <TvTournament /> : <TvLedger />}
+      <Body />
     </View>
   );
 }

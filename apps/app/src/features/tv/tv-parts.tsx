@@ -14,11 +14,19 @@ export function useTvScale(): (pixels: number) => number {
 
 // Inter's bold figures are about this wide for their height.
 const LETTER_WIDTH = 0.62;
+// Larger text is only figures, and needs no room for the tail of a g.
+const LARGEST_WITH_WORDS = 140;
+
+export function textWidth(text: string, size: number): number {
+  return text.length * LETTER_WIDTH * size;
+}
 
 interface TvTextProps extends Omit<TextProps, 'children'> {
   readonly size: number;
   /** It shrinks to stay within this width. */
   readonly within?: number;
+  /** It shrinks no further, and is cut short instead. */
+  readonly smallest?: number;
   readonly children: string;
 }
 
@@ -26,17 +34,18 @@ interface TvTextProps extends Omit<TextProps, 'children'> {
 export function TvText({
   size,
   within = Infinity,
+  smallest = 0,
   variant = 'strong',
   style,
   children,
   ...text
 }: TvTextProps): ReactElement {
   const scaled = useTvScale();
-  const fontSize = scaled(Math.min(size, within / (children.length * LETTER_WIDTH)));
-  const lineHeight = scaled(size * (size > 100 ? 1.05 : 1.25));
+  const fontSize = scaled(Math.max(smallest, Math.min(size, within / textWidth(children, 1))));
+  const lineHeight = scaled(size * (size > LARGEST_WITH_WORDS ? 1.05 : 1.25));
   return (
     <Text
-      figures
+      figures={variant !== 'body'}
       allowFontScaling={false}
       numberOfLines={1}
       variant={variant}

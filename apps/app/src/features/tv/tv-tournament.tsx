@@ -7,12 +7,13 @@ import { BlindsAlarm, dropBanner } from '@/features/tournament/blinds-alarm';
 import { blindsAlert } from '@/features/tournament/blinds-banner';
 import { ordinal } from '@/features/tournament/place-name';
 import { ProgressBar } from '@/features/tournament/progress-bar';
-import { useClockReading } from '@/features/tournament/use-clock-reading';
+import { useClockReading, useFromClock } from '@/features/tournament/use-clock-reading';
 import {
   anteText,
   averageStack,
   blindsText,
   countdown,
+  holdersOf,
   outlookOf,
 } from '@/features/tournament/words';
 import { Column, Row } from '@/ui/layout';
@@ -22,6 +23,7 @@ import { TvFigure, TvPanel, TvText, useTvScale } from './tv-parts';
 
 const CLOCK_WIDTH = 900;
 const MOST_PRIZES = 9;
+const MOST_NAMED = 5;
 const BANNER_MS = 30_000;
 
 /** Nobody is at the TV to dismiss a banner, so it goes by itself. */
@@ -94,8 +96,10 @@ function TvClock(): ReactElement {
 
 function TvField(): ReactElement {
   const { game } = useCurrentGame();
-  const reading = useClockReading(game);
-  const { blinds, untilBreak } = outlookOf(game, reading);
+  const bigBlind = useFromClock(game, (reading) => outlookOf(game, reading).blinds.big);
+  const nextBreak = useFromClock(game, (reading) =>
+    reading.onBreak ? 'Now' : (outlookOf(game, reading).untilBreak ?? 'None'),
+  );
   const standings = standingsOf(game);
   const average = averageStack(standings);
   return (
@@ -103,22 +107,27 @@ function TvField(): ReactElement {
       <TvFigure
         label="Players left"
         figure={`${standings.stillIn.length} of ${standings.players.size}`}
-        note={count(standings.entryCount, 'entry', 'entries')}
+        note={
+          standings.entryCount > standings.players.size
+            ? `${figure(standings.entryCount)} entries`
+            : undefined
+        }
       />
       <TvFigure
         label="Average stack"
         figure={figure(average)}
-        note={count(Math.round(average / blinds.big), 'big blind')}
+        note={count(Math.round(average / bigBlind), 'big blind')}
       />
-      <TvFigure label="Next break" figure={reading.onBreak ? 'Now' : (untilBreak ?? 'None')} />
+      <TvFigure label="Next break" figure={nextBreak} />
     </TvPanel>
   );
 }
 
 function TvPrizes(): ReactElement {
-  const { game, money } = useCurrentGame();
+  const { game, money, nameOf } = useCurrentGame();
   const scaled = useTvScale();
-  const { pool, prizes, prizesLeft } = standingsOf(game);
+  const standings = standingsOf(game);
+  const { pool, prizes, prizesLeft } = standings;
   // With too many to show: the top places, and the next to be won.
   const shown = (prizes.length <= MOST_PRIZES ? prizes : prizesLeft)
     .map((prize, index) => ({ prize, place: index + 1 }))
@@ -133,18 +142,27 @@ function TvPrizes(): ReactElement {
       />
       {!isCrowded && <View style={{ height: scaled(24) }} />}
       {shown.map(({ prize, place }) => (
-        <Row key={place} spread gap="none" testID={`prize ${place}`}>
-          <TvText size={40} variant="body" tone="muted">
-            {ordinal(place)}
-          </TvText>
-          <TvText
-            size={isCrowded ? 44 : 56}
-            within={250}
-            tone={place > prizesLeft.length ? 'muted' : 'text'}
-          >
-            {money(prize)}
-          </TvText>
-        </Row>
+        <View key={place} testID={`prize ${place}`}>
+          <Row spread gap="none">
+            <TvText size={40} variant="body" tone="muted">
+              {ordinal(place)}
+            </TvText>
+            <TvText
+              size={isCrowded ? 44 : 56}
+              within={250}
+              tone={place > prizesLeft.length ? 'muted' : 'text'}
+            >
+              {money(prize)}
+            </TvText>
+          </Row>
+          {shown.length <= MOST_NAMED && place > prizesLeft.length && (
+            <TvText size={34} variant="body" tone="muted">
+              {holdersOf(place, standings)
+                .map(({ seatId }) => nameOf(seatId))
+                .join(', ')}
+            </TvText>
+          )}
+        </View>
       ))}
     </TvPanel>
   );

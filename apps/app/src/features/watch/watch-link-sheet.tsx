@@ -66,7 +66,7 @@ export function WatchLinkSheet({ onClose }: ClosableProps): ReactElement {
       <Button
         icon={Tv}
         label="Open the TV view"
-        note="Or open the link on the TV, and choose it there"
+        note="On a TV, open the link with /tv on the end"
         onPress={() => Linking.openURL(`${link}/tv`)}
       />
       <Button

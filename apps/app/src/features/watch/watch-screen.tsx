@@ -1,4 +1,12 @@
-import { booksOf, type Game, type GameStatus, isBeingPlayed } from '@homepoker/core';
+import {
+  booksOf,
+  type Game,
+  type GameStatus,
+  isBeingPlayed,
+  playerBooks,
+  seatsInPlay,
+  ZERO,
+} from '@homepoker/core';
 import { router, useLocalSearchParams } from 'expo-router';
 import CalendarX from 'lucide-react-native/icons/calendar-x';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
@@ -70,9 +78,29 @@ function TournamentInPlay(): ReactElement {
   );
 }
 
-function InPlay(): ReactElement {
+function WatchedPlayer({ seatId }: { readonly seatId: string }): ReactElement {
   const { game, nameOf, money } = useCurrentGame();
-  const { pot, onTable, players } = booksOf(game);
+  const {
+    moneyIn = ZERO,
+    moneyOut = ZERO,
+    playing = true,
+    result = ZERO,
+  } = playerBooks(game, seatId) ?? {};
+  return (
+    <ListRow
+      testID={`player ${nameOf(seatId)}`}
+      leading={<Avatar name={nameOf(seatId)} />}
+      title={nameOf(seatId)}
+      detail={dotted(`${money(moneyIn)} in`, moneyOut > 0 && `${money(moneyOut)} out`)}
+      trailing={!playing && <Money signed amount={result} currency={game.currency} />}
+    />
+  );
+}
+
+function InPlay(): ReactElement {
+  const { game } = useCurrentGame();
+  const { pot, onTable } = booksOf(game);
+  const seatIds = seatsInPlay(game);
   const isBox = game.type === 'diwali';
   return (
     <>
@@ -90,17 +118,10 @@ function InPlay(): ReactElement {
         </Column>
         <GameTimer game={game} variant="heading" />
       </Row>
-      <Section title={count(players.length, 'player')}>
+      <Section title={count(seatIds.length, 'player')}>
         <List>
-          {players.map(({ seat, moneyIn, moneyOut, playing, result }) => (
-            <ListRow
-              key={seat.id}
-              testID={`player ${nameOf(seat.id)}`}
-              leading={<Avatar name={seat.name} />}
-              title={nameOf(seat.id)}
-              detail={dotted(`${money(moneyIn)} in`, moneyOut > 0 && `${money(moneyOut)} out`)}
-              trailing={!playing && <Money signed amount={result} currency={game.currency} />}
-            />
+          {seatIds.map((seatId) => (
+            <WatchedPlayer key={seatId} seatId={seatId} />
           ))}
         </List>
       </Section>

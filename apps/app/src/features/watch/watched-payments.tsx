@@ -1,9 +1,10 @@
-import { booksOf, type Game, leftToPay, type Payment, proposePayments } from '@homepoker/core';
+import { booksOf, type Game, type Payment } from '@homepoker/core';
 import { router } from 'expo-router';
 import UserSearch from 'lucide-react-native/icons/user-search';
 import { type ReactElement, useState } from 'react';
 import { useCurrentGame } from '@/features/game/current-game';
 import { involves, PaymentRow, viewersFirst } from '@/features/settle/payment-row';
+import { inNameOrder } from '@/features/tournament/name-order';
 import { Button } from '@/ui/button';
 import { ChipChoice } from '@/ui/choices';
 import { Card, Column, List, Row, Section } from '@/ui/layout';
@@ -11,19 +12,12 @@ import { Money, money } from '@/ui/money';
 import { Sheet } from '@/ui/sheet';
 import { Text } from '@/ui/text';
 import { count } from '@/ui/words';
+import { type ShownPayment, shownPayments } from './shown-payments';
 
-interface ShownPayment extends Payment {
-  readonly note: string;
-}
-
-function paymentsOf(game: Game): ShownPayment[] {
-  if (game.status !== 'closed')
-    return proposePayments(game).map((payment) => ({ ...payment, note: 'Not final yet' }));
-  return game.transfers.map((transfer) => {
-    const open =
-      transfer.paidSoFar > 0 ? `${money(leftToPay(transfer), game.currency)} to go` : 'Open';
-    return { ...transfer, note: transfer.paidAt === null ? open : 'Paid' };
-  });
+function noteOn({ amount, left }: ShownPayment, game: Game): string {
+  if (game.status !== 'closed') return 'Not final yet';
+  if (left === 0) return 'Paid';
+  return left < amount ? `${money(left, game.currency)} to go` : 'Open';
 }
 
 function MyStanding({ payments }: { readonly payments: readonly Payment[] }): ReactElement {
@@ -46,7 +40,8 @@ function MyStanding({ payments }: { readonly payments: readonly Payment[] }): Re
 
 /** The choice is kept in the address, so that it outlasts a reload. */
 function WhoAreYou({ payments }: { readonly payments: readonly Payment[] }): ReactElement {
-  const { game, mySeat, nameOf } = useCurrentGame();
+  const current = useCurrentGame();
+  const { game, mySeat, nameOf } = current;
   const [isOpen, setIsOpen] = useState(false);
   const choose = (me: string): void => {
     setIsOpen(false);
@@ -71,7 +66,10 @@ function WhoAreYou({ payments }: { readonly payments: readonly Payment[] }): Rea
         <Sheet title="Who are you?" onClose={() => setIsOpen(false)}>
           <ChipChoice
             label="Your name"
-            options={game.seats.map(({ id }) => ({ value: id, label: nameOf(id) }))}
+            options={inNameOrder(
+              game.seats.map(({ id }) => id),
+              current,
+            ).map((id) => ({ value: id, label: nameOf(id) }))}
             value={mySeat?.id ?? ''}
             onChange={choose}
           />
@@ -83,12 +81,12 @@ function WhoAreYou({ payments }: { readonly payments: readonly Payment[] }): Rea
 
 export function WatchedPayments(): ReactElement {
   const { game, mySeat } = useCurrentGame();
-  const payments = viewersFirst(paymentsOf(game), mySeat?.id);
-  if (booksOf(game).onTable !== 0 || payments.length === 0) {
+  const payments = viewersFirst(shownPayments(game), mySeat?.id);
+  if (payments.length === 0) {
     return (
       <Card>
         <Text tone="muted">
-          {game.status === 'closed'
+          {booksOf(game).onTable === 0
             ? 'Nobody owes anything.'
             : 'The host is counting up. Who pays whom will appear here.'}
         </Text>
@@ -101,7 +99,7 @@ export function WatchedPayments(): ReactElement {
       <Section title={count(payments.length, 'payment')}>
         <List>
           {payments.map((payment, index) => (
-            <PaymentRow key={index} withAmount payment={payment} detail={payment.note} />
+            <PaymentRow key={index} withAmount payment={payment} detail={noteOn(payment, game)} />
           ))}
         </List>
       </Section>
