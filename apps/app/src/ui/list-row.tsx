@@ -78,7 +78,8 @@ const styles = StyleSheet.create({
     borderRadius: radius.card,
   },
   words: { flexGrow: 1, flexShrink: 1, flexBasis: 80 * textScale(), minWidth: 0 },
-  besideActions: { paddingRight: space.s },
+  // A third line of text fits beside the buttons, so that no row moves when one appears.
+  besideActions: { paddingRight: space.xs, paddingVertical: space.xs },
   actions: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -17,7 +17,7 @@ import { Money, money } from '@/ui/money';
 import { Text } from '@/ui/text';
 import { radius, size, space, themedStyles } from '@/ui/theme';
 import { Touchable } from '@/ui/touchable';
-import { count, dotted } from '@/ui/words';
+import { count } from '@/ui/words';
 
 // Only plain values and stable functions, so that a rebuy redraws one row.
 interface PlayerRowProps extends Pick<Game, 'buyIn' | 'currency'>, Pick<CurrentGame, 'act'> {
@@ -39,16 +39,17 @@ interface PlayerRowProps extends Pick<Game, 'buyIn' | 'currency'>, Pick<CurrentG
 // Longer figures would crowd out the name.
 const LONGEST_FIGURE = 7;
 
-function describeStanding(row: PlayerRowProps): string {
-  const { moneyIn, buyIns, moneyOut, result, isPending, currency } = row;
-  const paidIn = `${money(moneyIn, currency)} in`;
-  if (moneyOut === null) return dotted(paidIn, !isPending && count(buyIns, 'buy-in'));
-  return dotted(paidIn, `${result === null ? 'took' : 'cashed'} out ${money(moneyOut, currency)}`);
+/** What follows the money in. It wraps as a whole on a narrow phone. */
+function describeStanding(row: PlayerRowProps): string | null {
+  const { buyIns, moneyOut, result, isPending, currency } = row;
+  if (moneyOut === null) return isPending ? null : count(buyIns, 'buy-in');
+  return `${result === null ? 'took' : 'cashed'} out ${money(moneyOut, currency)}`;
 }
 
 const PlayerRow = memo(function PlayerRow(props: PlayerRowProps): ReactElement {
   const { seatId, name, note, result, isPending, rebuys, buyIn, currency, act, onOpen } = props;
   const styles = useStyles();
+  const standing = describeStanding(props);
   const figure = (multiplier: RebuyMultiplier): string => money(times(buyIn, multiplier), currency);
   const showsFigures = REBUY_MULTIPLIERS.every(
     (multiplier) => figure(multiplier).length <= LONGEST_FIGURE,
@@ -63,10 +64,15 @@ const PlayerRow = memo(function PlayerRow(props: PlayerRowProps): ReactElement {
         </Text>
       }
       detail={
-        <Row wrap gap="none" style={styles.detail}>
+        <Row wrap gap="none">
           <Text variant="caption" tone="muted">
-            {describeStanding(props)}
+            {`${money(props.moneyIn, currency)} in · `}
           </Text>
+          {standing && (
+            <Text variant="caption" tone="muted" style={isPending && styles.beforeMark}>
+              {standing}
+            </Text>
+          )}
           {isPending && <PendingMark />}
         </Row>
       }
@@ -137,7 +143,7 @@ export function PlayerRows({ onOpen }: Pick<PlayerRowProps, 'onOpen'>): ReactEle
 }
 
 const useStyles = themedStyles((theme) => ({
-  detail: { columnGap: space.s },
+  beforeMark: { marginRight: space.s },
   rebuys: { columnGap: 6 },
   rebuy: {
     minWidth: size.live,

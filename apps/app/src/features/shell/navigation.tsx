@@ -10,7 +10,7 @@ import { Icon } from '@/ui/icon';
 import { Row } from '@/ui/layout';
 import { Logo } from '@/ui/logo';
 import { Text } from '@/ui/text';
-import { radius, size, space, themedStyles } from '@/ui/theme';
+import { hasLargeText, radius, size, space, themedStyles } from '@/ui/theme';
 import { Touchable } from '@/ui/touchable';
 
 export const TABS = [
@@ -78,7 +78,10 @@ export function SideBar(): ReactElement {
 const useStyles = themedStyles((theme) => ({
   tabBar: { flexDirection: 'row', borderTopWidth: 1, borderColor: theme.line },
   tab: {
-    flex: 1,
+    flexGrow: 1,
+    flexShrink: 1,
+    // Large labels fit only if each takes the width that it needs.
+    flexBasis: hasLargeText() ? 'auto' : 0,
     minHeight: 60,
     alignItems: 'center',
     justifyContent: 'center',
