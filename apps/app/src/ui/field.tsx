@@ -50,23 +50,35 @@ export interface FieldProps extends Omit<LabelledProps, 'children'>, Omit<TextIn
   readonly action?: ReactNode;
 }
 
-export function Field({ label, hint, error, action, ...input }: FieldProps): ReactElement {
+/** A field with no label above it, for a search whose placeholder says what it is. */
+export function BareField({
+  label,
+  error,
+  action,
+  ...input
+}: Omit<FieldProps, 'hint'>): ReactElement {
   const styles = useStyles();
   const theme = useTheme();
   return (
-    <Labelled label={label} hint={hint} error={error}>
-      <Row>
-        <TextInput
-          aria-label={label}
-          aria-invalid={Boolean(error)}
-          placeholderTextColor={theme.muted}
-          keyboardAppearance={theme.scheme}
-          autoCorrect={false}
-          {...input}
-          style={[typeStyles.body, styles.input, Boolean(error) && styles.invalid]}
-        />
-        {action}
-      </Row>
+    <Row>
+      <TextInput
+        aria-label={label}
+        aria-invalid={Boolean(error)}
+        placeholderTextColor={theme.muted}
+        keyboardAppearance={theme.scheme}
+        autoCorrect={false}
+        {...input}
+        style={[typeStyles.body, styles.input, Boolean(error) && styles.invalid]}
+      />
+      {action}
+    </Row>
+  );
+}
+
+export function Field({ hint, ...field }: FieldProps): ReactElement {
+  return (
+    <Labelled label={field.label} hint={hint} error={field.error}>
+      <BareField {...field} />
     </Labelled>
   );
 }

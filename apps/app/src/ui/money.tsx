@@ -29,8 +29,7 @@ function toneOf(amount: Amount): Tone {
 
 /** A long figure steps down in size, so that it stays on one line. */
 function fitted(variant: TextVariant, figure: string): TextVariant {
-  if (figure.length <= 9)
-    return variant === 'display' && hasLargeText() && figure.length > 4 ? 'title' : variant;
+  if (figure.length <= 9) return variant;
   if (hasLargeText() && ['display', 'title', 'figure'].includes(variant)) return 'heading';
   return variant === 'display' ? 'title' : variant;
 }

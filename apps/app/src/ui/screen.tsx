@@ -13,7 +13,11 @@ export interface ScreenProps {
   readonly subtitle?: ReactNode;
   /** Without it the screen is a top-level one, with a large title. */
   readonly onBack?: () => void;
+  /** A badge before the subtitle, where it takes no room from the title. */
+  readonly status?: ReactNode;
   readonly actions?: ReactNode;
+  /** Stays under the header while the rest scrolls. */
+  readonly pinned?: ReactNode;
   readonly children: ReactNode;
   /** A second column on a wide screen; on a phone it follows the first. */
   readonly aside?: ReactNode;
@@ -23,7 +27,7 @@ export interface ScreenProps {
   readonly tabs?: ReactNode;
 }
 
-function Header({ title, subtitle, onBack, actions }: ScreenProps): ReactElement {
+function Header({ title, subtitle, status, onBack, actions }: ScreenProps): ReactElement {
   const styles = useStyles();
   return (
     <Row gap="xs" style={[styles.header, !onBack && styles.topLevelHeader]}>
@@ -37,11 +41,14 @@ function Header({ title, subtitle, onBack, actions }: ScreenProps): ReactElement
         >
           {title}
         </Text>
-        {subtitle && (
-          <Text variant="caption" tone="muted" numberOfLines={1}>
-            {subtitle}
-          </Text>
-        )}
+        <Row>
+          {status}{' '}
+          {subtitle && (
+            <Text variant="caption" tone="muted" numberOfLines={1}>
+              {subtitle}
+            </Text>
+          )}
+        </Row>
       </Column>
       {actions}
     </Row>
@@ -63,7 +70,7 @@ function Scroller({ children }: { readonly children: ReactNode }): ReactElement 
 }
 
 export function Screen(props: ScreenProps): ReactElement {
-  const { children, aside, notices, footer, tabs } = props;
+  const { pinned, children, aside, notices, footer, tabs } = props;
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const hasTwoColumns = useIsWide() && Boolean(aside);
@@ -83,6 +90,7 @@ export function Screen(props: ScreenProps): ReactElement {
         <Header {...props} />
         <View style={styles.columns}>
           <Column grow>
+            {pinned && <View style={styles.pinned}>{pinned}</View>}
             <Scroller>
               {children}
               {!hasTwoColumns && aside}
@@ -111,6 +119,7 @@ const useStyles = themedStyles((theme) => ({
   header: { minHeight: 64, paddingHorizontal: space.xs, paddingTop: space.xs },
   topLevelHeader: { minHeight: 76, paddingHorizontal: space.l },
   columns: { flex: 1, flexDirection: 'row' },
+  pinned: { paddingHorizontal: space.l, paddingVertical: space.xs },
   scroller: { outlineOffset: -2 },
   content: {
     flexGrow: 1,

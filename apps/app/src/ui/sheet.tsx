@@ -10,6 +10,7 @@ import {
 } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useCloseRequest } from '@/platform/close-request';
+import { useFocusReturn } from '@/platform/focus-return';
 import { IconButton } from './button';
 import { Column, Row } from './layout';
 import { noteUncovered, Steady } from './steady';
@@ -31,6 +32,7 @@ export function Sheet({ title, subtitle, onClose, children, footer }: SheetProps
   const insets = useSafeAreaInsets();
   const isCentred = useWindowDimensions().width >= 600;
   const onRequestClose = useCloseRequest(onClose);
+  useFocusReturn();
   useEffect(() => noteUncovered, []);
   return (
     <Modal

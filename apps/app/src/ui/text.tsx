@@ -24,7 +24,8 @@ function type(
 }
 
 export const typeStyles = StyleSheet.create({
-  display: type(52, 58, '700', -1.5),
+  // As large as doubled text already. Any larger, and a figure would break across lines.
+  display: { ...type(52, 58, '700', -1.5), fontSize: 52, lineHeight: 58 },
   title: type(28, 34, '700', -0.6),
   figure: type(26, 32, '600', -0.3),
   heading: type(18, 24, '600', -0.2),
@@ -56,6 +57,7 @@ export function Text({
   const styles = useStyles();
   return (
     <NativeText
+      allowFontScaling={variant !== 'display'}
       {...rest}
       style={[
         typeStyles[variant],

@@ -1,21 +1,20 @@
 import { booksOf, seatsInPlay } from '@homepoker/core';
 import X from 'lucide-react-native/icons/x';
 import { type ReactElement, useState } from 'react';
-import { useCurrentGame } from '@/features/game/current-game';
+import { useCurrentGame, useGamePart } from '@/features/game/current-game';
 import { MOST_WITHOUT_SEARCH } from '@/features/game/person-choice';
 import { LiveFigure, LiveFrame } from '@/features/live/live-frame';
 import { PlayerSheet } from '@/features/player/player-sheet';
 import { IconButton } from '@/ui/button';
-import { Field } from '@/ui/field';
+import { BareField } from '@/ui/field';
 import { Text } from '@/ui/text';
 import { count, dotted } from '@/ui/words';
 import { GuestRows, type OpenSeat } from './guest-rows';
 
-function Box(): ReactElement {
+function Box({ search }: { readonly search: string }): ReactElement {
   const { game, money } = useCurrentGame();
   const { pot, cashedOut, onTable } = booksOf(game);
   const [open, setOpen] = useState<OpenSeat | null>(null);
-  const [search, setSearch] = useState('');
   const seatIds = seatsInPlay(game);
   return (
     <>
@@ -23,21 +22,6 @@ function Box(): ReactElement {
       <Text figures tone="muted">
         {dotted(`${money(pot)} put in`, `${money(cashedOut)} taken out`)}
       </Text>
-      {seatIds.length > MOST_WITHOUT_SEARCH && (
-        <Field
-          label="Find a guest"
-          placeholder="Name"
-          autoComplete="off"
-          selectTextOnFocus
-          value={search}
-          onChangeText={setSearch}
-          action={
-            search !== '' && (
-              <IconButton label="Clear the search" icon={X} onPress={() => setSearch('')} />
-            )
-          }
-        />
-      )}
       <GuestRows seatIds={seatIds} search={search} onOpen={setOpen} />
       {open && <PlayerSheet {...open} onClose={() => setOpen(null)} />}
     </>
@@ -45,9 +29,29 @@ function Box(): ReactElement {
 }
 
 export function DiwaliScreen(): ReactElement {
+  const isCrowd = useGamePart(({ game }) => seatsInPlay(game).length > MOST_WITHOUT_SEARCH);
+  const [search, setSearch] = useState('');
   return (
-    <LiveFrame>
-      <Box />
+    <LiveFrame
+      pinned={
+        isCrowd && (
+          <BareField
+            label="Find a guest"
+            placeholder="Find a guest"
+            autoComplete="off"
+            selectTextOnFocus
+            value={search}
+            onChangeText={setSearch}
+            action={
+              search !== '' && (
+                <IconButton label="Clear the search" icon={X} onPress={() => setSearch('')} />
+              )
+            }
+          />
+        )
+      }
+    >
+      <Box search={isCrowd ? search : ''} />
     </LiveFrame>
   );
 }

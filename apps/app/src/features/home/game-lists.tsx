@@ -10,6 +10,7 @@ import { TYPE_NAMES } from '@/features/game/wording';
 import { RsvpChoice } from '@/features/lobby/rsvp-choice';
 import { describeGoing, describeTime } from '@/features/scheduling/wording';
 import { Button } from '@/ui/button';
+import { textScale } from '@/platform/type-scale';
 import { Icon } from '@/ui/icon';
 import { Column, List, Row, Section } from '@/ui/layout';
 import { ListRow } from '@/ui/list-row';
@@ -76,7 +77,7 @@ export function LiveGames({ games }: GamesProps): ReactElement[] {
     ));
 }
 
-export function DateTile({ game }: { readonly game: HistoryLine }): ReactElement {
+function DateTile({ game }: { readonly game: HistoryLine }): ReactElement {
   const date = gameDate(game);
   return (
     <Column align="centred" style={useStyles().dateTile}>
@@ -183,7 +184,7 @@ const useStyles = themedStyles((theme) => ({
     backgroundColor: theme.card,
   },
   pot: { marginLeft: 'auto' },
-  liveWords: { flexGrow: 1, flexShrink: 1, flexBasis: 160 },
+  liveWords: { flexGrow: 1, flexShrink: 1, flexBasis: 160 * textScale() },
   pill: {
     paddingHorizontal: 10,
     paddingVertical: space.xs,

@@ -1,6 +1,6 @@
 import type { Amount } from '@homepoker/core';
 import UserPlus from 'lucide-react-native/icons/user-plus';
-import { type ReactElement, type ReactNode, useState } from 'react';
+import { type ReactElement, useState } from 'react';
 import { GameMenu } from '@/features/game-menu/game-menu';
 import { useCurrentGame, useGamePart } from '@/features/game/current-game';
 import { GameTimer } from '@/features/game/game-timer';
@@ -11,6 +11,7 @@ import { AppScreen } from '@/features/shell/app-screen';
 import { Button } from '@/ui/button';
 import { Column, Row } from '@/ui/layout';
 import { Money } from '@/ui/money';
+import type { ScreenProps } from '@/ui/screen';
 import { Text } from '@/ui/text';
 import { useIsWide } from '@/ui/theme';
 import { AddPlayerSheet } from './add-player-sheet';
@@ -44,7 +45,10 @@ export function LiveFigure({ label, amount, detail, isAmiss }: LiveFigureProps):
 }
 
 /** The header, log and footer of a game being played. */
-export function LiveFrame({ children }: { readonly children: ReactNode }): ReactElement {
+export function LiveFrame({
+  pinned,
+  children,
+}: Pick<ScreenProps, 'pinned' | 'children'>): ReactElement {
   const { id, name, stakes, isHost, act } = useGamePart(({ game, ...current }) => ({
     id: game.id,
     name: game.name,
@@ -63,6 +67,7 @@ export function LiveFrame({ children }: { readonly children: ReactNode }): React
       title={name}
       subtitle={stakes}
       actions={<GameMenu />}
+      pinned={pinned}
       aside={isWide && <LogColumn />}
       footer={
         <>

@@ -10,13 +10,13 @@ import { NewReleaseNotice } from './new-release';
 import { NotSavedNotice } from './not-saved';
 import { ConnectionBadge, ServerFaultNotice, SignedOutNotice } from './sync-status';
 
-interface AppScreenProps extends Omit<ScreenProps, 'tabs' | 'notices'> {
+interface AppScreenProps extends Omit<ScreenProps, 'status' | 'tabs' | 'notices'> {
   /** A screen of the tab bar, which has no Back. */
   readonly isTab?: boolean;
 }
 
 /** A signed-in screen, with its way back and the state of its sync. */
-export function AppScreen({ isTab, actions, ...screen }: AppScreenProps): ReactElement {
+export function AppScreen({ isTab, ...screen }: AppScreenProps): ReactElement {
   const isFocused = useIsFocused();
   const isWide = useIsWide();
   useEffect(() => {
@@ -27,12 +27,7 @@ export function AppScreen({ isTab, actions, ...screen }: AppScreenProps): ReactE
       {...screen}
       onBack={isTab ? undefined : (screen.onBack ?? goBack)}
       tabs={isTab && !isWide && <TabBar />}
-      actions={
-        <>
-          <ConnectionBadge />
-          {actions}
-        </>
-      }
+      status={<ConnectionBadge />}
       notices={
         isFocused && (
           <>

@@ -49,7 +49,7 @@ export function ConnectionBadge(): ReactElement | null {
   if (!isOffline && !isWaiting) return null;
   return (
     <Row role="status" gap="xs" style={styles.badge}>
-      <Icon glyph={CloudOff} tone="pending" size={16} />
+      <Icon glyph={CloudOff} tone="pending" size={15} />
       <Text variant="label" tone="pending" numberOfLines={1}>
         {unsent > 0 ? `${unsent} to send` : 'Offline'}
       </Text>
@@ -93,10 +93,8 @@ function SignInAgain(): ReactElement {
 
 const useStyles = themedStyles((theme) => ({
   badge: {
-    flexShrink: 1,
-    marginRight: space.xs,
-    paddingHorizontal: 10,
-    paddingVertical: 6,
+    flexShrink: 0,
+    paddingHorizontal: space.s,
     borderRadius: radius.round,
     backgroundColor: theme.pendingWash,
   },

@@ -2,7 +2,7 @@ import { chipsFault, isRefusal, parseAmount, POINTS, type Refusal, refuse } from
 import { locale } from '@/platform/locale';
 
 /** Chips, minutes or a percentage, typed in any way that an amount can be. */
-export function readNumber(typed: string): number | Refusal {
+function readNumber(typed: string): number | Refusal {
   const figure = typed.replace('%', '');
   if (figure.trim() === '') return refuse('invalid', 'Enter a number.');
   const hundredths = parseAmount(figure, POINTS, locale);

@@ -63,7 +63,7 @@ interface TvFigureProps {
   readonly note?: string;
 }
 
-export const PANEL = { width: 410, padding: 32 } as const;
+const PANEL = { width: 410, padding: 32 } as const;
 
 export function TvFigure({ label, figure, note }: TvFigureProps): ReactElement {
   return (

@@ -1,0 +1,2 @@
+/** Gives focus back to whatever opened a dialog, once it closes. Phones do this themselves. */
+export function useFocusReturn(): void {}
