@@ -6,7 +6,7 @@ import type { Schema } from '../db/schema.ts';
 import { readMembers, readRoster, TABLE_FULL } from '../tables/queries.ts';
 import type { ImportRow } from './schema.ts';
 
-export const PEOPLE_CHANGED: Refusal = refuse(
+const PEOPLE_CHANGED: Refusal = refuse(
   'outOfDate',
   'Someone in this import is no longer at the table. Match the names again.',
 );
