@@ -14,9 +14,9 @@ interface TouchableProps extends Omit<PressableProps, 'style' | 'children'> {
 
 /** Anything that can be tapped. It shows that it is pressed, hovered or unavailable. */
 export function Touchable({ style, role = 'button', ...rest }: TouchableProps): ReactElement {
-  // The web renderer presses only buttons with the space bar.
+  // The web renderer presses only buttons with the space bar, and leaves Enter on links to the browser.
   const onKeyDown = (event: { key: string; preventDefault(): void }): void => {
-    if (event.key !== ' ' || role === 'button') return;
+    if (role === 'button' || event.key !== (role === 'link' ? 'Enter' : ' ')) return;
     event.preventDefault();
     rest.onPress?.(event as never);
   };
