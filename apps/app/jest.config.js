@@ -30,4 +30,5 @@ function project(platform) {
   };
 }
 
-module.exports = { projects: [project('ios'), project('android')], testTimeout: 180_000 };
+// The first test also compiles the whole app. A stuck step fails much sooner, in `App.until`.
+module.exports = { projects: [project('ios'), project('android')], testTimeout: 600_000 };

@@ -6,7 +6,8 @@ const ROUTES_DIR = join(__dirname, '../app');
 
 export const ROUTE_FILES = globSync('**/*.{ts,tsx}', { cwd: ROUTES_DIR }).sort();
 
-const PATIENCE_MS = 30_000;
+// Counted, so that a screen's first compilation, which holds up everything, uses none of them.
+const MOST_LOOKS = 800;
 
 const wordsOf = (node) => (typeof node === 'string' ? node : node.children.map(wordsOf).join(''));
 
@@ -84,11 +85,14 @@ class App {
 
   /** Resolves to what `check` returns, once it stops throwing. */
   async until(check) {
-    for (const deadline = Date.now() + PATIENCE_MS; ; await pause(25)) {
+    for (let looks = 1; ; looks += 1) {
       try {
         return await check();
       } catch (error) {
-        if (Date.now() < deadline) continue;
+        if (looks < MOST_LOOKS) {
+          await pause(25);
+          continue;
+        }
         error.message = `${error.message.slice(0, 1_500)}\n\nOn screen: ${this.text}`;
         throw error;
       }
