@@ -28,11 +28,15 @@ test('acceptance 1: a new Google user lands on the empty Home', async ({ open })
 test.describe('on a server with default settings', () => {
   test.use({ serverEnv: { AUTH_TEST: '' } });
 
-  test('an account key adds a device, and recovers the account', async ({ open }) => {
+  test('an account key adds a device, and recovers the account', async ({ open, server }) => {
     const laptop = await open(null, '/', { viewport: DESKTOP });
     await expect(laptop.button('Sign in with Apple Not set up on this server')).toBeDisabled();
     const key = await createAccount(laptop, 'Asha');
     await laptop.page.getByRole('link', { name: 'Settings' }).click();
+    await laptop.tap(/^Notifications/);
+    await expect(laptop.text('Only blinds alerts work here')).toBeVisible();
+    await laptop.tap('Close');
+    await expect(laptop.button(/^Apple and Google/)).toHaveCount(0);
     await laptop.tap(/^Add a device/);
 
     const phone = await open(null, `/link#${await laptop.id('device code').textContent()}`);
@@ -45,6 +49,8 @@ test.describe('on a server with default settings', () => {
     await laptop.tap('Sign out');
     await laptop.tick('I am 18 or over');
     await laptop.tap('I have an account key or code');
+    await laptop.tap('Continue');
+    await expect(laptop.text('Enter the account key or device code.')).toBeVisible();
     await laptop.field('Account key or device code').fill(`${key}X`);
     await laptop.tap('Continue');
     await expect(laptop.text('No account has that key')).toBeVisible();
@@ -59,7 +65,14 @@ test.describe('on a server with default settings', () => {
     await laptop.tap(/^Other devices/);
     await laptop.tap('Sign them out');
     await expect(laptop.text('1 device signed out')).toBeVisible();
-    await expect(phone.button(/^Sign in/)).toBeVisible();
+    await laptop.tap(/^Add a device/);
+    const link = `${server.url}/link#${await laptop.id('device code').textContent()}`;
+    await phone.tap(/^Sign in/);
+    await phone.tick('I am 18 or over');
+    await phone.tap('I have an account key or code');
+    await phone.field('Account key or device code').fill(link);
+    await phone.tap('Continue');
+    await expect(phone.button(/^Sign in/)).toHaveCount(0);
   });
 
   test('sign-in says when the server is down, and retries', async ({ open, server }) => {

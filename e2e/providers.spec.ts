@@ -80,6 +80,7 @@ test('Google and Apple sign in on the web, link to one account, and keep an invi
   expect(await (await saved).json()).toMatchObject({ blinds: false, turns: true });
   await expect(blinds).not.toBeChecked();
   await inspect(ben, 'notifications', 'Payment reminders');
+  await expect(ben.text('Only blinds alerts work here')).toHaveCount(0);
 
   await ben.page.goto('/delete-account');
   await ben.tap('Delete my account');

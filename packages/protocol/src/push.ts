@@ -59,7 +59,12 @@ export const pushApi = {
     reply: z.object({ canPush: z.boolean().describe('False if this channel is not set up') }),
   },
   'DELETE /api/phone': { summary: "Drop this sign-in's push token", reply: nothing },
-  'GET /api/notifications': { summary: 'Read the notification switches', reply: pushSwitches },
+  'GET /api/notifications': {
+    summary: 'Read the notification switches',
+    reply: pushSwitches.extend({
+      canPush: z.boolean().describe('False if neither APNs nor FCM is set up'),
+    }),
+  },
   'PATCH /api/notifications': {
     summary: 'Turn kinds of notification on or off',
     body: pushSwitches.partial(),

@@ -55,7 +55,10 @@ export function pushRoutes({ database, settings }: Services): Handlers<keyof typ
       return {};
     },
 
-    'GET /api/notifications': ({ userId }) => database.read((sql) => readPushSwitches(sql, userId)),
+    'GET /api/notifications': async ({ userId }) => ({
+      ...(await database.read((sql) => readPushSwitches(sql, userId))),
+      canPush: Boolean(settings.phoneApps.apns ?? settings.phoneApps.fcm),
+    }),
 
     'PATCH /api/notifications': ({ userId, body }) =>
       database.write(async ({ sql }) => {

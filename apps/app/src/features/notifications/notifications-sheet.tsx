@@ -2,9 +2,11 @@ import type { PushKind } from '@homepoker/protocol';
 import type { ReactElement } from 'react';
 import { useApiMutation, useSavedQuery } from '@/data/queries';
 import { QueryState } from '@/features/shell/query-state';
+import { HOME_ORIGIN, serverOrigin } from '@/platform/server-origin';
 import { Checkbox } from '@/ui/choices';
 import { ErrorText } from '@/ui/field';
 import { Column } from '@/ui/layout';
+import { Notice } from '@/ui/notice';
 import { Sheet } from '@/ui/sheet';
 import { KIND_NAMES } from './kinds';
 import { PhonePermissions } from './on-phone';
@@ -28,12 +30,15 @@ export function NotificationsSheet({ onClose }: { readonly onClose: () => void }
   const query = useSavedQuery('GET /api/notifications', {});
   const switches = query.data?.reply;
   return (
-    <Sheet
-      title="Notifications"
-      subtitle="Sent to the phone app, wherever you are signed in"
-      onClose={onClose}
-    >
+    <Sheet title="Notifications" subtitle="For the phone app, on all your phones" onClose={onClose}>
       <PhonePermissions />
+      {(switches?.canPush === false || serverOrigin() !== HOME_ORIGIN) && (
+        <Notice
+          tone="pending"
+          title="Only blinds alerts work here"
+          detail="This server cannot send the others. Blinds ring on an open page too."
+        />
+      )}
       {switches ? (
         <Column>
           {(Object.keys(KIND_NAMES) as PushKind[]).map((kind) => (

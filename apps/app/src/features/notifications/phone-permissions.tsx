@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react';
 import { Linking } from 'react-native';
 import { askToBePunctual, askToNotify } from '@/platform/notifications';
-import { HOME_ORIGIN, serverOrigin } from '@/platform/server-origin';
 import { Button } from '@/ui/button';
 import { Notice } from '@/ui/notice';
 import { ALARMS_TITLE, ALARMS_WHY } from './kinds';
@@ -18,22 +17,13 @@ export function PhonePermissions(): ReactElement | null {
     const prompt = permissions.canAsk ? askToNotify : () => Linking.openSettings();
     return <Notice tone="pending" title="Off on this phone" action={allow(prompt)} />;
   }
-  if (!permissions.isPunctual) {
-    return (
-      <Notice
-        tone="pending"
-        title={ALARMS_TITLE}
-        detail={ALARMS_WHY}
-        action={allow(askToBePunctual)}
-      />
-    );
-  }
-  if (serverOrigin() === HOME_ORIGIN) return null;
+  if (permissions.isPunctual) return null;
   return (
     <Notice
       tone="pending"
-      title="Only blinds alerts work here"
-      detail="A group's own server cannot send to this app."
+      title={ALARMS_TITLE}
+      detail={ALARMS_WHY}
+      action={allow(askToBePunctual)}
     />
   );
 }

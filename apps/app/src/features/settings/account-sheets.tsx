@@ -52,7 +52,7 @@ export function AccountKeySheet({ onClose }: Closable): ReactElement {
     return (
       <ConfirmSheet
         title="Account key"
-        message="A key is shown only once, when it is made. If yours is lost or someone has seen it, make a new one. The old key stops working, but devices that are signed in stay so."
+        message="A key is shown only once, when it is made. If yours is lost or someone has seen it, make a new one. The old key stops working. No device is signed out."
         confirm={{
           kind: 'gold',
           label: 'Make a new key',
@@ -85,7 +85,7 @@ export function OtherDevicesSheet({ onClose }: Closable): ReactElement {
   return (
     <ConfirmSheet
       title="Sign out other devices?"
-      message="This device stays signed in. Entries that another has not sent wait there until you sign in on it again."
+      message="Only this device stays signed in. Unsent entries wait on the others until you sign in there again."
       confirm={{ label: 'Sign them out', busy: end.isPending, onPress: () => end.mutate({}) }}
       error={end.error?.message}
       onClose={onClose}
@@ -102,7 +102,7 @@ export function SignOutSheet({ onClose }: Closable): ReactElement {
     return signOut(session, choice);
   };
   const wayBack = hasOnlyKey
-    ? 'To get back in you will need your account key, or a code from another device.'
+    ? 'To get back in you will need your account key, or a code from another device. If you have neither, make a new key first.'
     : 'Your games stay on the server.';
   if (unsent === 0) {
     return (

@@ -12,6 +12,7 @@ import UserX from 'lucide-react-native/icons/user-x';
 import { type ReactElement, useState } from 'react';
 import { useStore } from 'zustand';
 import { appearanceStore, chooseAppearance } from '@/data/appearance';
+import { useSavedQuery } from '@/data/queries';
 import { useUser } from '@/data/session';
 import { EnterCodeSheet } from '@/features/guests/enter-code-sheet';
 import { NotificationsSheet } from '@/features/notifications/notifications-sheet';
@@ -69,6 +70,8 @@ export function SettingsScreen(): ReactElement {
   const user = useUser();
   const appearance = useStore(appearanceStore);
   const [sheet, setSheet] = useState<keyof typeof SHEETS | null>(null);
+  const options = useSavedQuery('GET /auth/options', {}).data?.reply;
+  const hasProviders = options && (options.apple !== 'off' || options.google !== 'off');
   const OpenSheet = sheet && SHEETS[sheet];
   const more = <Icon glyph={ChevronRight} tone="muted" />;
   return (
@@ -120,13 +123,15 @@ export function SettingsScreen(): ReactElement {
             trailing={more}
             onPress={() => setSheet('key')}
           />
-          <ListRow
-            title="Apple and Google"
-            detail="Link another way to sign in"
-            leading={<Icon glyph={Link2} tone="muted" />}
-            trailing={more}
-            onPress={() => setSheet('signIns')}
-          />
+          {hasProviders && (
+            <ListRow
+              title="Apple and Google"
+              detail="Link another way to sign in"
+              leading={<Icon glyph={Link2} tone="muted" />}
+              trailing={more}
+              onPress={() => setSheet('signIns')}
+            />
+          )}
           {switchServer && (
             <ListRow
               title="Server"
@@ -138,7 +143,7 @@ export function SettingsScreen(): ReactElement {
           )}
           <ListRow
             title="Other devices"
-            detail="Sign out a lost phone or a shared computer"
+            detail="Sign out one that is lost"
             leading={<Icon glyph={MonitorOff} tone="muted" />}
             trailing={more}
             onPress={() => setSheet('otherDevices')}

@@ -3,7 +3,7 @@ import { type ReactElement, useState } from 'react';
 import { Button } from '@/ui/button';
 import { Field, type FieldProps } from '@/ui/field';
 import { Sheet } from '@/ui/sheet';
-import { logIn, useAttempts } from './use-sign-in';
+import { logIn, SignInError, useAttempts } from './use-sign-in';
 
 interface TokenSheetProps extends FieldProps {
   readonly title: string;
@@ -14,7 +14,11 @@ interface TokenSheetProps extends FieldProps {
 function TokenSheet({ title, onSubmit, onClose, ...field }: TokenSheetProps): ReactElement {
   const { isBusy, error, run } = useAttempts();
   const [typed, setTyped] = useState('');
-  const submit = (): void => void run(() => onSubmit(typed.trim()));
+  const submit = (): void =>
+    void run(async () => {
+      if (!typed.trim()) throw new SignInError(`Enter the ${field.label.toLowerCase()}.`);
+      await onSubmit(typed.trim());
+    });
   return (
     <Sheet
       title={title}
@@ -36,6 +40,13 @@ function TokenSheet({ title, onSubmit, onClose, ...field }: TokenSheetProps): Re
 // A device code is much shorter than a key.
 const LONGEST_DEVICE_CODE = 18;
 
+function logInWithTyped(typed: string): Promise<void> {
+  // Some cameras copy a QR code's link, which has the code after its `#`.
+  const token = typed.replace(/^.*#/, '');
+  const provider = token.length > LONGEST_DEVICE_CODE ? 'key' : 'deviceLink';
+  return logIn({ provider, token, adult: true });
+}
+
 export function KeySheet({ onClose }: { readonly onClose: () => void }): ReactElement {
   return (
     <TokenSheet
@@ -44,13 +55,7 @@ export function KeySheet({ onClose }: { readonly onClose: () => void }): ReactEl
       hint="Use the key you saved, or get a code from Settings, Add a device, where you are signed in."
       autoCapitalize="characters"
       autoComplete="off"
-      onSubmit={(token) =>
-        logIn({
-          provider: token.length > LONGEST_DEVICE_CODE ? 'key' : 'deviceLink',
-          token,
-          adult: true,
-        })
-      }
+      onSubmit={logInWithTyped}
       onClose={onClose}
     />
   );
