@@ -56,3 +56,9 @@ export interface Answers {
 export function discrepancyOf({ players }: Pick<LedgerGame, 'players'>): Amount {
   return sum(players.map(({ net }) => net));
 }
+
+/** Undated games come last. */
+export function byDate({ date: a }: LedgerGame, { date: b }: LedgerGame): number {
+  if (a === b) return 0;
+  return b === null || (a !== null && a < b) ? -1 : 1;
+}

@@ -2,7 +2,7 @@ import { readDates } from './cells/dates.ts';
 import { dateInTitle } from './cells/title-date.ts';
 import type { Grid } from './grid/grid.ts';
 import type { OpenFile } from './grid/open.ts';
-import type { Answers, Ledger, LedgerGame } from './ledger.ts';
+import { type Answers, byDate, type Ledger } from './ledger.ts';
 import { attempt, type Problem, quoted, Unreadable, unreadable } from './problem.ts';
 import { readSheet } from './read-sheet.ts';
 import { isGameLabel } from './table/vocabulary.ts';
@@ -92,11 +92,6 @@ function readWorkbook(grids: readonly Grid[], answers: Answers): Ledger {
       ...sheets.flatMap(({ name, notes }) => notes.map((note) => inSheet(name, note))),
     ],
   };
-}
-
-function byDate({ date: a }: LedgerGame, { date: b }: LedgerGame): number {
-  if (a === b) return 0;
-  return b === null || (a !== null && a < b) ? -1 : 1;
 }
 
 /** The games in a file, or the first thing that stops them being read for certain. */

@@ -163,8 +163,8 @@ describe('a row a player', () => {
     ],
     [
       'players named like totals',
-      'Name,Net / Total Recall,30 / Max,-30',
-      ['Total Recall 30, Max -30'],
+      'Name,Net / Total Recall,30 / Max,-30 / =SUM(A1),0',
+      ['Total Recall 30, Max -30, =SUM(A1) 0'],
     ],
   ])('with %s', async (_, file, games) => {
     expect(await summary(lines(file))).toEqual(games);
@@ -201,6 +201,9 @@ describe('a row a player', () => {
 
   test('the host can say which columns to trust, and which are which', async () => {
     const file = lines('Name,In,Out,Net / Kim,20,50,25 / Lou,30,0,-25');
+    expect((await read(lines('Kuka,A,B / Kim,20,50'))).question.guess).toEqual({
+      name: 'column A',
+    });
     const { net, inAndOut } = (await read(file)).question;
     expect(await summary(file, { columns: net })).toEqual(['Kim 25, Lou -25']);
     expect(await summary(file, { columns: inAndOut })).toEqual(ONE);

@@ -54,9 +54,12 @@ export function findDateColumn(table: Table, choice: ColumnChoice = {}): Column 
   );
 }
 
+export function holdsWords({ body }: Table, { index }: Column): boolean {
+  return mostly(sampleOf(body, index), (cell) => !isAmount(cell) && !isPlainlyDate(cell));
+}
+
 export function findNameColumn(table: Table, choice: ColumnChoice = {}): Column | undefined {
-  const isText = ({ index }: Column): boolean =>
-    mostly(sampleOf(table.body, index), (cell) => !isAmount(cell) && !isPlainlyDate(cell));
+  const isText = (column: Column): boolean => holdsWords(table, column);
   const variety = ({ index }: Column): number => new Set(sampleOf(table.body, index)).size;
   const headed = withRole(table.columns, 'name');
   const unheaded = table.columns.filter((column) => column.heading === '' && isText(column));

@@ -2,7 +2,13 @@ import { isAmount, isBlank, isNegative } from '../cells/figure.ts';
 import { cellAt, columnLetter } from '../grid/grid.ts';
 import type { Answers, ColumnChoice } from '../ledger.ts';
 import { badCell, NOT_UTF8, quoted, type Unreadable, unreadable } from '../problem.ts';
-import { chosenColumns, findDateColumn, findNameColumn, headingsOf } from './columns.ts';
+import {
+  chosenColumns,
+  findDateColumn,
+  findNameColumn,
+  headingsOf,
+  holdsWords,
+} from './columns.ts';
 import {
   claimants,
   givesNets,
@@ -33,7 +39,9 @@ export function askForColumns(
   const money = moneyByHeading(table.columns, table.body);
   const found = {
     date: findDateColumn(table),
-    name: findNameColumn(table),
+    name:
+      findNameColumn(table) ??
+      table.columns.find((column) => column.role === null && holdsWords(table, column)),
     in: money.in[0],
     out: money.out[0],
     net: money.net,

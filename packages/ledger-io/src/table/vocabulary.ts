@@ -68,6 +68,7 @@ const ROLES = new Map(
   ),
 );
 
+const LIKE_A_FORMULA = /^'?[=+@-]\w+\(/;
 const A_COUNT = /^(#|no\.|no of|num(ber)?\b)\s*(of\s)?(buy|entr)|^buy.?ins?\s*\(?(#|count\)?)$/i;
 const A_UNIT = /[([].*[)\]]|[\s_](in\s)?(usd|eur|gbp|inr|cad|aud|chf|rs|cents)$/i;
 const NUMBERED: ReadonlySet<Role | undefined> = new Set(['in', 'rebuy', 'out', 'net']);
@@ -75,6 +76,7 @@ const NUMBERED: ReadonlySet<Role | undefined> = new Set(['in', 'rebuy', 'out', '
 /** Also knows a heading with a unit or a number: "Net ($)", "Buy-in EUR", "Rebuy 2". */
 export function roleOf(cell: Cell): Role | null {
   if (typeof cell === 'number' || cell.length > LONGEST_HEADING) return null;
+  if (LIKE_A_FORMULA.test(cell)) return null;
   if (cell.includes('%') || A_COUNT.test(cell)) return 'side';
   const exact = ROLES.get(headingKey(cell));
   if (exact) return exact;
@@ -93,7 +95,7 @@ const SUMS =
   /^(average|avg|check|checksum|difference|discrepancy|balance|pot|net|overall|all|everyone)$/;
 const OF_WHAT = /^(for|of|money|cash|all|running|season|night|year|yearly|monthly|daily|\d+)$/;
 
-/** A totals row's label where a name could be. "Total Recall" and "Max" are players. */
+/** A totals row's label where a name could be. "Total Recall", "Max" and "=SUM(A1)" are players. */
 export function isTotalLabel(cell: Cell): boolean {
   if (typeof cell === 'number' || cell.length > LONGEST_HEADING || !/\p{L}/u.test(cell))
     return false;

@@ -18,6 +18,9 @@ interface FormProps {
 export function YearForm({ onAnswer }: FormProps): ReactElement {
   const [year, setYear] = useState(() => String(new Date().getFullYear()));
   const isYear = /^(19|20)\d\d$/.test(year);
+  const answer = (): void => {
+    if (isYear) onAnswer({ year: Number(year) });
+  };
   return (
     <>
       <Field
@@ -27,13 +30,9 @@ export function YearForm({ onAnswer }: FormProps): ReactElement {
         hint="Of that date. The others follow from it."
         value={year}
         onChangeText={setYear}
+        onSubmitEditing={answer}
       />
-      <Button
-        kind="gold"
-        label="Continue"
-        disabled={!isYear}
-        onPress={() => onAnswer({ year: Number(year) })}
-      />
+      <Button kind="gold" label="Continue" disabled={!isYear} onPress={answer} />
     </>
   );
 }

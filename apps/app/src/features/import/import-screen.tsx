@@ -98,6 +98,8 @@ function Importing({ table, memory, onStartOver }: ImportingProps): ReactElement
   const sharing = asked ? sharingQuestion(sources, asked) : [];
   return (
     <AppScreen
+      // Each question starts afresh, at the top.
+      key={asked && `${asked.id} ${questionOf(asked)?.kind}`}
       title="Import games"
       subtitle={table.name}
       footer={
@@ -118,7 +120,6 @@ function Importing({ table, memory, onStartOver }: ImportingProps): ReactElement
     >
       {asked && (
         <QuestionCard
-          key={`${asked.id} ${questionOf(asked)?.kind}`}
           sources={sharing}
           currency={draft.currency}
           onAnswer={(answer) =>

@@ -4,10 +4,9 @@ import type { ReactElement } from 'react';
 import { Icon } from '@/ui/icon';
 import { Section } from '@/ui/layout';
 import { ListRow } from '@/ui/list-row';
-import { signedMoney } from '@/ui/money';
 import { Text } from '@/ui/text';
 import { dotted } from '@/ui/words';
-import { dateOf, remarkOn } from './night-words';
+import { dateOf, remarkOn, unbrokenNet } from './night-words';
 import { PagedList } from './paged-list';
 
 interface NightListProps {
@@ -23,7 +22,7 @@ function NightRow({
   const { game, currency, needs, isLeftOut } = night;
   const nets = [...game.players]
     .sort((a, b) => b.net - a.net)
-    .map(({ name, net }) => `${name}\u00A0${signedMoney(net, currency)}`);
+    .map(({ name, net }) => `${name}\u00A0${unbrokenNet(net, currency)}`);
   const remark = remarkOn(night);
   return (
     <ListRow

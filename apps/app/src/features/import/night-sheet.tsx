@@ -14,12 +14,12 @@ import { Button } from '@/ui/button';
 import { Checkbox, ChipChoice, Segmented } from '@/ui/choices';
 import { Labelled } from '@/ui/field';
 import { Column, Row } from '@/ui/layout';
-import { Money, signedMoney } from '@/ui/money';
+import { Money } from '@/ui/money';
 import { Notice } from '@/ui/notice';
 import { Sheet } from '@/ui/sheet';
 import { Text } from '@/ui/text';
 import { count, dotted } from '@/ui/words';
-import { dateOf, discrepancyWords, remarkOn } from './night-words';
+import { dateOf, discrepancyWords, remarkOn, unbrokenNet } from './night-words';
 import type { Draft } from './use-draft';
 
 /** Each player's net once the fix is made, worked out as the server will. */
@@ -52,8 +52,8 @@ function Nets({ night }: { readonly night: PlannedNight }): ReactElement {
               <Text>{name}</Text>
               {result !== net && (
                 <Text figures variant="small" tone="muted">
-                  {signedMoney(net, night.currency)} in the file, adjusted by{' '}
-                  {signedMoney(minus(result, net), night.currency)}
+                  {unbrokenNet(net, night.currency)} in the file, adjusted by{' '}
+                  {unbrokenNet(minus(result, net), night.currency)}
                 </Text>
               )}
             </Column>
@@ -158,7 +158,7 @@ export function NightSheet({ draft, night, onClose }: NightSheetProps): ReactEle
           />
           {undated.length > 0 && (
             <Checkbox
-              label={`Also the ${count(undated.length, 'other game')} without a date`}
+              label={`Also for ${count(undated.length, 'other game')} without a date`}
               checked={isForAll}
               onChange={setIsForAll}
             />

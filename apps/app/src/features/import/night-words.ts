@@ -1,11 +1,16 @@
-import { magnitude } from '@homepoker/core';
+import { type Amount, magnitude } from '@homepoker/core';
 import type { PlannedNight } from '@homepoker/ledger-io/games';
 import { deviceTimeZone } from '@/platform/locale';
-import { money } from '@/ui/money';
+import { money, signedMoney } from '@/ui/money';
 import { formatInstant } from '@/ui/time';
 
 export function dateOf({ startedAt }: PlannedNight, format: 'date' | 'dayYear' = 'date'): string {
   return startedAt === null ? 'No date' : formatInstant(startedAt, format, deviceTimeZone());
+}
+
+/** A line may otherwise break between "−" and "$", which shows a loss as a win. */
+export function unbrokenNet(net: Amount, currency: string): string {
+  return signedMoney(net, currency).replace(/[+−-]/, '$&\u2060');
 }
 
 export function discrepancyWords({ discrepancy, currency }: PlannedNight): string {

@@ -61,10 +61,11 @@ function Outcome({
 }
 
 export function SourceList({ sources, onChange, children }: SourceListProps): ReactElement {
+  const unread = sources.filter(({ reading }) => isProblem(reading));
   return (
     <Section title={count(sources.length, 'file')}>
       <List>
-        {sources.map((source) => (
+        {[...unread, ...sources.filter((source) => !unread.includes(source))].map((source) => (
           <ListRow
             key={source.id}
             title={source.name}

@@ -1,5 +1,5 @@
 import { LIMITS, nameFault } from '@homepoker/core';
-import { isProblem } from '@homepoker/ledger-io';
+import { byDate, isProblem } from '@homepoker/ledger-io';
 import {
   matchNames,
   type NameMatch,
@@ -67,7 +67,10 @@ export function useDraft(table: Table, sources: readonly Source[], memory: Impor
     () => sources.flatMap(({ reading }) => (isProblem(reading) ? [] : reading.nights)),
     [sources],
   );
-  const fresh = useMemo(() => newNights(found, memory), [found, memory]);
+  const fresh = useMemo(
+    () => newNights(found, memory).sort((a, b) => byDate(a.game, b.game)),
+    [found, memory],
+  );
   const stated = fresh.find(({ game }) => game.currency !== null)?.game.currency;
   const currency = chosenCurrency ?? stated ?? table.lastGames[0]?.setup.currency ?? ownCurrency;
 
