@@ -61,7 +61,7 @@ function balancedGames(ledger: Ledger | Unreadable): number {
 export function readSheet(grid: Grid, answers: Answers): Ledger | Unreadable {
   const outcome = attempt((): Ledger => {
     const table = findTable(grid, answers.columns);
-    const games = readGames(table, answers);
+    const games = table.body.length > 0 ? readGames(table, answers) : [];
     if (games.length === 0) throw unreadable('There are no results under the headings.');
     return { games, notes: table.notes };
   });

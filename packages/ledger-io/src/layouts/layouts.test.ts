@@ -351,6 +351,7 @@ describe('a row a night, or a column a night', () => {
       'Date,,Kim,Lou / 5/16/25,Buy-in,20,30 / 5/16/25,Cash-out,50,0',
       'Row 2: buy-ins and cash-outs are in rows',
     ],
+    ['Date,Kim,Lou', 'There are no results under the headings.'],
     ['Date,Kim,Lou,kim / 5/16/25,30,-60,30', 'Row 2: two columns are headed "Kim"'],
   ])('%s is refused', async (file, message) => {
     expect(await summary(lines(file))).toMatch(message);
