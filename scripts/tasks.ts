@@ -36,6 +36,7 @@ function requireChromium(): void {
 function lint(): void {
   run('prettier', ['--check', '--cache', '--log-level=warn', '.']);
   run('oxlint', ['--type-aware', '--deny-warnings']);
+  run('knip', ['--no-progress']);
   run('tsc', ['-p', '.']);
   run('tsc', ['-p', 'apps/app']);
 }

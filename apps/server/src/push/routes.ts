@@ -5,7 +5,7 @@ import type { Services } from '../services.ts';
 
 const KINDS: readonly PushKind[] = pushSwitches.keyof().options;
 
-export async function readPushSwitches(sql: Sql, userId: string): Promise<PushSwitches> {
+async function readPushSwitches(sql: Sql, userId: string): Promise<PushSwitches> {
   const muted = await sql
     .selectFrom('mutedPushKinds')
     .select('kind')
