@@ -15,7 +15,15 @@ const WEB_INPUTS = [
 function install(): Promise<void> {
   return whenChanged('node_modules/.installed', ['package-lock.json'], () => {
     const how = existsSync(join(ROOT, 'node_modules')) ? ['install', '--no-save'] : ['ci'];
-    run('npm', [...how, '--include=dev', '--no-audit', '--no-fund', '--loglevel=error']);
+    // Every native module comes built. Their scripts would only ask for Python and a compiler.
+    run('npm', [
+      ...how,
+      '--include=dev',
+      '--ignore-scripts',
+      '--no-audit',
+      '--no-fund',
+      '--loglevel=error',
+    ]);
   });
 }
 
