@@ -22,6 +22,7 @@ export const actionFields = {
   turn: 0,
   stakes: { small: 1, big: 2, ante: 0, bigBlindAnte: false },
   move: { kind: 'fold' },
+  price: 0,
   potWinners: [],
   sittingOut: true,
   seatIds: [],
