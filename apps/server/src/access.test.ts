@@ -139,9 +139,11 @@ test('no action by an outsider or a member changes a game', async () => {
     ]).toEqual([type, 'notFound', 'notFound', forMembers[type] ?? 'notHost']);
   }
   expect(await host.game(ids.gameId)).toEqual(before);
-  expect((await people.removed.try(newId(), { ...fields, type: 'createGame' })).code).toBe(
-    'notFound',
-  );
+  for (const role of ['stranger', 'removed']) {
+    const own = await people[role].do(newId(), { ...fields, type: 'createGame' });
+    expect(own.tableId).toBeNull();
+    expect((await host.request(`GET /api/games/${own.id}`)).status).toBe(404);
+  }
 });
 
 test('the socket shows a game to those in it, and stops at removal', async () => {

@@ -10,7 +10,7 @@ import type { Sql } from '../db/database.ts';
 import type { Schema } from '../db/schema.ts';
 import { readTableGuests } from '../guests/queries.ts';
 import { newId } from '../secrets.ts';
-import { NO_SUCH_TABLE, readMemberIds, TABLE_FULL } from '../tables/queries.ts';
+import { readMemberIds, TABLE_FULL } from '../tables/queries.ts';
 
 type Account = Pick<Schema['users'], 'id' | 'deletedAt'>;
 
@@ -45,6 +45,11 @@ async function readAccounts(sql: Sql, seats: readonly Seat[]): Promise<Account[]
   return sql.selectFrom('users').select(['id', 'deletedAt']).where('id', 'in', userIds).execute();
 }
 
+/** A host who lost their place at the table while offline keeps the night, outside the table. */
+function asOneOff(game: Game): Game {
+  return { ...game, tableId: null, repeat: null, repeatFrom: null };
+}
+
 /**
  * Finds each new guest on the table's roster, or adds them to it. An account that is not at the
  * table is seated as a guest too: they may have left while the host was offline, and refusing
@@ -63,7 +68,8 @@ export async function admitNewcomers(
 
   const { tableId } = after;
   const memberIds = tableId === null ? [after.hostId] : await readMemberIds(sql, tableId);
-  if (!before && !memberIds.includes(after.hostId)) return NO_SUCH_TABLE;
+  if (!before && !memberIds.includes(after.hostId))
+    return admitNewcomers(sql, before, asOneOff(after), now);
 
   const guestSeats = newSeats.filter(
     ({ userId }) => userId === null || !memberIds.includes(userId),

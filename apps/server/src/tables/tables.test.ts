@@ -53,6 +53,28 @@ test('a removed member keeps the games they played and their debts, and nothing 
   expect((await ben.request(`POST /api/invites/${table.inviteCode}`)).status).toBe(404);
 });
 
+test('a night that a removed member ran offline is kept as a one-off game', async () => {
+  const { asha, ben, table } = await startTable();
+  await asha.ok(`DELETE /api/tables/${table.id}/members/${ben.id}`);
+  const night = await ben.playGame(
+    [
+      [asha.player, 5],
+      [ben.player, -5],
+    ],
+    { tableId: table.id, scheduledAt: Date.now(), repeat: 'weekly' },
+  );
+
+  expect(night).toMatchObject({
+    status: 'closed',
+    tableId: null,
+    repeat: null,
+    seats: [{ userId: ben.id }, { name: 'Asha', userId: null }],
+  });
+  expect(await ben.home()).toMatchObject({ games: [{ id: night.id }], debts: [{ amount: -500 }] });
+  expect(await asha.home()).toMatchObject({ games: [], debts: [] });
+  expect((await tableOf(asha)).guests).toEqual([]);
+});
+
 test('the host hands the table over before leaving', async () => {
   const { asha, ben, table } = await startTable();
   const leave = `DELETE /api/tables/${table.id}/members/${asha.id}`;
