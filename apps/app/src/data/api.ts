@@ -2,6 +2,8 @@ import type { ErrorBody, Route, RouteInput, RouteReply } from '@homepoker/protoc
 import { serverOrigin } from '@/platform/server-origin';
 
 const TIME_OUT_MS = 12_000;
+const NO_CONNECTION = 'This needs a connection. Try again when you have one.';
+const SERVER_DOWN = 'The server is not answering. Try again in a moment.';
 
 export class ApiError extends Error {
   /** 0 when the server could not be reached. */
@@ -53,11 +55,17 @@ export async function request<R extends Route>(
     },
     body: body === undefined ? undefined : JSON.stringify(body),
   })
-    .then(async (response) => ({ response, json: (await response.json()) as unknown }))
+    .then(async (response) => ({
+      response,
+      json: (await response.json().catch(() => undefined)) as unknown,
+    }))
     .catch(() => null)
     .finally(() => clearTimeout(timer));
 
-  if (!answer) throw new ApiError(0, 'This needs a connection. Try again when you have one.');
+  if (answer?.json === undefined) {
+    // A proxy in front of a stopped server answers with an error page of its own.
+    throw new ApiError(0, answer && answer.response.status >= 500 ? SERVER_DOWN : NO_CONNECTION);
+  }
   if (!answer.response.ok)
     throw new ApiError(answer.response.status, (answer.json as ErrorBody).message);
   return answer.json as RouteReply<R>;

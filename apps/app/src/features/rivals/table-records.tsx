@@ -72,7 +72,7 @@ function StandingsSection({ all }: { readonly all: readonly Standings[] }): Reac
 /** A table's standings, guests included, and the viewer's rivals there. */
 export function TableRecords({ tableId }: { readonly tableId: string }): ReactElement {
   const query = useSavedQuery('GET /api/tables/:tableId/standings', { params: { tableId } });
-  if (!query.data) return <QueryState query={query} />;
+  if (!query.data) return <QueryState query={query} what="the standings" />;
   const { standings, rivals } = query.data.reply;
   return (
     <>

@@ -7,10 +7,13 @@ import { Loading, Placeholder } from '@/ui/placeholder';
 
 interface QueryStateProps {
   readonly query: { readonly error: Error | null; readonly refetch: () => unknown };
+  /** What is missing, where it is only a part of the screen. */
+  readonly what?: string;
 }
 
 /** Stands in for a query that has nothing to show yet. */
-export function QueryState({ query: { error, refetch } }: QueryStateProps): ReactElement {
+export function QueryState({ query, what = 'this' }: QueryStateProps): ReactElement {
+  const { error, refetch } = query;
   if (!error) return <Loading />;
   if (error instanceof ApiError && error.status === 400)
     return (
@@ -23,7 +26,7 @@ export function QueryState({ query: { error, refetch } }: QueryStateProps): Reac
   if (error instanceof ApiError && !error.isUnavailable)
     return <Placeholder icon={SearchX} title={error.message} />;
   return (
-    <Placeholder icon={CloudOff} title="Could not load this" detail={error.message}>
+    <Placeholder icon={CloudOff} title={`Could not load ${what}`} detail={error.message}>
       <Button compact label="Try again" onPress={refetch} />
     </Placeholder>
   );
