@@ -26,6 +26,11 @@ test('a whole night works by keyboard alone', async ({ signIn, open }) => {
     await host.page.keyboard.press('Enter');
   };
   await reach(host, 'New game');
+  await expect(host.field(/^Buy-in/)).toBeFocused();
+  await reach(host, { role: 'radio', label: 'Cash' }, 'ArrowLeft');
+  await expect(host.page.getByRole('radio', { name: 'Diwali', checked: true })).toBeFocused();
+  await host.page.keyboard.press('ArrowRight');
+  await reach(host, { role: 'textbox', label: /^Buy-in/ }, 'End');
   await enter(/^Buy-in/, '20');
   await reach(host, { role: 'textbox', label: 'Add guests' }, 'End');
   await enter('Add guests', 'Ben, Carla');
@@ -39,10 +44,17 @@ test('a whole night works by keyboard alone', async ({ signIn, open }) => {
   await host.page.keyboard.press('Escape');
   await expect(host.button(/^Ben/).first()).toBeFocused();
 
+  await reach(host, 'More');
+  await reach(host, /^Chips/);
+  await reach(host, { role: 'textbox', label: /^Chip total/ }, 'End');
+  await enter(/^Chip total/, '200');
+  await expect(host.sheet).toBeHidden();
+  await expect(host.button('More')).toBeFocused();
+
   await reach(host, 'Settle up');
-  await enter('Cash-out', '70');
+  await enter('Chip total', '700');
   await expect(host.text('Cash out Ben')).toBeVisible();
-  await enter('Cash-out', '10');
+  await enter('Chip total', '100');
   await reach(host, 'End game');
   await reach(host, 'End game');
   await reach(host, /^Mark paid: Ben pays you \$50/);

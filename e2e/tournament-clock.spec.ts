@@ -89,7 +89,7 @@ test('acceptance 7: a 30-second pause leaves 10 seconds, and then the blinds go 
 
   await test.step('a pause with no signal lands on the level that the host saw', async () => {
     await host.loseSignal();
-    await host.tap('+1 minute');
+    await host.tap('+1 min');
     await expect(host.id('time left')).toHaveText('16:00');
     await host.tap('Pause');
     await time.pass(45 * MINUTE);

@@ -39,13 +39,35 @@ function overflowingText() {
     .map((element) => element.textContent);
 }
 
+/** Amounts, counts and times that start on one line and end on another. */
+function brokenFigures() {
+  const FIGURE = /[+−]?\p{Sc}?\d(?:[\d.,:\u00a0\u202f]*[\d\p{Sc}])?/gu;
+  const broken = [];
+  const texts = document.createTreeWalker(document.body, NodeFilter.SHOW_TEXT);
+  for (let text = texts.nextNode(); text; text = texts.nextNode()) {
+    // A link or a key is one long word, which has to break somewhere.
+    if (/\S{24}/.test(text.data)) continue;
+    for (const { 0: figure, index } of text.data.matchAll(FIGURE)) {
+      const range = new Range();
+      range.setStart(text, index);
+      range.setEnd(text, index + figure.length);
+      const [first, ...rest] = range.getClientRects();
+      if (rest.some(({ top }) => top > first.top + first.height / 2))
+        broken.push(`${figure} in "${text.data}"`);
+    }
+  }
+  return broken;
+}
+
 /** Checks that the screen fits and passes axe, and saves its picture under test-results/. */
 export async function inspect(device, name, landmark) {
+  const { page } = device;
   await expect(device.text(landmark).first()).toBeVisible();
-  await device.page.screenshot({ path: test.info().outputPath(`${name}.png`) });
-  expect.soft(await device.page.evaluate(overflowingText), name).toEqual([]);
-  const { violations } = await new AxeBuilder({ page: device.page })
-    .withTags(['wcag2a', 'wcag2aa', 'wcag21aa', 'wcag22aa'])
+  await page.screenshot({ path: test.info().outputPath(`${name}.png`) });
+  expect.soft(await page.evaluate(overflowingText), name).toEqual([]);
+  expect.soft(await page.evaluate(brokenFigures), name).toEqual([]);
+  const { violations } = await new AxeBuilder({ page })
+    .options({ rules: { 'target-size': { enabled: true } }, resultTypes: ['violations'] })
     .setLegacyMode()
     .analyze();
   expect

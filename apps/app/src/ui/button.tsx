@@ -3,7 +3,7 @@ import { ActivityIndicator } from 'react-native';
 import { type Glyph, Icon } from './icon';
 import { Column } from './layout';
 import { Text } from './text';
-import { radius, size, space, themedStyles, type Tone, useTheme } from './theme';
+import { hasLargeText, radius, size, space, themedStyles, type Tone, useTheme } from './theme';
 import { Touchable } from './touchable';
 
 const TONES = {
@@ -22,6 +22,7 @@ export interface ButtonProps {
   readonly onPress: () => unknown;
   /** One gold button a screen. */
   readonly kind?: keyof typeof TONES;
+  /** Left out with large text, where the words need its room. */
   readonly icon?: Glyph;
   /** For use inside a row. */
   readonly compact?: boolean;
@@ -44,7 +45,9 @@ export function Button(props: ButtonProps): ReactElement {
       style={[styles.button, styles[kind], compact && styles.compact, grow && styles.grow]}
     >
       {busy && <ActivityIndicator aria-label="Working" color={spinnerColour} />}
-      {icon && !busy && <Icon glyph={icon} tone={tone} size={compact ? 18 : 20} />}
+      {icon && !busy && !hasLargeText() && (
+        <Icon glyph={icon} tone={tone} size={compact ? 18 : 20} />
+      )}
       <Column style={styles.words}>
         <Text variant={compact ? 'label' : 'strong'} tone={tone} centred>
           {label}
@@ -81,13 +84,19 @@ const useStyles = themedStyles((theme) => ({
     justifyContent: 'center',
     gap: space.s,
     minHeight: size.live,
-    paddingHorizontal: space.m,
+    paddingHorizontal: hasLargeText() ? space.s : space.m,
     paddingVertical: space.xs,
     borderRadius: radius.control,
   },
   words: { flexShrink: 1 },
   compact: { minHeight: size.tap, minWidth: size.tap, gap: 6 },
-  grow: { flex: 1, alignSelf: 'stretch' },
+  // Large words stay whole only if each button starts from the width that it needs.
+  grow: {
+    flexGrow: 1,
+    flexShrink: 1,
+    flexBasis: hasLargeText() ? 'auto' : 0,
+    alignSelf: 'stretch',
+  },
   gold: { backgroundColor: theme.gold },
   plain: { backgroundColor: theme.control },
   quiet: {},

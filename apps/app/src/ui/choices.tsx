@@ -5,7 +5,7 @@ import { textScale } from '@/platform/type-scale';
 import { type Glyph, Icon } from './icon';
 import { Row } from './layout';
 import { Text } from './text';
-import { radius, size, space, themedStyles } from './theme';
+import { hasLargeText, radius, size, space, themedStyles } from './theme';
 import { Touchable } from './touchable';
 
 export interface Option<Value> {
@@ -144,9 +144,10 @@ const useStyles = themedStyles((theme) => ({
   },
   segment: {
     flexGrow: 1,
-    flexBasis: 64 * textScale(),
+    flexBasis: hasLargeText() ? 'auto' : 64 * textScale(),
+    maxWidth: '100%',
     minHeight: size.tap,
-    paddingHorizontal: space.xs,
+    paddingHorizontal: hasLargeText() ? space.m : space.xs,
     justifyContent: 'center',
     borderRadius: radius.control,
   },

@@ -1,4 +1,11 @@
-import type { ComponentRef, ReactElement, ReactNode, Ref } from 'react';
+import {
+  type ComponentRef,
+  createContext,
+  type ReactElement,
+  type ReactNode,
+  type Ref,
+  use,
+} from 'react';
 import { TextInput, type TextInputProps } from 'react-native';
 import { useAnnouncement } from '@/platform/announce';
 import { Column, Row } from './layout';
@@ -44,6 +51,9 @@ export function Labelled({ label, hint, error, children }: LabelledProps): React
   );
 }
 
+/** Saves the form that a field stands in. */
+export const SubmitContext = createContext<(() => unknown) | undefined>(undefined);
+
 export interface FieldProps extends Omit<LabelledProps, 'children'>, Omit<TextInputProps, 'style'> {
   readonly ref?: Ref<ComponentRef<typeof TextInput>>;
   /** A button beside the input. */
@@ -76,9 +86,10 @@ export function BareField({
 }
 
 export function Field({ hint, ...field }: FieldProps): ReactElement {
+  const submit = use(SubmitContext);
   return (
     <Labelled label={field.label} hint={hint} error={field.error}>
-      <BareField {...field} />
+      <BareField onSubmitEditing={submit && (() => void submit())} {...field} />
     </Labelled>
   );
 }

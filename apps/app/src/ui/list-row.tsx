@@ -77,7 +77,12 @@ const styles = StyleSheet.create({
     paddingVertical: space.s,
     borderRadius: radius.card,
   },
-  words: { flexGrow: 1, flexShrink: 1, flexBasis: 80 * textScale(), minWidth: 0 },
+  words: {
+    flexGrow: 1,
+    flexShrink: 1,
+    flexBasis: (hasLargeText() ? 100 : 80) * textScale(),
+    minWidth: 0,
+  },
   // A third line of text fits beside the buttons, so that no row moves when one appears.
   besideActions: { paddingRight: space.xs, paddingVertical: space.xs },
   actions: {

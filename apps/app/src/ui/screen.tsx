@@ -16,7 +16,7 @@ export interface ScreenProps {
   /** A badge before the subtitle, where it takes no room from the title. */
   readonly status?: ReactNode;
   readonly actions?: ReactNode;
-  /** Stays under the header while the rest scrolls. */
+  /** Stays under the header while the rest scrolls, unless large text needs the room. */
   readonly pinned?: ReactNode;
   readonly children: ReactNode;
   /** A second column on a wide screen; on a phone it follows the first. */
@@ -42,7 +42,7 @@ function Header({ title, subtitle, status, onBack, actions }: ScreenProps): Reac
           {title}
         </Text>
         <Row>
-          {status}{' '}
+          {status}
           {subtitle && (
             <Text variant="caption" tone="muted" numberOfLines={1}>
               {subtitle}
@@ -90,8 +90,9 @@ export function Screen(props: ScreenProps): ReactElement {
         <Header {...props} />
         <View style={styles.columns}>
           <Column grow>
-            {pinned && <View style={styles.pinned}>{pinned}</View>}
+            {pinned && !hasLargeText() && <View style={styles.pinned}>{pinned}</View>}
             <Scroller>
+              {hasLargeText() && pinned}
               {children}
               {!hasTwoColumns && aside}
             </Scroller>

@@ -1,5 +1,5 @@
 import X from 'lucide-react-native/icons/x';
-import { type ReactElement, type ReactNode, useEffect } from 'react';
+import { type ReactElement, type ReactNode, useEffect, useId } from 'react';
 import {
   KeyboardAvoidingView,
   Modal,
@@ -9,13 +9,15 @@ import {
   View,
 } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { createStore, useStore } from 'zustand';
 import { useCloseRequest } from '@/platform/close-request';
 import { useFocusReturn } from '@/platform/focus-return';
 import { IconButton } from './button';
+import { SubmitContext } from './field';
 import { Column, Row } from './layout';
 import { noteUncovered, Steady } from './steady';
 import { Text } from './text';
-import { radius, space, themedStyles } from './theme';
+import { hasLargeText, radius, space, themedStyles } from './theme';
 
 export interface SheetProps {
   readonly title: string;
@@ -24,22 +26,44 @@ export interface SheetProps {
   readonly children?: ReactNode;
   /** Stays in view while the rest scrolls. */
   readonly footer?: ReactNode;
+  /** What Enter does in a field that has no use of its own for it. */
+  readonly onSubmit?: () => unknown;
+}
+
+const openSheets = createStore<readonly string[]>(() => []);
+
+/** Whether another sheet has opened over this one. */
+function useIsCovered(): boolean {
+  const id = useId();
+  useEffect(() => {
+    openSheets.setState((ids) => [...ids, id], true);
+    return () => openSheets.setState((ids) => ids.filter((other) => other !== id), true);
+  }, [id]);
+  return useStore(openSheets, (ids) => ids.slice(0, -1).includes(id));
 }
 
 /** The one dialog: a sheet from the bottom on a phone, and a centred box on a wide screen. */
-export function Sheet({ title, subtitle, onClose, children, footer }: SheetProps): ReactElement {
+export function Sheet(props: SheetProps): ReactElement {
+  const { title, subtitle, onClose, children, footer, onSubmit } = props;
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const isCentred = useWindowDimensions().width >= 600;
   const onRequestClose = useCloseRequest(onClose);
   useFocusReturn();
   useEffect(() => noteUncovered, []);
+  const isCovered = useIsCovered();
+  const caption = subtitle && (
+    <Text variant="caption" tone="muted">
+      {subtitle}
+    </Text>
+  );
   return (
     <Modal
       transparent
       statusBarTranslucent
       navigationBarTranslucent
       aria-label={title}
+      aria-hidden={isCovered}
       onRequestClose={onRequestClose}
     >
       <KeyboardAvoidingView
@@ -67,16 +91,13 @@ export function Sheet({ title, subtitle, onClose, children, footer }: SheetProps
               <Text role="heading" aria-level={2} variant="heading" numberOfLines={2}>
                 {title}
               </Text>
-              {subtitle && (
-                <Text variant="caption" tone="muted">
-                  {subtitle}
-                </Text>
-              )}
+              {!hasLargeText() && caption}
             </Column>
             <IconButton label="Close" icon={X} tone="muted" onPress={onClose} />
           </Row>
           <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.body}>
-            {children}
+            {hasLargeText() && caption}
+            <SubmitContext value={onSubmit}>{children}</SubmitContext>
           </ScrollView>
           {footer && (
             <View style={styles.footer}>

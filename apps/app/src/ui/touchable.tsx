@@ -6,6 +6,7 @@ import {
   StyleSheet,
   type ViewStyle,
 } from 'react-native';
+import { chooseByArrow, type KeyEvent } from '@/platform/radio-keys';
 
 interface TouchableProps extends Omit<PressableProps, 'style' | 'children'> {
   readonly style?: StyleProp<ViewStyle>;
@@ -15,7 +16,9 @@ interface TouchableProps extends Omit<PressableProps, 'style' | 'children'> {
 /** Anything that can be tapped. It shows that it is pressed, hovered or unavailable. */
 export function Touchable({ style, role = 'button', ...rest }: TouchableProps): ReactElement {
   // The web renderer presses only buttons with the space bar, and leaves Enter on links to the browser.
-  const onKeyDown = (event: { key: string; preventDefault(): void }): void => {
+  const onKeyDown = (event: KeyEvent): void => {
+    if (rest.disabled) return;
+    if (role === 'radio') chooseByArrow(event);
     if (role === 'button' || event.key !== (role === 'link' ? 'Enter' : ' ')) return;
     event.preventDefault();
     rest.onPress?.(event as never);

@@ -72,6 +72,7 @@ function ChipsSheet({ onClose }: ClosableProps): ReactElement {
 
   return (
     <Sheet
+      onSubmit={save}
       title="Chips"
       subtitle="The next game starts with the same set"
       onClose={onClose}

@@ -84,6 +84,7 @@ export function StakesSheet({ onClose }: ClosableProps): ReactElement {
   const numeric = { control, inputMode: 'numeric', autoComplete: 'off' } as const;
   return (
     <Sheet
+      onSubmit={save}
       title="Table set-up"
       subtitle={game.status === 'live' && rate ? 'New blinds apply from the next hand' : undefined}
       onClose={onClose}

@@ -50,13 +50,24 @@ function EntryText({
     tone: isUndone(entry) ? 'muted' : 'text',
     style: isUndone(entry) && styles.struck,
   } as const;
+  const figure = amount !== null && <Money {...look} amount={amount} currency={game.currency} />;
+  if (hasLargeText()) {
+    return (
+      <Column>
+        <Text {...look} variant="caption" numberOfLines={oneLine ? 1 : undefined}>
+          {words}
+        </Text>
+        {figure}
+      </Column>
+    );
+  }
   return (
-    <Row gap="none" wrap={!oneLine || hasLargeText()}>
+    <Row gap="none" wrap={!oneLine}>
       <Text {...look} numberOfLines={oneLine ? 1 : undefined}>
         {words}
       </Text>
-      {amount !== null && <Text>{'\u00A0'}</Text>}
-      {amount !== null && <Money {...look} amount={amount} currency={game.currency} />}
+      {figure && <Text>{'\u00A0'}</Text>}
+      {figure}
     </Row>
   );
 }
@@ -190,7 +201,7 @@ export function UndoStrip(): ReactElement | null {
           <RepeatWarning repeat={lastRepeat(game.entries)} />
         </Column>
         {isUndone(last) && (
-          <Text variant="label" tone="muted" style={styles.undone}>
+          <Text variant={hasLargeText() ? 'small' : 'label'} tone="muted" style={styles.undone}>
             Undone
           </Text>
         )}
@@ -222,9 +233,9 @@ const useStyles = themedStyles((theme) => ({
     minWidth: 0,
     flexDirection: 'row',
     alignItems: 'center',
-    gap: space.m,
+    gap: hasLargeText() ? space.s : space.m,
     minHeight: size.live - 2,
-    paddingLeft: space.l,
+    paddingLeft: hasLargeText() ? space.s : space.l,
     borderRadius: radius.control,
   },
   undone: { paddingRight: space.m, flexShrink: 0 },

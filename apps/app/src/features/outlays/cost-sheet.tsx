@@ -63,6 +63,7 @@ export function CostSheet({ onClose }: { readonly onClose: () => void }): ReactE
         value={what}
         error={noteFault?.message}
         onChangeText={setWhat}
+        onSubmitEditing={() => void save()}
       />
       <PersonChoice label="Who paid" seatIds={seatIds} value={seatId} onChange={setSeatId} />
       <PeopleTicks

@@ -42,6 +42,7 @@ export function EditGameSheet({ onClose }: ClosableProps): ReactElement {
 
   return (
     <Sheet
+      onSubmit={save}
       title="Edit game"
       onClose={onClose}
       footer={

@@ -6,6 +6,7 @@ import Settings from 'lucide-react-native/icons/settings';
 import Spade from 'lucide-react-native/icons/spade';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
+import { textScale } from '@/platform/type-scale';
 import { Icon } from '@/ui/icon';
 import { Row } from '@/ui/layout';
 import { Logo } from '@/ui/logo';
@@ -46,7 +47,13 @@ function TabLinks({ upright }: { readonly upright: boolean }): ReactElement[] {
         style={upright ? [styles.sideLink, isCurrent && styles.currentSideLink] : styles.tab}
       >
         <Icon glyph={icon} tone={tone} size={22} />
-        <Text variant={upright ? 'strong' : 'small'} tone={tone} numberOfLines={1}>
+        <Text
+          variant={upright ? 'strong' : 'small'}
+          tone={tone}
+          numberOfLines={1}
+          allowFontScaling={upright}
+          style={!upright && styles.tabLabel}
+        >
           {label}
         </Text>
       </Touchable>
@@ -75,6 +82,9 @@ export function SideBar(): ReactElement {
   );
 }
 
+// Five labels any larger than this do not fit across a small phone.
+const TAB_SCALE = Math.min(textScale(), 1.7);
+
 const useStyles = themedStyles((theme) => ({
   tabBar: { flexDirection: 'row', borderTopWidth: 1, borderColor: theme.line },
   tab: {
@@ -88,6 +98,7 @@ const useStyles = themedStyles((theme) => ({
     gap: space.xs,
     outlineOffset: -2,
   },
+  tabLabel: { fontSize: 12 * TAB_SCALE, lineHeight: 16 * TAB_SCALE },
   sideBar: {
     width: size.sidebar,
     gap: space.xs,

@@ -26,7 +26,7 @@ function Nudge({ minutes }: { readonly minutes: 1 | -1 }): ReactElement | null {
     <Button
       kind="quiet"
       label={hasLargeText() ? signed : `${signed} min`}
-      spoken={`${signed} minute`}
+      spoken={`${signed} min`}
       onPress={() =>
         act({ type: 'moveClock', position: withMinutesAdded(clockAt(game, clock.now()), minutes) })
       }

@@ -1,4 +1,5 @@
 import { playOf } from '@homepoker/core';
+import { router, useLocalSearchParams } from 'expo-router';
 import { type ReactElement, useState } from 'react';
 import { useCurrentGame } from '@/features/game/current-game';
 import { Segmented } from '@/ui/choices';
@@ -11,19 +12,21 @@ const TABS = ['Players', 'Prizes', 'Blinds', 'Seats'] as const;
 
 export function Tabs(props: PlayersTabProps): ReactElement {
   const { game, isHost } = useCurrentGame();
-  const [tab, setTab] = useState<(typeof TABS)[number]>('Players');
+  // In the address, so that a reload keeps it.
+  const { show } = useLocalSearchParams<{ show?: string }>();
   // Kept here, so that it outlasts a look at another tab.
   const [hidesOut, setHidesOut] = useState(false);
   const offered = TABS.filter(
     (name) => name !== 'Seats' || (isHost && !game.holdem) || playOf(game).draw,
   );
+  const tab = offered.find((name) => name === show) ?? 'Players';
   return (
     <>
       <Segmented
         label="Show"
         options={offered.map((name) => ({ value: name, label: name }))}
         value={tab}
-        onChange={setTab}
+        onChange={(name) => router.setParams({ show: name })}
       />
       {tab === 'Players' && <PlayersTab {...props} hidesOut={hidesOut} onHideOut={setHidesOut} />}
       {tab === 'Prizes' && <PrizesTab />}

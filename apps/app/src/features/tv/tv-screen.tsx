@@ -10,7 +10,8 @@ import { fillScreen } from '@/platform/full-screen';
 import { useKeepAwake } from '@/platform/keep-awake';
 import { setPageTitle } from '@/platform/page';
 import { IconButton } from '@/ui/button';
-import { DARK, ThemeContext } from '@/ui/theme';
+import { Text } from '@/ui/text';
+import { DARK, space, ThemeContext } from '@/ui/theme';
 
 /** A watch link on a big screen. It is always dark, since it lights a dim room all night. */
 export function TvScreen(): ReactElement {
@@ -34,7 +35,12 @@ export function TvScreen(): ReactElement {
             <TvBoard isOffline={connection === 'offline'} />
           </WatchedGame>
         ) : (
-          <NothingToWatch connection={connection} />
+          <>
+            <Text role="heading" aria-level={1} variant="heading" style={styles.title}>
+              {title}
+            </Text>
+            <NothingToWatch connection={connection} />
+          </>
         )}
         <View style={{ position: 'absolute', top, left }}>
           <IconButton
@@ -51,4 +57,5 @@ export function TvScreen(): ReactElement {
 
 const styles = StyleSheet.create({
   room: { flex: 1, alignItems: 'center', justifyContent: 'center', backgroundColor: DARK.page },
+  title: { paddingTop: space.m },
 });

@@ -4,7 +4,7 @@ import { ConfirmSheet } from '@/ui/confirm-sheet';
 import { ErrorText } from '@/ui/field';
 import { Sheet, type SheetProps } from '@/ui/sheet';
 
-interface FormSheetProps extends Omit<SheetProps, 'footer'> {
+interface FormSheetProps extends Omit<SheetProps, 'footer' | 'onSubmit'> {
   readonly isChanged: boolean;
   /** Beside Save, so that it is seen however far the form has scrolled. */
   readonly error: string | null | undefined;
@@ -35,6 +35,7 @@ export function FormSheet({
   return (
     <Sheet
       {...sheet}
+      onSubmit={onSave}
       onClose={isChanged ? () => setIsLeaving(true) : onClose}
       footer={
         <>
