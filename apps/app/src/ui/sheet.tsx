@@ -62,6 +62,7 @@ export function Sheet(props: SheetProps): ReactElement {
       transparent
       statusBarTranslucent
       navigationBarTranslucent
+      supportedOrientations={['portrait', 'landscape']}
       aria-label={title}
       aria-hidden={isCovered}
       onRequestClose={onRequestClose}
