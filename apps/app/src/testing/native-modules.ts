@@ -32,6 +32,12 @@ jest.doMock('expo-file-system', () => ({
   File: { pickFileAsync: async () => ({ result: phone.files, canceled: false }) },
 }));
 
+// The real one ignores `aria-hidden`. The preset's would hide a sheet along with the one under it.
+jest.doMock('react-native/Libraries/Modal/Modal', () => ({
+  __esModule: true,
+  default: ({ 'aria-hidden': _, ...props }) => require('react').createElement('Modal', props),
+}));
+
 jest.doMock('expo-crypto', () => ({
   getRandomValues: (bytes) => require('node:crypto').randomFillSync(bytes),
 }));
