@@ -5,7 +5,7 @@ import { ErrorText } from './field';
 import { Icon } from './icon';
 import { Column, Row } from './layout';
 import { Text, typeStyles } from './text';
-import { radius, size, space, themedStyles, useTheme } from './theme';
+import { hasLargeText, radius, size, space, themedStyles, useTheme } from './theme';
 import { Touchable } from './touchable';
 
 export interface NumberPadProps {
@@ -55,7 +55,7 @@ export function NumberPad(props: NumberPadProps): ReactElement {
           placeholderTextColor={theme.muted}
           onChangeText={onChange}
           onSubmitEditing={() => void onEnter()}
-          style={[typeStyles.title, styles.input]}
+          style={[hasLargeText() ? typeStyles.heading : typeStyles.title, styles.input]}
         />
         <Text figures variant="heading" tone="accent">
           {reading}

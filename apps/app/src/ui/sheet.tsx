@@ -96,7 +96,12 @@ export function Sheet(props: SheetProps): ReactElement {
             </Column>
             <IconButton label="Close" icon={X} tone="muted" onPress={onClose} />
           </Row>
-          <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.body}>
+          <ScrollView
+            keyboardShouldPersistTaps="handled"
+            tabIndex={0}
+            style={styles.scroller}
+            contentContainerStyle={styles.body}
+          >
             {hasLargeText() && caption}
             <SubmitContext value={onSubmit}>{children}</SubmitContext>
           </ScrollView>
@@ -129,6 +134,7 @@ const useStyles = themedStyles((theme) => ({
     paddingTop: space.m,
     paddingBottom: space.xs,
   },
+  scroller: { outlineOffset: -2 },
   body: { gap: space.m, paddingHorizontal: space.l, paddingVertical: space.xs },
   footer: { paddingHorizontal: space.l, paddingTop: space.s },
 }));

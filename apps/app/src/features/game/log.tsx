@@ -55,7 +55,7 @@ function EntryText({
     return (
       <Column>
         <Text {...look} variant="caption" numberOfLines={oneLine ? 1 : undefined}>
-          {words}
+          {`${words} `}
         </Text>
         {figure}
       </Column>
@@ -111,7 +111,7 @@ function LogLine({
     setError((await attempt({ type: 'undo', entryId: entry.id }))?.message);
   return (
     <Row role="listitem" style={styles.line}>
-      <Column grow>
+      <Column style={styles.words}>
         <EntryText entry={entry} says={says} />
         {detail && <Text variant="caption">{detail}</Text>}
         <Text variant="caption" tone="muted">
@@ -143,6 +143,7 @@ function Log(): ReactElement {
   const entries = useCurrentGame().game.entries.filter(hasOwnLine);
   const [shown, setShown] = useState(PAGE);
   const repeats = findRepeats(entries);
+  if (entries.length === 0) return <Text tone="muted">Each entry will be listed here.</Text>;
   return (
     <>
       <Column role="list" gap="m">
@@ -221,7 +222,8 @@ export function UndoStrip(): ReactElement | null {
 
 const useStyles = themedStyles((theme) => ({
   struck: { textDecorationLine: 'line-through' },
-  line: { minHeight: size.tap },
+  line: { minHeight: size.tap, flexWrap: 'wrap', justifyContent: 'flex-end' },
+  words: { flexGrow: 1, flexShrink: 1, flexBasis: hasLargeText() ? '100%' : 0, minWidth: 0 },
   strip: {
     paddingRight: space.xs,
     borderWidth: 1,

@@ -16,6 +16,7 @@ import { Button } from '@/ui/button';
 import { type Option, Segmented } from '@/ui/choices';
 import { Row } from '@/ui/layout';
 import { Sheet } from '@/ui/sheet';
+import { hasLargeText } from '@/ui/theme';
 import { count, dotted } from '@/ui/words';
 
 type Mode = 'cashOut' | 'takeSome' | 'correct' | 'buyIn';
@@ -92,7 +93,7 @@ export function AmountsSheet({
       )}
       onClose={onClose}
       footer={
-        <Row>
+        <Row wrap={hasLargeText()}>
           {other}
           <Button grow kind="gold" label={SAVE_LABELS[mode]} onPress={save} />
         </Row>
