@@ -1,5 +1,6 @@
 import type { Profile, User } from '@homepoker/protocol';
 import type { Sql, Writer } from '../db/database.ts';
+import { noteNewName } from '../games/renaming.ts';
 import { newId } from '../secrets.ts';
 
 export interface Identity {
@@ -83,22 +84,12 @@ export async function saveProfile(writer: Writer, userId: string, profile: Profi
     .where('id', '=', userId)
     .where('deletedAt', 'is', null)
     .execute();
-  // Seats show the name, so their games have changed too.
-  const games = await sql
-    .updateTable('games')
-    .set((column) => ({ version: column('version', '+', 1) }))
-    .where('id', 'in', sql.selectFrom('seats').select('gameId').where('userId', '=', userId))
-    .returning('id')
-    .execute();
+  await noteNewName(writer, 'userId', userId);
   const tablemates = await sql
     .selectFrom('members as mine')
     .innerJoin('members as other', 'other.tableId', 'mine.tableId')
     .select('other.userId')
     .where('mine.userId', '=', userId)
     .execute();
-  writer.announce(
-    'game',
-    games.map(({ id }) => id),
-  );
   writer.announce('home', [userId, ...tablemates.map((member) => member.userId)]);
 }

@@ -34,6 +34,16 @@ function changesHome(before: Game | undefined, after: Game): boolean {
   );
 }
 
+const toldTables = new WeakMap<Writer, Set<string | null>>();
+
+/** Once a write, since one may save years of a table's games. */
+async function tellMembers(writer: Writer, tableId: string | null): Promise<void> {
+  const told = toldTables.get(writer) ?? new Set();
+  if (told.has(tableId)) return;
+  toldTables.set(writer, told.add(tableId));
+  writer.announce('home', await readMemberIds(writer.sql, tableId));
+}
+
 /**
  * Reads and writes whole games. A cached game is used only while its version is the one in the
  * database, so whatever changes how a game looks must raise its version.
@@ -130,12 +140,8 @@ export class GameStore {
     writer.afterCommit(() => this.#remember(stored));
     writer.announce('game', [after.id], version);
     if (changesHome(before?.game, after)) {
-      const memberIds = await readMemberIds(sql, after.tableId);
-      writer.announce('home', [
-        ...memberIds,
-        ...seatedUserIds(before?.game),
-        ...seatedUserIds(after),
-      ]);
+      await tellMembers(writer, after.tableId);
+      writer.announce('home', [...seatedUserIds(before?.game), ...seatedUserIds(after)]);
     }
     return stored;
   }

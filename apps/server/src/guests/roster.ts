@@ -1,7 +1,8 @@
 import { type Refusal, refuse } from '@homepoker/core';
-import { mergeGuest, removeGuest, renameGuest } from '@homepoker/core/guests';
+import { mergeGuest, removeGuest } from '@homepoker/core/guests';
 import type { Sql, Writer } from '../db/database.ts';
 import { changeAll, lockGames } from '../games/change-all.ts';
+import { noteNewName } from '../games/renaming.ts';
 import type { GameStore } from '../games/store.ts';
 import { dropGuestIfUnseated, linkGuest, readGuest, readGuestGameIds } from './queries.ts';
 
@@ -17,16 +18,15 @@ async function isOnRoster(sql: Sql, tableId: string, guestId: string): Promise<b
 }
 
 export async function renameRosterGuest(
-  games: GameStore,
   writer: Writer,
   { tableId, guestId }: RosterGuest,
   name: string,
 ): Promise<Refusal | null> {
   const { sql } = writer;
   if (!(await isOnRoster(sql, tableId, guestId))) return NOT_ON_ROSTER;
-  const locked = await lockGames(games, writer, await readGuestGameIds(sql, guestId));
   await sql.updateTable('guests').set({ name }).where('id', '=', guestId).execute();
-  return changeAll(games, writer, locked, (game) => renameGuest(game, guestId, name));
+  await noteNewName(writer, 'guestId', guestId);
+  return null;
 }
 
 export async function mergeRosterGuests(

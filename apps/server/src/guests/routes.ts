@@ -16,7 +16,7 @@ export function guestRoutes(services: Services): Handlers<keyof typeof guestApi>
         request,
         'host',
         async (writer) =>
-          (await renameRosterGuest(games, writer, request.params, request.body.name)) ?? {},
+          (await renameRosterGuest(writer, request.params, request.body.name)) ?? {},
       ),
 
     'POST /api/tables/:tableId/guests/:guestId/merge': (request) =>

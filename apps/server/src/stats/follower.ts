@@ -5,7 +5,7 @@ import { prepared } from '../db/prepared.ts';
 import type { Schema } from '../db/schema.ts';
 import type { GameFollower } from '../games/store.ts';
 import { NO_TABLE } from './schema.ts';
-import { addToTotals, takeFromTotals } from './tally.ts';
+import { tally } from './tally.ts';
 
 type Row = Schema['results'];
 
@@ -33,13 +33,11 @@ function missingFrom(others: readonly Row[], rows: readonly Row[]): Row[] {
 
 /** Keeps the results of closed games, and their totals, through closing, Reopen, claims and merges. */
 export const followResults: GameFollower = async ({ sql }, before, after) => {
-  const game = { gameId: after.id };
-  const kept = before?.status === 'closed' ? await readResults(sql, game) : [];
+  const kept = before?.status === 'closed' ? await readResults(sql, { gameId: after.id }) : [];
   const rows = rowsOf(after);
   const [stale, fresh] = [missingFrom(rows, kept), missingFrom(kept, rows)];
-  if (stale.length + fresh.length === 0) return;
-  if (kept.length > 0) await takeFromTotals(sql, game);
+  await tally(sql, -1, after.id, stale);
   for (const row of stale) await deleteResult(sql, row);
   await insertResults(sql, ...fresh);
-  if (rows.length > 0) await addToTotals(sql, game);
+  await tally(sql, 1, after.id, fresh);
 };

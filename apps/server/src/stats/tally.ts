@@ -1,20 +1,22 @@
 import { type RawBuilder, sql as raw } from 'kysely';
 import type { Sql } from '../db/database.ts';
-import { prepared } from '../db/prepared.ts';
 import { NO_TABLE } from './schema.ts';
 
-type Step = RawBuilder<number>;
-type Tally = (sql: Sql, game: { gameId: string }) => Promise<void>;
+interface Tally {
+  readonly gameId: string;
+  readonly people: RawBuilder<unknown>;
+  readonly step: RawBuilder<number>;
+}
 
 // Rows are written in key order, so that two games closing at once wait and do not deadlock.
 
-function standings(gameId: string, step: Step): RawBuilder<unknown> {
+function standings({ gameId, people, step }: Tally): RawBuilder<unknown> {
   return raw`
     insert into standings ("tableId", year, currency, "personId", games, wins, net)
     select "tableId", substr(day, 1, 4), currency, "personId",
       ${step}, case when result > 0 then ${step} else 0 end, ${step} * result
     from results
-    where "gameId" = ${gameId} and "tableId" <> ${NO_TABLE}
+    where "gameId" = ${gameId} and "tableId" <> ${NO_TABLE} and "personId" in (${people})
     order by "personId"
     on conflict ("tableId", year, currency, "personId") do update set
       games = standings.games + excluded.games,
@@ -22,7 +24,7 @@ function standings(gameId: string, step: Step): RawBuilder<unknown> {
       net = standings.net + excluded.net`;
 }
 
-function rivalries(gameId: string, step: Step): RawBuilder<unknown> {
+function rivalries({ gameId, people, step }: Tally): RawBuilder<unknown> {
   return raw`
     insert into rivalries
       ("userId", "tableId", "rivalId", currency, type, month, games, ahead, behind)
@@ -34,6 +36,7 @@ function rivalries(gameId: string, step: Step): RawBuilder<unknown> {
     join results as theirs
       on theirs."gameId" = mine."gameId" and theirs."personId" <> mine."personId"
     where mine."gameId" = ${gameId} and mine."hasAccount" = 1
+      and (mine."personId" in (${people}) or theirs."personId" in (${people}))
     order by mine."personId", theirs."personId"
     on conflict ("userId", "tableId", "rivalId", currency, type, month) do update set
       games = rivalries.games + excluded.games,
@@ -41,16 +44,15 @@ function rivalries(gameId: string, step: Step): RawBuilder<unknown> {
       behind = rivalries.behind + excluded.behind`;
 }
 
-function tallyBy(step: 1 | -1): Tally {
-  const queries = [standings, rivalries].map((totals) =>
-    prepared((sql, { gameId }: { gameId: string }) => ({
-      compile: () => totals(gameId, raw.lit(step)).compile(sql),
-    })),
-  );
-  return async (sql, game) => {
-    for (const query of queries) await query(sql, game);
-  };
+/** Adds these people's stored results in the game to the totals, or takes them away. */
+export async function tally(
+  sql: Sql,
+  step: 1 | -1,
+  gameId: string,
+  results: readonly { personId: string }[],
+): Promise<void> {
+  if (results.length === 0) return;
+  const people = raw.join(results.map(({ personId }) => personId));
+  for (const totals of [standings, rivalries])
+    await totals({ gameId, people, step: raw.lit(step) }).execute(sql);
 }
-
-export const addToTotals: Tally = tallyBy(1);
-export const takeFromTotals: Tally = tallyBy(-1);

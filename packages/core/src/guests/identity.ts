@@ -24,10 +24,6 @@ function nameAndDate(game: Game): string {
   return `${game.name} on ${date}`;
 }
 
-export function renameGuest(game: Game, guestId: string, name: string): Game {
-  return changeGuest(game, guestId, { name });
-}
-
 /** Once a game is over, a name that was entered but never played is no seat. */
 function withoutIdleSeat(game: Game, seats: readonly Seat[]): Game | undefined {
   if (UNFINISHED.includes(game.status)) return undefined;
