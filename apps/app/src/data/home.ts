@@ -2,11 +2,12 @@ import { UNFINISHED } from '@homepoker/core';
 import type { Home, Table } from '@homepoker/protocol';
 import { type LocalHome, overlayHome } from '@homepoker/sync';
 import type { UseQueryResult } from '@tanstack/react-query';
-import { useEffect } from 'react';
+import { useFocusEffect } from 'expo-router';
+import { useCallback, useEffect, useState } from 'react';
 import { updateAccount } from './account';
 import { useSavedQuery } from './queries';
 import type { Answered } from './saved-replies';
-import { useSession, useSync } from './session';
+import { useSession } from './session';
 
 export function useHomeQuery(): UseQueryResult<Answered<Home>> {
   return useSavedQuery('GET /api/home', {});
@@ -16,7 +17,15 @@ export function useHomeQuery(): UseQueryResult<Answered<Home>> {
 export function useLocalHome(): LocalHome {
   const { client } = useSession();
   const { data } = useHomeQuery();
-  useSync(({ revision }) => revision);
+  // Home stays mounted under a game, where every tap would draw it again.
+  const [, setRevision] = useState(client.revision);
+  useFocusEffect(
+    useCallback(() => {
+      const catchUp = (): void => setRevision(client.revision);
+      catchUp();
+      return client.on('change', catchUp);
+    }, [client]),
+  );
   return overlayHome(data?.reply ?? { games: [], debts: [] }, data?.askedAt ?? 0, client);
 }
 

@@ -17,17 +17,22 @@ export function useApiQuery<R extends Route>(
   return useQuery({ queryKey: [route, input], queryFn: () => api(route, input), gcTime: 0 });
 }
 
-/** The same, starting from the last reply that this device saved. */
-export function useSavedQuery<R extends Route>(
+/**
+ * The same, starting from the last reply that this device saved. A row of a long list passes
+ * `select`, so that it is redrawn only when its own part changes.
+ */
+export function useSavedQuery<R extends Route, Part = Answered<RouteReply<R>>>(
   route: R,
   input: RouteInput<R>,
-): UseQueryResult<Answered<RouteReply<R>>> {
+  select?: (answered: Answered<RouteReply<R>>) => Part,
+): UseQueryResult<Part> {
   const { api, saved } = useSession();
   const name = `${route} ${JSON.stringify(input)}`;
   return useQuery({
     queryKey: [name],
     initialData: () => saved.get<RouteReply<R>>(name),
     initialDataUpdatedAt: 0,
+    select,
     async queryFn() {
       const answered = { askedAt: Date.now(), reply: await api(route, input) };
       await saved.set(name, answered);

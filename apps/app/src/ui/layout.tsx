@@ -3,6 +3,7 @@ import { StyleSheet, View, type ViewProps } from 'react-native';
 import { SKIPPED_OFF_SCREEN } from '@/platform/off-screen';
 import { Text } from './text';
 import { hasLargeText, radius, size, type Space, space, themedStyles } from './theme';
+import { useTopFirst } from './use-top-first';
 
 interface BoxProps extends ViewProps {
   readonly gap?: Space | 'none';
@@ -73,13 +74,14 @@ const MOST_ROWS_UNBLOCKED = 30;
 /** A card of rows, with a line between each. */
 export function List({ children }: { readonly children: ReactNode }): ReactElement {
   const styles = useStyles();
-  const rows = Children.toArray(children).map((child, index) => (
+  const all = Children.toArray(children);
+  const rows = useTopFirst(all).map((child, index) => (
     <Fragment key={isValidElement(child) ? child.key : index}>
       {index > 0 && <Divider />}
       {child}
     </Fragment>
   ));
-  if (rows.length <= MOST_ROWS_UNBLOCKED) return <View style={styles.card}>{rows}</View>;
+  if (all.length <= MOST_ROWS_UNBLOCKED) return <View style={styles.card}>{rows}</View>;
   return (
     <View style={styles.card}>
       {Array.from({ length: Math.ceil(rows.length / ROWS_PER_BLOCK) }, (_, block) => (

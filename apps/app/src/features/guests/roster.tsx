@@ -1,17 +1,23 @@
 import { distinctNames } from '@homepoker/core';
 import type { Table } from '@homepoker/protocol';
-import { type ReactElement, useState } from 'react';
+import { memo, type ReactElement, useState } from 'react';
 import { useUser } from '@/data/session';
 import { Chip } from '@/ui/choices';
 import { Card, Row, Section } from '@/ui/layout';
 import { Text } from '@/ui/text';
+import { useTopFirst } from '@/ui/use-top-first';
 import { GuestSheet } from './guest-sheet';
 
 /** A table's guests. Its host can rename and merge them. */
-export function Roster({ table }: { readonly table: Table }): ReactElement | null {
+export const Roster = memo(function Roster({
+  table,
+}: {
+  readonly table: Table;
+}): ReactElement | null {
   const isHost = useUser().id === table.hostId;
   const [openId, setOpenId] = useState<string | null>(null);
   const labels = distinctNames(table.guests);
+  const chips = useTopFirst([...labels]);
   const open = table.guests.find(({ id }) => id === openId);
   if (labels.size === 0) return null;
   return (
@@ -23,7 +29,7 @@ export function Roster({ table }: { readonly table: Table }): ReactElement | nul
               Tap a name to change or remove it, or to merge two that are one person.
             </Text>
             <Row wrap>
-              {[...labels].map(([id, label]) => (
+              {chips.map(([id, label]) => (
                 <Chip
                   key={id}
                   label={label}
@@ -40,4 +46,4 @@ export function Roster({ table }: { readonly table: Table }): ReactElement | nul
       {open && <GuestSheet table={table} guest={open} onClose={() => setOpenId(null)} />}
     </Section>
   );
-}
+});

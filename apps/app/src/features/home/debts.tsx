@@ -8,8 +8,9 @@ import {
   ZERO,
 } from '@homepoker/core';
 import type { SyncClient } from '@homepoker/sync';
+import { replaceEqualDeep } from '@tanstack/react-query';
 import { router } from 'expo-router';
-import { type ReactElement, useState } from 'react';
+import { memo, type ReactElement, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { act } from '@/data/commands';
 import { useSession, useUser } from '@/data/session';
@@ -81,7 +82,7 @@ function Total({
   );
 }
 
-function DebtRow({ debt }: { readonly debt: PersonDebt }): ReactElement {
+function DebtLine({ debt }: { readonly debt: PersonDebt }): ReactElement {
   const { client } = useSession();
   const [isOpen, setIsOpen] = useState(false);
   const { person, lines } = debt;
@@ -156,6 +157,9 @@ function DebtRow({ debt }: { readonly debt: PersonDebt }): ReactElement {
     </>
   );
 }
+
+/** Home is read again after most changes, even under another screen, and few of them change a debt. */
+const DebtRow = memo(DebtLine, (a, b) => replaceEqualDeep(a.debt, b.debt) === a.debt);
 
 export function Debts({ debts }: { readonly debts: readonly Debt[] }): ReactElement {
   const people = debtsByPerson(debts);

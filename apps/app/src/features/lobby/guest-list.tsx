@@ -1,8 +1,8 @@
 import { type Player, playerOf, type Rsvp, waitingList } from '@homepoker/core';
 import X from 'lucide-react-native/icons/x';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTable } from '@/data/home';
-import { useCurrentGame } from '@/features/game/current-game';
+import { type CurrentGame, useCurrentGame } from '@/features/game/current-game';
 import { unseated } from '@/features/game/newcomers';
 import { RSVP_NAMES } from '@/features/game/wording';
 import { describeGoing } from '@/features/scheduling/wording';
@@ -45,6 +45,52 @@ function useInvitees(): Invitee[] {
   ].sort((a, b) => placeOf(a) - placeOf(b));
 }
 
+// Only plain values and stable functions, so that a tick redraws one row.
+type InviteeRowProps = Player &
+  Pick<Invitee, 'label' | 'avatarUrl'> &
+  Pick<CurrentGame, 'isHost' | 'act'> & {
+    readonly detail: string;
+    readonly isGoing: boolean;
+    readonly canRemove: boolean;
+  };
+
+const InviteeRow = memo(function InviteeRow(props: InviteeRowProps): ReactElement {
+  const { label, avatarUrl, isHost, act, detail, isGoing, canRemove, ...player } = props;
+  if (!isHost)
+    return (
+      <ListRow
+        title={label}
+        detail={detail}
+        leading={<Avatar name={player.name} url={avatarUrl} />}
+      />
+    );
+  return (
+    <ListRow
+      role="checkbox"
+      aria-checked={isGoing}
+      title={label}
+      detail={detail}
+      leading={<Tick checked={isGoing} />}
+      onPress={() => act({ type: 'invite', players: [player], rsvp: isGoing ? 'no' : 'yes' })}
+      actions={
+        canRemove && (
+          <Steady>
+            <IconButton
+              label={`Remove ${label}`}
+              icon={X}
+              tone="muted"
+              onPress={() => {
+                noteUncovered();
+                return act({ type: 'removeSeat', seatId: player.id });
+              }}
+            />
+          </Steady>
+        )
+      }
+    />
+  );
+});
+
 export function GuestList(): ReactElement {
   const { game, isHost, act } = useCurrentGame();
   const invitees = useInvitees();
@@ -54,7 +100,6 @@ export function GuestList(): ReactElement {
     <Section title={describeGoing(going, game.seatLimit)}>
       <List>
         {invitees.map(({ player, label, avatarUrl, rsvp }) => {
-          const isGoing = rsvp === 'yes';
           const isGameHost = player.id === game.hostId;
           const detail = dotted(
             RSVP_NAMES[rsvp],
@@ -62,42 +107,13 @@ export function GuestList(): ReactElement {
             player.kind === 'guest' && 'guest',
             isGameHost && 'host',
           );
-          if (!isHost)
-            return (
-              <ListRow
-                key={player.id}
-                title={label}
-                detail={detail}
-                leading={<Avatar name={player.name} url={avatarUrl} />}
-              />
-            );
-          const canRemove = !isGameHost && (player.kind === 'guest' || game.tableId === null);
           return (
-            <ListRow
+            <InviteeRow
               key={player.id}
-              role="checkbox"
-              aria-checked={isGoing}
-              title={label}
-              detail={detail}
-              leading={<Tick checked={isGoing} />}
-              onPress={() =>
-                act({ type: 'invite', players: [player], rsvp: isGoing ? 'no' : 'yes' })
-              }
-              actions={
-                canRemove && (
-                  <Steady>
-                    <IconButton
-                      label={`Remove ${label}`}
-                      icon={X}
-                      tone="muted"
-                      onPress={() => {
-                        noteUncovered();
-                        return act({ type: 'removeSeat', seatId: player.id });
-                      }}
-                    />
-                  </Steady>
-                )
-              }
+              {...player}
+              {...{ label, detail, avatarUrl, isHost, act }}
+              isGoing={rsvp === 'yes'}
+              canRemove={!isGameHost && (player.kind === 'guest' || game.tableId === null)}
             />
           );
         })}

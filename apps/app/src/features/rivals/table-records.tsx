@@ -1,5 +1,5 @@
 import type { Standings } from '@homepoker/protocol';
-import { type ReactElement, useState } from 'react';
+import { memo, type ReactElement, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { useSavedQuery } from '@/data/queries';
 import { useUser } from '@/data/session';
@@ -70,7 +70,11 @@ function StandingsSection({ all }: { readonly all: readonly Standings[] }): Reac
 }
 
 /** A table's standings, guests included, and the viewer's rivals there. */
-export function TableRecords({ tableId }: { readonly tableId: string }): ReactElement {
+export const TableRecords = memo(function TableRecords({
+  tableId,
+}: {
+  readonly tableId: string;
+}): ReactElement {
   const query = useSavedQuery('GET /api/tables/:tableId/standings', { params: { tableId } });
   if (!query.data) return <QueryState query={query} what="the standings" />;
   const { standings, rivals } = query.data.reply;
@@ -80,6 +84,6 @@ export function TableRecords({ tableId }: { readonly tableId: string }): ReactEl
       <RivalList rivals={rivals} choices={{ table: tableId }} />
     </>
   );
-}
+});
 
 const styles = StyleSheet.create({ place: { minWidth: 20 * textScale(), flexShrink: 0 } });

@@ -1,4 +1,5 @@
 import type { PersonDebt } from '@homepoker/core';
+import type { RouteReply } from '@homepoker/protocol';
 import Bell from 'lucide-react-native/icons/bell';
 import type { ReactElement } from 'react';
 import { useApiMutation, useSavedQuery } from '@/data/queries';
@@ -13,13 +14,19 @@ export const NUDGE_NOTES: Record<NudgeState, string> = {
   received: 'sent a reminder',
 };
 
-/** Null where there is nobody to nudge, as with a guest. */
-export function useNudgeState({ person, amount }: PersonDebt): NudgeState | null {
-  const nudges = useSavedQuery('GET /api/nudges', {}).data?.reply;
-  if (amount < 0) return nudges?.nudgedBy.includes(person.id) ? 'received' : null;
-  const payer = nudges?.payers.find(({ userId }) => userId === person.id);
+function nudgeState(
+  { payers, nudgedBy }: RouteReply<'GET /api/nudges'>,
+  { person, amount }: PersonDebt,
+): NudgeState | null {
+  if (amount < 0) return nudgedBy.includes(person.id) ? 'received' : null;
+  const payer = payers.find(({ userId }) => userId === person.id);
   if (!payer || amount === 0) return null;
   return payer.nudgedAt === null ? 'possible' : 'sent';
+}
+
+/** Null where there is nobody to nudge, as with a guest. */
+export function useNudgeState(debt: PersonDebt): NudgeState | null {
+  return useSavedQuery('GET /api/nudges', {}, ({ reply }) => nudgeState(reply, debt)).data ?? null;
 }
 
 export function NudgeButton({ debt }: { readonly debt: PersonDebt }): ReactElement | null {

@@ -1,6 +1,6 @@
 import { findSeat, type Payment } from '@homepoker/core';
 import type { ReactElement } from 'react';
-import { type CurrentGame, useCurrentGame } from '@/features/game/current-game';
+import { type CurrentGame, useGamePart } from '@/features/game/current-game';
 import { Avatar } from '@/ui/avatar';
 import { ListRow, type ListRowProps } from '@/ui/list-row';
 import { Text } from '@/ui/text';
@@ -32,18 +32,20 @@ interface PaymentRowProps extends Omit<ListRowProps, 'title' | 'leading'> {
 }
 
 export function PaymentRow({ payment, withAmount, ...row }: PaymentRowProps): ReactElement {
-  const current = useCurrentGame();
-  const [payer, verb, payee] = paymentWords(payment, current);
-  const seat = findSeat(current.game, payment.fromSeatId);
+  const [payer, verb, payee] = useGamePart((current) => paymentWords(payment, current));
+  const { name, avatarUrl, figure } = useGamePart(({ game, money }) => ({
+    ...findSeat(game, payment.fromSeatId),
+    figure: money(payment.amount),
+  }));
   return (
     <ListRow
       {...row}
       testID="payment"
-      leading={<Avatar name={seat?.name ?? payer} url={seat?.avatarUrl} />}
+      leading={<Avatar name={name ?? payer} url={avatarUrl} />}
       title={
         <Text variant="strong">
           {payer} <Text tone="muted">{verb}</Text> {payee}
-          {withAmount && ` ${current.money(payment.amount)}`}
+          {withAmount && ` ${figure}`}
         </Text>
       }
     />

@@ -1,4 +1,5 @@
 import {
+  type Amount,
   booksOf,
   magnitude,
   type PlayerBooks,
@@ -6,7 +7,7 @@ import {
   standingsOf,
   uncountedPlayers,
 } from '@homepoker/core';
-import { type ReactElement, useState } from 'react';
+import { memo, type ReactElement, useState } from 'react';
 import { View } from 'react-native';
 import { useCurrentGame } from '@/features/game/current-game';
 import { PlayerSheet } from '@/features/player/player-sheet';
@@ -17,6 +18,7 @@ import { Money } from '@/ui/money';
 import { Text } from '@/ui/text';
 import { hasLargeText, radius, size, space, themedStyles } from '@/ui/theme';
 import { Touchable } from '@/ui/touchable';
+import { useTopFirst } from '@/ui/use-top-first';
 import { dotted } from '@/ui/words';
 
 // Longer figures need the room that the bars would take.
@@ -36,6 +38,50 @@ function Bar({ share }: { readonly share: number }): ReactElement {
     </View>
   );
 }
+
+// Only plain values and stable functions, so that a change redraws only its own rows.
+interface ResultRowProps {
+  readonly seatId: string;
+  readonly name: string;
+  readonly detail: string;
+  /** Null until they are counted. */
+  readonly result: Amount | null;
+  /** Of the largest result. Null where there is no room for bars. */
+  readonly share: number | null;
+  readonly currency: string;
+  readonly isPending: boolean;
+  readonly onOpen: (seatId: string) => void;
+}
+
+const ResultRow = memo(function ResultRow(props: ResultRowProps): ReactElement {
+  const { seatId, name, detail, result, share, currency, isPending, onOpen } = props;
+  const styles = useStyles();
+  return (
+    <Touchable testID={`result ${name}`} style={styles.row} onPress={() => onOpen(seatId)}>
+      <Column style={styles.who}>
+        <Row wrap>
+          <Text numberOfLines={2} style={styles.name}>
+            {name}
+          </Text>
+          {isPending && <PendingMark />}
+        </Row>
+        <Text variant="small" tone="muted">
+          {detail}
+        </Text>
+      </Column>
+      {result === null ? (
+        <Text variant="label" tone="accent">
+          Not counted
+        </Text>
+      ) : (
+        <View style={share !== null ? styles.outcome : styles.loneFigure}>
+          {share !== null && <Bar share={share} />}
+          <Money signed amount={result} currency={currency} style={styles.figure} />
+        </View>
+      )}
+    </Touchable>
+  );
+});
 
 /** Each player's result, winners first once everyone is counted. */
 export function Results(): ReactElement {
@@ -63,45 +109,24 @@ export function Results(): ReactElement {
     game.tournament
       ? [placeName(standingOf(player)), player.moneyOut > 0 && `won ${money(player.moneyOut)}`]
       : [`${money(player.moneyIn)} in`, !uncounted.has(player) && `${money(player.moneyOut)} out`];
-  const cells = (player: PlayerBooks): ReactElement => (
-    <>
-      <Column style={styles.who}>
-        <Row wrap>
-          <Text numberOfLines={2} style={styles.name}>
-            {nameOf(player.seat.id)}
-          </Text>
-          {waiting.seatIds.has(player.seat.id) && <PendingMark />}
-        </Row>
-        <Text variant="small" tone="muted">
-          {dotted(...detailsOf(player))}
-        </Text>
-      </Column>
-      {uncounted.has(player) ? (
-        <Text variant="label" tone="accent">
-          Not counted
-        </Text>
-      ) : (
-        <View style={showsBars ? styles.outcome : styles.loneFigure}>
-          {showsBars && <Bar share={player.result / largest} />}
-          <Money signed amount={player.result} currency={game.currency} style={styles.figure} />
-        </View>
-      )}
-    </>
-  );
+  const shown = useTopFirst(players);
 
   return (
     <Section title="Results">
       <Card gap="none" style={styles.card}>
         {players.length === 0 && <Text tone="muted">Nobody bought in.</Text>}
-        {players.map((player) => (
-          <Touchable
+        {shown.map((player) => (
+          <ResultRow
             key={player.seat.id}
-            testID={`result ${nameOf(player.seat.id)}`}
-            style={styles.row}
-            onPress={() => setOpenSeatId(player.seat.id)}
-          >
-            {cells(player)}
-          </Touchable>
+            seatId={player.seat.id}
+            name={nameOf(player.seat.id)}
+            detail={dotted(...detailsOf(player))}
+            result={uncounted.has(player) ? null : player.result}
+            share={showsBars ? player.result / largest : null}
+            currency={game.currency}
+            isPending={waiting.seatIds.has(player.seat.id)}
+            onOpen={setOpenSeatId}
+          />
         ))}
       </Card>
       {openSeatId && (

@@ -1,13 +1,17 @@
 import { type Amount, formatForTyping } from '@homepoker/core';
 import type { ReactElement } from 'react';
-import { useHomeQuery } from '@/data/home';
+import { useSavedQuery } from '@/data/queries';
 import { locale } from '@/platform/locale';
 import { Copyable } from '@/ui/copyable';
 import { Labelled } from '@/ui/field';
 
 /** The server sends a handle only to those who owe its owner. */
 export function usePaymentHandle(userId: string | null | undefined): string | undefined {
-  return useHomeQuery().data?.reply.handles.find((owner) => owner.userId === userId)?.handle;
+  return useSavedQuery(
+    'GET /api/home',
+    {},
+    ({ reply }) => reply.handles.find((owner) => owner.userId === userId)?.handle,
+  ).data;
 }
 
 interface PaymentHandleProps {

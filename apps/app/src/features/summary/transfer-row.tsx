@@ -1,7 +1,8 @@
 import { findSeat, leftToPay, plus, type Transfer } from '@homepoker/core';
 import Check from 'lucide-react-native/icons/check';
-import { type ReactElement, useState } from 'react';
-import { useCurrentGame } from '@/features/game/current-game';
+import { memo, type ReactElement, useState } from 'react';
+import { shallow } from 'zustand/shallow';
+import { useCurrentGame, useGamePart } from '@/features/game/current-game';
 import { PaymentRow, paymentWords } from '@/features/settle/payment-row';
 import { PendingMark } from '@/features/shell/sync-status';
 import { AmountField } from '@/ui/amount-field';
@@ -74,20 +75,31 @@ function TransferSheet({
   );
 }
 
-export function TransferRow({ transfer }: TransferProps): ReactElement {
-  const current = useCurrentGame();
-  const { game, mySeat, waiting, money, act, check } = current;
+function OneTransfer({ transfer }: TransferProps): ReactElement {
   const [isOpen, setIsOpen] = useState(false);
   const isPaid = transfer.paidAt !== null;
   const flip = { type: 'markPaid', transferId: transfer.id, paid: !isPaid } as const;
-  const mayMark = !check(flip);
   const label = isPaid ? 'Mark unpaid' : 'Mark paid';
-  const sentence = [...paymentWords(transfer, current), money(transfer.amount)].join(' ');
-  const handle = usePaymentHandle(findSeat(game, transfer.toSeatId)?.userId);
-  const openState =
-    transfer.paidSoFar > 0
-      ? `${money(transfer.paidSoFar)} paid, ${money(leftToPay(transfer))} to go`
-      : 'Open';
+  const { act, mayMark, sentence, openState, payeeId, isMine, isPending } = useGamePart(
+    (current) => {
+      const { game, mySeat, waiting, money } = current;
+      return {
+        act: current.act,
+        mayMark: !current.check(flip),
+        sentence: [...paymentWords(transfer, current), money(transfer.amount)].join(' '),
+        openState:
+          transfer.paidSoFar > 0
+            ? `${money(transfer.paidSoFar)} paid, ${money(leftToPay(transfer))} to go`
+            : 'Open',
+        payeeId: findSeat(game, transfer.toSeatId)?.userId,
+        isMine: transfer.fromSeatId === mySeat?.id,
+        isPending: waiting.actions.some(
+          (action) => 'transferId' in action && action.transferId === transfer.id,
+        ),
+      };
+    },
+  );
+  const handle = usePaymentHandle(payeeId);
   return (
     <>
       <PaymentRow
@@ -102,12 +114,10 @@ export function TransferRow({ transfer }: TransferProps): ReactElement {
             </Text>
             {!isPaid && mayMark && (
               <Text variant="caption" tone="accent">
-                {handle && transfer.fromSeatId === mySeat?.id ? 'Copy handle' : 'Part paid?'}
+                {handle && isMine ? 'Copy handle' : 'Part paid?'}
               </Text>
             )}
-            {waiting.actions.some(
-              (action) => 'transferId' in action && action.transferId === transfer.id,
-            ) && <PendingMark />}
+            {isPending && <PendingMark />}
           </Row>
         }
         onPress={mayMark && !isPaid ? () => setIsOpen(true) : undefined}
@@ -132,3 +142,6 @@ export function TransferRow({ transfer }: TransferProps): ReactElement {
     </>
   );
 }
+
+/** Marking one payment redraws one row, though the server's reply copies them all. */
+export const TransferRow = memo(OneTransfer, (a, b) => shallow(a.transfer, b.transfer));

@@ -1,7 +1,7 @@
 import type { Table } from '@homepoker/protocol';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import UserPlus from 'lucide-react-native/icons/user-plus';
-import { type ReactElement, useState } from 'react';
+import { memo, type ReactElement, useState } from 'react';
 import { useApiMutation } from '@/data/queries';
 import { useUser } from '@/data/session';
 import { goHome } from '@/features/shell/navigation';
@@ -80,7 +80,7 @@ interface MembersProps {
   readonly onInvite: () => void;
 }
 
-export function Members({ table, onInvite }: MembersProps): ReactElement {
+export const Members = memo(function Members({ table, onInvite }: MembersProps): ReactElement {
   const user = useUser();
   const [chosen, setChosen] = useState<Member | null>(null);
   const { inviteCode, hostId } = table;
@@ -111,4 +111,4 @@ export function Members({ table, onInvite }: MembersProps): ReactElement {
       {chosen && <MemberSheet table={table} member={chosen} onClose={() => setChosen(null)} />}
     </Section>
   );
-}
+});

@@ -6,7 +6,7 @@ import Pencil from 'lucide-react-native/icons/pencil';
 import Plus from 'lucide-react-native/icons/plus';
 import SearchX from 'lucide-react-native/icons/search-x';
 import UserPlus from 'lucide-react-native/icons/user-plus';
-import { type ReactElement, useState } from 'react';
+import { type ReactElement, useCallback, useState } from 'react';
 import { useHomeQuery, useLocalHome, useTable } from '@/data/home';
 import { useSavedQuery } from '@/data/queries';
 import { useUser } from '@/data/session';
@@ -55,7 +55,7 @@ function TableDetail({ table }: { readonly table: Table }): ReactElement {
       .games ?? [];
   const [sheet, setSheet] = useState<'invite' | 'rename' | 'leave' | null>(null);
   const close = (): void => setSheet(null);
-  const invite = (): void => setSheet('invite');
+  const invite = useCallback(() => setSheet('invite'), []);
   return (
     <AppScreen
       title={table.name}
