@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { endGameAsShown } from '@homepoker/core';
+import { endGameAsShown, LIMITS } from '@homepoker/core';
 import { CASH_SETUP, units } from '@homepoker/core/testing';
 
 export const guest = (name) => ({ id: randomUUID(), kind: 'guest', name });
@@ -28,7 +28,7 @@ export class Account {
 
   /** Returns the game afterwards. */
   async do(gameId, ...actions) {
-    const commands = actions.map((action) => ({
+    const commands = actions.splice(0, LIMITS.commandsPerRequest).map((action) => ({
       id: randomUUID(),
       seq: (this.#seq += 1),
       gameId,
@@ -41,7 +41,7 @@ export class Account {
     });
     const refused = receipts.find(({ refusal }) => refusal);
     if (refused) throw new Error(refused.refusal.message);
-    return updates[0].game;
+    return actions.length > 0 ? this.do(gameId, ...actions) : updates[0].game;
   }
 
   async game(gameId) {

@@ -52,6 +52,7 @@ export class TestServer {
       env: { ...this.#env, ...env },
       encoding: 'utf8',
       timeout: 60_000,
+      maxBuffer: Infinity,
     });
   }
 
