@@ -65,6 +65,7 @@
   </head>
   <body>
     <noscript>Home Poker needs JavaScript.</noscript>
-    <div id="root"></div>
+    <!-- The results image is made in a sheet, outside this. Making it would copy every screen. -->
+    <div id="root" data-html2canvas-ignore></div>
   </body>
 </html>
