@@ -43,6 +43,16 @@ async function findOffer(sql: Sql, code: string, userId: string): Promise<Offer 
   return { guest, gameIds };
 }
 
+/** None for a wrong code. */
+export async function readOfferedGameIds(
+  sql: Sql,
+  typed: string,
+  userId: string,
+): Promise<readonly string[]> {
+  const offer = await findOffer(sql, tidyCode(typed), userId);
+  return isRefusal(offer) ? [] : offer.gameIds;
+}
+
 /** What the claim would bring, or why it cannot be made. */
 function describeClaim(games: readonly Game[], { guest }: Offer, userId: string): Claim | Refusal {
   const claimed: Game[] = [];

@@ -29,6 +29,21 @@ export async function renameRosterGuest(
   return null;
 }
 
+/** None unless the user hosts the guest's table. */
+export async function readGamesToMerge(
+  sql: Sql,
+  { tableId, guestId }: RosterGuest,
+  userId: string,
+): Promise<string[]> {
+  const table = await sql
+    .selectFrom('tables')
+    .select('hostId')
+    .where('id', '=', tableId)
+    .executeTakeFirst();
+  const mayMerge = table?.hostId === userId && (await isOnRoster(sql, tableId, guestId));
+  return mayMerge ? readGuestGameIds(sql, guestId) : [];
+}
+
 export async function mergeRosterGuests(
   games: GameStore,
   writer: Writer,

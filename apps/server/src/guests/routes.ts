@@ -1,11 +1,17 @@
 import type { guestApi } from '@homepoker/protocol';
 import { asGameHost } from '../games/as-host.ts';
+import { preloadGames } from '../games/preload.ts';
 import type { Handlers } from '../http/routes.ts';
 import type { Services } from '../services.ts';
 import { changeTable } from '../tables/change.ts';
-import { makeClaim, previewClaim } from './claims.ts';
+import { makeClaim, previewClaim, readOfferedGameIds } from './claims.ts';
 import { issueGuestCode, readGuestCode } from './codes.ts';
-import { mergeRosterGuests, removeRosterGuest, renameRosterGuest } from './roster.ts';
+import {
+  mergeRosterGuests,
+  readGamesToMerge,
+  removeRosterGuest,
+  renameRosterGuest,
+} from './roster.ts';
 
 export function guestRoutes(services: Services): Handlers<keyof typeof guestApi> {
   const { database, games } = services;
@@ -19,14 +25,16 @@ export function guestRoutes(services: Services): Handlers<keyof typeof guestApi>
           (await renameRosterGuest(writer, request.params, request.body.name)) ?? {},
       ),
 
-    'POST /api/tables/:tableId/guests/:guestId/merge': (request) =>
-      changeTable(
+    async 'POST /api/tables/:tableId/guests/:guestId/merge'(request) {
+      const { params, body, userId } = request;
+      await preloadGames(services, (sql) => readGamesToMerge(sql, params, userId));
+      return changeTable(
         database,
         request,
         'host',
-        async (writer) =>
-          (await mergeRosterGuests(games, writer, request.params, request.body.intoId)) ?? {},
-      ),
+        async (writer) => (await mergeRosterGuests(games, writer, params, body.intoId)) ?? {},
+      );
+    },
 
     'DELETE /api/tables/:tableId/guests/:guestId': (request) =>
       changeTable(
@@ -46,8 +54,10 @@ export function guestRoutes(services: Services): Handlers<keyof typeof guestApi>
         issueGuestCode(sql, game, request.params.seatId, request.body.allNights),
       ),
 
-    'POST /api/claims/preview': ({ userId, body }) =>
-      database.read((sql) => previewClaim(games, sql, body.code, userId)),
+    async 'POST /api/claims/preview'({ userId, body }) {
+      await preloadGames(services, (sql) => readOfferedGameIds(sql, body.code, userId));
+      return database.read((sql) => previewClaim(games, sql, body.code, userId));
+    },
 
     'POST /api/claims': ({ userId, body }) =>
       database.write((writer) => makeClaim(games, writer, body.code, userId)),

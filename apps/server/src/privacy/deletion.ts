@@ -32,6 +32,15 @@ async function eraseAsGuest(sql: Sql, userId: string): Promise<string[]> {
   return gameIds;
 }
 
+export async function readSeatedGameIds(sql: Sql, userId: string): Promise<string[]> {
+  const seats = await sql
+    .selectFrom('seats')
+    .select('gameId')
+    .where('userId', '=', userId)
+    .execute();
+  return seats.map(({ gameId }) => gameId);
+}
+
 /** The user's row stays, blank, so that every game they played still balances. */
 export async function deleteAccount(
   services: Services,
@@ -51,13 +60,8 @@ export async function deleteAccount(
     .where('id', '=', userId)
     .execute();
 
-  const seats = await sql
-    .selectFrom('seats')
-    .select('gameId')
-    .where('userId', '=', userId)
-    .execute();
   const gameIds = new Set([
-    ...seats.map(({ gameId }) => gameId),
+    ...(await readSeatedGameIds(sql, userId)),
     ...(await eraseAsGuest(sql, userId)),
   ]);
   for (const stored of await lockGames(services.games, writer, [...gameIds])) {
