@@ -109,6 +109,7 @@ const useStyles = themedStyles((theme) => ({
   },
   message: { minHeight: 20, marginBottom: space.xs },
   key: {
+    alignSelf: 'stretch',
     flex: 1,
     minHeight: size.live,
     alignItems: 'center',
