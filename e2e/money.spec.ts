@@ -39,6 +39,7 @@ test('acceptance 9: a take-out above the Diwali box is rejected', async ({ signI
   await host.key(100000);
   await host.tap('Save put-in');
   await host.tap('Clear the search');
+  await expect(host.page.getByTestId('player Guest 57')).toBeAttached();
   await inspect(host, 'diwali', '₹1,00,100 put in');
   await host.tap('Settle up');
   await host.tap('End game');
