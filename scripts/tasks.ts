@@ -89,6 +89,7 @@ const TASKS: Record<string, (args: string[]) => unknown> = {
   'check:ledgers': (args) => run(process.execPath, ['scripts/check-ledgers.ts', ...args]),
   'check:hands': (args) => run(process.execPath, ['scripts/check-hands.ts', ...args]),
   'check:evaluator': () => run(process.execPath, ['scripts/check-evaluator.ts']),
+  fixtures: () => run(process.execPath, ['apps/server/src/testing/make-fixtures.ts']),
   format: () => run('prettier', ['--write', '--cache', '--log-level=warn', '.']),
 
   async 'build:package'() {
