@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import {
   Text as NativeText,
   type TextProps as NativeTextProps,
@@ -46,7 +46,8 @@ export interface TextProps extends NativeTextProps {
   readonly centred?: boolean;
 }
 
-export function Text({
+/** Most text is the same after a tap as before it, and is then not drawn again. */
+export const Text = memo(function Text({
   variant = 'body',
   tone = 'text',
   figures,
@@ -69,7 +70,7 @@ export function Text({
       ]}
     />
   );
-}
+});
 
 const useStyles = themedStyles((theme) => ({
   // The web would set a right-to-left name against the far edge, away from its row's other words.

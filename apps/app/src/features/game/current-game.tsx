@@ -89,6 +89,11 @@ export function useGamePart<Part>(select: (current: CurrentGame) => Part): Part 
   return useStore(useGameStore(), useShallow(select));
 }
 
+/** For a button that needs the game only once it is pressed, and so need not be redrawn with it. */
+export function useGameOnPress(): () => CurrentGame {
+  return useGameStore().getState;
+}
+
 export function useCurrentGameValue(game: Game, local: LocalGame): CurrentGame {
   const { client } = useSession();
   const { id, seats } = game;

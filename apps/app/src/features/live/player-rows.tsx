@@ -46,14 +46,46 @@ function describeStanding(row: PlayerRowProps): string | null {
   return `${result === null ? 'took' : 'cashed'} out ${money(moneyOut, currency)}`;
 }
 
-const PlayerRow = memo(function PlayerRow(props: PlayerRowProps): ReactElement {
-  const { seatId, name, note, result, isPending, rebuys, buyIn, currency, act, onOpen } = props;
+interface RebuyButtonsProps extends Pick<
+  PlayerRowProps,
+  'seatId' | 'name' | 'buyIn' | 'currency' | 'act'
+> {
+  readonly rebuys: string;
+}
+
+const RebuyButtons = memo(function RebuyButtons(props: RebuyButtonsProps): ReactElement {
+  const { seatId, name, rebuys, buyIn, currency, act } = props;
   const styles = useStyles();
-  const standing = describeStanding(props);
   const figure = (multiplier: RebuyMultiplier): string => money(times(buyIn, multiplier), currency);
   const showsFigures = REBUY_MULTIPLIERS.every(
     (multiplier) => figure(multiplier).length <= LONGEST_FIGURE,
   );
+  return (
+    <Row gap="none" style={styles.rebuys}>
+      {REBUY_MULTIPLIERS.map((multiplier) => (
+        <Touchable
+          key={multiplier}
+          aria-label={`${multiplier}× ${figure(multiplier)} rebuy for ${name}`}
+          disabled={!rebuys.includes(String(multiplier))}
+          onPress={() => void act({ type: 'rebuy', seatId, multiplier })}
+          style={styles.rebuy}
+        >
+          <Text variant="heading">{multiplier}×</Text>
+          {showsFigures && (
+            <Text variant="small" tone="muted">
+              {figure(multiplier)}
+            </Text>
+          )}
+        </Touchable>
+      ))}
+    </Row>
+  );
+});
+
+const PlayerRow = memo(function PlayerRow(props: PlayerRowProps): ReactElement {
+  const { seatId, name, note, result, isPending, rebuys, buyIn, currency, act, onOpen } = props;
+  const styles = useStyles();
+  const standing = describeStanding(props);
   return (
     <ListRow
       testID={`player ${name}`}
@@ -80,26 +112,7 @@ const PlayerRow = memo(function PlayerRow(props: PlayerRowProps): ReactElement {
       onPress={() => onOpen(seatId)}
       actions={
         rebuys !== null &&
-        result === null && (
-          <Row gap="none" style={styles.rebuys}>
-            {REBUY_MULTIPLIERS.map((multiplier) => (
-              <Touchable
-                key={multiplier}
-                aria-label={`${multiplier}× ${figure(multiplier)} rebuy for ${name}`}
-                disabled={!rebuys.includes(String(multiplier))}
-                onPress={() => void act({ type: 'rebuy', seatId, multiplier })}
-                style={styles.rebuy}
-              >
-                <Text variant="heading">{multiplier}×</Text>
-                {showsFigures && (
-                  <Text variant="small" tone="muted">
-                    {figure(multiplier)}
-                  </Text>
-                )}
-              </Touchable>
-            ))}
-          </Row>
-        )
+        result === null && <RebuyButtons {...{ seatId, name, rebuys, buyIn, currency, act }} />
       }
     />
   );

@@ -1,9 +1,9 @@
 import { clockAt, withMinutesAdded } from '@homepoker/core';
 import VolumeX from 'lucide-react-native/icons/volume-x';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { useClock } from '@/data/clock';
-import { useCurrentGame } from '@/features/game/current-game';
+import { useCurrentGame, useGameOnPress, useGamePart } from '@/features/game/current-game';
 import { useSoundNeedsTap } from '@/platform/sound';
 import { Button } from '@/ui/button';
 import { Icon } from '@/ui/icon';
@@ -17,8 +17,9 @@ import { ProgressBar } from './progress-bar';
 import { useClockReading } from './use-clock-reading';
 import { anteText, blindsText, countdown, outlookOf } from './words';
 
-function Nudge({ minutes }: { readonly minutes: 1 | -1 }): ReactElement | null {
-  const { game, isHost, act } = useCurrentGame();
+const Nudge = memo(function Nudge({ minutes }: { readonly minutes: 1 | -1 }): ReactElement | null {
+  const isHost = useGamePart((current) => current.isHost);
+  const latest = useGameOnPress();
   const clock = useClock();
   if (!isHost) return null;
   const signed = minutes > 0 ? '+1' : '−1';
@@ -27,12 +28,16 @@ function Nudge({ minutes }: { readonly minutes: 1 | -1 }): ReactElement | null {
       kind="quiet"
       label={hasLargeText() ? signed : `${signed} min`}
       spoken={`${signed} min`}
-      onPress={() =>
-        act({ type: 'moveClock', position: withMinutesAdded(clockAt(game, clock.now()), minutes) })
-      }
+      onPress={() => {
+        const { game, act } = latest();
+        return act({
+          type: 'moveClock',
+          position: withMinutesAdded(clockAt(game, clock.now()), minutes),
+        });
+      }}
     />
   );
-}
+});
 
 function ClockFace(): ReactElement {
   const { game } = useCurrentGame();
@@ -79,8 +84,8 @@ function ClockFace(): ReactElement {
   );
 }
 
-export function ClockCard(): ReactElement {
-  const { isHost } = useCurrentGame();
+export const ClockCard = memo(function ClockCard(): ReactElement {
+  const isHost = useGamePart((current) => current.isHost);
   const needsTap = useSoundNeedsTap();
   return (
     <Card style={styles.card}>
@@ -93,7 +98,7 @@ export function ClockCard(): ReactElement {
       )}
     </Card>
   );
-}
+});
 
 const styles = StyleSheet.create({
   card: { paddingTop: 0 },

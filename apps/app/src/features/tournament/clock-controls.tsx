@@ -13,7 +13,7 @@ import SkipBack from 'lucide-react-native/icons/skip-back';
 import SkipForward from 'lucide-react-native/icons/skip-forward';
 import type { ReactElement } from 'react';
 import { useClock } from '@/data/clock';
-import { useCurrentGame } from '@/features/game/current-game';
+import { useGameOnPress, useGamePart } from '@/features/game/current-game';
 import { Button } from '@/ui/button';
 import { Icon } from '@/ui/icon';
 import { Column, Row } from '@/ui/layout';
@@ -28,11 +28,12 @@ const SKIPS = {
 };
 
 function Skip({ label }: { readonly label: keyof typeof SKIPS }): ReactElement {
-  const { game, act } = useCurrentGame();
+  const latest = useGameOnPress();
   const clock = useClock();
   const { icon, find } = SKIPS[label];
 
   async function skip(): Promise<void> {
+    const { game, act } = latest();
     const stage = find(tournamentOf(game).levels, clockAt(game, clock.now()));
     if (!stage) return showToast({ tone: 'pending', title: 'This is the last level' });
     if (!(await act({ type: 'moveClock', position: startOf(stage) }))) return;
@@ -52,10 +53,11 @@ function Skip({ label }: { readonly label: keyof typeof SKIPS }): ReactElement {
 }
 
 export function ClockControls(): ReactElement {
-  const { game, act } = useCurrentGame();
+  const latest = useGameOnPress();
   const clock = useClock();
-  const isPaused = playOf(game).clock.runningSince === null;
+  const isPaused = useGamePart(({ game }) => playOf(game).clock.runningSince === null);
   const toggle = (): Promise<boolean> => {
+    const { game, act } = latest();
     noteUncovered();
     const position = positionOf(clockAt(game, clock.now()));
     return act(isPaused ? { type: 'resumeClock' } : { type: 'pauseClock', position });

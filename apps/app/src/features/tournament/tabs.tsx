@@ -1,7 +1,7 @@
 import { playOf } from '@homepoker/core';
 import { router, useLocalSearchParams } from 'expo-router';
 import { type ReactElement, useState } from 'react';
-import { useCurrentGame } from '@/features/game/current-game';
+import { useGamePart } from '@/features/game/current-game';
 import { Segmented } from '@/ui/choices';
 import { BlindsTab } from './blinds-tab';
 import { PlayersTab, type PlayersTabProps } from './players-tab';
@@ -11,14 +11,14 @@ import { SeatsTab } from './seats-tab';
 const TABS = ['Players', 'Prizes', 'Blinds', 'Seats'] as const;
 
 export function Tabs(props: PlayersTabProps): ReactElement {
-  const { game, isHost } = useCurrentGame();
+  const hasSeats = useGamePart(
+    ({ game, isHost }) => (isHost && !game.holdem) || Boolean(playOf(game).draw),
+  );
   // In the address, so that a reload keeps it.
   const { show } = useLocalSearchParams<{ show?: string }>();
   // Kept here, so that it outlasts a look at another tab.
   const [hidesOut, setHidesOut] = useState(false);
-  const offered = TABS.filter(
-    (name) => name !== 'Seats' || (isHost && !game.holdem) || playOf(game).draw,
-  );
+  const offered = TABS.filter((name) => name !== 'Seats' || hasSeats);
   const tab = offered.find((name) => name === show) ?? 'Players';
   return (
     <>

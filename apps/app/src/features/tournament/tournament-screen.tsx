@@ -3,7 +3,7 @@ import Tv from 'lucide-react-native/icons/tv';
 import { type ReactElement, useState } from 'react';
 import { useUser } from '@/data/session';
 import { GameMenu } from '@/features/game-menu/game-menu';
-import { useCurrentGame } from '@/features/game/current-game';
+import { useCurrentGame, useGamePart } from '@/features/game/current-game';
 import { LogColumn, UndoStrip } from '@/features/game/log';
 import { describeStakes } from '@/features/game/wording';
 import { AddPlayerSheet } from '@/features/live/add-player-sheet';
@@ -18,17 +18,27 @@ import { Overview } from './overview';
 import { Tabs } from './tabs';
 import { isAtTheTables } from './my-alarms';
 
+function OnlookersAlarm(): ReactElement {
+  return <BlindsAlarm game={useCurrentGame().game} />;
+}
+
 export function TournamentScreen(): ReactElement {
-  const { game, isHost, act } = useCurrentGame();
+  const userId = useUser().id;
+  const { name, stakes, isOnlooker, isOver, isHost, act } = useGamePart(({ game, ...current }) => ({
+    name: game.name,
+    stakes: describeStakes(game),
+    isOnlooker: !isAtTheTables(game, userId),
+    isOver: standingsOf(game).isOver,
+    isHost: current.isHost,
+    act: current.act,
+  }));
   const isWide = useIsWide();
-  const isOnlooker = !isAtTheTables(game, useUser().id);
-  const { isOver } = standingsOf(game);
   const [sheet, setSheet] = useState<'lateEntry' | 'tv' | null>(null);
   const [statementId, setStatementId] = useState<string | null>(null);
   return (
     <AppScreen
-      title={game.name}
-      subtitle={describeStakes(game)}
+      title={name}
+      subtitle={stakes}
       actions={
         <>
           {isHost && (
@@ -50,7 +60,7 @@ export function TournamentScreen(): ReactElement {
     >
       <Overview />
       {isWide && <LogColumn />}
-      {isOnlooker && !isOver && <BlindsAlarm game={game} />}
+      {isOnlooker && !isOver && <OnlookersAlarm />}
       {statementId && <PlayerSheet seatId={statementId} onClose={() => setStatementId(null)} />}
       {isHost && sheet === 'lateEntry' && <AddPlayerSheet onClose={() => setSheet(null)} />}
       {isHost && sheet === 'tv' && <WatchLinkSheet onClose={() => setSheet(null)} />}
