@@ -1,5 +1,5 @@
 import { type ReactElement, type ReactNode, useEffect, useState } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { createStore, useStore } from 'zustand';
 import { Column } from './layout';
 
@@ -21,10 +21,12 @@ export function Steady({ children }: { readonly children: ReactNode }): ReactEle
     return () => clearTimeout(timer);
   }, [uncovering]);
   return (
-    <Column gap="s" style={readyFor !== uncovering && styles.waiting}>
+    <Column gap="s">
       {children}
+      {/* A cover, since switching off pointer events would restyle everything under it. */}
+      {readyFor !== uncovering && (
+        <View testID="cover" collapsable={false} style={StyleSheet.absoluteFill} />
+      )}
     </Column>
   );
 }
-
-const styles = StyleSheet.create({ waiting: { pointerEvents: 'none' } });
