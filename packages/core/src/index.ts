@@ -1,5 +1,6 @@
 export * from './game/decide.ts';
 export * from './game/game.ts';
+export * from './game/guest-seats.ts';
 export * from './game/hand-over.ts';
 export * from './game/last-game.ts';
 export * from './game/lifecycle.ts';

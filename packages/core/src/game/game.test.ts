@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { booksOf, summarise, withoutMember } from '../index.ts';
+import { booksOf, guestMaker, summarise, withoutMember } from '../index.ts';
 import { guest, member, Night, units } from '../testing/index.ts';
 
 test('a buy-in of 0 is refused', () => {
@@ -78,4 +78,17 @@ test("a second device's Start adds its players, and buys nobody in twice", () =>
   night.do({ type: 'start', players: [member('B'), guest('Z')] }, { deviceId: 'laptop' });
   expect(night.game.entries.map(({ seatId }) => seatId)).toEqual(['A', 'B', 'Z']);
   expect(night.game.startedAt).toBe(startedAt);
+});
+
+test('a guest typed on two devices has one seat and one buy-in, and keeps the entries of both', () => {
+  const night = Night.started('AB');
+  const [onPhone, onLaptop] = ['Gus', 'gus '].map((name) => guestMaker(night.game)(name));
+  night.do({ type: 'addPlayers', players: [onPhone] });
+  night.do({ type: 'addPlayers', players: [onLaptop] }, { deviceId: 'laptop' });
+  night.do({ type: 'rebuy', seatId: onLaptop.id, multiplier: 1 }, { deviceId: 'laptop' });
+  expect(booksOf(night.game).players.map(({ buyIns }) => buyIns)).toEqual([1, 1, 2]);
+
+  night.do({ type: 'addPlayers', players: ['Gus', 'Gus'].map(guestMaker(night.game)) });
+  expect(night.game.seats.map(({ name }) => name)).toEqual(['A', 'B', 'Gus', 'Gus', 'Gus']);
+  expect(guestMaker({ id: 'another', seats: [] })('Gus').id).not.toBe(onPhone.id);
 });

@@ -1,5 +1,6 @@
 import {
   type Game,
+  guestMaker,
   isRefusal,
   nameFault,
   nameKey,
@@ -9,7 +10,6 @@ import {
   splitNames,
 } from '@homepoker/core';
 import type { Table } from '@homepoker/protocol';
-import { newId } from '@/platform/ids';
 
 /** The table's members and guests who have no seat in this game. */
 export function unseated(game: Game, table: Table | undefined): Player[] {
@@ -33,14 +33,19 @@ export function sittingOut(
 }
 
 /** Typed names as players. A name that is waiting in `known` is that person; any other is a new guest. */
-export function readPlayers(typed: string, known: readonly Player[]): Player[] | Refusal {
+export function readPlayers(
+  game: Game,
+  typed: string,
+  known: readonly Player[],
+): Player[] | Refusal {
   const names = splitNames(typed);
   const fault = names.map(nameFault).find(isRefusal);
   if (fault) return fault;
   const waiting = new Set(known);
+  const newGuest = guestMaker(game);
   return names.map((name) => {
     const match = [...waiting].find((player) => nameKey(player.name) === nameKey(name));
     if (match) waiting.delete(match);
-    return match ?? { id: newId(), kind: 'guest', name };
+    return match ?? newGuest(name);
   });
 }

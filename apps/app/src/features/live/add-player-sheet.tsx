@@ -26,7 +26,7 @@ export function AddPlayerSheet({ onClose }: { readonly onClose: () => void }): R
     if (isAdded) onClose();
   }
 
-  const addTyped = (): void => void add(readPlayers(typed, people));
+  const addTyped = (): void => void add(readPlayers(game, typed, people));
   return (
     <Sheet
       title="Add player"

@@ -43,6 +43,7 @@ function HostLobby(): ReactElement {
   // A host who lists everyone at the table must not buy a member in twice.
   function typedPlayers(): Player[] | Refusal {
     const players = readPlayers(
+      game,
       typed,
       sittingOut(game, table, new Set(ticked.map(({ id }) => id))),
     );
