@@ -1,6 +1,7 @@
 import { stakesAt } from '@homepoker/core';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { type ReactElement, useState } from 'react';
+import { useClock } from '@/data/clock';
 import { describeBlinds } from '@/features/dealt/words';
 import { useCurrentGame } from '@/features/game/current-game';
 import { Icon } from '@/ui/icon';
@@ -12,10 +13,11 @@ import { stakesItem } from './menu-items';
 /** How a chips or dealt game will be played, for its lobby. */
 export function TableSetupRow(): ReactElement | null {
   const current = useCurrentGame();
+  const clock = useClock();
   const { mode, holdem, chipsPerBuyIn } = current.game;
   const [isOpen, setIsOpen] = useState(false);
   if (!holdem) return null;
-  const canChange = stakesItem.isOffered(current);
+  const canChange = stakesItem.isOffered(current, clock.now());
   const whoActs = holdem.ownPhones
     ? 'Players act on their own phones'
     : 'The host enters every move';

@@ -1,5 +1,6 @@
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import { type ReactElement, useState } from 'react';
+import { useClock } from '@/data/clock';
 import { useCurrentGame, useGamePart } from '@/features/game/current-game';
 import { IconButton } from '@/ui/button';
 import { Icon } from '@/ui/icon';
@@ -16,10 +17,11 @@ interface MenuSheetProps {
 
 function MenuSheet({ onChoose, onClose }: MenuSheetProps): ReactElement {
   const current = useCurrentGame();
+  const now = useClock().now();
   return (
     <Sheet title="More" onClose={onClose}>
       <SheetList>
-        {MENU_ITEMS.filter(({ isOffered }) => isOffered(current)).map((item) => (
+        {MENU_ITEMS.filter(({ isOffered }) => isOffered(current, now)).map((item) => (
           <ListRow
             key={item.title}
             title={item.title}
@@ -35,7 +37,10 @@ function MenuSheet({ onChoose, onClose }: MenuSheetProps): ReactElement {
 
 /** Everything that a plain night never needs. */
 export function GameMenu(): ReactElement | null {
-  const hasItems = useGamePart((current) => MENU_ITEMS.some(({ isOffered }) => isOffered(current)));
+  const clock = useClock();
+  const hasItems = useGamePart((current) =>
+    MENU_ITEMS.some(({ isOffered }) => isOffered(current, clock.now())),
+  );
   const [open, setOpen] = useState<MenuItem | 'menu' | null>(null);
   const close = (): void => setOpen(null);
   if (!hasItems) return null;

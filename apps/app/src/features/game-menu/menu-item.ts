@@ -11,6 +11,6 @@ export interface MenuItem {
   readonly title: string;
   readonly detail: string;
   readonly icon: Glyph;
-  readonly isOffered: (current: CurrentGame) => boolean;
+  readonly isOffered: (current: CurrentGame, now: number) => boolean;
   readonly Sheet: ComponentType<ClosableProps>;
 }

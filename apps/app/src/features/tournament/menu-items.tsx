@@ -1,4 +1,11 @@
-import { type Game, isBeingPlayed, playOf, RECORDING, tournamentOf } from '@homepoker/core';
+import {
+  entryClosedFault,
+  type Game,
+  isBeingPlayed,
+  playOf,
+  RECORDING,
+  tournamentOf,
+} from '@homepoker/core';
 import Coins from 'lucide-react-native/icons/coins';
 import Handshake from 'lucide-react-native/icons/handshake';
 import Lock from 'lucide-react-native/icons/lock';
@@ -49,9 +56,8 @@ function CloseEntrySheet({ onClose }: ClosableProps): ReactElement {
 
 const directs = ({ game, isHost }: CurrentGame): boolean => isHost && isBeingPlayed(game);
 const isClosedByHost = (game: Game): boolean => playOf(game).entryClosed;
-const takesEntries = (current: CurrentGame): boolean =>
-  directs(current) &&
-  !current.check({ type: 'addPlayers', players: [{ id: 'anyone', kind: 'member', name: '' }] });
+const takesEntries = (current: CurrentGame, now: number): boolean =>
+  directs(current) && !entryClosedFault(current.game, now);
 
 export const tournamentItems: readonly MenuItem[] = [
   {
@@ -65,7 +71,8 @@ export const tournamentItems: readonly MenuItem[] = [
     title: 'Add-ons',
     detail: 'Tick everyone who takes one',
     icon: Coins,
-    isOffered: (current) => takesEntries(current) && tournamentOf(current.game).addOn !== null,
+    isOffered: (current, now) =>
+      takesEntries(current, now) && tournamentOf(current.game).addOn !== null,
     Sheet: AddOnSheet,
   },
   {
