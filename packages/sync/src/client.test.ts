@@ -84,6 +84,20 @@ test('a push that beats the reply does not show an entry twice', async () => {
   expect(client.game('g').pending).toEqual([]);
 });
 
+test('a game that comes by push and by reply at once is stored once', async () => {
+  const client = await startedOffline();
+  const written = [];
+  disk.tab().onChangeElsewhere((key) => written.push(key));
+  const update = updateAfter(client.unsent, 2);
+  const receipts = client.unsent.map(({ id }) => ({ id, refusal: null }));
+  sockets[0].events.message({ type: 'game', update });
+  sockets[0].events.message({ type: 'game', update });
+  posts[0].resolve({ receipts, updates: [update], gone: [] });
+  await drain();
+  expect(written).toEqual(['A/game/g', 'A/outbox']);
+  expect(potOf(await openTab())).toBe(units(40));
+});
+
 test('two tabs share one queue, in order', async () => {
   const first = await startedOffline();
   const second = await openTab();

@@ -7,6 +7,7 @@ import type { Cancel, Ports } from './ports.ts';
 import { type Author, type LocalGame, replay } from './replay.ts';
 import { Sender } from './sender.ts';
 import { ServerClock } from './server-clock.ts';
+import { takingTurns } from './turns.ts';
 import { Views } from './views.ts';
 import { Watches } from './watches.ts';
 
@@ -40,8 +41,8 @@ export class SyncClient {
   readonly #locals = new Map<string, { local: LocalGame; revision: number }>();
   readonly #gone = new Set<string>();
   readonly #listeners = { change: new Set<() => void>(), home: new Set<() => void>() };
+  readonly #submitInTurn = takingTurns();
   #stopListening: Cancel | null = null;
-  #lastSubmit: Promise<unknown> = Promise.resolve();
   #connection: Connection = 'signedOut';
   #serverFault: string | null = null;
   #revision = 0;
@@ -188,7 +189,7 @@ export class SyncClient {
   submit(gameId: string, action: Action): Promise<string | Refusal> {
     const command = { id: this.#ports.newId(), gameId, at: this.clock.now(), action };
     // One at a time, so that each tap is checked against those before it.
-    const submitted = this.#lastSubmit.then(async () => {
+    return this.#submitInTurn(async () => {
       const refusal =
         this.check(gameId, action) ??
         (await this.#outbox.add(command).then(
@@ -200,8 +201,6 @@ export class SyncClient {
       this.#sender.flush();
       return command.id;
     });
-    this.#lastSubmit = submitted.catch(() => undefined);
-    return submitted;
   }
 
   async dismiss(commandIds: readonly string[]): Promise<void> {

@@ -1,6 +1,7 @@
 import { type Game, UNFINISHED } from '@homepoker/core';
 import type { GameUpdate } from '@homepoker/protocol';
 import type { Ports } from './ports.ts';
+import { type InTurn, takingTurns } from './turns.ts';
 
 const FINISHED_GAMES_KEPT = 20;
 
@@ -26,6 +27,7 @@ export class Views {
   readonly #prefix: string;
   readonly #views = new Map<string, GameView>();
   readonly #savedVersions = new Map<string, number>();
+  readonly #saveTurns = new Map<string, InTurn>();
 
   constructor(ports: Ports, userId: string) {
     this.#ports = ports;
@@ -77,18 +79,25 @@ export class Views {
     return true;
   }
 
-  async save(gameId: string): Promise<void> {
-    const view = this.#views.get(gameId);
-    if (!view || view.version === this.#savedVersions.get(gameId)) return;
-    await this.#ports.storage.update<GameView>(this.#prefix + gameId, (stored) =>
-      stored && stored.version > view.version ? stored : view,
-    );
-    this.#savedVersions.set(gameId, view.version);
+  /** A game's saves take turns, so that a push, its reply and any burst behind them are written once. */
+  save(gameId: string): Promise<void> {
+    const inTurn = this.#saveTurns.get(gameId) ?? takingTurns();
+    this.#saveTurns.set(gameId, inTurn);
+    return inTurn(() => this.#write(gameId));
   }
 
   async forget(gameId: string): Promise<void> {
     if (!this.#views.delete(gameId)) return;
     this.#savedVersions.delete(gameId);
     await this.#ports.storage.remove(this.#prefix + gameId);
+  }
+
+  async #write(gameId: string): Promise<void> {
+    const view = this.#views.get(gameId);
+    if (!view || view.version === this.#savedVersions.get(gameId)) return;
+    await this.#ports.storage.update<GameView>(this.#prefix + gameId, (stored) =>
+      stored && stored.version > view.version ? stored : view,
+    );
+    this.#savedVersions.set(gameId, view.version);
   }
 }

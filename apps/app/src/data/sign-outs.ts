@@ -1,6 +1,6 @@
 // The server pushes to a phone until it hears of the sign-out, so one made with no signal is kept.
+import { takingTurns } from '@homepoker/sync';
 import { onNetworkHint } from '@/platform/network';
-import { takingTurns } from '@/platform/turns';
 import { vault } from '@/platform/vault';
 import { type ApiError, request } from './api';
 

@@ -1,9 +1,9 @@
 // Phones only. A browser gets no pushes and can schedule nothing.
 import type { Phone, PushKind, PushMessage } from '@homepoker/protocol';
+import { takingTurns } from '@homepoker/sync';
 import { getIosPushNotificationServiceEnvironmentAsync } from 'expo-application';
 import * as Notifications from 'expo-notifications';
 import { Platform } from 'react-native';
-import { takingTurns } from './turns';
 
 /** An alert that this phone scheduled names its server. A push is from the build's own. */
 export type Alerted = PushMessage & { readonly origin?: string };

@@ -1,7 +1,6 @@
-import type { Storage } from '@homepoker/sync';
+import { type Storage, takingTurns } from '@homepoker/sync';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { serverOrigin } from './server-origin';
-import { takingTurns } from './turns';
 
 // Each server has storage of its own, as it would in a browser.
 const PREFIX = `${serverOrigin()} `;

@@ -1,8 +1,8 @@
 import type { Phone } from '@homepoker/protocol';
+import { takingTurns } from '@homepoker/sync';
 import { useEffect, useState } from 'react';
 import { useSession, useSync } from '@/data/session';
 import { onNewPushToken, readPushToken } from '@/platform/notifications';
-import { takingTurns } from '@/platform/turns';
 import type { ClockAlert } from './clock-alerts';
 
 // So that an older list never overtakes a newer one.

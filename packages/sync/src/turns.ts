@@ -1,4 +1,4 @@
-type InTurn = <Result>(work: () => Promise<Result>) => Promise<Result>;
+export type InTurn = <Result>(work: () => Promise<Result>) => Promise<Result>;
 
 /** A queue: each piece of work starts once the one before it has ended, well or not. */
 export function takingTurns(): InTurn {
