@@ -28,7 +28,7 @@ export class Device {
   static async open(
     browser,
     baseURL,
-    { account, path = '/', appearance = 'dark', textScale, ...options } = {},
+    { account, path = '/', appearance = 'dark', textScale, canLoseSignal = true, ...options } = {},
   ) {
     const device = new Device();
     device.context = await browser.newContext({
@@ -40,10 +40,13 @@ export class Device {
     });
     device.context.on('weberror', (error) => device.errors.push(error.error().stack));
     // Going offline leaves an open socket open, so sockets pass through here.
-    await device.context.routeWebSocket('**/api/live', (socket) => {
-      if (!device.#hasSignal) return socket.close();
-      device.#sockets.add(socket).add(socket.connectToServer());
-    });
+    // That runs the driver's code in the page for each message, which a timing should leave out.
+    if (canLoseSignal) {
+      await device.context.routeWebSocket('**/api/live', (socket) => {
+        if (!device.#hasSignal) return socket.close();
+        device.#sockets.add(socket).add(socket.connectToServer());
+      });
+    }
     device.page = await device.context.newPage();
     if (textScale) {
       const browserSettings = await device.context.newCDPSession(device.page);
