@@ -7,9 +7,11 @@ import { setDeadline } from '../deadlines/deadlines.ts';
 import { newId } from '../secrets.ts';
 import { addNewGuests, readTarget } from './people.ts';
 import type { ImportRow } from './schema.ts';
-import { IMPORT_WORK, SLICE_MS } from './work.ts';
+import { IMPORT_WORK } from './work.ts';
 
 const DAY_MS = 86_400_000;
+/** How long games are checked before other requests get a turn. */
+const CHECKING_MS = 8;
 const BUSY = refuse('wrongStatus', 'Another import at this table is still being saved or undone.');
 const ALREADY_SENT = refuse('wrongStatus', 'This import has been saved.');
 
@@ -64,7 +66,7 @@ export async function firstFault(
   target: Omit<ImportTarget, 'gameId'>,
   now: number,
 ): Promise<Refusal | null> {
-  let pauseAt = performance.now() + SLICE_MS;
+  let pauseAt = performance.now() + CHECKING_MS;
   for (const [index, night] of nights.entries()) {
     const game =
       night.startedAt > now + DAY_MS
@@ -73,7 +75,7 @@ export async function firstFault(
     if (isRefusal(game)) return refuse(game.code, `Game ${from + index + 1}: ${game.message}`);
     if (performance.now() > pauseAt) {
       await setImmediate();
-      pauseAt = performance.now() + SLICE_MS;
+      pauseAt = performance.now() + CHECKING_MS;
     }
   }
   return null;
