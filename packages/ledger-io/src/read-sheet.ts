@@ -1,5 +1,5 @@
 import { isPlainlyDate } from './cells/written-date.ts';
-import type { Grid } from './grid/grid.ts';
+import { type Grid, isOneColumn } from './grid/grid.ts';
 import { readColumnPerNight } from './layouts/column-per-night.ts';
 import { readPokerNow } from './layouts/pokernow.ts';
 import { readRowPerNight } from './layouts/row-per-night.ts';
@@ -13,6 +13,8 @@ import { type Table, withRole } from './table/table.ts';
 import { repeatsResults } from './table/vocabulary.ts';
 
 const MOST_TABLES = 100;
+const ONE_COLUMN =
+  'Each row is a single cell. Part the names from the amounts with commas, semicolons or tabs.';
 
 /** Seasons one below another, each under its own row of names. */
 function readStackedTables(first: Table, answers: Answers): LedgerGame[] {
@@ -51,16 +53,19 @@ function readGames(table: Table, answers: Answers): LedgerGame[] {
   return readRowPerPlayer(table, answers);
 }
 
+/** Rounding must not count against a reading, or 33.333 would be taken for thousands. */
 function balancedGames(ledger: Ledger | Unreadable): number {
   return ledger instanceof Unreadable
     ? 0
-    : ledger.games.filter((game) => discrepancyOf(game) === 0).length;
+    : ledger.games.filter((game) => Math.abs(discrepancyOf(game)) * 2 <= game.players.length)
+        .length;
 }
 
 /** Where a sheet reads several ways, the books decide if they favour one. Otherwise the host must. */
 export function readSheet(grid: Grid, answers: Answers): Ledger | Unreadable {
   const outcome = attempt((): Ledger => {
     const table = findTable(grid, answers.columns);
+    if (isOneColumn(grid)) throw unreadable(ONE_COLUMN);
     const games = table.body.length > 0 ? readGames(table, answers) : [];
     if (games.length === 0) throw unreadable('There are no results under the headings.');
     return { games, notes: table.notes };

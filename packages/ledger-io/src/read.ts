@@ -2,7 +2,7 @@ import { readDates } from './cells/dates.ts';
 import { dateInTitle } from './cells/title-date.ts';
 import type { Grid } from './grid/grid.ts';
 import type { OpenFile } from './grid/open.ts';
-import { type Answers, byDate, type Ledger } from './ledger.ts';
+import { type Answers, byDate, discrepancyOf, type Ledger } from './ledger.ts';
 import { attempt, type Problem, quoted, Unreadable, unreadable } from './problem.ts';
 import { readSheet } from './read-sheet.ts';
 import { isGameLabel } from './table/vocabulary.ts';
@@ -53,33 +53,43 @@ function holdDifferentNights(sheets: readonly ReadSheet[]): boolean {
   return !dates.includes(null) && new Set(dates).size === dates.length;
 }
 
+/** A tab named like a summary may yet be where the nights are kept: "2024 stats". */
+function addsNights({ games }: ReadSheet, others: readonly ReadSheet[]): boolean {
+  if (others.length === 0) return true;
+  const known = new Set(others.flatMap((sheet) => sheet.games.map(({ date }) => date)));
+  return (
+    !others.some(({ name }) => isGameLabel(name)) &&
+    games.every(({ date }) => date !== null && !known.has(date)) &&
+    games.filter((game) => discrepancyOf(game) === 0).length * 2 >= games.length
+  );
+}
+
 function readWorkbook(grids: readonly Grid[], answers: Answers): Ledger {
+  const isSummary = (name: string): boolean => !answers.sheets && SUMMARY_SHEET.test(name);
   const read: ReadSheet[] = [];
-  const ownNotes: string[] = [];
-  let firstProblem: Unreadable | undefined;
-  const results = grids.filter(({ name }) => !SUMMARY_SHEET.test(name ?? ''));
+  const problems: Unreadable[] = [];
   for (const grid of grids) {
     const name = grid.name ?? '';
-    const outcome =
-      answers.sheets || results.length === 0 || results.includes(grid)
-        ? readSheet(grid, answers)
-        : null;
-    if (outcome && !(outcome instanceof Unreadable)) {
+    const outcome = readSheet(grid, answers);
+    if (!(outcome instanceof Unreadable)) {
       read.push({ ...outcome, name });
       continue;
     }
-    ownNotes.push(`Sheet ${quoted(name)} was left out.`);
-    if (!outcome) continue;
     const problem = new Unreadable(inSheet(name, outcome.message), outcome.question);
     const holdsNoResults =
       (outcome.question?.kind === 'columns' && !dateInTitle(name) && !isGameLabel(name)) ||
       !(outcome.question ?? outcome.message.startsWith('Row'));
-    if (answers.sheets || !holdsNoResults) throw problem;
-    firstProblem ??= problem;
+    if (answers.sheets || !(holdsNoResults || isSummary(name))) throw problem;
+    // If no sheet can be read, the one that came nearest says why.
+    if (holdsNoResults) problems.push(problem);
+    else problems.unshift(problem);
   }
-  if (read.length === 0 && firstProblem) throw firstProblem;
+  if (read.length === 0 && problems[0]) throw problems[0];
 
-  const sheets = datedByTabs(read, answers, ownNotes);
+  const ownNotes: string[] = [];
+  const dated = datedByTabs(read, answers, ownNotes);
+  const plain = dated.filter(({ name }) => !isSummary(name));
+  const sheets = dated.filter((sheet) => plain.includes(sheet) || addsNights(sheet, plain));
   const names = sheets.map(({ name }) => name);
   if (!answers.sheets && sheets.length > 1 && !holdDifferentNights(sheets)) {
     const cause = `Several sheets hold results, which may be the same ones: ${names.map(quoted).join(', ')}.`;
@@ -88,6 +98,9 @@ function readWorkbook(grids: readonly Grid[], answers: Answers): Ledger {
   return {
     games: sheets.flatMap(({ games }) => games),
     notes: [
+      ...grids
+        .filter(({ name }) => !names.includes(name ?? ''))
+        .map(({ name }) => `Sheet ${quoted(name ?? '')} was left out.`),
       ...ownNotes,
       ...sheets.flatMap(({ name, notes }) => notes.map((note) => inSheet(name, note))),
     ],

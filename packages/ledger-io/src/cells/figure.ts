@@ -19,6 +19,8 @@ const LONGEST = 60;
 const UNIT = /[a-z]{0,3}\p{Sc}|(?:rs|rp|kr|fr)\.?(?![a-z])|zł|kč|руб\.?|[円元원]|[a-z]{3,}/iu;
 const UNIT_WORDS = /^(chips|points|euros?|dollars?|rupees?|pounds?)$/i;
 const SHAPE = /^(\(?)([+-]?)(\d[\d., ']*|[.,]\d+)(e[+-]?\d{1,3})?(-?)(\)?)$/i;
+const NEARLY_AN_AMOUNT =
+  /^[-+(]?(\uFFFD ?-?\d[\d.,]*|\p{Sc}?\d[\d.,]*([k*]|\+[\d.,+]+| ?\uFFFD))\)?$/iu;
 const BLANK = /^([-–—−.x]+|n\/?a|dnp|absent|away|none)$/i;
 
 /** Empty, or one of the ways that people write "nothing here". */
@@ -53,7 +55,8 @@ export function figureOf(cell: Cell): Figure | null {
   const [unit = ''] = UNIT.exec(text) ?? [];
   const isUnknownWord =
     /^[a-z]{3,}$/i.test(unit) && !findCurrency(unit.toUpperCase()) && !UNIT_WORDS.test(unit);
-  if (isUnknownWord) return null;
+  // "20, 20" is a list.
+  if (isUnknownWord || /\d[.,] +\d/.test(text)) return null;
   const bare = text
     .replace(unit, ' ')
     .replace(/(?<!\d) +| +(?!\d)/g, '')
@@ -77,6 +80,11 @@ export function figureOf(cell: Cell): Figure | null {
 export function isNegative(cell: Cell): boolean {
   const figure = figureOf(cell);
   return figure !== null && figure.negative && /[1-9]/.test(figure.digits);
+}
+
+/** Meant as an amount, in a form that is not read: "1.5k", "20+20", or with a garbled sign. */
+export function isBadAmount(cell: Cell): boolean {
+  return typeof cell === 'string' && cell.length <= LONGEST && NEARLY_AN_AMOUNT.test(cell);
 }
 
 export function isAmount(cell: Cell): boolean {

@@ -9,7 +9,7 @@ const LONGEST = 120;
 /** The date in a title such as "Date: 13/3" or "At Kim's, 13 March 2026", or else nothing. */
 export function dateInTitle(title: string): string {
   const bare = title.replace(LEAD_IN, '');
-  if (isPlainlyDate(bare)) return bare;
+  if (isPlainlyDate(bare) || /^20\d\d[01]\d[0-3]\d$/.test(bare)) return bare;
   if (title.length > LONGEST || NOT_WHEN_PLAYED.test(title)) return '';
   const [date = '', another] = (title.match(WHOLE_DATE) ?? []).filter((text) => writtenDate(text));
   return another ? '' : date;

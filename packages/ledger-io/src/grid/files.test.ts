@@ -19,6 +19,9 @@ describe('text', () => {
     expect(await summary(Buffer.from('Name,Net\nZoë,0', 'latin1'))).toMatch(
       /^Row 2: .* "CSV UTF-8"/,
     );
+    expect(await summary(Buffer.from('Date,Kim,Lou\n5/16/25,£5,-£5', 'latin1'))).toMatch(
+      /^Row 2: .* "CSV UTF-8"/,
+    );
     expect(await summary(Buffer.from('Name,Net,Notes\nKim,0,café', 'latin1'))).toEqual(['Kim 0']);
   });
 });
@@ -28,6 +31,28 @@ describe('a workbook', () => {
     expect(await summary(workbook({ Sheet1: night('2025-02-01', 1.2) }))).toEqual([
       '2025-02-01: Kim 1.20, Lou -1.20',
     ]);
+  });
+
+  test.each(['1', 'true'])('may count its days from 1904, said as "%s"', async (flag) => {
+    const file = workbook({ Sheet1: night('2021-01-31', 1) }, `<workbookPr date1904="${flag}"/>`);
+    expect(await summary(file)).toEqual(['2025-02-01: Kim 1, Lou -1']);
+  });
+
+  test('may have times of day, which are not dates', async () => {
+    const rows = [
+      ['Name', 'Arrived', 'Net'],
+      ['Kim', new Date('1899-12-30T20:00Z'), 0],
+    ];
+    expect(await summary(workbook({ 20250201: rows }))).toEqual(['2025-02-01: Kim 0']);
+  });
+
+  test('keeps a tab named like a summary only if its nights are on no other', async () => {
+    const file = workbook({
+      '2024 stats': night('2024-02-01', 1),
+      2025: night('2025-02-01', 2),
+      Totals: night('2025-02-01', 3),
+    });
+    expect(await summary(file)).toEqual(['2024-02-01: Kim 1, Lou -1', '2025-02-01: Kim 2, Lou -2']);
   });
 
   test('with an error in a cell is refused, not read as an absence', async () => {

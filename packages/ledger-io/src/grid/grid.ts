@@ -27,6 +27,10 @@ export function isFilled(cell: Cell): boolean {
   return cell !== '';
 }
 
+export function isOneColumn({ rows }: Grid): boolean {
+  return rows.every(({ cells }) => cells.filter(isFilled).length === 1);
+}
+
 export function columnLetter(column: number): string {
   const last = String.fromCharCode(65 + (column % 26));
   return column < 26 ? last : columnLetter(Math.floor(column / 26) - 1) + last;

@@ -2,7 +2,7 @@ import { legacyHookDecode } from '@exodus/bytes/encoding-lite.js';
 import { IMPORT_LIMITS, MOST_FILLED_ROWS, TOO_MANY_BYTES, tooManyRows } from '../limits.ts';
 import { type Problem, Unreadable, unreadable } from '../problem.ts';
 import type { Grid } from './grid.ts';
-import { gridOfText } from './text.ts';
+import { gridOfText, withLinesSplit } from './text.ts';
 
 /** A file's cells. It is opened once, and can then be read with different answers. */
 export interface OpenFile {
@@ -32,7 +32,9 @@ export async function openFile(
   others: readonly OpenFile[] = [],
 ): Promise<OpenFile | Problem> {
   try {
-    const sheets = (await sheetsOf(content)).filter(({ rows }) => rows.length > 0);
+    const sheets = (await sheetsOf(content))
+      .map(withLinesSplit)
+      .filter(({ rows }) => rows.length > 0);
     if (sheets.length === 0) throw unreadable('The file is empty.');
     const all = [...sheets, ...others.flatMap((other) => other.sheets)];
     const rowCount = all.reduce((count, { rows }) => count + rows.length, 0);

@@ -6,9 +6,9 @@ import {
   tooManyColumns,
   tooManyRows,
 } from '../limits.ts';
-import { unreadable } from '../problem.ts';
+import { attempt, Unreadable, unreadable } from '../problem.ts';
 import { roleOf } from '../table/vocabulary.ts';
-import { type Grid, isFilled, type Row } from './grid.ts';
+import { type Cell, type Grid, isFilled, isOneColumn, type Row } from './grid.ts';
 
 // Commas come last, since they also turn up inside amounts and titles.
 const SEPARATORS = ['\t', ';', '|', ','];
@@ -60,4 +60,13 @@ export function gridOfText(raw: string): Grid {
     },
   });
   return { name: null, separator, rows };
+}
+
+/** A spreadsheet that expects another separator opens a CSV file with each line in one cell. */
+export function withLinesSplit(grid: Grid): Grid {
+  if (grid.rows.length < 2 || !isOneColumn(grid)) return grid;
+  const lines: Cell[] = [];
+  for (const { number, cells } of grid.rows) lines[number - 1] = cells.find(isFilled) ?? '';
+  const split = attempt(() => gridOfText(lines.join('\n')));
+  return split instanceof Unreadable ? grid : { ...split, name: grid.name };
 }

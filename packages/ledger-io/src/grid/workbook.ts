@@ -62,6 +62,9 @@ function repack(bytes: Uint8Array): Uint8Array {
   let cells = 0;
   for (const [name, part] of Object.entries(parts)) {
     const xml = strFromU8(part);
+    // The library knows only Excel's way of saying that days are counted from 1904.
+    if (name === 'xl/workbook.xml')
+      parts[name] = strToU8(xml.replace('date1904="true"', 'date1904="1"'));
     if (!xml.includes('sheetData')) continue;
     cells += cellsSpanned(xml);
     if (cells > MOST_CELLS) throw unreadable('A workbook can span at most 5,000,000 cells.');
@@ -74,10 +77,16 @@ function repack(bytes: Uint8Array): Uint8Array {
   return zipSync(parts, { level: 0 });
 }
 
+/** A time of day by itself is stored as a moment in 1899. */
+function dateText(date: Date): string {
+  const text = date.toJSON() ?? '#DATE!';
+  return text.startsWith('1899') ? text.slice(11, 16) : text;
+}
+
 function toCell(value: unknown, dates: Map<number, string>): Cell {
   if (typeof value === 'number' || typeof value === 'string') return value;
   if (!(value instanceof Date)) return typeof value === 'boolean' ? String(value) : '';
-  const text = dates.get(value.getTime()) ?? value.toJSON() ?? '#DATE!';
+  const text = dates.get(value.getTime()) ?? dateText(value);
   dates.set(value.getTime(), text);
   return text;
 }

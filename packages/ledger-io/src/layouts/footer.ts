@@ -1,19 +1,19 @@
 import { cellAt, isFilled } from '../grid/grid.ts';
 import type { Column } from '../table/table.ts';
-import { isSurelyStatistic } from '../table/vocabulary.ts';
+import { isSurelyStatistic, soundsLikeCheck } from '../table/vocabulary.ts';
 import type { PlayerRow } from './player-rows.ts';
 import { isBalanced } from './tally.ts';
 
 // With fewer, a player's figures could match the others' sums by chance.
 const FEWEST_SUMMED = 4;
 
-/** A totals row whose label is in a language that the reader does not know. */
+/** A totals row whose label the reader does not know. */
 function addsUp(last: PlayerRow, others: readonly PlayerRow[]): boolean {
   const total = (of: 'moneyIn' | 'net'): number =>
     others.reduce((soFar, row) => soFar + (row[of] ?? 0), 0);
-  return (
-    others.length >= FEWEST_SUMMED && last.moneyIn === total('moneyIn') && last.net === total('net')
-  );
+  if (last.net !== total('net')) return false;
+  if (soundsLikeCheck(last.name)) return others.every(({ name }) => name !== last.name);
+  return others.length >= FEWEST_SUMMED && last.moneyIn === total('moneyIn');
 }
 
 const A_PAYMENT = /\s(pays|owes|to|->|→)\s/i;

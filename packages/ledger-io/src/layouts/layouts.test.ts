@@ -24,6 +24,23 @@ describe('a row a player', () => {
       ONE,
     ],
     ['numbered buy-ins', 'Name,Buy-in 1,Buy-in 2,Out / Kim,20,,50 / Lou,20,10,0', ONE],
+    ['additional buy-ins', 'Name,Buy-in,Additional buy-in,Out / Kim,20,,50 / Lou,20,10,0', ONE],
+    [
+      'a price and a count',
+      'Name,Buy-in,No. of buy-ins,Out / Kim,15,1,45 / Lou,15,2,0 / Max,15,,',
+      ONE,
+    ],
+    ['a count and a price', 'Name,Buy-ins,Buy-in,Out / Kim,1,15,45 / Lou,2,15,0', ONE],
+    ['a count and a total', 'Name,# Buy-ins,Buy-in,Out / Kim,1,15,45 / Lou,2,30,0', ONE],
+    [
+      'a net of 0 worked out for someone absent',
+      'Name,In,Out,Net / Max,,,0 / Kim,20,50,30 / Lou,30,0,-30',
+      ONE,
+    ],
+    ['a check below it', 'Name,Net / Kim,30 / Lou,-30 / Sanity check,0', ONE],
+    ['a pivot table’s total', 'Spieler;Ergebnis / Kim;30 / Lou;-30 / Gesamtergebnis;0', ONE],
+    ['the days that each paid', 'Name,Net,Settled on / Kim,30,5/17/25 / Lou,-30,5/19/25', ONE],
+    ['each line in one cell', '"Name,Net" / """Kim"",30" / "Lou,-30"', ONE],
     ['winnings that are cash-outs', 'Name,Buy-in,Winnings / Kim,20,50 / Lou,30,0', ONE],
     ['winnings that are nets', 'Name,Buy-in,Winnings / Kim,20,30 / Lou,30,-30', ONE],
     [
@@ -186,6 +203,13 @@ describe('a row a player', () => {
       'Name,Net,Profit / Kim,30,5 / Lou,-30,-5',
       'Row 1: "Net" and "Profit" could each hold the nets.',
     ],
+    ['Name,In,Out / Kim,"20, 20",0', 'Row 2: "20, 20" is not an amount.'],
+    [
+      'Name,Net / Kim,33.333 / Lou,-16.667 / Max,-16.666',
+      'Row 2: "33.333" can be read as thousands',
+    ],
+    ['Name,Kim,Lou / Buy-in,20,30 / Cash-out,50,0', 'Row 2: buy-ins and cash-outs are in rows'],
+    ['Kim +30 / Lou -30', 'Each row is a single cell.'],
     ['Name,Net / Kim,1.5k / Lou,-1.5k', 'Row 2: "1.5k" is not an amount.'],
     ['Name,Date,Net / Kim,5/16/25,0 / ,5/23/25,5', 'Row 3: there are a date and figures, but no'],
     ['Kim,20,50 / Lou,30,0', 'Row 1: no column of nets'],
@@ -222,6 +246,12 @@ describe('a row a player', () => {
     expect((await read(lines('Name,In,Out / Kim,20,5 / Lou,30, / ,5,9'))).notes).toEqual([
       'Row 4 has no name, and was left out.',
       'Row 3 has no cash-out for Lou.',
+    ]);
+    expect((await read(lines('Name,In,Loan,Out / Kim,20,,50 / Lou,20,10,0'))).notes).toEqual([
+      'The figures under "Loan" were not counted.',
+    ]);
+    expect((await read(lines('Name,In,Out / Kim,20,5000 / Lou,30,0'))).notes).toEqual([
+      expect.stringContaining('may be in chips'),
     ]);
   });
 });
@@ -280,6 +310,10 @@ describe('a row a night, or a column a night', () => {
     [
       'dates under numbered games',
       ',Game 1,Game 2 / Player,5/16/25,5/23/25 / Kim,30,-5 / Lou,-30,5',
+    ],
+    [
+      'the best and the worst',
+      'Date,Kim,Lou,Best,Worst / 5/16/25,30,-30,30,-30 / 5/23/25,-5,5,5,-5',
     ],
     ['an empty corner', ',Kim,Lou / 5/16/25,30,-30 / 5/23/25,-5,5'],
     ['a column of other figures', 'Date,Kim,Lou,Beers / 5/16/25,30,-30,6 / 5/23/25,-5,5,4'],
@@ -351,6 +385,7 @@ describe('a row a night, or a column a night', () => {
       'Date,,Kim,Lou / 5/16/25,Buy-in,20,30 / 5/16/25,Cash-out,50,0',
       'Row 2: buy-ins and cash-outs are in rows',
     ],
+    ['Date,Kim,Lou,Max / 5/16/25,30,-30,10+5', 'Row 2: "10+5" is not an amount.'],
     ['Date,Kim,Lou', 'There are no results under the headings.'],
     ['Date,Kim,Lou,kim / 5/16/25,30,-60,30', 'Row 2: two columns are headed "Kim"'],
   ])('%s is refused', async (file, message) => {

@@ -1,5 +1,5 @@
 import { groupBy } from '@homepoker/core/figures';
-import { isAmount, isBlank, isNegative } from '../cells/figure.ts';
+import { isAmount, isBadAmount, isBlank, isNegative } from '../cells/figure.ts';
 import { isSpreadsheetError, NameReader } from '../cells/names.ts';
 import { type Cell, cellAt, columnLetter, isFilled } from '../grid/grid.ts';
 import { quoted } from '../problem.ts';
@@ -73,7 +73,8 @@ export function findPlayerColumns(
     if (taken.includes(column) || cells.length === 0) return [];
     if (!isPlayerLabel(heading, cells)) return [];
     const holdsAmounts =
-      cells.some(isNegative) || mostly(cells, (cell) => isAmount(cell) || isSpreadsheetError(cell));
+      cells.some(isNegative) ||
+      mostly(cells, (cell) => isAmount(cell) || isBadAmount(cell) || isSpreadsheetError(cell));
     if (holdsAmounts && isFilled(heading))
       return {
         name: names.read(String(heading).replace(SIGN_AFTER, ''), row),

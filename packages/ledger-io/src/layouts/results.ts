@@ -1,10 +1,11 @@
 import { type Amount, magnitude, minus, plus, times, ZERO } from '@homepoker/core/figures';
 import { AmountReader, plainAmount } from '../cells/amounts.ts';
 import { unitsClash } from '../cells/currency.ts';
-import { figureOf, isAmount } from '../cells/figure.ts';
+import { figureOf, isAmount, isBlank } from '../cells/figure.ts';
 import { cellAt, NO_RESULT, type Row } from '../grid/grid.ts';
 import type { Answers } from '../ledger.ts';
-import { quoted, unreadable } from '../problem.ts';
+import { badCell, quoted, unreadable } from '../problem.ts';
+import { isCount, MOST_BUY_INS } from '../table/buy-in-counts.ts';
 import type { MoneyColumns } from '../table/money-headings.ts';
 import { choiceOf, type Column, sampleOf, type Table } from '../table/table.ts';
 
@@ -20,7 +21,6 @@ export interface Sitting {
   readonly missing: 'buy-in' | 'cash-out' | null;
 }
 
-const MOST_REBUYS = 30;
 const IN_CENTS = /[\s_(]cents\)?$/i;
 
 export function hasFigures(row: Row, columns: readonly Column[]): boolean {
@@ -33,6 +33,7 @@ export class ResultReader {
   readonly #answers: Answers;
   readonly #amounts: AmountReader;
   readonly #negatedColumns = new Map<Column, boolean>();
+  readonly #keepsBuyIns = new Map<MoneyColumns, boolean>();
   #rebuyMeaning: Answers['rebuys'];
   #rebuysCouldCount: boolean | undefined;
   #unit = '';
@@ -60,7 +61,8 @@ export class ResultReader {
     const canWorkOut =
       money.in.length > 0 && money.out.length > 0 && cellAt(row, money.net?.index) === NO_RESULT;
     const stated = money.net && !canWorkOut ? this.#amount(row, money.net) : null;
-    if (moneyIn === null && moneyOut === null && stated === null) return null;
+    if (moneyIn === null && moneyOut === null && (stated === null || this.#isAbsent(stated, money)))
+      return null;
 
     const worked = minus(moneyOut ?? ZERO, moneyIn ?? ZERO);
     const missing = moneyIn === null ? 'buy-in' : moneyOut === null ? 'cash-out' : null;
@@ -92,6 +94,15 @@ export class ResultReader {
     const row = this.#amounts.roundedAt;
     if (row !== null)
       this.#table.notes.push(`Amounts with more than two decimals were rounded, as in row ${row}.`);
+  }
+
+  /** A formula for the net shows 0 beside the blanks of someone who did not play. */
+  #isAbsent(stated: Amount, money: MoneyColumns): boolean {
+    if (stated !== 0 || money.out.length === 0) return false;
+    const isKept =
+      this.#keepsBuyIns.get(money) ?? this.#table.body.some((row) => hasFigures(row, money.in));
+    this.#keepsBuyIns.set(money, isKept);
+    return isKept;
   }
 
   #isEscrow(row: Row, { escrow }: MoneyColumns, difference: number): boolean {
@@ -141,6 +152,7 @@ export class ResultReader {
 
   #moneyIn(row: Row, money: MoneyColumns): Amount | null {
     const first = this.#total(row, money.in);
+    if (money.buyInCount && first !== null) return this.#timesCount(row, first, money.buyInCount);
     const rebuys = money.in.length > 0 ? this.#total(row, money.rebuys) : null;
     if (rebuys === null || rebuys === 0) return first;
     // Beside a net alone, the books cannot say what the rebuys mean, and the result is known.
@@ -149,18 +161,23 @@ export class ResultReader {
     if (this.#rebuyMeaning === 'included') return first;
     if (this.#rebuyMeaning === 'amounts') return plus(first ?? ZERO, rebuys);
     const count = this.#answers.units === 'cents' ? rebuys : rebuys / 100;
-    if (!Number.isInteger(count) || count > MOST_REBUYS || first === null) {
+    if (!Number.isInteger(count) || count > MOST_BUY_INS || first === null) {
       throw unreadable('the rebuys are not a count of buy-ins.', row.number);
     }
     return times(first, count + 1);
   }
 
+  #timesCount(row: Row, price: Amount, { index }: Column): Amount | null {
+    const cell = cellAt(row, index);
+    if (isBlank(cell)) return null;
+    if (!isCount(cell)) throw badCell(cell, 'is not a count of buy-ins.', row.number);
+    return times(price, Number(cell));
+  }
+
   #couldCount({ rebuys }: MoneyColumns): boolean {
     return (this.#rebuysCouldCount ??= rebuys
       .flatMap(({ index }) => sampleOf(this.#table.body, index))
-      .every(
-        (cell) => !isAmount(cell) || (/^\d+$/.test(String(cell)) && Number(cell) <= MOST_REBUYS),
-      ));
+      .every((cell) => !isAmount(cell) || isCount(cell)));
   }
 
   #findRebuyMeaning(row: Row, money: MoneyColumns): 'amounts' {

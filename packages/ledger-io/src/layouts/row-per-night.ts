@@ -3,7 +3,7 @@ import { writtenDate } from '../cells/written-date.ts';
 import { cellAt, type Row } from '../grid/grid.ts';
 import type { Answers, LedgerGame } from '../ledger.ts';
 import { attempt, quoted, Unreadable, unreadable } from '../problem.ts';
-import { findDateColumn } from '../table/columns.ts';
+import { checkForCashOutRows, findDateColumn } from '../table/columns.ts';
 import { askForColumns } from '../table/money-columns.ts';
 import { allColumns } from '../table/money-headings.ts';
 import { type Column, mostly, sampleOf, type Table, withRole } from '../table/table.ts';
@@ -12,7 +12,6 @@ import {
   isStatisticLabel,
   isSurelyStatistic,
   isTotalLabel,
-  type Role,
   roleOf,
 } from '../table/vocabulary.ts';
 import { gamesOfNights, type WrittenNight, writtenNight } from './nights.ts';
@@ -109,20 +108,6 @@ function nextHeaderAt(table: Table, figures: readonly Column[], date: Column | u
       (texts.length > 1 || roleOf(first) !== null)
     );
   });
-}
-
-/** A row of buy-ins and a row of cash-outs would pass for two nights. */
-function checkForCashOutRows({ body }: Table, beside: readonly Column[]): void {
-  for (const { index } of beside) {
-    const roles = sampleOf(body, index).map(roleOf);
-    const countOf = (role: Role): number => roles.filter((each) => each === role).length;
-    // One of each under many nights are only their totals.
-    if (Math.min(countOf('in'), countOf('out')) * 4 < Math.max(roles.length, 1)) continue;
-    throw unreadable(
-      'buy-ins and cash-outs are in rows here. Give each player a row instead.',
-      body.find((row) => roleOf(cellAt(row, index)) === 'in')?.number,
-    );
-  }
 }
 
 export function readRowPerNight(

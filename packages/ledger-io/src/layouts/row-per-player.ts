@@ -5,10 +5,11 @@ import { writtenDate } from '../cells/written-date.ts';
 import { type Cell, cellAt, isFilled } from '../grid/grid.ts';
 import type { Answers, LedgerGame } from '../ledger.ts';
 import { attempt, quoted, Unreadable, unreadable } from '../problem.ts';
-import { findDateColumn, findNameColumn } from '../table/columns.ts';
+import { checkForCashOutRows, findDateColumn, findNameColumn } from '../table/columns.ts';
 import { askForColumns, findMoneyColumns } from '../table/money-columns.ts';
 import { allColumns } from '../table/money-headings.ts';
 import { type Column, dateSetting, type Table, withRole } from '../table/table.ts';
+import { likelyCauses } from './causes.ts';
 import { withoutFooter } from './footer.ts';
 import { type PlayerRow, readPlayerRows } from './player-rows.ts';
 import { gameName, isBalanced, tally } from './tally.ts';
@@ -177,6 +178,7 @@ function gamesOfNight({ date, rows }: Night, labels: readonly Column[]): (readon
 export function readRowPerPlayer(table: Table, answers: Answers): LedgerGame[] {
   const name = findNameColumn(table, answers.columns);
   if (!name) throw askForColumns(table, 'no column of names was found.', answers);
+  if (withRole(table.columns, 'in', 'out', 'net').length === 0) checkForCashOutRows(table, [name]);
   const money = findMoneyColumns(table, name, answers);
   const date = findDateColumn(
     { ...table, columns: table.columns.filter((column) => column !== name) },
@@ -195,7 +197,7 @@ export function readRowPerPlayer(table: Table, answers: Answers): LedgerGame[] {
       ({ role }) => role === null || role === 'date' || role === 'year' || role === 'side',
     ),
   ];
-  return nightsOf(table, rows, date, answers).flatMap((night) =>
+  const games = nightsOf(table, rows, date, answers).flatMap((night) =>
     (id ? byColumn(night.rows, id) : gamesOfNight(night, labels)).map((game) => {
       const under = (column: Column | undefined): Cell =>
         game[0] ? cellAt(game[0].source, column?.index) : '';
@@ -207,4 +209,13 @@ export function readRowPerPlayer(table: Table, answers: Answers): LedgerGame[] {
       return tally(game, details, table.notes);
     }),
   );
+  if (!money.net)
+    table.notes.push(
+      ...likelyCauses(
+        table,
+        spare.filter((column) => column !== money.buyInCount),
+        games,
+      ),
+    );
+  return games;
 }

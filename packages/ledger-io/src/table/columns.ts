@@ -1,10 +1,10 @@
 import { isAmount, isBlank } from '../cells/figure.ts';
 import { isPlainlyDate, writtenDate } from '../cells/written-date.ts';
-import { columnOfLetter, isFilled } from '../grid/grid.ts';
+import { cellAt, columnOfLetter, isFilled } from '../grid/grid.ts';
 import type { ColumnChoice } from '../ledger.ts';
 import { quoted, unreadable } from '../problem.ts';
 import { type Column, mostly, sampleOf, type Table, withRole } from './table.ts';
-import { headingKey } from './vocabulary.ts';
+import { headingKey, type Role, roleOf } from './vocabulary.ts';
 
 export function headingsOf({ columns }: Table): string {
   const headings = columns.map(({ heading }) => heading).filter(isFilled);
@@ -70,4 +70,18 @@ export function findNameColumn(table: Table, choice: ColumnChoice = {}): Column 
     headed[0] ??
     (unheaded.length === 1 ? unheaded[0] : undefined)
   );
+}
+
+/** A row of buy-ins and a row of cash-outs would pass for two nights, or two players. */
+export function checkForCashOutRows({ body }: Table, beside: readonly Column[]): void {
+  for (const { index } of beside) {
+    const roles = sampleOf(body, index).map(roleOf);
+    const countOf = (role: Role): number => roles.filter((each) => each === role).length;
+    // One of each under many nights are only their totals.
+    if (Math.min(countOf('in'), countOf('out')) * 4 < Math.max(roles.length, 1)) continue;
+    throw unreadable(
+      'buy-ins and cash-outs are in rows here. Give each player a row instead.',
+      body.find((row) => roleOf(cellAt(row, index)) === 'in')?.number,
+    );
+  }
 }

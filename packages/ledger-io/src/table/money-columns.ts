@@ -2,6 +2,7 @@ import { isAmount, isBlank, isNegative } from '../cells/figure.ts';
 import { cellAt, columnLetter } from '../grid/grid.ts';
 import type { Answers, ColumnChoice } from '../ledger.ts';
 import { badCell, NOT_UTF8, quoted, type Unreadable, unreadable } from '../problem.ts';
+import { withBuyInCount } from './buy-in-counts.ts';
 import {
   chosenColumns,
   findDateColumn,
@@ -92,6 +93,7 @@ function checkRivals(table: Table, money: MoneyColumns, answers: Answers): void 
     const rivals = claimants(columns, body, role).filter(
       (column) =>
         !used[role].includes(column) &&
+        column !== money.buyInCount &&
         body.some((row) => cellAt(row, column.index) !== cellAt(row, first.index)),
     );
     const [rival] = rivals;
@@ -133,7 +135,7 @@ export function findMoneyColumns(table: Table, name: Column, answers: Answers): 
   const chosenOut = chosenColumns(table, answers.columns?.out);
   const [chosenNet] = chosenColumns(table, answers.columns?.net) ?? [];
   const isPartOfOut = chosenOut?.every((column) => found.out.includes(column)) ?? false;
-  const money = {
+  const asHeaded = {
     in: chosenIn ?? found.in,
     rebuys: found.rebuys.filter(
       (column) => !chosenIn?.includes(column) && !chosenIn?.some(({ role }) => role === 'totalIn'),
@@ -142,6 +144,7 @@ export function findMoneyColumns(table: Table, name: Column, answers: Answers): 
     net: chosenNet ?? (chosenIn && chosenOut ? undefined : found.net),
     escrow: found.escrow,
   };
+  const money = withBuyInCount(table, asHeaded);
   if (givesNets(money)) {
     checkRivals(table, money, answers);
     checkForLosers(table, money, answers);

@@ -7,6 +7,8 @@ import { headingKey, type Role } from './vocabulary.ts';
 /** Where one player's figures are. Each list is added up. */
 export interface MoneyColumns {
   readonly in: readonly Column[];
+  /** How many times the amount that went in was paid. */
+  readonly buyInCount?: Column;
   readonly rebuys: readonly Column[];
   readonly out: readonly Column[];
   readonly net: Column | undefined;

@@ -17,8 +17,8 @@ const HEADINGS = {
     entrada compra inleg закуп баиин 买入 買入 バイイン 바이인`,
   totalIn: `totalin totalbuyin totalbuyins buyintotal totalinvested totalspent totalpaid totalcost
     totalboughtin`,
-  rebuy:
-    'rebuy rebuys rebuyamount addon addons topup topups reentry reentries nachkauf recave recompra',
+  rebuy: `rebuy rebuys rebuyamount rebuyin rebuyins additionalbuyin additionalbuyins extrabuyin
+    extrabuyins reload reloads addon addons topup topups reentry reentries nachkauf recave recompra`,
   out: `out cashout cashouts cashedout buyout cashoutamount amountout moneyout totalout totalcashout
     paidout payout takeout tookout chipsout finalstack endstack endingstack finalamount endamount
     auszahlung sortie salida saida uitbetaling вывод 兑现 キャッシュアウト 캐시아웃`,
@@ -35,7 +35,9 @@ const HEADINGS = {
   /** What went in, if it stands beside takings and the books balance that way. */
   outlay: 'loss losses lost verlust start starting startingchips startingstack brought',
   total: `total totals sum subtotal grandtotal gesamt summe insgesamt somme totale totaal
-    итого всего कुल 合计 总计 合計 합계`,
+    tot totalt totalen totales gesamtsumme gesamtergebnis totalgeneral totalgeral totalecomplessivo
+    eindtotaal razem celkem yhteensa toplam jumlah σ итого всего сумма общийитог कुल 合计 总计 合計 総計
+    總計 합계`,
   currency: 'currency ccy wahrung devise moneda',
   year: 'year jahr annee ano',
   payment: 'from to payer payee pays owes',
@@ -45,7 +47,8 @@ const HEADINGS = {
   side: `note notes comment comments remark remarks location venue place where hostedby pot potsize
     totalpot stakes blinds bigblind smallblind hands hours duration time month season type gametype
     table biggestwinner count noofplayers numberofplayers numplayers ofplayers attendance rank no nr
-    id # paid paidon datepaid paiddate settled roi playerid unnamed0 index ort notiz bemerkung`,
+    id # sno srno slno paid paidon datepaid paiddate paymentdate settled settledon lastplayed roi
+    playerid unnamed0 index ort notiz bemerkung`,
 } as const;
 
 export type Role = keyof typeof HEADINGS;
@@ -129,11 +132,23 @@ export function isSurelyStatistic(cell: Cell): boolean {
 }
 
 const WORKED_OUT =
-  /check|zero|balance|off by|should be|differ|kontroll|biggest|highest|lowest|winnings|total|\bsum\b|average/i;
+  /check|zero|balance|off by|should be|differ|kontroll|biggest|highest|lowest|winnings|total|\bsum\b|average|^(best|worst|s[ou]mm?a|ok)\??$/i;
 
 /** A name that is more likely a figure worked out from the others, unless the books need it. */
 export function soundsWorkedOut(name: string): boolean {
   return WORKED_OUT.test(name);
+}
+
+/** Under the last player, more likely the label of a check on the books. */
+export function soundsLikeCheck(name: string): boolean {
+  return /.\scheck\b|should (be|equal)|must be|off by|(on|in) (the )?(table|play)|^summa$/i.test(
+    name,
+  );
+}
+
+/** "No. of buy-ins", "Buy-in count". */
+export function isBuyInCount(heading: Cell): boolean {
+  return A_COUNT.test(String(heading)) || headingKey(heading) === 'buyins';
 }
 
 /** Whether a row has "Out" or "Net" more than once: once for each night, or for each player. */

@@ -40,12 +40,12 @@ function rowsXml(rows) {
 }
 
 /** An .xlsx file of `{ tab: rows }`. A sheet may also be given as the XML of its rows, or null for a chart. */
-export function workbook(sheets) {
+export function workbook(sheets, settings = '') {
   const tabs = Object.entries(sheets);
   const type = 'http://schemas.openxmlformats.org/officeDocument/2006/relationships';
   const each = (xmlOf) => tabs.map(([name], index) => xmlOf(name, index + 1)).join('');
   const parts = {
-    'xl/workbook.xml': `<workbook xmlns:r="${type}"><sheets>${each((name, id) => `<sheet name="${name}" sheetId="${id}" r:id="r${id}"/>`)}</sheets></workbook>`,
+    'xl/workbook.xml': `<workbook xmlns:r="${type}">${settings}<sheets>${each((name, id) => `<sheet name="${name}" sheetId="${id}" r:id="r${id}"/>`)}</sheets></workbook>`,
     'xl/_rels/workbook.xml.rels': `<Relationships>${each((name, id) => `<Relationship Id="r${id}" Type="${type}/${sheets[name] ? 'work' : 'chart'}sheet" Target="worksheets/${id}.xml"/>`)}</Relationships>`,
     'xl/styles.xml':
       '<styleSheet><cellXfs><xf numFmtId="0"/><xf numFmtId="14"/></cellXfs></styleSheet>',
