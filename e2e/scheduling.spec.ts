@@ -39,8 +39,10 @@ test('a weekly night in another zone fills up, is moved, and is followed by the 
 
   await host.tap('Edit');
   await host.page.getByLabel('Date and time').fill('2099-03-06T19:00');
+  await expect(host.text('The next night is Thu, Mar 12')).toBeVisible();
+  await expect(host.page.getByRole('radio', { name: 'Now' })).toHaveCount(0);
   await host.tap('Save');
-  await member.tap(/Fri 7:00\sPM Los Angeles time/);
+  await member.tap(/Friday game.*Fri 7:00\sPM Los Angeles time/);
   await inspect(member, 'invited', '12 Hill Road');
   const downloading = member.page.waitForEvent('download');
   await member.tap('Add to calendar');
@@ -52,7 +54,7 @@ test('a weekly night in another zone fills up, is moved, and is followed by the 
   await host.tap('Cancel game');
   await member.tap('Back');
   // The clocks went forward on 8 March.
-  await expect(member.button(/Thu 8:00\sPM Los Angeles time/)).toContainText('12');
+  await expect(member.button(/Thursday game.*Thu 8:00\sPM Los Angeles time/)).toContainText('12');
 });
 
 test('a nudge reaches the payer, and Same as last time starts a game with no signal', async ({

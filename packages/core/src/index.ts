@@ -32,6 +32,7 @@ export * from './play/felt.ts';
 export * from './play/house-rules.ts';
 export * from './play/stacks.ts';
 export * from './play/table-actions.ts';
+export * from './scheduling/game-name.ts';
 export * from './scheduling/schedule.ts';
 export * from './scheduling/waiting-list.ts';
 export * from './settlement/balances.ts';

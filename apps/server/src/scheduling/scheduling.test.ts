@@ -104,6 +104,20 @@ test('a series makes its next night once, when this one starts or is called off'
   expect(await upcoming()).toEqual([]);
 });
 
+test.each([
+  ['Friday game', 'Saturday game'],
+  ['Friday night lights', 'Friday night lights'],
+])('a monthly "%s" that next falls on a Saturday is "%s"', async (name, nextName) => {
+  const { asha, plan, upcoming } = await planner();
+  // Friday 30 January in Los Angeles, and then Saturday 28 February.
+  const when = { scheduledAt: Date.UTC(2099, 0, 31, 4), timeZone: 'America/Los_Angeles' };
+  const { id } = await plan({ ...when, name, repeat: 'monthly' });
+  await asha.do(id, { type: 'cancel' });
+  expect(await upcoming()).toMatchObject([
+    { name: nextName, scheduledAt: Date.UTC(2099, 2, 1, 4) },
+  ]);
+});
+
 test('a missed night can still be started, and three in a row pause the series', async () => {
   const { server, asha, soon, plan, upcoming } = await planner();
   await plan({ repeat: 'weekly' });

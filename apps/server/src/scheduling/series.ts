@@ -1,5 +1,12 @@
 // A series has one night on the calendar. Once that is under way or off, the next is made.
-import { createGame, type Game, isRefusal, lastGameOf, MISSED_AFTER_MS } from '@homepoker/core';
+import {
+  createGame,
+  type Game,
+  isRefusal,
+  lastGameOf,
+  MISSED_AFTER_MS,
+  nameOn,
+} from '@homepoker/core';
 import { nextNightAt } from '@homepoker/core/repeating';
 import type { Sql, Writer } from '../db/database.ts';
 import { setDeadline } from '../deadlines/deadlines.ts';
@@ -63,7 +70,8 @@ export async function makeNextNight(
   if (scheduledAt === null || !isHosted || (await isAbandoned(sql, game))) return;
 
   const repeatFrom = game.repeatFrom ?? game.scheduledAt;
-  const setup = { ...lastGameOf(game).setup, scheduledAt, repeatFrom };
+  const name = nameOn(game.name, scheduledAt, game.timeZone);
+  const setup = { ...lastGameOf(game).setup, name, scheduledAt, repeatFrom };
   const tap = { id: newId(), gameId: newId(), at: now(), userId: game.hostId };
   const next = createGame(
     { type: 'createGame', setup, hostName: '' },

@@ -17,9 +17,9 @@ import {
   tidyName,
   type TournamentSetup,
   USUAL_BLINDS,
+  weekdayName,
   ZERO,
 } from '@homepoker/core';
-import { weekdayName } from '@/features/scheduling/game-name';
 import { draftOf, readDraft, type ScheduleDraft } from '@/features/scheduling/schedule-draft';
 import { deviceTimeZone, locale } from '@/platform/locale';
 import type { UsualSetup } from './usual-setup';

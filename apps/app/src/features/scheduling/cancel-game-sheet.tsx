@@ -2,10 +2,12 @@ import { type ReactElement, useState } from 'react';
 import { useCurrentGame } from '@/features/game/current-game';
 import { Checkbox } from '@/ui/choices';
 import { ConfirmSheet } from '@/ui/confirm-sheet';
+import { describeNextNight } from './repeat-names';
 
 export function CancelGameSheet({ onClose }: { readonly onClose: () => void }): ReactElement {
   const { game, act } = useCurrentGame();
   const [endsSeries, setEndsSeries] = useState(false);
+  const nextNight = endsSeries ? null : describeNextNight(game);
   async function cancel(): Promise<void> {
     if (!endsSeries || (await act({ type: 'editGame', changes: { repeat: null } })))
       await act({ type: 'cancel' });
@@ -14,7 +16,7 @@ export function CancelGameSheet({ onClose }: { readonly onClose: () => void }): 
   return (
     <ConfirmSheet
       title={`Cancel ${game.name}?`}
-      message={`It disappears for everyone who was invited.${game.repeat && !endsSeries ? ' The next night takes its place.' : ''}`}
+      message={`It disappears for everyone who was invited.${nextNight ? ` ${nextNight}` : ''}`}
       confirm={{ label: 'Cancel game', onPress: cancel }}
       onClose={onClose}
     >

@@ -1,4 +1,4 @@
-import { formatForTyping, isRefusal, nameFault, tidyName } from '@homepoker/core';
+import { formatForTyping, isRefusal, nameFault, nameOn, tidyName } from '@homepoker/core';
 import Pencil from 'lucide-react-native/icons/pencil';
 import { type ReactElement, useState } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
@@ -11,6 +11,8 @@ import { Checkbox } from '@/ui/choices';
 import { ErrorText } from '@/ui/field';
 import { FormField } from '@/ui/form-field';
 import { Sheet } from '@/ui/sheet';
+import { Text } from '@/ui/text';
+import { describeNextNight } from './repeat-names';
 import { draftFaults, draftOf, hasFaults, readDraft } from './schedule-draft';
 import { ScheduleFields } from './schedule-fields';
 
@@ -27,14 +29,22 @@ export function EditGameSheet({ onClose }: ClosableProps): ReactElement {
   });
   const buyIn = readBuyIn({ ...game, buyIn: useWatch({ control, name: 'buyIn' }) });
   const faults = draftFaults(draft, game.scheduledAt);
+  const movedTo = draft.scheduledAt === game.scheduledAt ? null : draft.scheduledAt || null;
   const keepsPattern =
     game.repeat !== null && draft.repeat === game.repeat && draft.timeZone === game.timeZone;
-  const repeatFrom = keepsPattern && !movesSeries ? (game.repeatFrom ?? game.scheduledAt) : null;
+  const repeatFrom =
+    keepsPattern && !(movesSeries && movedTo) ? (game.repeatFrom ?? game.scheduledAt) : null;
+  const schedule = { ...readDraft(draft, game.tableId), repeatFrom };
+  const nextNight = movedTo && !faults.scheduledAt && describeNextNight(schedule);
 
-  const save = handleSubmit(async ({ name }) => {
+  const save = handleSubmit(async (typed) => {
     if (isRefusal(buyIn) || hasFaults(faults))
       return setError('Not saved. A field above says what is wrong.');
-    const changes = { ...readDraft(draft, game.tableId), repeatFrom, name: tidyName(name), buyIn };
+    const name =
+      movedTo && typed.name === game.name
+        ? nameOn(game.name, movedTo, draft.timeZone)
+        : tidyName(typed.name);
+    const changes = { ...schedule, name, buyIn };
     const refusal = await attempt({ type: 'editGame', changes });
     if (refusal) setError(refusal.message);
     else onClose();
@@ -57,10 +67,16 @@ export function EditGameSheet({ onClose }: ClosableProps): ReactElement {
         faults={formState.isSubmitted ? faults : {}}
         repeatFrom={repeatFrom}
         canRepeat={game.tableId !== null}
+        keepsDate={game.scheduledAt !== null}
         onChange={(changes) => setDraft((now) => ({ ...now, ...changes }))}
       >
-        {keepsPattern && draft.scheduledAt !== game.scheduledAt && (
+        {keepsPattern && movedTo && (
           <Checkbox label="Move later nights too" checked={movesSeries} onChange={setMovesSeries} />
+        )}
+        {nextNight && (
+          <Text variant="caption" tone="muted">
+            {nextNight}
+          </Text>
         )}
       </ScheduleFields>
       <FormField

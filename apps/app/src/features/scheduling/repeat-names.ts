@@ -1,5 +1,6 @@
-import type { Recurrence } from '@homepoker/core';
-import { wallTimeAt, weekOfMonth } from '@homepoker/core/repeating';
+import type { Recurrence, Schedule } from '@homepoker/core';
+import { nextNightAt, wallTimeAt, weekOfMonth } from '@homepoker/core/repeating';
+import { describeTime } from './wording';
 
 const WEEKS = ['first', 'second', 'third', 'fourth'];
 
@@ -13,4 +14,12 @@ export function repeatNames(from: number, timeZone: string): Record<Recurrence, 
     monthlyByWeekday: `Monthly, ${WEEKS[weekOfMonth(wallTime) - 1] ?? 'last'} ${weekday}`,
     monthly: `Monthly, day ${date.getUTCDate()}`,
   };
+}
+
+/** Null for a game that does not repeat. */
+export function describeNextNight(schedule: Schedule): string | null {
+  const next = nextNightAt(schedule, Date.now());
+  return next === null
+    ? null
+    : `The next night is ${describeTime(next, 'dayTime', schedule.timeZone)}.`;
 }

@@ -1,4 +1,4 @@
-import { distinctNames, type GameSummary, type LastGame, RECORDING } from '@homepoker/core';
+import { distinctNames, type GameSummary, type LastGame, nameOn, RECORDING } from '@homepoker/core';
 import type { Table } from '@homepoker/protocol';
 import { router } from 'expo-router';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
@@ -16,7 +16,6 @@ import { Column, List } from '@/ui/layout';
 import { ListRow } from '@/ui/list-row';
 import { Sheet } from '@/ui/sheet';
 import { count, dotted } from '@/ui/words';
-import { nameOn } from './game-name';
 import { useLastGame } from './last-game';
 
 /** A night planned for within this long is the one to start. */

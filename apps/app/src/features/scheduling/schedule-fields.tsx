@@ -18,6 +18,8 @@ interface ScheduleFieldsProps {
   readonly faults: DraftFaults;
   /** Only a table's games can repeat. */
   readonly canRepeat: boolean;
+  /** A planned night begins with Start. Choosing Now would drop its place and end its series. */
+  readonly keepsDate?: boolean;
   /** The night that a series is counted from, if it is not the one in the draft. */
   readonly repeatFrom?: number | null;
   readonly onChange: (changes: Partial<ScheduleDraft>) => void;
@@ -43,7 +45,7 @@ function RepeatChoice({ draft, repeatFrom, onChange }: ScheduleFieldsProps): Rea
 }
 
 export function ScheduleFields(props: ScheduleFieldsProps): ReactElement {
-  const { draft, faults, canRepeat, onChange, children } = props;
+  const { draft, faults, canRepeat, keepsDate, onChange, children } = props;
   const { scheduledAt, timeZone } = draft;
   // 20:00 stays 20:00 in the new zone.
   const chooseZone = (next: string): void =>
@@ -54,14 +56,16 @@ export function ScheduleFields(props: ScheduleFieldsProps): ReactElement {
   return (
     <>
       <Labelled label="When" error={faults.scheduledAt}>
-        <Segmented
-          label="When"
-          options={WHEN}
-          value={scheduledAt !== null}
-          onChange={(isLater) =>
-            onChange({ scheduledAt: isLater ? (scheduledAt ?? nextEvening()) : null })
-          }
-        />
+        {!keepsDate && (
+          <Segmented
+            label="When"
+            options={WHEN}
+            value={scheduledAt !== null}
+            onChange={(isLater) =>
+              onChange({ scheduledAt: isLater ? (scheduledAt ?? nextEvening()) : null })
+            }
+          />
+        )}
         {scheduledAt !== null && (
           <>
             <DateTimeInput
