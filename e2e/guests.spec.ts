@@ -52,6 +52,8 @@ test('acceptance 8: a guest code adds results to History and Friends stats, once
 
   const elif = await open(await signIn('Elif'), '/settings');
   await elif.tap(/^Claim guest games/);
+  await enterCode(elif, 'AAAA');
+  await expect(elif.text('A code has 8 letters and digits')).toBeVisible();
   await enterCode(elif, 'AAAA AAAA');
   await expect(elif.text('That code is not right')).toBeVisible();
   await enterCode(elif, ` ${code.toLowerCase()} `);

@@ -1,10 +1,9 @@
 import { booksOf, type Game, isRefusal, type Refusal, refuse } from '@homepoker/core';
+import { GUEST_CODE_LENGTH } from '@homepoker/core/guests';
 import type { GuestCode } from '@homepoker/protocol';
 import type { Sql } from '../db/database.ts';
 import { inGroupsOfFour, newCode } from '../secrets.ts';
 import { countNightsPlayed } from './queries.ts';
-
-const CODE_LENGTH = 8;
 
 function guestIdOf(game: Game, seatId: string): string | Refusal {
   if (game.status !== 'closed') return refuse('wrongStatus', 'End the game first.');
@@ -64,7 +63,7 @@ export async function issueGuestCode(
   const gameId = allNights ? null : game.id;
   await sql
     .insertInto('guestCodes')
-    .values({ code: newCode(CODE_LENGTH), guestId, gameId, claimedBy: null })
+    .values({ code: newCode(GUEST_CODE_LENGTH), guestId, gameId, claimedBy: null })
     .execute();
   return readGuestCode(sql, game, seatId);
 }

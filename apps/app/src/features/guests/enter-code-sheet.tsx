@@ -1,3 +1,5 @@
+import { isRefusal } from '@homepoker/core';
+import { findGuestCode } from '@homepoker/core/guests';
 import { router } from 'expo-router';
 import { type ReactElement, useState } from 'react';
 import { useApiMutation } from '@/data/queries';
@@ -7,14 +9,17 @@ import { Sheet } from '@/ui/sheet';
 
 export function EnterCodeSheet({ onClose }: { readonly onClose: () => void }): ReactElement {
   const [typed, setTyped] = useState('');
-  // People paste the link, or the whole message around it, as often as the code.
-  const code = (/\/claim\/([\w-]+)/.exec(typed)?.[1] ?? typed).replace(/[^a-z\d]/gi, '');
-  const look = useApiMutation('POST /api/claims/preview', () => {
+  const [fault, setFault] = useState<string>();
+  const look = useApiMutation('POST /api/claims/preview');
+  const open = (code: string): void => {
     onClose();
     router.push(`/claim/${code}`);
-  });
+  };
   const submit = (): void => {
-    if (!look.isPending) look.mutate({ body: { code } });
+    const code = findGuestCode(typed);
+    setFault(isRefusal(code) ? code.message : undefined);
+    if (isRefusal(code) || look.isPending) return;
+    look.mutate({ body: { code } }, { onSuccess: () => open(code) });
   };
   return (
     <Sheet
@@ -30,7 +35,7 @@ export function EnterCodeSheet({ onClose }: { readonly onClose: () => void }): R
         autoCapitalize="characters"
         autoComplete="off"
         value={typed}
-        error={look.error?.message}
+        error={fault ?? look.error?.message}
         onChangeText={setTyped}
         onSubmitEditing={submit}
       />
