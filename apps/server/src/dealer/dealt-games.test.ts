@@ -77,6 +77,19 @@ test('a dealt tournament records its bust-outs, and deals nothing during a break
   expect(booksOf(game).players.map(({ result }) => result)).toEqual([2650, -2000, -650]);
 });
 
+test('a deal for the prizes waits for a paused dealer, and says so', async () => {
+  const { id, asha, ben, carla, dealt } = await started(tournament());
+  const shares = [asha, ben, carla].map((person) => ({ seatId: person.id, amount: units(15) }));
+  const tryDeal = async () => (await asha.try(id, { type: 'deal', shares }))?.message;
+  await dealt.wait();
+  expect(await tryDeal()).toMatch(/^Choose Pause dealing/);
+  await asha.do(id, { type: 'pauseDealing', paused: true });
+  expect(await tryDeal()).toBe('Wait until this hand is over.');
+  await dealt.play('fold', 'fold');
+  await dealt.wait();
+  expect(await tryDeal()).toBeUndefined();
+});
+
 test('with rebuys open, the dealer waits a while, and through a pause, before putting a player out', async () => {
   const rebuy = { price: units(10), chips: 5_000 };
   const { server, id, asha, dealt } = await started(tournament({ rebuy }));

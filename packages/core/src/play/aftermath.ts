@@ -10,6 +10,8 @@ import { cashOutEveryone, chipsOf, followEntries } from './stacks.ts';
 
 const STACKS_CASH_OUT = 'In this game, stacks become the cash-outs.';
 const ONE_TABLE = 'This game is played at one table.';
+// A dealer leaves only seconds between hands, so waiting would not be enough.
+const PAUSE_FIRST = 'Choose Pause dealing in the table menu, and wait until this hand is over.';
 const DONE_BY_THE_TABLE: Readonly<Record<string, string>> = {
   cashOut: STACKS_CASH_OUT,
   correctCashOut: STACKS_CASH_OUT,
@@ -41,7 +43,10 @@ function changeFault(before: Game, after: Game, actionType: string): Refusal | n
     before.tournament?.startingStack !== after.tournament?.startingStack;
   if (before.felt && buysOtherChips)
     return notNow('The chips for a buy-in are fixed at the start.');
-  if (after.status !== 'live' && runningHand(feltOf(after).table)) return HAND_IN_PLAY;
+  const { table, paused } = feltOf(after);
+  if (after.status !== 'live' && runningHand(table)) {
+    return after.mode === 'dealt' && !paused ? notNow(PAUSE_FIRST) : HAND_IN_PLAY;
+  }
   return modeFault(after);
 }
 
