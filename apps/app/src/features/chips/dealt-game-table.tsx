@@ -7,6 +7,7 @@ import type { ReactElement } from 'react';
 import { useClock } from '@/data/clock';
 import type { Interlude } from '@/features/dealt/dealt-footer';
 import { DealtScreen } from '@/features/dealt/dealt-screen';
+import { youOr } from '@/features/dealt/seats';
 import { useDealer } from '@/features/dealt/use-dealer';
 import { useCurrentGame } from '@/features/game/current-game';
 import { Button } from '@/ui/button';
@@ -17,8 +18,9 @@ import { describeChampion, describeLastChance } from './words';
 
 export function DealtGameTable(frame: TableFrame): ReactElement {
   const current = useCurrentGame();
-  const { game, isHost, act } = current;
+  const { game, isHost, mySeat, act } = current;
   const { nameOf } = frame;
+  const youOrName = youOr({ mySeatId: mySeat?.id ?? null, nameOf });
   const dealer = useDealer(game.id);
   const clock = useClock();
   const { paused } = feltOf(game);
@@ -31,7 +33,7 @@ export function DealtGameTable(frame: TableFrame): ReactElement {
     if (reading?.onBreak) return 'Dealing starts again after the break';
     const canDeal = nextLineup(table, { stakes, dealsInEveryone: Boolean(reading) }) !== null;
     return (
-      describeLastChance(game, nameOf) ?? (canDeal ? null : 'Waiting for two players with chips')
+      describeLastChance(game, youOrName) ?? (canDeal ? null : 'Waiting for two players with chips')
     );
   }
 
@@ -48,7 +50,7 @@ export function DealtGameTable(frame: TableFrame): ReactElement {
       const buttons = rebuyButtons(current, [own.seatId], nameOf);
       return { note: isHost ? 'You have no chips' : 'Ask the host for a rebuy', buttons };
     }
-    const champion = describeChampion(game, nameOf);
+    const champion = describeChampion(game, youOrName);
     if (champion) return { note: champion, buttons: isHost && <SettleUpButton isMain /> };
     const rebuy = rebuyButtons(current, awaitedRebuyers(game), nameOf);
     const buttons = isHost && (paused || rebuy) && (

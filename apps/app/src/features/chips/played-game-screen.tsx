@@ -8,17 +8,21 @@ import { useCurrentGame } from '@/features/game/current-game';
 import { IconButton } from '@/ui/button';
 import { Text } from '@/ui/text';
 import { useIsWide } from '@/ui/theme';
+import { dotted } from '@/ui/words';
 import { ChipsTable } from './chips-table';
 import { DealtGameTable } from './dealt-game-table';
 import { Ledger, LedgerScreen } from './ledger-view';
 import { SeatSheet } from './stack-sheet';
 import type { TableFrame } from './table-frame';
-import { describeStakesAndTime, namesAtTable } from './words';
+import { describeBlindsNow, describeTime, namesAtTable } from './words';
 
-/** Only this redraws as the seconds pass. */
+/** Only this redraws as the seconds pass. A wide screen has the time in its ledger. */
 function StakesAndTime({ game }: { readonly game: Game }): ReactElement {
   const clock = useClock();
-  const words = useSyncExternalStore(everySecond, () => describeStakesAndTime(game, clock.now()));
+  const isWide = useIsWide();
+  const words = useSyncExternalStore(everySecond, () =>
+    dotted(!isWide && describeTime(game, clock.now()), describeBlindsNow(game, clock.now())),
+  );
   return (
     <Text figures variant="caption" tone="muted">
       {words}

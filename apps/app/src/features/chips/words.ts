@@ -3,7 +3,6 @@ import { seatToAct } from '@homepoker/holdem';
 import { listNames } from '@/features/dealt/words';
 import { blindsAndAnte, countdown } from '@/features/tournament/words';
 import { formatStopwatch } from '@/ui/time';
-import { dotted } from '@/ui/words';
 
 type NameOf = (seatId: string) => string;
 
@@ -21,18 +20,19 @@ export function namesAtTable({ seats }: Game, nameOf: NameOf): NameOf {
   };
 }
 
-/** The blinds, and the time played or the time that the level has left. */
-export function describeStakesAndTime(game: Game, now: number): string {
+export function describeBlindsNow(game: Game, now: number): string {
+  if (game.tournament && clockAt(game, now).onBreak) return 'Break';
   const { table } = feltOf(game);
   const stakes = stakesAt(game, now);
   const isNew = seatToAct(table) !== null && table.hand?.betting.setup.minBet !== stakes.big;
-  const blinds = `${isNew ? 'Next' : 'Blinds'} ${blindsAndAnte(stakes)}`;
-  if (!game.tournament) return dotted(formatStopwatch(now - (game.startedAt ?? now)), blinds);
-  const { onBreak, levelEndsAt, remainingMs } = clockAt(game, now);
-  return dotted(
-    levelEndsAt === null ? 'Paused' : countdown(remainingMs),
-    onBreak ? 'Break' : blinds,
-  );
+  return `${isNew ? 'Next' : 'Blinds'} ${blindsAndAnte(stakes)}`;
+}
+
+/** The time played, or the time that the level has left. */
+export function describeTime(game: Game, now: number): string {
+  if (!game.tournament) return formatStopwatch(now - (game.startedAt ?? now));
+  const { levelEndsAt, remainingMs } = clockAt(game, now);
+  return levelEndsAt === null ? 'Paused' : countdown(remainingMs);
 }
 
 export function describeChampion(game: Game, nameOf: NameOf): string | null {

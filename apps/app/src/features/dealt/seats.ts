@@ -63,6 +63,8 @@ function statusInHand({ betting, awards }: TableHand, player: number): SeatStatu
     .filter((move) => move.player === player && move.street === betting.street)
     .at(-1)?.kind;
   if (bet === 0) return kind === 'check' && betting.toAct !== null ? quiet('Checked') : null;
+  // "Call 400" on a player who must now decide would read as the price of calling.
+  if (kind && betting.toAct === player) return quiet(`${figure(bet)} in`);
   const word = !kind || kind === 'check' || kind === 'fold' ? 'Blind' : BET_WORDS[kind];
   return { words: `${word} ${figure(bet)}`, tone: 'accent' };
 }
@@ -107,6 +109,9 @@ export function shownSeats(shown: ShownTable): ShownSeat[] {
   return [...seats.slice(first), ...seats.slice(0, first)];
 }
 
-export function youOr({ mySeatId, nameOf }: ShownTable): (seatId: string) => string {
+export function youOr({
+  mySeatId,
+  nameOf,
+}: Pick<ShownTable, 'mySeatId' | 'nameOf'>): (seatId: string) => string {
   return (seatId) => (seatId === mySeatId ? 'You' : nameOf(seatId));
 }

@@ -6,7 +6,8 @@ import { count, dotted } from '@/ui/words';
 import { useIsShort } from './raise-sizer';
 import type { PotResult } from './words';
 
-const LINES = 3;
+/** Of small text, in the room that a footer keeps for sizing a bet. */
+const LINES = { short: 3, tall: 6 };
 const STRONG = { fontWeight: '600' } as const;
 
 interface TableMessageProps {
@@ -54,17 +55,20 @@ export function Results({ results, note }: ResultsProps): ReactElement {
     return <TableMessage tone="up" title={only.headline} detail={dotted(only.why, note)} />;
   }
   if (!isShort && results.length === 2 && !note) return <PotMessages results={results} />;
-  const shown = results.slice(0, note || results.length > LINES ? LINES - 1 : LINES);
+  const lines = isShort ? LINES.short : LINES.tall;
+  const room = note || results.length > lines ? lines - 1 : lines;
+  const shown = results.slice(0, room);
   const more = results.length - shown.length;
+  const spareLines = room - shown.length;
   return (
     <Column role="status">
-      {shown.map(({ headline, why, pots }) => (
+      {shown.map(({ headline, why, pots }, index) => (
         <Text
           key={headline}
           variant="small"
           tone="muted"
           centred
-          numberOfLines={hasLargeText() ? 2 : 1}
+          numberOfLines={hasLargeText() || index < spareLines ? 2 : 1}
         >
           <Text variant="small" tone="up" style={STRONG}>
             {headline}

@@ -12,6 +12,7 @@ import { describeBlinds } from '@/features/dealt/words';
 import { NotFoundScreen } from '@/features/shell/not-found-screen';
 import { useKeepAwake } from '@/platform/keep-awake';
 import { Button } from '@/ui/button';
+import { hasLargeText } from '@/ui/theme';
 import { dotted } from '@/ui/words';
 import { tableName } from './table-name';
 
@@ -73,7 +74,7 @@ function PublicTable({ tableId }: { readonly tableId: string }): ReactElement {
     <DealtScreen
       dealer={dealer}
       title={tableName(tableId)}
-      subtitle={dotted('Play chips', view && describeBlinds(view.shared.stakes))}
+      subtitle={dotted(!hasLargeText() && 'Play chips', view && describeBlinds(view.shared.stakes))}
       nameOf={(nickname) => nickname}
       interlude={interlude}
       menu={[
