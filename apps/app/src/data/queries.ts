@@ -5,6 +5,7 @@ import {
   useQuery,
   type UseQueryResult,
 } from '@tanstack/react-query';
+import { refresh } from './refresh';
 import type { Answered } from './saved-replies';
 import { useSession } from './session';
 
@@ -50,7 +51,7 @@ export function useApiMutation<R extends Route>(
   return useMutation({
     mutationFn: (input: RouteInput<R>) => api(route, input),
     async onSuccess(reply) {
-      await queries.invalidateQueries();
+      await refresh(queries);
       await onDone?.(reply);
     },
   });

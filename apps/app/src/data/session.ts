@@ -7,6 +7,7 @@ import { storage } from '@/platform/storage';
 import { accountStore, saveAccount, updateAccount } from './account';
 import { ApiError, request } from './api';
 import { ports } from './ports';
+import { refresh } from './refresh';
 import { SavedReplies } from './saved-replies';
 import { revokeSession } from './sign-outs';
 
@@ -43,7 +44,7 @@ export async function openSession(userId: string): Promise<Session> {
   const stops = [
     accountStore.subscribe(followToken),
     onNetworkHint((mayBeOnline) => client.networkChanged(mayBeOnline)),
-    client.on('home', () => void queries.invalidateQueries()),
+    client.on('home', () => void refresh(queries)),
     client.on('change', () => {
       if (token !== null && client.connection === 'signedOut')
         void updateAccount(userId, { session: null });
