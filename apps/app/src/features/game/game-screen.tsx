@@ -19,10 +19,13 @@ import { CashScreen } from '@/features/live/cash-screen';
 import { LobbyScreen } from '@/features/lobby/lobby-screen';
 import { SettleScreen } from '@/features/settle/settle-screen';
 import { AppScreen } from '@/features/shell/app-screen';
+import { goHome } from '@/features/shell/navigation';
 import { SummaryScreen } from '@/features/summary/summary-screen';
 import { TournamentScreen } from '@/features/tournament/tournament-screen';
 import { useKeepAwake } from '@/platform/keep-awake';
+import { Button } from '@/ui/button';
 import { Loading, Placeholder } from '@/ui/placeholder';
+import { formatInstant } from '@/ui/time';
 import {
   CurrentGameProvider,
   useCurrentGame,
@@ -88,9 +91,18 @@ function StayAwake(): null {
 }
 
 function CancelledScreen(): ReactElement {
+  const { name, scheduledAt, timeZone } = useCurrentGame().game;
   return (
-    <AppScreen title={useCurrentGame().game.name}>
-      <Placeholder icon={CalendarX} title="This game was cancelled" />
+    <AppScreen title={name} footer={<Button kind="gold" label="Go to Home" onPress={goHome} />}>
+      <Placeholder
+        icon={CalendarX}
+        title="This game was cancelled"
+        detail={
+          scheduledAt === null
+            ? undefined
+            : `It was set for ${formatInstant(scheduledAt, 'dayTime', timeZone)}.`
+        }
+      />
     </AppScreen>
   );
 }
