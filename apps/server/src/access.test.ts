@@ -32,6 +32,7 @@ const ROUTES = {
     }),
   ],
   'GET /api/games/:gameId': [MEMBERS],
+  'GET /api/games/:gameId/settlement': [MEMBERS],
   'GET /api/games/:oneOffId/invite': [HOST],
   'POST /api/games/:oneOffId/invite': [HOST],
 };

@@ -20,6 +20,11 @@ const players = perSeat(player);
 const rsvp = z.enum(RSVPS).exclude(['waiting']);
 const payment = z.object({ fromSeatId: id, toSeatId: id, amount });
 
+export const settlement = z.object({
+  results: perSeat(z.object({ seatId: id, result: amount })).readonly(),
+  payments: perSeat(payment, 5).readonly(),
+});
+
 const chips = z.int().optional().describe('The chip total that the amount was worked out from');
 
 const chipSetup = z.object({
@@ -99,11 +104,7 @@ export const action = z
     planSetup.extend({ type: z.literal('setPlan') }),
     payment.extend({ type: z.literal('setPayment'), replacesId: reference.nullable() }),
     z.object({ type: z.literal('clearPayment'), transferId: reference }),
-    z.object({
-      type: z.literal('endGame'),
-      results: perSeat(z.object({ seatId: id, result: amount })),
-      payments: perSeat(payment, 5),
-    }),
+    settlement.extend({ type: z.literal('endGame') }),
     z.object({
       type: z.literal('markPaid'),
       transferId: reference,

@@ -1,13 +1,13 @@
 import { z } from 'zod';
 import { accountApi } from './accounts.ts';
+import { settlement } from './actions.ts';
 import type { Contracts } from './contract.ts';
 import { commandBatch, commandReply } from './commands.ts';
-import { gameParams, id, nothing, tableParams } from './fields.ts';
+import { amount, gameParams, id, nothing, tableParams } from './fields.ts';
 import { gameLine, gameUpdate } from './game-view.ts';
 import { home } from './home.ts';
 import { CODE_GUESSES } from './rate-limits.ts';
 import { invitation, inviteCode, table, tableName } from './tables.ts';
-
 import { pushApi } from './push.ts';
 import { watchApi } from './watch.ts';
 import { schedulingApi } from './scheduling.ts';
@@ -84,6 +84,13 @@ export const API = {
     reply: commandReply,
   },
   'GET /api/games/:gameId': { summary: 'Read a whole game', params: gameParams, reply: gameUpdate },
+  'GET /api/games/:gameId/settlement': {
+    summary: 'Work out the results and who pays whom, as `endGame` must name them',
+    params: gameParams,
+    reply: settlement.extend({
+      onTable: amount.describe('Money in less money out. No payment is proposed until it is 0'),
+    }),
+  },
   'PUT /api/games/:gameId/host': {
     summary: 'Hand a game to another member',
     params: gameParams,

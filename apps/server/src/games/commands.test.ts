@@ -28,6 +28,29 @@ test('a command sent many times at once is applied once', async () => {
   expect(booksOf(await asha.game(id)).pot).toBe(units(60));
 });
 
+test('a program ends a game with the settlement that the server works out', async () => {
+  const { asha, ben, id } = await liveGame();
+  const route = `GET /api/games/${id}/settlement`;
+  const cashOut = (seatId, amount) => ({ type: 'cashOut', seatId, amount, playsOn: false });
+  await asha.do(id, cashOut(asha.id, units(35)), { type: 'settle' });
+  expect(await ben.ok(route)).toMatchObject({ onTable: units(5), payments: [] });
+
+  await asha.do(id, cashOut(ben.id, units(5)));
+  const settlement = await ben.ok(route);
+  expect(settlement).toEqual({
+    onTable: 0,
+    results: [
+      { seatId: asha.id, result: units(15) },
+      { seatId: ben.id, result: units(-15) },
+    ],
+    payments: [{ fromSeatId: ben.id, toSeatId: asha.id, amount: units(15) }],
+  });
+  const { status, transfers } = await asha.do(id, { ...settlement, type: 'endGame' });
+  expect(status).toBe('closed');
+  await asha.do(id, { type: 'markPaid', transferId: transfers[0].id, paid: true });
+  expect(await ben.ok(route)).toEqual(settlement);
+});
+
 test('racing devices lose no entry', async () => {
   const { server, asha, id, rebuy } = await liveGame();
   const laptop = await server.signIn('Asha');
