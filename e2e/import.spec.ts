@@ -124,6 +124,8 @@ test('tonight’s pasted PokerNow ledger opens at Settle-up, after a bad file an
   await phone.tap('Import and settle up');
   await expect(phone.text('This needs a connection')).toBeVisible();
   await phone.regainSignal();
+  // The server commits it this time, but its reply is lost.
+  await phone.page.route('**/save', (route) => route.fetch().then(() => route.abort()));
   await phone.tap('Import and settle up');
   await expect(phone.text('The books balance')).toBeVisible();
   await expect(phone.id('result Ben')).toContainText('30.50');

@@ -239,6 +239,9 @@ describe('a row a player', () => {
     expect(
       await summary(lines('Kim,20,50 / Lou,30,0'), { columns: { name: 'A', in: 'B', out: 'C' } }),
     ).toEqual(ONE);
+    const foreign = file.replace('Name,In,Out,Net', 'Kuka,Sisään,Ulos,Tulos');
+    const asked = await read(foreign, { columns: { name: 'A', in: 'B', out: 'C', net: 'D' } });
+    expect(await summary(foreign, { columns: asked.question.inAndOut })).toEqual(ONE);
     expect(await summary(file, { columns: { net: 'Gain' } })).toMatch('No column is headed "Gain"');
   });
 

@@ -68,13 +68,14 @@ export class ResultReader {
     const missing = moneyIn === null ? 'buy-in' : moneyOut === null ? 'cash-out' : null;
     const disagrees = stated !== null && missing === null && stated !== worked;
     if (disagrees && money.net && !this.#isEscrow(row, money, stated - worked)) {
+      const { in: _in, out: _out, net: _net, ...others } = this.#answers.columns ?? {};
       throw unreadable(
         `the net of ${this.#shown(stated)} disagrees with the row's other columns, which give ${this.#shown(worked)}.`,
         row.number,
         {
           kind: 'trust',
-          net: { net: choiceOf(money.net) },
-          inAndOut: { in: choiceOf(...money.in), out: choiceOf(...money.out) },
+          net: { ...others, net: choiceOf(money.net) },
+          inAndOut: { ...others, in: choiceOf(...money.in), out: choiceOf(...money.out) },
         },
       );
     }

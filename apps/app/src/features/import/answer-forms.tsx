@@ -81,6 +81,20 @@ const ROLE_LABELS: Record<ColumnRole, string> = {
 const ROLE_OPTIONS = COLUMN_ROLES.map((value) => ({ value, label: ROLE_LABELS[value] }));
 const MOST_COLUMNS_SHOWN = 30;
 
+function partsOf(named: string | undefined): string[] {
+  return named?.split('+') ?? [];
+}
+
+/** Several columns of buy-ins, or of cash-outs, are added up. Any other role has one. */
+function withRole(choice: ColumnChoice, column: string, role: ColumnRole | null): ColumnChoice {
+  const roles = COLUMN_ROLES.map((each): [ColumnRole, string] => {
+    const others = partsOf(choice[each]).filter((part) => part !== column);
+    if (each !== role) return [each, others.join('+')];
+    return [each, (role === 'in' || role === 'out' ? [...others, column] : [column]).join('+')];
+  });
+  return Object.fromEntries(roles.filter(([, named]) => named !== ''));
+}
+
 interface ColumnsFormProps extends FormProps {
   readonly columns: readonly ColumnSample[];
   readonly guess: ColumnChoice;
@@ -94,17 +108,14 @@ export function ColumnsForm({ columns, guess, onAnswer }: ColumnsFormProps): Rea
       {columns.slice(0, MOST_COLUMNS_SHOWN).map(({ letter, heading, example }) => {
         const column = `column ${letter}`;
         const label = heading || `Column ${letter}`;
-        const role = COLUMN_ROLES.find((each) => choice[each] === column) ?? null;
-        const others = Object.fromEntries(
-          Object.entries(choice).filter(([, named]) => named !== column),
-        );
+        const role = COLUMN_ROLES.find((each) => partsOf(choice[each]).includes(column)) ?? null;
         return (
           <Labelled key={letter} label={`${label}, such as “${example.slice(0, 30)}”`}>
             <ChipChoice<ColumnRole | null>
               label={label}
               options={[...ROLE_OPTIONS, { value: null, label: 'Ignore' }]}
               value={role}
-              onChange={(next) => setChoice(next ? { ...others, [next]: column } : others)}
+              onChange={(next) => setChoice(withRole(choice, column, next))}
             />
           </Labelled>
         );

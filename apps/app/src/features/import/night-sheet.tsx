@@ -132,7 +132,11 @@ export function NightSheet({ draft, night, onClose }: NightSheetProps): ReactEle
   return (
     <Sheet
       title={dateOf(night)}
-      subtitle={dotted(game.name, count(game.players.length, 'player'), `from row ${game.row}`)}
+      subtitle={dotted(
+        game.name,
+        count(game.players.length, 'player'),
+        `from ${draft.placeOf(night)}`,
+      )}
       onClose={onClose}
       footer={
         <Row wrap>

@@ -88,7 +88,7 @@ export function Preview({ draft, upload, sourceList }: PreviewProps): ReactEleme
       aside={
         <>
           <NightList title="Games" nights={nights} onOpen={onOpen} />
-          {kept.length > 0 && !draft.hasUnread && sourceList}
+          {kept.length > 0 && sourceList}
         </>
       }
       footer={
@@ -109,7 +109,11 @@ export function Preview({ draft, upload, sourceList }: PreviewProps): ReactEleme
       }
     >
       <Headline draft={draft} />
-      {(kept.length === 0 || draft.hasUnread) && sourceList}
+      {kept.length === 0
+        ? sourceList
+        : draft.unread.map(({ id, name, cause }) => (
+            <Notice key={id} tone="down" title={`${name} was not read`} detail={cause} />
+          ))}
       {draft.notes.length > 0 && (
         <Notice tone="pending" title="Check how this was read" detail={draft.notes.join('\n')} />
       )}

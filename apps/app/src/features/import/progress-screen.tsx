@@ -59,7 +59,7 @@ export function ProgressScreen({ table, stage, onStartOver }: ProgressScreenProp
         <Placeholder
           icon={CircleCheck}
           title={`${count(line.added, 'game')} imported`}
-          detail="They are in History, Stats and the table’s standings."
+          detail={`${line.added === 1 ? 'It is' : 'They are'} in History, Stats and the table’s standings.`}
         >
           <Button compact label="Import more" onPress={onStartOver} />
           <Button kind="quiet" label="Undo" onPress={() => setIsUndoing(true)} />

@@ -1,11 +1,13 @@
 import { isProblem } from '@homepoker/ledger-io';
 import X from 'lucide-react-native/icons/x';
 import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { Button, IconButton } from '@/ui/button';
 import { ErrorText } from '@/ui/field';
 import { List, Row, Section } from '@/ui/layout';
 import { ListRow } from '@/ui/list-row';
 import { Text } from '@/ui/text';
+import { space } from '@/ui/theme';
 import { count, dotted } from '@/ui/words';
 import { type Source, withAnswers } from './sources';
 
@@ -66,29 +68,32 @@ export function SourceList({ sources, onChange, children }: SourceListProps): Re
     <Section title={count(sources.length, 'file')}>
       <List>
         {[...unread, ...sources.filter((source) => !unread.includes(source))].map((source) => (
-          <ListRow
-            key={source.id}
-            title={source.name}
-            detail={
-              <Outcome
-                source={source}
-                onChange={(changed) =>
-                  onChange(sources.map((other) => (other === source ? changed : other)))
-                }
-              />
-            }
-            actions={
-              <IconButton
-                label={`Remove ${source.name}`}
-                icon={X}
-                tone="muted"
-                onPress={() => onChange(sources.filter((other) => other !== source))}
-              />
-            }
-          />
+          <View key={source.id} style={styles.roomy}>
+            <ListRow
+              title={source.name}
+              detail={
+                <Outcome
+                  source={source}
+                  onChange={(changed) =>
+                    onChange(sources.map((other) => (other === source ? changed : other)))
+                  }
+                />
+              }
+              actions={
+                <IconButton
+                  label={`Remove ${source.name}`}
+                  icon={X}
+                  tone="muted"
+                  onPress={() => onChange(sources.filter((other) => other !== source))}
+                />
+              }
+            />
+          </View>
         ))}
       </List>
       {children}
     </Section>
   );
 }
+
+const styles = StyleSheet.create({ roomy: { paddingVertical: space.xs } });

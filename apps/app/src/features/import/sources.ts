@@ -31,6 +31,11 @@ export interface Source {
 // Files that come together were saved the same way, so these are asked once for all of them.
 const ASKED_ONCE: readonly Question['kind'][] = ['units', 'dates', 'decimal', 'rebuys'];
 
+const NOT_OPENED: Problem = {
+  message: 'This file could not be opened. Choose it again.',
+  question: null,
+};
+
 function read(file: OpenFile, answers: Answers): Source['reading'] {
   const ledger = readLedger(file, { ...answers, clock: 'local' });
   return isProblem(ledger) ? ledger : { nights: nightsIn(ledger.games), notes: ledger.notes };
@@ -62,11 +67,11 @@ async function open(picked: PickedFile, others: readonly Source[]): Promise<Open
   if (bytesSoFar + picked.size > IMPORT_LIMITS.bytes)
     return { message: TOO_MANY_BYTES, question: null };
   const bytes = await picked.bytes().catch(() => null);
-  if (!bytes) return { message: 'This file could not be opened. Choose it again.', question: null };
+  if (!bytes) return NOT_OPENED;
   return openFile(
     bytes,
     others.flatMap(({ file }) => file ?? []),
-  );
+  ).catch(() => NOT_OPENED);
 }
 
 export async function withFiles(

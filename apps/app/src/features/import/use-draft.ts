@@ -26,13 +26,19 @@ export interface Draft {
   /** Those of them that are not left out. */
   readonly kept: readonly PlannedNight[];
   readonly knownCount: number;
-  /** A file could not be read, and adds nothing. */
-  readonly hasUnread: boolean;
+  /** The files that could not be read, and add nothing. */
+  readonly unread: readonly {
+    readonly id: string;
+    readonly name: string;
+    readonly cause: string;
+  }[];
   /** What the reader left out or assumed. */
   readonly notes: readonly string[];
   readonly matches: readonly NameMatch[];
   readonly currency: string;
   readonly arrival: ImportHead['arrival'];
+  /** Where a night starts: its row, and its file if there are several. */
+  readonly placeOf: (night: PlannedNight) => string;
   readonly setCurrency: (currency: string) => void;
   readonly setArrival: (arrival: ImportHead['arrival']) => void;
   readonly match: (key: string, who: Who) => void;
@@ -53,6 +59,13 @@ function notesOf(sources: readonly Source[]): string[] {
       ? []
       : reading.notes.map((note) => (sources.length > 1 ? `${name}: ${note}` : note)),
   );
+}
+
+function placeOf({ game }: PlannedNight, sources: readonly Source[]): string {
+  const source = sources.find(
+    ({ reading }) => !isProblem(reading) && reading.nights.some((night) => night.game === game),
+  );
+  return source && sources.length > 1 ? `${source.name}, row ${game.row}` : `row ${game.row}`;
 }
 
 export function useDraft(table: Table, sources: readonly Source[], memory: ImportMemory): Draft {
@@ -101,11 +114,14 @@ export function useDraft(table: Table, sources: readonly Source[], memory: Impor
     nights,
     kept,
     knownCount: found.length - fresh.length,
-    hasUnread: sources.some(({ reading }) => isProblem(reading)),
+    unread: sources.flatMap(({ id, name, reading }) =>
+      isProblem(reading) ? { id, name, cause: reading.message } : [],
+    ),
     notes: notesOf(sources),
     matches,
     currency,
     arrival,
+    placeOf: (night) => placeOf(night, sources),
     setCurrency,
     setArrival,
     match: (key, who) => setChosenPeople(new Map(chosenPeople).set(key, who)),

@@ -4,6 +4,7 @@ import { useState } from 'react';
 import { useSession } from '@/data/session';
 import { newId } from '@/platform/ids';
 import { deviceTimeZone } from '@/platform/locale';
+import { useImports } from './past-imports';
 import type { Draft } from './use-draft';
 
 export interface Uploading {
@@ -20,14 +21,15 @@ export interface Uploading {
 
 /** Sends the games in parts, and commits them only once all have arrived. */
 export function useUpload({ table, title, kept, matches, arrival }: Draft): Uploading {
-  const { api } = useSession();
+  const { api, queries } = useSession();
   const [stage, setStage] = useState<Uploading['stage']>(null);
+  const [importId] = useState(newId);
   const { mutate, error } = useMutation({
     async mutationFn() {
-      const params = { tableId: table.id, importId: newId() };
+      const params = { tableId: table.id, importId };
       const gameCount = kept.length;
       const show = (sent: number, isCommitted = false): void =>
-        setStage({ importId: params.importId, sent, gameCount, isCommitted });
+        setStage({ importId, sent, gameCount, isCommitted });
       show(0);
       const upload = prepareUpload(kept, matches, table.name);
       const body = {
@@ -45,7 +47,22 @@ export function useUpload({ table, title, kept, matches, arrival }: Draft): Uplo
       await api('POST /api/tables/:tableId/imports/:importId/save', { params });
       show(gameCount, true);
     },
-    onError: () => setStage(null),
+    onError() {
+      setStage(null);
+      void queries.invalidateQueries({ queryKey: ['imports'] });
+    },
   });
-  return { stage, error: error?.message ?? null, start: () => mutate() };
+  // A try that failed may have been committed, with only its reply lost.
+  const line = useImports(table.id).data?.find(({ id }) => id === importId);
+  const committed = line && {
+    importId,
+    sent: line.gameCount,
+    gameCount: line.gameCount,
+    isCommitted: true,
+  };
+  return {
+    stage: stage ?? committed ?? null,
+    error: error?.message ?? null,
+    start: () => mutate(),
+  };
 }
