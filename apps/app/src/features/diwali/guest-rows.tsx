@@ -1,16 +1,26 @@
-import { type Amount, booksOf, minus, quickAmounts, ZERO } from '@homepoker/core';
-import { memo, type ReactElement } from 'react';
+import {
+  type Amount,
+  booksOf,
+  minus,
+  nameKey,
+  quickAmounts,
+  seatsInPlay,
+  ZERO,
+} from '@homepoker/core';
+import { memo, type ReactElement, useState } from 'react';
 import { type CurrentGame, useCurrentGame } from '@/features/game/current-game';
 import { matchesSearch } from '@/features/game/person-choice';
+import { PlayerSheet } from '@/features/player/player-sheet';
 import { PendingMark } from '@/features/shell/sync-status';
 import { Button } from '@/ui/button';
-import { Card, List, Row } from '@/ui/layout';
+import { List, Row } from '@/ui/layout';
 import { ListRow } from '@/ui/list-row';
 import { Money, money } from '@/ui/money';
 import { Text } from '@/ui/text';
 import { dotted } from '@/ui/words';
+import { NoSuchGuest } from './no-such-guest';
 
-export interface OpenSeat {
+interface OpenSeat {
   readonly seatId: string;
   readonly startAt?: 'boxOut';
 }
@@ -73,36 +83,43 @@ const GuestRow = memo(function GuestRow(props: GuestRowProps): ReactElement {
   );
 });
 
-interface GuestRowsProps extends Pick<GuestRowProps, 'onOpen'> {
-  readonly seatIds: readonly string[];
-  readonly search: string;
+/** "ra" finds Raj and Anil Rao. It finds Meera only if no name begins that way. */
+function findGuests(
+  seatIds: readonly string[],
+  search: string,
+  nameOf: CurrentGame['nameOf'],
+): string[] {
+  const found = seatIds.filter((id) => matchesSearch(nameOf(id), search));
+  const beginning = found.filter((id) => ` ${nameKey(nameOf(id))}`.includes(` ${nameKey(search)}`));
+  return beginning.length > 0 ? beginning : found;
 }
 
-export function GuestRows({ seatIds, search, onOpen }: GuestRowsProps): ReactElement {
+/** Everyone at the party, in the order they came, with or without money in the box. */
+export function GuestRows({ search }: { readonly search: string }): ReactElement {
   const { game, isHost, waiting, nameOf, act } = useCurrentGame();
+  const [open, setOpen] = useState<OpenSeat | null>(null);
   const books = new Map(booksOf(game).players.map((player) => [player.seat.id, player]));
   const [quick] = quickAmounts(game);
-  const shown = seatIds.filter((id) => matchesSearch(nameOf(id), search));
-  if (shown.length === 0) {
-    return (
-      <Card>
-        <Text tone="muted">Nobody here has that name.</Text>
-      </Card>
-    );
-  }
+  const seatIds = seatsInPlay(game);
+  const shown = findGuests(seatIds, search, nameOf);
+  if (shown.length === 0) return <NoSuchGuest search={search} seatIds={seatIds} />;
   return (
-    <List>
-      {shown.map((seatId) => (
-        <GuestRow
-          key={seatId}
-          {...{ seatId, quick, isHost, act, onOpen }}
-          name={nameOf(seatId)}
-          currency={game.currency}
-          moneyIn={books.get(seatId)?.moneyIn ?? ZERO}
-          moneyOut={books.get(seatId)?.moneyOut ?? ZERO}
-          isPending={waiting.seatIds.has(seatId)}
-        />
-      ))}
-    </List>
+    <>
+      <List>
+        {shown.map((seatId) => (
+          <GuestRow
+            key={seatId}
+            {...{ seatId, quick, isHost, act }}
+            onOpen={setOpen}
+            name={nameOf(seatId)}
+            currency={game.currency}
+            moneyIn={books.get(seatId)?.moneyIn ?? ZERO}
+            moneyOut={books.get(seatId)?.moneyOut ?? ZERO}
+            isPending={waiting.seatIds.has(seatId)}
+          />
+        ))}
+      </List>
+      {open && <PlayerSheet {...open} onClose={() => setOpen(null)} />}
+    </>
   );
 }

@@ -20,6 +20,7 @@ import { radius, size, space, themedStyles } from '@/ui/theme';
 import { formatInstant } from '@/ui/time';
 import { Touchable } from '@/ui/touchable';
 import { count, dotted } from '@/ui/words';
+import { potName } from './pot-name';
 
 const RECENT_GAMES = 3;
 
@@ -69,7 +70,7 @@ export function LiveGames({ games }: GamesProps): ReactElement[] {
           <Column align="trailing" style={styles.pot}>
             <Money variant="figure" amount={game.pot} currency={game.currency} />
             <Text variant="caption" tone="muted">
-              pot
+              {potName(game)}
             </Text>
           </Column>
         </Row>
@@ -140,7 +141,10 @@ export function ClosedGameRow({ game }: { readonly game: HistoryLine }): ReactEl
     <ListRow
       leading={<DateTile game={game} />}
       title={game.name}
-      detail={dotted(count(game.playerCount, 'player'), `${money(game.pot, game.currency)} pot`)}
+      detail={dotted(
+        count(game.playerCount, 'player'),
+        `${money(game.pot, game.currency)} ${potName(game)}`,
+      )}
       trailing={
         game.myResult !== null && <Money signed amount={game.myResult} currency={game.currency} />
       }

@@ -76,6 +76,8 @@ function HostLobby(): ReactElement {
     else await act({ type: 'start', players: [...ticked, ...more] });
   }
 
+  const hasNobodyToTick =
+    game.scheduledAt === null && game.seats.length + unseated(game, table).length === 1;
   const playing = ticked.length + splitNames(typed).length;
   return (
     <AppScreen
@@ -113,6 +115,7 @@ function HostLobby(): ReactElement {
             label="Add guests"
             placeholder="Ben, Carla, Dev"
             hint="Separate names with commas. Guests need no account."
+            autoFocus={hasNobodyToTick}
             autoCapitalize="words"
             autoComplete="off"
             submitBehavior="submit"

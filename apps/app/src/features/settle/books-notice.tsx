@@ -30,7 +30,14 @@ export function BooksNotice(): ReactElement {
       />
     );
   }
-  const advice = isBox ? 'Tap whoever takes the rest.' : 'Tap a player to correct a cash-out.';
+  if (isBox) {
+    const detail = isHost ? 'Record what each winner takes.' : totals;
+    return <Notice tone="pending" title={fault.message} detail={detail} />;
+  }
+  const advice =
+    missing > 0
+      ? `${count(missing, 'player is', 'players are')} still to count.`
+      : 'Tap a player to correct a cash-out.';
   return (
     <>
       <Notice

@@ -23,6 +23,7 @@ interface PaymentSheetProps {
 export function PaymentSheet({ payment, onClose }: PaymentSheetProps): ReactElement {
   const { game, nameOf, money, act, attempt, check } = useCurrentGame();
   const { manualId } = payment;
+  const skipsBanker = game.plan === 'banker' && manualId === null;
   const people = (sign: 1 | -1): string[] =>
     [...balancesOf(game)].flatMap(([id, balance]) => (Math.sign(balance) === sign ? id : []));
   // A banker pays or is paid whatever their own balance; a payment set by hand cannot do that.
@@ -32,7 +33,14 @@ export function PaymentSheet({ payment, onClose }: PaymentSheetProps): ReactElem
     fromSeatId: among(people(-1), payment.fromSeatId),
     toSeatId: among(people(1), payment.toSeatId),
   });
-  const [typed, setTyped] = useState(formatForTyping(payment.amount, locale));
+  const [typed, setTyped] = useState(() =>
+    formatForTyping(
+      payment.tooLarge
+        ? payment.amount
+        : smaller(payment.amount, mostPayable(game, pair, manualId)),
+      locale,
+    ),
+  );
   const [failure, setFailure] = useState<string>();
   const [isSaving, setIsSaving] = useState(false);
 
@@ -66,8 +74,12 @@ export function PaymentSheet({ payment, onClose }: PaymentSheetProps): ReactElem
 
   return (
     <Sheet
-      title="Change this payment"
-      subtitle="The others are worked out around it"
+      title={skipsBanker ? 'Skip the banker' : 'Change this payment'}
+      subtitle={
+        skipsBanker
+          ? 'These two settle directly, and the rest through the banker'
+          : 'The others are worked out around it'
+      }
       onClose={onClose}
       footer={
         <>

@@ -19,7 +19,8 @@ import { paymentsSaved, useProposals } from './use-proposals';
 
 export function whyNoPayments(game: Game): string {
   if (game.currency === POINTS) return 'This game is for points, so nobody pays.';
-  if (booksOf(game).onTable !== 0) return 'Who pays whom appears once the books balance.';
+  if (booksOf(game).onTable !== 0)
+    return `Who pays whom appears once ${game.type === 'diwali' ? 'the box is empty' : 'the books balance'}.`;
   return game.type === 'diwali' && game.box === 'cash'
     ? 'The cash went through the box, so nobody owes anything.'
     : 'Nobody owes anything.';

@@ -108,7 +108,10 @@ export function Results(): ReactElement {
   const detailsOf = (player: PlayerBooks): (string | false | null)[] =>
     game.tournament
       ? [placeName(standingOf(player)), player.moneyOut > 0 && `won ${money(player.moneyOut)}`]
-      : [`${money(player.moneyIn)} in`, !uncounted.has(player) && `${money(player.moneyOut)} out`];
+      : [
+          `${money(player.moneyIn)} in`,
+          !uncounted.has(player) && `${money(player.moneyOut)}\u00A0out`,
+        ];
   const shown = useTopFirst(players);
 
   return (

@@ -1,9 +1,12 @@
 import { booksOf, type EndGame, endGameAsShown, uncountedPlayers } from '@homepoker/core';
 import { type ReactElement, useEffect, useState } from 'react';
+import { GuestRows } from '@/features/diwali/guest-rows';
+import { useGuestSearch } from '@/features/diwali/guest-search';
 import { GameMenu } from '@/features/game-menu/game-menu';
 import { useCurrentGame } from '@/features/game/current-game';
 import { UndoStrip } from '@/features/game/log';
 import { describeLength } from '@/features/game/wording';
+import { AddCost } from '@/features/outlays/add-cost';
 import { OutlayList } from '@/features/outlays/outlay-list';
 import { MyBalance } from '@/features/player/my-balance';
 import { AppScreen } from '@/features/shell/app-screen';
@@ -52,6 +55,9 @@ export function SettleScreen(): ReactElement {
   const uncounted = uncountedPlayers(books);
   const paymentsLead =
     !useIsWide() && books.onTable === 0 && books.players.length > MOST_ABOVE_PAYMENTS;
+  // Anyone may take from the box, so the host keeps the whole guest list until it is empty.
+  const isEmptyingBox = isHost && game.type === 'diwali' && books.onTable > 0;
+  const { search, field } = useGuestSearch();
   const [isCounting, setIsCounting] = useState(() => shouldCountChips(game.id));
   const [ending, setEnding] = useState<EndGame | null>(null);
   useEffect(() => countChipsNext(null), []);
@@ -73,11 +79,15 @@ export function SettleScreen(): ReactElement {
       title="Settle up"
       subtitle={dotted(game.name, describeLength(game))}
       actions={<GameMenu />}
+      pinned={isEmptyingBox && field}
       aside={
-        <>
-          {!paymentsLead && <Proposal />}
-          <OutlayList />
-        </>
+        !isEmptyingBox && (
+          <>
+            {!paymentsLead && <Proposal />}
+            <OutlayList />
+            <AddCost />
+          </>
+        )
       }
       footer={
         <>
@@ -103,7 +113,7 @@ export function SettleScreen(): ReactElement {
       <BooksNotice />
       {!isHost && <MyBalance />}
       {paymentsLead && <Proposal />}
-      <Results />
+      {isEmptyingBox ? <GuestRows search={search} /> : <Results />}
       {isHost && isCounting && (
         <CountSheet uncounted={uncounted} onClose={() => setIsCounting(false)} />
       )}

@@ -6,6 +6,7 @@ import { useCurrentGame } from '@/features/game/current-game';
 import { LogSheet } from '@/features/game/log';
 import { describeLength } from '@/features/game/wording';
 import { GuestCodes } from '@/features/guests/guest-codes';
+import { potName } from '@/features/home/pot-name';
 import { OutlayList } from '@/features/outlays/outlay-list';
 import { MyBalance } from '@/features/player/my-balance';
 import { viewersFirst } from '@/features/settle/payment-row';
@@ -25,11 +26,12 @@ import { TransferRow } from './transfer-row';
 function Headline(): ReactElement {
   const { game, mySeat, money } = useCurrentGame();
   const { players, pot } = booksOf(game);
+  const isBox = game.type === 'diwali';
   const mine = players.find(({ seat }) => seat === mySeat);
   return (
     <Column>
       <Text variant="caption" tone="muted">
-        {mine ? 'Your result' : 'Pot'}
+        {mine ? 'Your result' : isBox ? 'Put in the box' : 'Pot'}
       </Text>
       <Money
         variant="display"
@@ -38,7 +40,11 @@ function Headline(): ReactElement {
         currency={game.currency}
       />
       <Text variant="caption" tone="muted">
-        {dotted(count(players.length, 'player'), mine && `${money(pot)} pot`, describeLength(game))}
+        {dotted(
+          count(players.length, 'player'),
+          mine && `${money(pot)} ${potName(game)}`,
+          describeLength(game),
+        )}
       </Text>
     </Column>
   );
