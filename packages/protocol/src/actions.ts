@@ -79,6 +79,7 @@ export const action = z
     z.object({ type: z.literal('addPlayers'), players }),
     z.object({ type: z.literal('rebuy'), seatId: id, multiplier: z.literal(REBUY_MULTIPLIERS) }),
     z.object({ type: z.literal('buyIn'), seatId: id, amount }),
+    z.object({ type: z.literal('missedRebuy'), seatId: id, amount }),
     z.object({ type: z.literal('cashOut'), seatId: id, amount, chips, playsOn: z.boolean() }),
     z.object({ type: z.literal('correctCashOut'), entryId: reference, amount, chips }),
     chipSetup.extend({ type: z.literal('setChips') }),

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { createStore, useStore } from 'zustand';
 import { Column } from './layout';
 
-export const DOUBLE_TAP_MS = 300;
+const DOUBLE_TAP_MS = 300;
 
 const uncoverings = createStore<number>(() => 0);
 

@@ -26,7 +26,8 @@ export function post(account: Account, entry: Entry): Refusal | null {
   if (isMoneyIn(entry)) {
     account.moneyIn = plus(account.moneyIn, entry.amount);
     account.buyIns += entry.multiplier ?? 1;
-    account.playing = entry.kind !== 'boxIn';
+    const hasLeft = !account.playing && account.cashOuts.length > 0;
+    account.playing = entry.kind === 'missedRebuy' ? !hasLeft : entry.kind !== 'boxIn';
   } else if (entry.replacesId !== null) {
     const index = account.cashOuts.findIndex((cashOut) => cashOut.id === entry.replacesId);
     if (index < 0) {

@@ -2,7 +2,7 @@ import type { Game, Seat } from '../game/game.ts';
 import { type Amount, minus, plus, sum } from '../money/amount.ts';
 import { standingsOf } from '../tournament/standings.ts';
 import { type Account, countsInResult, emptyAccount, post } from './account.ts';
-import { chipRateOf, chipRounding } from './chips.ts';
+import { chipRateOf, chipRounding, moneyToChips } from './chips.ts';
 
 /** Money out that is worked out from the entries, not entered. */
 export interface Extra {
@@ -96,6 +96,17 @@ export function booksOf(game: Game): Books {
 
 export function playerBooks(game: Game, seatId: string): PlayerBooks | undefined {
   return booksOf(game).players.find(({ seat }) => seat.id === seatId);
+}
+
+/** The chips that nobody has cashed out, free of the rounding in their cash-outs. */
+export function chipsOnTable(game: Game): number | null {
+  const rate = chipRateOf(game);
+  if (!rate) return null;
+  const { players, pot } = booksOf(game);
+  const cashOuts = players.flatMap((player) => player.cashOuts);
+  const inMoney = sum(cashOuts.filter(({ chips }) => chips === null).map(({ amount }) => amount));
+  const counted = cashOuts.reduce((total, { chips }) => total + (chips ?? 0), 0);
+  return moneyToChips(minus(pot, inMoney), rate) - counted;
 }
 
 /** A missing cash-out is not a zero, unless the books balance without it. */

@@ -35,7 +35,7 @@ export function likelyCauses(game: Game): Cause[] {
   const causes: Cause[] = [];
 
   const seatIds = uncountedPlayers(books).map(({ seat }) => seat.id);
-  if (onTable > 0 && seatIds.length > 0) causes.push({ kind: 'missingCashOut', seatIds });
+  if (seatIds.length > 0) causes.push({ kind: 'missingCashOut', seatIds });
 
   const adjustments = game.entries.filter((one) => one.kind === 'adjustment' && !isUndone(one));
   const last = adjustments.at(-1);

@@ -1,6 +1,13 @@
 import * as fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
-import { booksOf, chipRateOf, chipsToMoney, likelyCauses, proposeAdjustments } from '../index.ts';
+import {
+  booksOf,
+  chipRateOf,
+  chipsOnTable,
+  chipsToMoney,
+  likelyCauses,
+  proposeAdjustments,
+} from '../index.ts';
 import { Night, SEED, units } from '../testing/index.ts';
 
 const LETTERS = 'ABCDEFGHI';
@@ -16,6 +23,15 @@ describe('counting in chips', () => {
     const night = Night.started('ABC', { chipsPerBuyIn: 3000 });
     [1000, 1000, 7000].forEach((chips, index) => countChips(night, LETTERS[index], chips));
     expect(results(night)).toEqual([-13.33, -13.33, 26.66]);
+  });
+
+  test('the chips left to count are exact, though the money counted is rounded', () => {
+    const night = Night.started('ABC', { chipsPerBuyIn: 3000 });
+    countChips(night, 'A', 1001);
+    night.cashOut('B', 10);
+    expect(chipsOnTable(night.game)).toBe(6499);
+    countChips(night, 'C', 6499);
+    expect(booksOf(night.game).onTable).toBe(0);
   });
 
   test('a wrong count shows, though the rounded stacks add up to the pot', () => {
@@ -85,6 +101,17 @@ describe('books that are off', () => {
     expect(results(night)).toEqual([30, 10, -35]);
   });
 
+  test('take a missed rebuy without asking for that player to be counted again', () => {
+    const night = Night.withResults([30, 10, -25]);
+    night.do({ type: 'missedRebuy', seatId: 'C', amount: units(20) });
+    expect(results(night)).toEqual([30, 10, -45]);
+    expect(likelyCauses(night.game)).toEqual([]);
+    const again = { type: 'cashOut', seatId: 'C', amount: units(5), playsOn: false };
+    expect(night.try(again).code).toBe('alreadyCashedOut');
+    night.do({ type: 'undo', entryId: night.game.entries.at(-2).id });
+    night.do(again);
+  });
+
   test('have no winners to share among when everyone lost', () => {
     expect(proposeAdjustments(Night.withResults([-1, -2]).game, 'winners')).toEqual([]);
   });
@@ -94,6 +121,7 @@ describe('books that are off', () => {
     [[45, 15, 20], [{ kind: 'buyInsMissing', count: 1 }]],
     [[15, 5, 0], [{ kind: 'buyInsSpare', count: 2 }]],
     [[45, 12], [{ kind: 'missingCashOut', seatIds: ['C'] }]],
+    [[45, 17], [{ kind: 'missingCashOut', seatIds: ['C'] }]],
     [[54, 15, 0], [{ kind: 'typo', entry: { seatId: 'A' }, amount: units(45) }]],
     [[45, 150, 0], [{ kind: 'typo', entry: { seatId: 'B' }, amount: units(15) }]],
     [[45, 14, 0], []],

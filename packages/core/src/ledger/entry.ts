@@ -9,6 +9,8 @@ import type { Amount } from '../money/amount.ts';
 const FLOWS = {
   buyin: 'in',
   rebuy: 'in',
+  /** Remembered after the cash-out, so it does not bring the player back to the table. */
+  missedRebuy: 'in',
   /** All that a file says was put in. It is 0 for a winner whose file gives only the net. */
   imported: 'in',
   /** Leaves the table. */

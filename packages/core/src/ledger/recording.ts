@@ -33,6 +33,7 @@ export type LedgerAction =
   | { readonly type: 'addPlayers'; readonly players: readonly Player[] }
   | { readonly type: 'rebuy'; readonly seatId: string; readonly multiplier: RebuyMultiplier }
   | { readonly type: 'buyIn'; readonly seatId: string; readonly amount: Amount }
+  | { readonly type: 'missedRebuy'; readonly seatId: string; readonly amount: Amount }
   | (Count & { readonly type: 'cashOut'; readonly seatId: string; readonly playsOn: boolean })
   | (Count & { readonly type: 'correctCashOut'; readonly entryId: string })
   | (ChipSetup & { readonly type: 'setChips' });
@@ -117,6 +118,12 @@ export const ledgerRules: Rules<LedgerAction> = {
     ...hostInCashGame,
     apply: (game, { seatId, amount }, tap) =>
       recordMoneyIn(game, tap, { seatId, multiplier: null, amount }),
+  },
+  missedRebuy: {
+    ...hostInCashGame,
+    modes: ['ledger'],
+    apply: (game, { seatId, amount }, tap) =>
+      record(game, newEntry(tap, { seatId, amount, kind: 'missedRebuy' })),
   },
   cashOut: {
     ...hostInCashGame,

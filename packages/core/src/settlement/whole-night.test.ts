@@ -19,6 +19,7 @@ const person = fc.constantFrom(...PEOPLE);
 /** Each makes an action out of the game and a roll of the dice. */
 const MOVES = {
   rebuy: (_, { one }) => ({ type: 'rebuy', seatId: one, multiplier: 2 }),
+  missed: (_, { one, amount }) => ({ type: 'missedRebuy', seatId: one, amount }),
   part: (_, { one, amount }) => ({ type: 'cashOut', seatId: one, amount, playsOn: true }),
   leave: (game, { one, number }) => ({
     type: 'cashOut',

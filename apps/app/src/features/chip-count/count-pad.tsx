@@ -1,4 +1,4 @@
-import { booksOf, type ChipColour, chipRateOf, isRefusal, moneyToChips } from '@homepoker/core';
+import { type ChipColour, chipsOnTable, isRefusal } from '@homepoker/core';
 import { type ReactElement, useState } from 'react';
 import { useCurrentGame } from '@/features/game/current-game';
 import { AmountPad } from '@/ui/amount-pad';
@@ -22,6 +22,8 @@ interface CountPadProps {
   readonly label: string;
   readonly typed: TypedCount;
   readonly hint: string;
+  /** The hint names the money left on the table, so a chip count adds it in chips. */
+  readonly hintsAtTable: boolean;
   readonly onEnter: () => unknown;
 }
 
@@ -57,16 +59,15 @@ function ColourTiles({ texts, chosen, onChoose }: ColourTilesProps): ReactElemen
   );
 }
 
-function ChipPad({ typed, hint, onEnter }: CountPadProps): ReactElement {
+function ChipPad({ typed, hint, hintsAtTable, onEnter }: CountPadProps): ReactElement {
   const { game, money } = useCurrentGame();
-  const { way, texts, counted, error, setText } = typed;
+  const { way, texts, counted, offeredChips, error, setText } = typed;
   const colours = way === 'colours' ? game.chipSet.map(({ colour }) => colour) : [];
   const [index, setIndex] = useState(0);
   const colour = colours[index];
   const key = colour ?? 'total';
-  const rate = chipRateOf(game);
-  const { onTable } = booksOf(game);
-  const chipsLeft = rate && onTable > 0 && count(moneyToChips(onTable, rate), 'chip');
+  const left = chipsOnTable(game) ?? 0;
+  const chipsLeft = hintsAtTable && left > 0 && count(left, 'chip');
   const isFaulty = isRefusal(counted);
   return (
     <>
@@ -81,7 +82,7 @@ function ChipPad({ typed, hint, onEnter }: CountPadProps): ReactElement {
         key={key}
         label={colour ? `${colourName(colour)} chips` : 'Chip total'}
         text={texts[key] ?? ''}
-        placeholder={colour ? `${colourName(colour)} chips` : 'Chips'}
+        placeholder={colour ? `${colourName(colour)} chips` : String(offeredChips ?? 'Chips')}
         reading={isFaulty ? '' : money(counted.amount)}
         extraKey="00"
         error={error ?? (isFaulty && texts[key] ? counted.message : null)}

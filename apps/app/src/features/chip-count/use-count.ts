@@ -1,10 +1,11 @@
 import {
-  type Amount,
+  booksOf,
   type ChipColour,
   chipCountFault,
   type ChipKind,
   type ChipRate,
   chipRateOf,
+  chipsOnTable,
   chipsToMoney,
   type Count,
   type Game,
@@ -30,6 +31,10 @@ export interface TypedCount {
   readonly setText: (key: keyof ChipTexts, text: string) => void;
   /** In the chip ways. */
   readonly counted: Required<Count> | Refusal;
+  /** Stands in until a chip total is typed. */
+  readonly offeredChips: number | null;
+  /** Whether saving now would take the offer. */
+  readonly takesOffer: boolean;
   readonly error: string | null;
   readonly submit: (save: (count: Count) => Promise<Refusal | null>) => Promise<boolean>;
 }
@@ -56,7 +61,11 @@ function valued(chips: number | Refusal, rate: ChipRate | null): Required<Count>
     : refuse('invalid', 'Set a chip value.');
 }
 
-export function useCount(game: Game, offered: Amount | null): TypedCount {
+/** The last player to be counted is offered all that is left. */
+export function useCount(game: Game, isLast = false): TypedCount {
+  const { onTable } = booksOf(game);
+  const offered = isLast && onTable > 0 ? onTable : null;
+  const offeredChips = offered && chipsOnTable(game);
   const rate = chipRateOf(game);
   const ways: CountWay[] = ['money'];
   if (rate) ways.push('total');
@@ -67,7 +76,9 @@ export function useCount(game: Game, offered: Amount | null): TypedCount {
   const [texts, setTexts] = useState<ChipTexts>({});
   const { error, clearError, run } = useSave();
   const chips =
-    way === 'colours' ? totalByColour(texts, game.chipSet) : parseChips(texts.total ?? '');
+    way === 'colours'
+      ? totalByColour(texts, game.chipSet)
+      : parseChips(texts.total || String(offeredChips ?? ''));
   const counted = valued(chips, rate);
   return {
     way,
@@ -75,6 +86,9 @@ export function useCount(game: Game, offered: Amount | null): TypedCount {
     money,
     texts,
     counted,
+    offeredChips,
+    takesOffer:
+      offered !== null && way !== 'colours' && !(way === 'money' ? money.text : texts.total),
     error,
     setWay(next) {
       lastWay = next;

@@ -47,6 +47,8 @@ export function describeAction(action: Action, game: Game | null): string {
       return `${action.multiplier}× rebuy for ${who(action.seatId)}`;
     case 'buyIn':
       return `Buy-in of ${figure(action.amount)} for ${who(action.seatId)}`;
+    case 'missedRebuy':
+      return `Missed rebuy of ${figure(action.amount)} for ${who(action.seatId)}`;
     case 'cashOut':
       return `Cash-out of ${figure(action.amount)} for ${who(action.seatId)}`;
     case 'correctCashOut':

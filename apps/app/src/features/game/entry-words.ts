@@ -37,6 +37,8 @@ export function entryWords(entry: Entry, naming: Naming): EntryWords {
       return says(`${name} bought in`);
     case 'rebuy':
       return says(`${name} rebought`);
+    case 'missedRebuy':
+      return says(`${name} had rebought`);
     case 'imported':
       return says(`Imported: ${name} put in`);
     case 'reentry':

@@ -82,8 +82,8 @@ export function StatementSheet(props: StatementSheetProps): ReactElement {
               isCashOut(entry) && (
                 <Button
                   kind="quiet"
-                  label="Correct"
-                  spoken={`Correct ${current.money(entry.amount)}`}
+                  label="Change"
+                  spoken={`Change ${current.money(entry.amount)}`}
                   onPress={() => onCorrect(entry)}
                 />
               )

@@ -26,6 +26,7 @@ export interface StatementLine {
 const ENTRY_NAMES: Partial<Record<Entry['kind'], string>> = {
   buyin: 'Buy-in',
   rebuy: 'Rebuy',
+  missedRebuy: 'Rebuy, entered late',
   imported: 'Buy-ins, as imported',
   reentry: 'Re-entry',
   addon: 'Add-on',

@@ -1,13 +1,15 @@
 import { booksOf, magnitude, type PlayerBooks } from '@homepoker/core';
-import { type ReactElement, useState } from 'react';
+import { type ReactElement, useRef, useState } from 'react';
 import { CountPad } from '@/features/chip-count/count-pad';
 import { useCount } from '@/features/chip-count/use-count';
 import { useCurrentGame } from '@/features/game/current-game';
 import { Button } from '@/ui/button';
 import { Row } from '@/ui/layout';
 import { Sheet } from '@/ui/sheet';
-import { DOUBLE_TAP_MS } from '@/ui/steady';
 import { dotted } from '@/ui/words';
+
+// Longer than a keyboard waits before it repeats a held key.
+const PAUSE_BEFORE_OFFER_MS = 800;
 
 let gameToCount: string | null = null;
 
@@ -58,14 +60,17 @@ function PlayerCount({ player, after, onSkip, onClose }: PlayerCountProps): Reac
   const { game, nameOf, money, attempt } = useCurrentGame();
   const { onTable } = booksOf(game);
   const seatId = player.seat.id;
-  const typed = useCount(game, after === 0 && onTable > 0 ? onTable : null);
+  const typed = useCount(game, after === 0);
   const save = (): Promise<boolean> =>
     typed.submit((counted) => attempt({ type: 'cashOut', seatId, ...counted, playsOn: false }));
-  // A double Enter on the player before must not accept the offered amount unseen.
+  // Enter, doubled or held down on the player before, must not take the offered amount unseen.
   const [shownAt] = useState(Date.now);
-  const saveByKey = (): unknown =>
-    (typed.way !== 'money' || typed.money.text !== '' || Date.now() - shownAt > DOUBLE_TAP_MS) &&
-    save();
+  const enterAt = useRef(shownAt);
+  function saveByKey(): void {
+    const hasPaused = Date.now() - enterAt.current > PAUSE_BEFORE_OFFER_MS;
+    enterAt.current = Date.now();
+    if (hasPaused || !typed.takesOffer) void save();
+  }
   return (
     <Sheet
       title={`Cash out ${nameOf(seatId)}`}
@@ -84,6 +89,7 @@ function PlayerCount({ player, after, onSkip, onClose }: PlayerCountProps): Reac
       <CountPad
         label="Cash-out"
         typed={typed}
+        hintsAtTable
         hint={`${onTable < 0 ? 'Over the pot by' : 'Left to count:'} ${money(magnitude(onTable))}`}
         onEnter={saveByKey}
       />

@@ -22,17 +22,21 @@ import { Text } from '@/ui/text';
 import { useSave } from '@/ui/use-save';
 import { count } from '@/ui/words';
 import { WAYS } from './fix-ways';
+import { MissedRebuySheet } from './missed-rebuy-sheet';
 
 interface Suggestion {
   readonly title: string;
   readonly detail: string;
-  readonly remedy?: readonly [label: string, action: Action];
+  readonly remedy?: readonly [label: string, action: Action | 'missedRebuy'];
 }
 
 function suggest(cause: Cause, { nameOf, money }: CurrentGame): Suggestion {
   switch (cause.kind) {
     case 'missingCashOut':
-      return { title: 'A cash-out is missing', detail: cause.seatIds.map(nameOf).join(', ') };
+      return {
+        title: `Not counted yet: ${cause.seatIds.map(nameOf).join(', ')}`,
+        detail: 'An adjustment now would count them as having no chips left.',
+      };
     case 'spareAdjustment':
       return {
         title: 'The last adjustment is no longer needed',
@@ -57,7 +61,8 @@ function suggest(cause: Cause, { nameOf, money }: CurrentGame): Suggestion {
     case 'buyInsMissing':
       return {
         title: `That is exactly ${count(cause.count, 'buy-in')}`,
-        detail: 'Was a rebuy not recorded? Tap that player to add it.',
+        detail: 'Was a rebuy never entered?',
+        remedy: ['Add it', 'missedRebuy'],
       };
     case 'buyInsSpare':
       return {
@@ -73,12 +78,16 @@ export function FixSheet({ onClose }: { readonly onClose: () => void }): ReactEl
   const { game, nameOf, attempt } = current;
   const [way, setWay] = useState<(typeof WAYS)[number]['value']>('everyone');
   const [seatId, setSeatId] = useState<string | null>(null);
+  const [isAddingRebuy, setIsAddingRebuy] = useState(false);
   const { error, run } = useSave();
   const fix: Fix = way === 'one' ? { seatId: seatId ?? '' } : way;
   const adjustments = proposeAdjustments(game, fix);
   const suggestions = likelyCauses(game).map((cause) => suggest(cause, current));
-  const apply = async (action: Action): Promise<unknown> =>
-    (await run(() => attempt(action))) && onClose();
+  const apply = async (action: Action | 'missedRebuy'): Promise<unknown> =>
+    action === 'missedRebuy'
+      ? setIsAddingRebuy(true)
+      : (await run(() => attempt(action))) && onClose();
+  if (isAddingRebuy) return <MissedRebuySheet onClose={onClose} />;
   return (
     <Sheet
       title="Fix the books"
