@@ -34,20 +34,29 @@ export interface Standings extends Readonly<Pick<Field, 'deal' | 'breach'>> {
 }
 
 /** Runs in finishing order, best first. Those in one list are tied. */
-function finishingOrder(runs: readonly Run[], { bustOuts, deal, stillIn }: Field): Run[][] {
+function finishingOrder(runs: readonly Run[], field: Field, oddCent: Amount): Run[][] {
+  const { bustOuts, deal, stillIn } = field;
   const hands = new Map(bustOuts.map(({ groupId }, index) => [groupId, index]));
-  const rank = ({ bustOut, dealt }: Run): [number, number] =>
-    bustOut ? [hands.get(bustOut.groupId) ?? 0, bustOut.chips ?? 0] : [bustOuts.length, dealt ?? 0];
   const ranked = runs
     .filter(({ bustOut }) => bustOut ?? deal ?? stillIn === 1)
-    .map((run) => ({ run, rank: rank(run) }))
-    .sort((a, b) => b.rank[0] - a.rank[0] || b.rank[1] - a.rank[1]);
-  const ties = new Map<string, Run[]>();
+    .map((run) => ({
+      run,
+      hand: run.bustOut ? (hands.get(run.bustOut.groupId) ?? 0) : bustOuts.length,
+      size: run.bustOut?.chips ?? run.dealt ?? 0,
+    }))
+    .sort((a, b) => b.hand - a.hand || b.size - a.size);
+  const ties: Run[][] = [];
+  let best: (typeof ranked)[number] | undefined;
   for (const each of ranked) {
-    const key = each.rank.join();
-    ties.set(key, [...(ties.get(key) ?? []), each.run]);
+    // The odd cent of an even deal wins nobody a place.
+    const slack = each.run.bustOut ? 0 : oddCent;
+    if (best?.hand !== each.hand || best.size - each.size > slack) {
+      best = each;
+      ties.push([]);
+    }
+    ties.at(-1)?.push(each.run);
   }
-  return [...ties.values()];
+  return ties;
 }
 
 function workOut(game: Game): Standings {
@@ -68,16 +77,10 @@ function workOut(game: Game): Standings {
     ]),
   );
   let above = isOver ? 0 : field.stillIn;
-  for (const tied of finishingOrder(runs, field)) {
+  const unit = smallestUnit(game.currency);
+  for (const tied of finishingOrder(runs, field, unit)) {
     const won = sum(prizes.slice(above, above + tied.length));
-    const shares =
-      won === 0
-        ? []
-        : split(
-            won,
-            tied.map(() => 1),
-            smallestUnit(game.currency),
-          );
+    const shares = won === 0 ? [] : split(won, Array<number>(tied.length).fill(1), unit);
     for (const [index, run] of tied.entries()) {
       players.set(run.seatId, {
         ...run,

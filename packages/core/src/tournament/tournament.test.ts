@@ -210,6 +210,16 @@ describe('a deal', () => {
     expect(each(night, 'place')).toEqual([2, 1, 2, 4, 5]);
   });
 
+  test('places its players alike when only the odd cent parts them', () => {
+    const [even] = threeLeft();
+    even.do(deal({ A: 166.67, B: 166.67, C: 166.66 }));
+    expect(each(even, 'place')).toEqual([1, 1, 1, 4, 5]);
+    expect(each(even, 'prize')).toEqual([166_67, 166_67, 166_66, 0, 0]);
+    const [uneven] = threeLeft();
+    uneven.do(deal({ A: 166.68, B: 166.66, C: 166.66 }));
+    expect(each(uneven, 'place')).toEqual([1, 2, 2, 4, 5]);
+  });
+
   test('shares only what bust-outs have not won', () => {
     const [night] = threeLeft();
     play(night, bustOut('C', 'B'), deal({ A: 200, B: 200 }));
