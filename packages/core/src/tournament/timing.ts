@@ -6,7 +6,7 @@ import { standingsOf } from './standings.ts';
 import { playOf, tournamentOf } from './tournament.ts';
 
 /** The level, its blinds and the time left. During a break they are those of the level before. */
-export function clockAt(game: Game, now: number): ClockReading {
+export function clockAt(game: Pick<Game, 'tournament' | 'play'>, now: number): ClockReading {
   return readClock(tournamentOf(game).levels, playOf(game).clock, now);
 }
 

@@ -1,9 +1,9 @@
-import { clockAt, withMinutesAdded } from '@homepoker/core';
+import { type Blinds, clockAt, withMinutesAdded } from '@homepoker/core';
 import VolumeX from 'lucide-react-native/icons/volume-x';
 import { memo, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { useClock } from '@/data/clock';
-import { useCurrentGame, useGameOnPress, useGamePart } from '@/features/game/current-game';
+import { useGameOnPress, useGamePart } from '@/features/game/current-game';
 import { useSoundNeedsTap } from '@/platform/sound';
 import { Button } from '@/ui/button';
 import { Icon } from '@/ui/icon';
@@ -17,7 +17,7 @@ import { ProgressBar } from './progress-bar';
 import { useClockReading } from './use-clock-reading';
 import { anteText, blindsText, countdown, outlookOf } from './words';
 
-const Nudge = memo(function Nudge({ minutes }: { readonly minutes: 1 | -1 }): ReactElement | null {
+function Nudge({ minutes }: { readonly minutes: 1 | -1 }): ReactElement | null {
   const isHost = useGamePart((current) => current.isHost);
   const latest = useGameOnPress();
   const clock = useClock();
@@ -37,30 +37,49 @@ const Nudge = memo(function Nudge({ minutes }: { readonly minutes: 1 | -1 }): Re
       }}
     />
   );
+}
+
+interface StageProps {
+  readonly stage: string;
+  readonly state: string | false;
+}
+
+const Stage = memo(function Stage({ stage, state }: StageProps): ReactElement {
+  return (
+    <Row gap="none" style={styles.head}>
+      <Nudge minutes={-1} />
+      <Text
+        testID="level"
+        variant="label"
+        tone={state ? 'text' : 'muted'}
+        centred
+        style={styles.stage}
+      >
+        {dotted(stage, state)}
+      </Text>
+      <Nudge minutes={1} />
+    </Row>
+  );
+});
+
+const BlindsLine = memo(function BlindsLine(blinds: Blinds): ReactElement {
+  return (
+    <Text testID="blinds" figures centred variant="title" tone="accent" style={styles.blinds}>
+      {blindsText(blinds)}
+      {blinds.ante > 0 && <Text variant="strong" tone="accent">{`  ${anteText(blinds)}`}</Text>}
+    </Text>
+  );
 });
 
 function ClockFace(): ReactElement {
-  const { game } = useCurrentGame();
+  const game = useGamePart(({ game: { tournament, play } }) => ({ tournament, play }));
   const reading = useClockReading(game);
   const outlook = outlookOf(game, reading);
   const { stage, blinds, next, untilBreak, isPaused, isLastMinute } = outlook;
   const time = countdown(reading.remainingMs);
-  const state = isPaused ? 'Paused' : isLastMinute && 'Last minute';
   return (
     <Column align="centred" gap="xs">
-      <Row gap="none" style={styles.head}>
-        <Nudge minutes={-1} />
-        <Text
-          testID="level"
-          variant="label"
-          tone={state ? 'text' : 'muted'}
-          centred
-          style={styles.stage}
-        >
-          {dotted(stage, state)}
-        </Text>
-        <Nudge minutes={1} />
-      </Row>
+      <Stage stage={stage} state={isPaused ? 'Paused' : isLastMinute && 'Last minute'} />
       <Text
         testID="time left"
         role="timer"
@@ -73,10 +92,7 @@ function ClockFace(): ReactElement {
         {time}
       </Text>
       <ProgressBar outlook={outlook} height={6} />
-      <Text testID="blinds" figures centred variant="title" tone="accent" style={styles.blinds}>
-        {blindsText(blinds)}
-        {blinds.ante > 0 && <Text variant="strong" tone="accent">{`  ${anteText(blinds)}`}</Text>}
-      </Text>
+      <BlindsLine {...blinds} />
       <Text variant="caption" tone="muted" centred>
         {dotted(next, untilBreak && `break in ${untilBreak}`)}
       </Text>

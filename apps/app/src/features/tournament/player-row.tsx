@@ -28,7 +28,9 @@ const LABELS = { bustOut: 'Bust out', reenter: 'Re-enter', rebuy: 'Rebuy' } as c
 export const PlayerRow = memo(function PlayerRow(props: PlayerRowProps): ReactElement {
   const { seatId, name, isMe, isOut, detail, isPending, opens, main, offersRebuy, onTap } = props;
   const button = (tap: keyof typeof LABELS): ReactElement => (
+    // The key ends a press that began on Bust out before it turned into Re-enter.
     <Button
+      key={tap}
       compact={offersRebuy}
       kind={tap === 'reenter' ? 'quiet' : 'plain'}
       label={LABELS[tap]}

@@ -1,11 +1,19 @@
-import { type Chair, playOf, type Standing, standingsOf, tournamentOf } from '@homepoker/core';
+import {
+  type Action,
+  type Chair,
+  type Game,
+  playOf,
+  type Standing,
+  standingsOf,
+  tournamentOf,
+} from '@homepoker/core';
 import UserPlus from 'lucide-react-native/icons/user-plus';
-import { type ReactElement, useCallback, useState } from 'react';
-import { type CurrentGame, useCurrentGame } from '@/features/game/current-game';
+import { memo, type ReactElement, useCallback, useState } from 'react';
+import { type CurrentGame, useCurrentGame, useGameOnPress } from '@/features/game/current-game';
 import { matchesSearch, MOST_WITHOUT_SEARCH } from '@/features/game/person-choice';
 import { Button } from '@/ui/button';
 import { Checkbox } from '@/ui/choices';
-import { Field } from '@/ui/field';
+import { BareField } from '@/ui/field';
 import { List } from '@/ui/layout';
 import { noteUncovered, Steady } from '@/ui/steady';
 import { Text } from '@/ui/text';
@@ -52,11 +60,52 @@ interface OutFilter {
   readonly onHideOut: (hidesOut: boolean) => void;
 }
 
+interface SearchProps extends OutFilter {
+  readonly search: string;
+  readonly onSearch: (search: string) => void;
+}
+
+const Search = memo(function Search(props: SearchProps): ReactElement {
+  const { search, onSearch, hidesOut, onHideOut } = props;
+  return (
+    <BareField
+      label="Search players"
+      placeholder="Search"
+      autoComplete="off"
+      selectTextOnFocus
+      value={search}
+      onChangeText={onSearch}
+      action={<Checkbox label="Still in" checked={hidesOut} onChange={onHideOut} />}
+    />
+  );
+});
+
+const LateEntry = memo(function LateEntry({
+  onPress,
+}: {
+  readonly onPress: () => void;
+}): ReactElement {
+  return <Button icon={UserPlus} label="Late entry" onPress={onPress} />;
+});
+
+/** What a row's button records at once. Null where the host must say who won the bounty. */
+function actionFor(tap: RowTap, seatId: string, game: Game): Action | null {
+  if (tap === 'reenter') return { type: 'reenter', seatId };
+  if (tap === 'rebuy') return { type: 'topUp', seatId, kind: 'rebuy' };
+  if (tap !== 'bustOut') return null;
+  const hasBounty = tournamentOf(game).bounty > 0;
+  const winnerIds = hasBounty ? standingsOf(game).stillIn.filter((id) => id !== seatId) : [];
+  return winnerIds.length > 1
+    ? null
+    : { type: 'bustOut', out: [{ seatId, winnerIds, stack: null }] };
+}
+
 export function PlayersTab(props: PlayersTabProps & OutFilter): ReactElement {
   const { onStatement, onLateEntry, hidesOut, onHideOut } = props;
   const current = useCurrentGame();
-  const { game, isHost, mySeat, waiting, nameOf, act } = current;
-  const { bounty, reentryAllowed, rebuy } = tournamentOf(game);
+  const { game, isHost, mySeat, waiting, nameOf } = current;
+  const latest = useGameOnPress();
+  const { reentryAllowed, rebuy } = tournamentOf(game);
   const { players, isOver } = standingsOf(game);
   const whyClosed = useEntryClosed(game);
   const [search, setSearch] = useState('');
@@ -65,16 +114,15 @@ export function PlayersTab(props: PlayersTabProps & OutFilter): ReactElement {
 
   const onTap = useCallback(
     (tap: RowTap, seatId: string): void => {
-      // Bust out and Re-enter take each other's place.
-      if (tap === 'bustOut' || tap === 'reenter') noteUncovered();
-      if (tap === 'reenter') void act({ type: 'reenter', seatId });
-      else if (tap === 'rebuy') void act({ type: 'topUp', seatId, kind: 'rebuy' });
-      else if (tap === 'bustOut' && bounty === 0)
-        void act({ type: 'bustOut', out: [{ seatId, winnerIds: [], stack: null }] });
-      else if (tap === 'statement') onStatement?.(seatId);
-      else setOpen({ tap, seatId });
+      if (tap === 'statement') return onStatement?.(seatId);
+      const action = actionFor(tap, seatId, latest().game);
+      if (!action) return setOpen({ tap, seatId });
+      // Bust out and Re-enter take each other's place. Covering them any sooner costs a frame.
+      void latest()
+        .act(action)
+        .then(tap === 'rebuy' ? undefined : noteUncovered);
     },
-    [act, bounty, onStatement, setOpen],
+    [latest, onStatement, setOpen],
   );
 
   function mainFor({ bustOut }: Standing): PlayerRowProps['main'] {
@@ -99,16 +147,8 @@ export function PlayersTab(props: PlayersTabProps & OutFilter): ReactElement {
     );
   return (
     <>
-      {players.size > MOST_WITHOUT_SEARCH && (
-        <Field
-          label={`Search ${count(players.size, 'player')}`}
-          placeholder="Name"
-          autoComplete="off"
-          selectTextOnFocus
-          value={search}
-          onChangeText={setSearch}
-          action={<Checkbox label="Still in" checked={hidesOut} onChange={onHideOut} />}
-        />
+      {(players.size > MOST_WITHOUT_SEARCH || search !== '' || hidesOut) && (
+        <Search onSearch={setSearch} {...{ search, hidesOut, onHideOut }} />
       )}
       <Steady>
         <List>
@@ -137,9 +177,7 @@ export function PlayersTab(props: PlayersTabProps & OutFilter): ReactElement {
       <Text variant="caption" tone="muted" centred>
         {shown.length === 0 ? 'Nobody matches.' : (whyClosed ?? `${describeEntry(game)}.`)}
       </Text>
-      {isHost && !whyClosed && onLateEntry && (
-        <Button icon={UserPlus} label="Late entry" onPress={onLateEntry} />
-      )}
+      {isHost && !whyClosed && onLateEntry && <LateEntry onPress={onLateEntry} />}
       {isHost && open?.tap === 'bustOut' && <KnockoutSheet seatId={open.seatId} onClose={close} />}
       {isHost && open?.tap === 'choices' && (
         <RunSheet

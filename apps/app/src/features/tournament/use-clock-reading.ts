@@ -3,7 +3,7 @@ import { useEffect, useState, useSyncExternalStore } from 'react';
 import { everySecond, useClock } from '@/data/clock';
 
 /** Redraws its caller as each second of the blind clock turns, so keep the caller small. */
-export function useClockReading(game: Game): ClockReading {
+export function useClockReading(game: Pick<Game, 'tournament' | 'play'>): ClockReading {
   const clock = useClock();
   const [, setTicks] = useState(0);
   const reading = clockAt(game, clock.now());

@@ -76,7 +76,7 @@ export interface Outlook {
 const LAST_MINUTE_MS = 60_000;
 
 /** What every clock says besides the time. */
-export function outlookOf(game: Game, reading: ClockReading): Outlook {
+export function outlookOf(game: Pick<Game, 'tournament'>, reading: ClockReading): Outlook {
   const coming = stagesAfter(tournamentOf(game).levels, reading);
   const nextLevel = coming.find(({ onBreak }) => !onBreak);
   const nextBreak = coming.find(({ onBreak }) => onBreak);
