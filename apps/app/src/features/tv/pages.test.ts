@@ -11,8 +11,8 @@ test('a small game has its results and payments on one page, and a large one on 
   expect(heights(pagesOf([list('Results', 3, 9), list('Payments', 2, 7)], 9))).toEqual([[9, 7]]);
   expect(heights(pagesOf([list('Results', 3, 20), list('Payments', 2, 19)], 9))).toEqual([
     [7, 7, 6],
-    [9, 9],
-    [1],
+    [5, 5],
+    [9],
   ]);
   expect(pagesOf([list('Payments', 2, 0)], 9)).toEqual([]);
 });

@@ -15,18 +15,18 @@ export interface TvList {
 
 /** Columns of about one height, with the title over the first. */
 function columnsOf(list: TvList, rows: readonly TvRow[], mostRows: number): TvList[] {
-  const height = Math.ceil(rows.length / Math.ceil(rows.length / mostRows));
-  return piecesOf(rows, height).map((piece, index) => ({
+  return piecesOf(rows, mostRows).map((piece, index) => ({
     ...list,
     title: index === 0 ? list.title : '',
     rows: piece,
   }));
 }
 
-function piecesOf<Item>(items: readonly Item[], size: number): Item[][] {
-  return Array.from({ length: Math.ceil(items.length / size) }, (_, at) =>
-    items.slice(at * size, (at + 1) * size),
-  );
+/** As few pieces as will do, of about one size. */
+function piecesOf<Item>(items: readonly Item[], largest: number): Item[][] {
+  const length = Math.ceil(items.length / largest);
+  const size = Math.ceil(items.length / length);
+  return Array.from({ length }, (_, at) => items.slice(at * size, (at + 1) * size));
 }
 
 /** The share of the screen's width that these columns need. */
