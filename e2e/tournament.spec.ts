@@ -30,6 +30,7 @@ test('a host sets up a tournament, is told what is wrong, and the table remember
 
   await host.tap(/^Blinds/);
   await host.tap('Fit to my night');
+  await expect(host.field('Players')).toHaveValue('6');
   await host.field('Starting stack').fill('5,000');
   await host.tap('Make the levels');
   await host.id('level 1').click();
@@ -104,7 +105,8 @@ test('a host sets up a tournament, is told what is wrong, and the table remember
     await host.tap(label);
   await expect(host.text('The host has closed entry.')).toBeVisible();
   await expect(host.button(/^Rebuy/)).toHaveCount(0);
-  for (const label of ['Bust out: Dev', 'Asha', 'Bust out: Carla', 'Asha']) await host.tap(label);
+  // Heads-up, nobody need say who won the bounty.
+  for (const label of ['Bust out: Dev', 'Asha', 'Bust out: Carla']) await host.tap(label);
 
   await expect(host.text('Asha wins')).toBeVisible();
   await host.tap('Settle up');
@@ -179,10 +181,12 @@ test('20 players with bounties play down to a three-way deal, with the TV beside
   await test.step('a shared knockout of two players on one hand', async () => {
     await host.tap('Bust out: Tara');
     await host.tap(/^Several/);
+    await expect(host.text(/a bounty goes to the pool/)).toBeVisible();
     await host.tick('Ben');
-    await host.tick('Carla');
     await host.tap('Another player went out');
     await host.tap('Sam');
+    // Ticked for Tara alone, and Sam follows.
+    await host.sheet.getByRole('checkbox', { name: 'Carla' }).first().click();
     for (const stack of await host.field('Chips before the hand').all()) await stack.fill('800');
     await host.tap('Bust out 2 players');
     await expect(host.id('player Sam')).toContainText('Tied 19th');
@@ -243,7 +247,9 @@ test('20 players with bounties play down to a three-way deal, with the TV beside
     await expect(host.button('Review the deal')).toBeDisabled();
     await host.field('Ben: share').fill('246');
     await host.field('Carla: share').fill('220');
+    await host.field('Carla: chips').fill('4200');
     await host.tap('Review the deal');
+    await expect(host.text('They come to 172,200, and 210,000 are in play.')).toBeVisible();
     await host.tap('Make the deal');
   });
 

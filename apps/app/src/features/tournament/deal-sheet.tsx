@@ -7,6 +7,7 @@ import { ConfirmSheet } from '@/ui/confirm-sheet';
 import { ErrorText, Field } from '@/ui/field';
 import { Row, Section } from '@/ui/layout';
 import { Money } from '@/ui/money';
+import { Notice } from '@/ui/notice';
 import { Sheet } from '@/ui/sheet';
 import { Text } from '@/ui/text';
 import { useSave } from '@/ui/use-save';
@@ -31,7 +32,14 @@ export function DealSheet({ onClose }: { readonly onClose: () => void }): ReactE
   const [isConfirming, setIsConfirming] = useState(false);
   const { error, run } = useSave();
 
+  const counted = stillIn.reduce(
+    (total, seatId) => total + (numberIn(stacks[seatId] ?? '') || 0),
+    0,
+  );
+
   if (isConfirming && shares) {
+    // One dropped zero would move real money, and the shares would still add up.
+    const isMiscounted = way !== 'Equal' && counted !== chipsInPlay;
     const bounties =
       tournamentOf(game).bounty > 0 ? ' Each player also keeps their own bounty.' : '';
     return (
@@ -46,6 +54,13 @@ export function DealSheet({ onClose }: { readonly onClose: () => void }): ReactE
         error={error}
         onClose={() => setIsConfirming(false)}
       >
+        {isMiscounted && (
+          <Notice
+            tone="pending"
+            title="Check the chip counts"
+            detail={`They come to ${figure(counted)}, and ${figure(chipsInPlay)} are in play.`}
+          />
+        )}
         {shares.map(({ seatId, amount }) => (
           <Row key={seatId} spread wrap>
             <Text>{nameOf(seatId)}</Text>
@@ -56,10 +71,6 @@ export function DealSheet({ onClose }: { readonly onClose: () => void }): ReactE
     );
   }
 
-  const counted = stillIn.reduce(
-    (total, seatId) => total + (numberIn(stacks[seatId] ?? '') || 0),
-    0,
-  );
   const missing = edited
     ? 'Each player needs an amount.'
     : `Enter every stack to split by ${way === 'ICM' ? way : 'chip count'}.`;
@@ -83,7 +94,7 @@ export function DealSheet({ onClose }: { readonly onClose: () => void }): ReactE
       }
     >
       <Section title={`Chips: ${figure(counted)} of ${figure(chipsInPlay)} counted`}>
-        <FieldGrid narrowest={narrowest}>
+        <FieldGrid even narrowest={narrowest}>
           {stillIn.map((seatId) => (
             <Field
               key={seatId}
@@ -100,7 +111,7 @@ export function DealSheet({ onClose }: { readonly onClose: () => void }): ReactE
       </Section>
       <DealComparison draft={draft} />
       <Section title={`Each player gets (${game.currency})`}>
-        <FieldGrid narrowest={narrowest}>
+        <FieldGrid even narrowest={narrowest}>
           {stillIn.map((seatId) => (
             <Field
               key={seatId}

@@ -1,4 +1,4 @@
-import { standingsOf } from '@homepoker/core';
+import { standingsOf, tournamentOf } from '@homepoker/core';
 import Plus from 'lucide-react-native/icons/plus';
 import X from 'lucide-react-native/icons/x';
 import { type ReactElement, useState } from 'react';
@@ -16,7 +16,8 @@ import { numberIn, stackFault } from './typed-number';
 
 interface Loser {
   readonly seatId: string;
-  readonly winnerIds: readonly string[];
+  /** Null while they are the first loser's, as they are in most hands. */
+  readonly winnerIds: readonly string[] | null;
   readonly stack: string;
 }
 
@@ -39,14 +40,13 @@ export function HandSheet({
   const change = (loser: Loser, changes: Partial<Loser>): void =>
     setLosers(losers.map((other) => (other === loser ? { ...loser, ...changes } : other)));
 
+  const winnersOf = ({ winnerIds }: Loser): readonly string[] =>
+    (winnerIds ?? losers[0]?.winnerIds ?? []).filter((id) => !outIds.includes(id));
+  const isUnclaimed =
+    tournamentOf(game).bounty > 0 && losers.some((loser) => winnersOf(loser).length === 0);
+
   function add(id: string): void {
-    const all = [...losers, { seatId: id, winnerIds: losers[0]?.winnerIds ?? [], stack: '' }];
-    setLosers(
-      all.map((loser) => ({
-        ...loser,
-        winnerIds: loser.winnerIds.filter((other) => other !== id),
-      })),
-    );
+    setLosers([...losers, { seatId: id, winnerIds: null, stack: '' }]);
     setIsPicking(false);
   }
 
@@ -54,7 +54,8 @@ export function HandSheet({
     setWasTried(true);
     if (areSeveral && losers.some(({ stack }) => stackFault(stack))) return;
     const out = losers.map((loser) => ({
-      ...loser,
+      seatId: loser.seatId,
+      winnerIds: winnersOf(loser),
       stack: areSeveral ? numberIn(loser.stack) : null,
     }));
     if (await run(() => attempt({ type: 'bustOut', out }))) onClose();
@@ -73,6 +74,7 @@ export function HandSheet({
         <Button
           kind="gold"
           label={`Bust out ${areSeveral ? `${losers.length} players` : nameOf(seatId)}`}
+          note={isUnclaimed ? 'With no winner ticked, a bounty goes to the pool' : undefined}
           onPress={save}
         />
       }
@@ -101,17 +103,17 @@ export function HandSheet({
             />
           )}
           <Labelled label="Knocked out by">
-            <Rivals outIds={outIds} chosen={loser.winnerIds}>
+            <Rivals outIds={outIds} chosen={winnersOf(loser)}>
               {(id) => (
                 <Column key={id} style={{ marginRight: space.s, maxWidth: '100%' }}>
                   <Checkbox
                     label={nameOf(id)}
-                    checked={loser.winnerIds.includes(id)}
+                    checked={winnersOf(loser).includes(id)}
                     onChange={(isWinner) =>
                       change(loser, {
                         winnerIds: isWinner
-                          ? [...loser.winnerIds, id]
-                          : loser.winnerIds.filter((other) => other !== id),
+                          ? [...winnersOf(loser), id]
+                          : winnersOf(loser).filter((other) => other !== id),
                       })
                     }
                   />

@@ -12,9 +12,12 @@ import { noteUncovered } from '@/ui/steady';
 import { count } from '@/ui/words';
 import { chairName } from './words';
 
+const MOST_TABLES_NAMED = 3;
+
 function reasonFor(closes: readonly number[], fitOneTable: boolean): string {
   if (fitOneTable) return 'Time for the final table';
   if (closes.length === 0) return 'The tables are uneven';
+  if (closes.length > MOST_TABLES_NAMED) return `${closes.length} tables can close`;
   return `${closes.length > 1 ? 'Tables' : 'Table'} ${closes.join(', ')} can close`;
 }
 
@@ -60,7 +63,7 @@ export function MovePrompt(): ReactElement | null {
         >
           <SheetList>
             {[...moves]
-              .sort((a, b) => a.to.table - b.to.table || a.to.chair - b.to.chair)
+              .sort((a, b) => a.from.table - b.from.table || a.from.chair - b.from.chair)
               .map(({ from, to }) => (
                 <ListRow
                   key={to.seatId}

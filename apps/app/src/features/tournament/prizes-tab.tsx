@@ -1,4 +1,4 @@
-import { standingsOf, tournamentOf } from '@homepoker/core';
+import { booksOf, standingsOf, tournamentOf } from '@homepoker/core';
 import Handshake from 'lucide-react-native/icons/handshake';
 import Pencil from 'lucide-react-native/icons/pencil';
 import { type ReactElement, useState } from 'react';
@@ -44,6 +44,7 @@ export function PrizesTab(): ReactElement {
       </List>
       <Text variant="caption" tone="muted" centred>
         {dotted(
+          `${money(booksOf(game).pot)} in the pot`,
           count(entryCount, 'entry', 'entries'),
           bounty > 0 && `${money(bounty)} of each is a bounty`,
         )}

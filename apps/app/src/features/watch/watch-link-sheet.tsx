@@ -13,6 +13,7 @@ import { ErrorText } from '@/ui/field';
 import { QrCode } from '@/ui/qr-code';
 import { shareButton } from '@/ui/share-button';
 import { Sheet } from '@/ui/sheet';
+import { Steady } from '@/ui/steady';
 import { Text } from '@/ui/text';
 
 export function WatchLinkSheet({ onClose }: ClosableProps): ReactElement {
@@ -47,8 +48,8 @@ export function WatchLinkSheet({ onClose }: ClosableProps): ReactElement {
         }
       >
         <Text tone="muted">
-          Anyone with the link can follow this game and see who pays whom, with no account. They see
-          names and amounts, and can change nothing.
+          The link puts this game on a TV, and lets anyone follow it and see who pays whom, with no
+          account. They see names and amounts, and can change nothing.
         </Text>
         <ErrorText>{make.error?.message}</ErrorText>
       </Sheet>
@@ -69,21 +70,23 @@ export function WatchLinkSheet({ onClose }: ClosableProps): ReactElement {
         note="On a TV, open the link with /tv on the end"
         onPress={() => Linking.openURL(`${link}/tv`)}
       />
-      <Button
-        kind="quiet"
-        label="Turn off"
-        note="This link stops working at once"
-        busy={turnOff.isPending}
-        onPress={() => turnOff.mutate(input)}
-      />
+      <Steady>
+        <Button
+          kind="quiet"
+          label="Turn off"
+          note="This link stops working at once"
+          busy={turnOff.isPending}
+          onPress={() => turnOff.mutate(input)}
+        />
+      </Steady>
       <ErrorText>{turnOff.error?.message}</ErrorText>
     </Sheet>
   );
 }
 
 export const watchLinkItem: MenuItem = {
-  title: 'Watch link',
-  detail: 'Let guests follow the game and see who they pay',
+  title: 'Watch link and TV',
+  detail: 'Guests follow and see who they pay',
   icon: Eye,
   isOffered: ({ isHost }) => isHost,
   Sheet: WatchLinkSheet,

@@ -69,6 +69,7 @@ export function BlindsSheet(props: EditorProps): ReactElement {
 
   function generate(asked: StructureWish): void {
     setWish(asked);
+    props.onGuess?.(asked.players);
     setValue('stack', String(asked.startingStack), { shouldValidate: true });
     setMade({
       levels: withAntesFrom(generateLevels(asked), firstAnte),

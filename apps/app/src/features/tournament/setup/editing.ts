@@ -21,13 +21,19 @@ export interface EditorProps extends Occasion {
   readonly setup: TournamentSetup;
   readonly onSave: (setup: TournamentSetup) => Promise<Refusal | null>;
   readonly onClose: () => void;
+  /** The field that the host has said to expect, so that no form asks for it twice. */
+  readonly guess?: number;
+  readonly onGuess?: (players: number) => void;
 }
 
 const USUAL_FIELD = 8;
 const SMALLEST_FIELD = 4;
 
-export function expectedPlayers({ players, pool }: Occasion): number {
-  return pool !== null || players >= SMALLEST_FIELD ? players : USUAL_FIELD;
+export function expectedPlayers(occasion: Occasion & Pick<EditorProps, 'guess'>): number {
+  const { players, pool, guess } = occasion;
+  if (pool !== null) return players;
+  if (guess !== undefined) return Math.max(guess, players);
+  return players >= SMALLEST_FIELD ? players : USUAL_FIELD;
 }
 
 export function playersFault(players: number): Refusal | null {

@@ -40,7 +40,7 @@ interface EntryForm {
 }
 
 const TOP_UPS = [
-  { key: 'rebuy', label: 'Rebuys', noun: 'Rebuy' },
+  { key: 'rebuy', label: 'Rebuys while still in', noun: 'Rebuy' },
   { key: 'addOn', label: 'One add-on each', noun: 'Add-on' },
 ] as const;
 
@@ -113,7 +113,7 @@ export function EntrySheet({ setup, buyIn, currency, onSave, onClose }: EditorPr
       />
       <Column gap="xs">
         <Checkbox
-          label="Re-entry"
+          label="Re-entry after going out"
           checked={reentryAllowed}
           onChange={(isOn) => setValue('reentryAllowed', isOn, { shouldDirty: true })}
         />

@@ -13,8 +13,10 @@ import {
   toAmount,
 } from '@homepoker/core';
 import { suggestPaidPlaces, suggestPayoutPct } from '@homepoker/core/tournament';
+import Check from 'lucide-react-native/icons/check';
 import Minus from 'lucide-react-native/icons/minus';
 import Plus from 'lucide-react-native/icons/plus';
+import WandSparkles from 'lucide-react-native/icons/wand-sparkles';
 import type { ReactElement } from 'react';
 import { useFieldArray, useForm, useWatch } from 'react-hook-form';
 import { locale } from '@/platform/locale';
@@ -73,11 +75,14 @@ export function PrizesSheet(props: EditorProps): ReactElement {
   const shownStep = steps.filter((step) => step <= payoutStep).at(-1) ?? 0;
   const suggested = players && suggestPaidPlaces(players);
 
+  const isUsual = suggested && String(payoutPct) === String(suggestPayoutPct(suggested));
+
   const pay = (paidPlaces: number): void => {
     if (paidPlaces >= 1 && paidPlaces <= LIMITS.seatsPerGame)
       replace(asTyped(suggestPayoutPct(paidPlaces)));
   };
   const save = handleSubmit(async () => {
+    if (players) props.onGuess?.(players);
     if (!fault && (await run(() => onSave({ ...setup, payoutPct, payoutStep })))) onClose();
   });
 
@@ -122,12 +127,13 @@ export function PrizesSheet(props: EditorProps): ReactElement {
       {suggested && (
         <Row>
           <Chip
+            icon={isUsual ? Check : WandSparkles}
             label={`Usual for ${players}: pay ${count(suggested, 'place')}`}
             onPress={() => pay(suggested)}
           />
         </Row>
       )}
-      <FieldGrid narrowest={96}>
+      <FieldGrid even narrowest={96}>
         {fields.map(({ id }, index) => (
           <NumberField
             key={id}

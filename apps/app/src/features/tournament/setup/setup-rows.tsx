@@ -90,6 +90,7 @@ export function SetupRows({
   ...occasion
 }: SetupRowsProps): ReactElement | null {
   const [open, setOpen] = useState<Part | null>(null);
+  const [guess, setGuess] = useState<number>();
   const players = expectedPlayers(occasion);
   useEffect(() => {
     if (!setup) onFirst?.(firstSetup(players));
@@ -121,7 +122,9 @@ export function SetupRows({
           );
         })}
       </Rows>
-      {Editor && onSave && <Editor {...occasion} setup={setup} onSave={onSave} onClose={close} />}
+      {Editor && onSave && (
+        <Editor {...occasion} {...{ setup, guess, onSave }} onGuess={setGuess} onClose={close} />
+      )}
       {Editor && !onSave && (
         <Sheet title="Blinds" onClose={close}>
           <LevelList levels={setup.levels} />
