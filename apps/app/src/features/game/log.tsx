@@ -191,9 +191,13 @@ export function UndoStrip(): ReactElement | null {
   const [isOpen, setIsOpen] = useState(false);
   const last = game.entries.at(-1);
   if (!last) return null;
+  const hasUndo = offersUndo(last, current);
   return (
     <Row gap="none" testID="last entry" style={styles.strip}>
-      <Touchable onPress={() => setIsOpen(true)} style={styles.opener}>
+      <Touchable
+        onPress={() => setIsOpen(true)}
+        style={[styles.opener, !hasUndo && styles.wholeStrip]}
+      >
         <Column accessible role="img" aria-label="Open the log.">
           <Icon glyph={ListIcon} tone="muted" />
         </Column>
@@ -207,7 +211,7 @@ export function UndoStrip(): ReactElement | null {
           </Text>
         )}
       </Touchable>
-      {offersUndo(last, current) && (
+      {hasUndo && (
         <Button
           kind="quiet"
           icon={Undo2}
@@ -240,5 +244,6 @@ const useStyles = themedStyles((theme) => ({
     paddingLeft: hasLargeText() ? space.s : space.l,
     borderRadius: radius.control,
   },
-  undone: { paddingRight: space.m, flexShrink: 0 },
+  wholeStrip: { paddingRight: space.m },
+  undone: { flexShrink: 0 },
 }));
