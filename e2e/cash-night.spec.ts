@@ -178,6 +178,12 @@ test('late arrivals, custom amounts, part cash-outs and coming back', async ({ g
   await host.field('Name').fill('Dev, carla');
   await host.tap('Add and buy in');
   await expect(member.id('player carla (2)')).toContainText('$20 in');
+  await host.tap('More');
+  await host.tap(/^Rename a guest/);
+  await host.choose('carla (2)');
+  await host.field('New name').fill('Carlos');
+  await host.tap('Save name');
+  await expect(member.id('player Carlos')).toContainText('$20 in');
 
   await host.openPlayer('Dev');
   await host.choose('Buy in');

@@ -55,6 +55,12 @@ export const guestApi = {
     params: guestParams,
     reply: nothing,
   },
+  'PATCH /api/games/:gameId/seats/:seatId': {
+    summary: 'Rename the guest in a seat, as in a one-off game, which has no roster',
+    params: seatParams,
+    body: z.object({ name }),
+    reply: nothing,
+  },
   'GET /api/games/:gameId/seats/:seatId/code': {
     summary: "Read the code that claims a guest's seat",
     params: seatParams,

@@ -8,6 +8,7 @@ export const rows = {
   'POST /api/tables/:tableId/guests/:guestId/merge': [HOST, ({ intoId }) => ({ intoId })],
   // The host gets as far as hearing that this guest has played.
   'DELETE /api/tables/:tableId/guests/:guestId': [[401, 404, 404, 403, 409]],
+  'PATCH /api/games/:closedGameId/seats/:seatId': [HOST, () => ({ name: 'X' })],
   'GET /api/games/:closedGameId/seats/:seatId/code': [HOST],
   'POST /api/games/:closedGameId/seats/:seatId/code': [HOST, () => ({ allNights: true })],
   'POST /api/claims/preview': [[401, 404, 404, 404, 404], wrongCode],

@@ -3,22 +3,12 @@ import { GUEST_CODE_LENGTH } from '@homepoker/core/guests';
 import type { GuestCode } from '@homepoker/protocol';
 import type { Sql } from '../db/database.ts';
 import { inGroupsOfFour, newCode } from '../secrets.ts';
-import { countNightsPlayed } from './queries.ts';
+import { countNightsPlayed, hostsTable } from './queries.ts';
 
 function guestIdOf(game: Game, seatId: string): string | Refusal {
   if (game.status !== 'closed') return refuse('wrongStatus', 'End the game first.');
   const player = booksOf(game).players.find(({ seat }) => seat.id === seatId);
   return player?.seat.guestId ?? refuse('notFound', 'No guest played in that seat.');
-}
-
-/** Any member may host a game, but only the table's host speaks for its other nights. */
-async function hostsTable(sql: Sql, { tableId, hostId }: Game): Promise<boolean> {
-  const table = await sql
-    .selectFrom('tables')
-    .select('hostId')
-    .where('id', '=', tableId)
-    .executeTakeFirst();
-  return table?.hostId === hostId;
 }
 
 export async function readGuestCode(

@@ -42,6 +42,21 @@ test('a rename reaches every night, and those who have one open', async () => {
   expect(names((await ben.game(second.id)).seats)).toEqual(['Asha', 'Elif']);
 });
 
+test("a game's host renames its guests, unless they are on another host's roster", async () => {
+  const { ben, table } = await tableWithGuests();
+  const [elf, dve] = [newGuest('Elf'), newGuest('Dve')];
+  const oneOff = await ben.startGame([ben.player, elf]);
+  const atTable = await ben.startGame([ben.player, dve], { tableId: table.id });
+  const rename = (game, seat, name) =>
+    ben.request(`PATCH /api/games/${game.id}/seats/${seat.id}`, { name });
+
+  expect((await rename(oneOff, elf, 'Elif')).status).toBe(200);
+  expect((await rename(oneOff, ben, 'Benny')).body.message).toBe('No guest has that seat.');
+  expect(names((await ben.game(oneOff.id)).seats)).toEqual(['Ben', 'Elif']);
+  expect((await rename(atTable, dve, 'Dev')).body.code).toBe('notAllowed');
+  expect(names((await ben.game(atTable.id)).seats)).toEqual(['Ben', 'Dve']);
+});
+
 test('a merge joins two histories, unless both played in one game', async () => {
   const { asha, play, roster, merge, issue } = await tableWithGuests();
   const nights = [await play(['Mike']), await play(['Michael'])];

@@ -1,4 +1,4 @@
-import { type GameStatus, UNFINISHED } from '@homepoker/core';
+import { type Game, type GameStatus, UNFINISHED } from '@homepoker/core';
 import type { Sql } from '../db/database.ts';
 import type { Schema } from '../db/schema.ts';
 import { passNameMatches } from '../imports/name-matches.ts';
@@ -15,6 +15,16 @@ export function readTableGuests(sql: Sql, tableId: string): Promise<Schema['gues
     .orderBy('createdAt')
     .orderBy('id')
     .execute();
+}
+
+/** Any member may host a game, but only the table's host speaks for its other nights. */
+export async function hostsTable(sql: Sql, { tableId, hostId }: Game): Promise<boolean> {
+  const table = await sql
+    .selectFrom('tables')
+    .select('hostId')
+    .where('id', '=', tableId)
+    .executeTakeFirst();
+  return table?.hostId === hostId;
 }
 
 function readSeats(sql: Sql, guestId: string): Promise<{ gameId: string; status: GameStatus }[]> {

@@ -1,10 +1,17 @@
-import { type Refusal, refuse } from '@homepoker/core';
+import { findSeat, type Game, type Refusal, refuse } from '@homepoker/core';
 import { mergeGuest, removeGuest } from '@homepoker/core/guests';
 import type { Sql, Writer } from '../db/database.ts';
 import { changeAll, lockGames } from '../games/change-all.ts';
 import { noteNewName } from '../games/renaming.ts';
 import type { GameStore } from '../games/store.ts';
-import { dropGuestIfUnseated, linkGuest, readGuest, readGuestGameIds } from './queries.ts';
+import { readMemberIds } from '../tables/queries.ts';
+import {
+  dropGuestIfUnseated,
+  hostsTable,
+  linkGuest,
+  readGuest,
+  readGuestGameIds,
+} from './queries.ts';
 
 const NOT_ON_ROSTER = refuse('notFound', "That guest is no longer on this table's roster.");
 
@@ -17,16 +24,33 @@ async function isOnRoster(sql: Sql, tableId: string, guestId: string): Promise<b
   return (await readGuest(sql, guestId))?.tableId === tableId;
 }
 
+async function rename(writer: Writer, guestId: string, name: string): Promise<null> {
+  await writer.sql.updateTable('guests').set({ name }).where('id', '=', guestId).execute();
+  await noteNewName(writer, 'guestId', guestId);
+  return null;
+}
+
 export async function renameRosterGuest(
   writer: Writer,
   { tableId, guestId }: RosterGuest,
   name: string,
 ): Promise<Refusal | null> {
-  const { sql } = writer;
-  if (!(await isOnRoster(sql, tableId, guestId))) return NOT_ON_ROSTER;
-  await sql.updateTable('guests').set({ name }).where('id', '=', guestId).execute();
-  await noteNewName(writer, 'guestId', guestId);
-  return null;
+  if (!(await isOnRoster(writer.sql, tableId, guestId))) return NOT_ON_ROSTER;
+  return rename(writer, guestId, name);
+}
+
+export async function renameSeatedGuest(
+  writer: Writer,
+  game: Game,
+  seatId: string,
+  name: string,
+): Promise<Refusal | null> {
+  const guestId = findSeat(game, seatId)?.guestId;
+  if (!guestId) return refuse('notFound', 'No guest has that seat.');
+  if (game.tableId !== null && !(await hostsTable(writer.sql, game)))
+    return refuse('notAllowed', "Only a table's host can rename its guests.");
+  writer.announce('home', await readMemberIds(writer.sql, game.tableId));
+  return rename(writer, guestId, name);
 }
 
 /** None unless the user hosts the guest's table. */

@@ -11,6 +11,7 @@ import {
   readGamesToMerge,
   removeRosterGuest,
   renameRosterGuest,
+  renameSeatedGuest,
 } from './roster.ts';
 
 export function guestRoutes(services: Services): Handlers<keyof typeof guestApi> {
@@ -42,6 +43,14 @@ export function guestRoutes(services: Services): Handlers<keyof typeof guestApi>
         request,
         'host',
         async (writer) => (await removeRosterGuest(games, writer, request.params)) ?? {},
+      ),
+
+    'PATCH /api/games/:gameId/seats/:seatId': (request) =>
+      asGameHost(
+        services,
+        request,
+        async (writer, { game }) =>
+          (await renameSeatedGuest(writer, game, request.params.seatId, request.body.name)) ?? {},
       ),
 
     'GET /api/games/:gameId/seats/:seatId/code': (request) =>

@@ -6,6 +6,7 @@ import { outlayItems } from '@/features/outlays/menu-items';
 import { editGameItem } from '@/features/scheduling/edit-game-sheet';
 import { tournamentItems } from '@/features/tournament/menu-items';
 import { exportGameItem } from '@/features/export/export-game';
+import { renameGuestItem } from '@/features/guests/rename-guest-sheet';
 import { handOverItem } from './hand-over';
 import type { MenuItem } from './menu-item';
 import { reopenItem } from './reopen';
@@ -19,6 +20,7 @@ export const MENU_ITEMS: readonly MenuItem[] = [
   chipsItem,
   inviteItem,
   watchLinkItem,
+  renameGuestItem,
   exportGameItem,
   reopenItem,
   handOverItem,
