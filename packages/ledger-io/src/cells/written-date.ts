@@ -56,6 +56,8 @@ export function writtenDate(cell: Cell): WrittenDate | null {
   const numbers = text.match(/\d+/g) ?? [];
   const [first, second, third = null] = numbers;
   if (first === undefined || numbers.length > 3) return null;
+  // Ruled out early, since a title such as "Poker 2026" would load every language's months.
+  if (second === undefined && first.length > 2) return null;
   const words = (text.match(/[\p{L}\p{M}]+/gu) ?? []).filter((word) => !FILLER.test(word));
   const meanings = words.map(calendarWord);
   if (meanings.includes(undefined)) return null;

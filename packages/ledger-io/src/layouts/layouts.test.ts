@@ -56,6 +56,11 @@ describe('a row a player', () => {
     ],
     ['profits and losses apart', 'Name,Profit,Loss / Kim,30, / Lou,,30', ONE],
     ['a start and an end', 'Name,Start,End / Kim,20,50 / Lou,30,0', ONE],
+    [
+      'chip values above it',
+      'Chip,White,Red / Value,1,5 /  / Name,In,Out / Kim,20,50 / Lou,30,0',
+      ONE,
+    ],
     ['settings below it', 'Name,In,Out / Kim,20,50 / Lou,30,0 /  / Big blind,0.2,', ONE],
     [
       'a total in another language',
@@ -344,6 +349,11 @@ describe('a row a night, or a column a night', () => {
     expect(await summary(lines(file))).toEqual(TWO);
   });
 
+  test('one night may stand beside an empty corner', async () => {
+    const file = ',5/16/25,Total / Max,,0 / Kim,30,30 / Lou,-30,-30';
+    expect(await summary(lines(file))).toEqual([TWO[0]]);
+  });
+
   test('a blank is absent, 0 played, and Nick is a player', async () => {
     expect(await summary(lines('Date,Nick,Lou,Max / 5/16/25,0,,0'))).toEqual([
       '2025-05-16: Nick 0, Max 0',
@@ -439,6 +449,16 @@ describe('a PokerNow ledger', () => {
   test('may count chips in escrow, and have quotes in a nickname', async () => {
     const file = `${HEADINGS},nit_escrow / "Kim "K" L",a,,,20,,49,30,1 / Lou,b,,,30,0,0,-30,0`;
     expect(await summary(lines(file), { units: 'whole' })).toEqual(['Kim "K" L 30, Lou -30']);
+  });
+
+  test('is one game under its nicknames, whatever a host has added to it', async () => {
+    const file = lines(
+      `${HEADINGS},Name / Kim,a,2025-05-16T20:00:00Z,,20,,50,30,K / Lou,b,2025-05-23T20:00:00Z,,10,,0,-10,L / Lou,b,,,20,,0,-20,Louis`,
+    );
+    expect(await summary(file, { units: 'whole' })).toEqual([TWO[0]]);
+    expect((await read(file, { units: 'whole' })).notes).toEqual([
+      expect.stringContaining('days apart'),
+    ]);
   });
 
   test('is not its hand log', async () => {

@@ -13,6 +13,7 @@ import { type PlayerRow, readPlayerRows } from './player-rows.ts';
 import { tally } from './tally.ts';
 
 const TIMESTAMP = /^(\d{4}-\d\d-\d\d)[T ](\d\d:[\d:.]+) ?(?:UTC|(Z|[+-]\d\d:?\d\d))?$/;
+const LONGEST_GAME_MS = 2 * 86_400_000;
 const TIME_ALONE = /^\d+:[\d:.]+$/;
 
 function headed({ columns }: Table, key: string): Column | undefined {
@@ -88,6 +89,7 @@ function startOf(
     .map(({ source, row }) => ({ cell: cellAt(source, column?.index), row }))
     .filter(({ cell }) => isFilled(cell));
   let startedAt = Infinity;
+  let latest = 0;
   for (const { cell, row } of cells) {
     const [, day, time, zone = 'Z'] = TIMESTAMP.exec(String(cell)) ?? [];
     if (!day) {
@@ -99,8 +101,11 @@ function startOf(
     const moment = parseISO(`${day}T${time}${zone}`).getTime();
     if (!(moment >= 0)) throw badCell(cell, 'is not a date.', row);
     startedAt = Math.min(startedAt, moment);
+    latest = Math.max(latest, moment);
   }
   if (cells.length === 0) return { date: null, startedAt: null };
+  if (latest - startedAt > LONGEST_GAME_MS)
+    table.notes.push('The sittings are days apart. A file is one game, so they were added up.');
   const start = new Date(startedAt);
   const localDate = isoDate(start.getFullYear(), start.getMonth() + 1, start.getDate());
   return {
@@ -110,7 +115,8 @@ function startOf(
 }
 
 export function readPokerNow(table: Table, answers: Answers): LedgerGame[] {
-  const name = findNameColumn(table, answers.columns);
+  const nicknames = answers.columns?.name ? undefined : headed(table, 'playernickname');
+  const name = nicknames ?? findNameColumn(table, answers.columns);
   if (!name) throw askForColumns(table, 'no column of names was found.', answers);
   const id = headed(table, 'playerid');
   const rows = readPlayerRows(

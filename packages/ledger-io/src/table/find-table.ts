@@ -70,6 +70,29 @@ function rowBelow(rows: readonly Row[], at: number): Row | undefined {
   });
 }
 
+/** Whether a lone date heads figures, with names beside them under an empty corner. */
+function isOverNets(
+  columns: readonly Column[],
+  [night]: readonly Column[],
+  next: Row | undefined,
+): boolean {
+  if (!night || !next || columns[night.index - 1]?.heading !== '') return false;
+  const [name, net] = [cellAt(next, night.index - 1), cellAt(next, night.index)];
+  const isOnlyHeading = columns.every(
+    (column) => column === night || column.heading === '' || column.role === 'total',
+  );
+  const hasOtherFigures = columns.some(
+    ({ heading, index }) => heading === '' && isAmount(cellAt(next, index)),
+  );
+  return (
+    isOnlyHeading &&
+    !hasOtherFigures &&
+    isFilled(name) &&
+    roleOf(name) === null &&
+    (net === '' || isAmount(net))
+  );
+}
+
 function layoutOf(
   columns: readonly Column[],
   next: Row | undefined,
@@ -92,7 +115,7 @@ function layoutOf(
   const hasDateColumn = withRole(columns, 'date').some(({ index }) =>
     isPlainlyDate(next ? cellAt(next, index) : ''),
   );
-  const isSoleNight = name && !hasDateHeading && !hasAmounts;
+  const isSoleNight = (name ?? isOverNets(columns, nights, next)) && !hasDateHeading && !hasAmounts;
   if (!hasDateColumn && nights.length >= (isSoleNight ? 1 : 2)) {
     const hasFigures = columns.some(
       (column) => isAmount(column.heading) && !nights.includes(column),
@@ -158,6 +181,14 @@ function checkRepeats(columns: readonly Column[], header: Row | null): void {
   }
 }
 
+/** Above players' buy-ins and cash-outs, a row of figures is the blinds or the chip values. */
+function firstUndated([first, ...later]: readonly Candidate[]): Candidate | undefined {
+  if (first?.layout !== 'rowPerNight') return first;
+  const hasResults = ({ layout, columns }: Candidate): boolean =>
+    layout === 'rowPerPlayer' && withRole(columns, 'in', 'out').length >= 2;
+  return later.find(hasResults) ?? first;
+}
+
 function signature({ columns }: Candidate): string {
   return columns.map(({ heading }) => headingKey(heading)).join('');
 }
@@ -175,7 +206,9 @@ export function findTable(grid: Grid, choice: ColumnChoice = {}): Table {
     if (named < 0 || at === named) candidates.push(...candidatesAt(top, at, width));
   }
   const found =
-    candidates.find(({ isDated }) => isDated) ?? candidates[0] ?? unknownTable(top, named, width);
+    candidates.find(({ isDated }) => isDated) ??
+    firstUndated(candidates) ??
+    unknownTable(top, named, width);
   const { at, columns, layout } = found;
   const header = columns.some(({ heading }) => isFilled(heading)) ? (top[at] ?? null) : null;
   const body = grid.rows.slice(at + 1);
