@@ -7,10 +7,11 @@ import { ROOT } from './steps.ts';
 
 // As deep as src/cli, so that paths relative to a command hold in both.
 const BUNDLE_DIR = join(ROOT, 'apps/server/dist/cli');
+const ENTRIES = ['cli/main.ts', 'backup/soundness-worker.ts'];
 
 export async function buildServerBundle(): Promise<void> {
   await build({
-    input: join(ROOT, 'apps/server/src/cli/main.ts'),
+    input: ENTRIES.map((entry) => join(ROOT, 'apps/server/src', entry)),
     platform: 'node',
     // The package's own dependencies hold native code. pg loads pg-native only when asked to.
     external: [...Object.keys(manifest.dependencies), 'pg-native'],

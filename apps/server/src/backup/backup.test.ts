@@ -16,6 +16,7 @@ import { newGuest } from '../testing/person.ts';
 import { emptyDatabase, startServer, startTable } from '../testing/server.ts';
 import { backUp } from './backup.ts';
 import { restore } from './restore.ts';
+import { keepDailyBackup } from './rotation.ts';
 import { tablesOf } from './tables.ts';
 
 const DAY_MS = 86_400_000;
@@ -248,6 +249,25 @@ describe.skipIf(inject('postgresUrl'))('SQLite', () => {
       'daily-2027-01-16T010000Z.sqlite',
     ]);
     await restoreInto(await emptyInstallation(), join(folder, names[0]));
+  });
+
+  test('a damaged database makes no backup, so the sound ones are not rotated away', async () => {
+    const { settings, server } = await evening();
+    await server.app.close();
+    const { dataDir } = settings;
+    await keepDailyBackup(dataDir, 0);
+    const path = databasePath(dataDir);
+    const end = await withSqliteFile(path, {}, (db) =>
+      db.prepare(`select pageno * pgsize from dbstat where name = 'entries'`).pluck().get(),
+    );
+    writeFileSync(path, readFileSync(path).fill(7, end - 4_096, end));
+    await expect(backupOf(settings)).rejects.toThrow(/is damaged, so no backup was made/);
+    await expect(keepDailyBackup(dataDir, DAY_MS)).rejects.toThrow(/is damaged/);
+    expect(readdirSync(dataDir, { recursive: true }).sort()).toEqual([
+      'backups',
+      join('backups', 'daily-1970-01-01T000000Z.sqlite'),
+      'homepoker.sqlite',
+    ]);
   });
 
   test('a damaged database can be replaced, and is kept', async () => {

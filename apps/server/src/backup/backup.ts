@@ -5,7 +5,8 @@ import { withPostgres } from '../db/postgres-pool.ts';
 import type { Schema } from '../db/schema.ts';
 import { databasePath, kyselyOnFile, withSqliteFile } from '../db/sqlite-file.ts';
 import { type Settings, StartupError } from '../settings.ts';
-import { copySqlite, writeWhole } from './files.ts';
+import { writeWhole } from './files.ts';
+import { backUpSqlite } from './soundness.ts';
 import { copyFromPostgres } from './tables.ts';
 
 export type Installation = Pick<Settings, 'databaseUrl' | 'dataDir'>;
@@ -35,5 +36,5 @@ export async function backUp({ databaseUrl, dataDir }: Installation, path: strin
     throw new StartupError(
       `There is no Home Poker data in ${dataDir}. Set DATA_DIR or DATABASE_URL as the server has them.`,
     );
-  return writeWhole(path, (to) => copySqlite(databasePath(dataDir), to));
+  return writeWhole(path, (to) => backUpSqlite(databasePath(dataDir), to));
 }

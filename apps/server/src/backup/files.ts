@@ -1,7 +1,7 @@
 // A backup is one SQLite file, whichever database it came from.
 import { open, rename, rm, writeFile } from 'node:fs/promises';
 import { dirname } from 'node:path';
-import { withSqliteFile } from '../db/sqlite-file.ts';
+import { readSqliteFile, withSqliteFile } from '../db/sqlite-file.ts';
 
 export const PARTIAL = '.partial';
 
@@ -37,7 +37,7 @@ export function writeWhole(path: string, write: (draft: string) => Promise<void>
 
 /** Copies one moment of a database that may be in use, a few pages a turn of the event loop. */
 export async function copySqlite(from: string, to: string): Promise<void> {
-  await withSqliteFile(from, { fileMustExist: true }, async (source) => {
+  await readSqliteFile(from, async (source) => {
     // Without an open read, the copy would start again after every write.
     source.exec('begin; select count(*) from sqlite_schema');
     await source.backup(to);

@@ -3,17 +3,8 @@ import { startOfNewEra } from '../db/eras.ts';
 import { migrate, schemaState } from '../db/migrate.ts';
 import { kyselyOnFile, type SqliteFile, withSqliteFile } from '../db/sqlite-file.ts';
 import { StartupError } from '../settings.ts';
-import { copySqlite } from './files.ts';
+import { copyIfSound } from './soundness.ts';
 import { tablesOf } from './tables.ts';
-
-const UNREADABLE = /^SQLITE_(NOTADB|CORRUPT)/;
-
-function isSound(file: SqliteFile): boolean {
-  return (
-    file.pragma('integrity_check', { simple: true }) === 'ok' &&
-    file.pragma('foreign_key_check', { simple: true }) === undefined
-  );
-}
 
 /** A column named `version` is one that devices compare. */
 async function raiseVersions(file: SqliteFile, now: number): Promise<void> {
@@ -32,15 +23,11 @@ export async function prepareBackup(path: string, draft: string, now: number): P
   if (!statSync(path, { throwIfNoEntry: false })?.isFile())
     throw new StartupError(`There is no file at ${path}`);
   const unusable = new StartupError(`${path} is not a Home Poker backup, or is damaged.`);
-  try {
-    await copySqlite(path, draft);
-    await withSqliteFile(draft, {}, async (file) => {
-      const db = kyselyOnFile(file);
-      if (!(await schemaState(db)).latest || !isSound(file)) throw unusable;
-      await migrate(db);
-      await raiseVersions(file, now);
-    });
-  } catch (error) {
-    throw UNREADABLE.test(String((error as { code?: string }).code)) ? unusable : error;
-  }
+  if (!(await copyIfSound(path, draft))) throw unusable;
+  await withSqliteFile(draft, {}, async (file) => {
+    const db = kyselyOnFile(file);
+    if (!(await schemaState(db, path)).latest) throw unusable;
+    await migrate(db);
+    await raiseVersions(file, now);
+  });
 }

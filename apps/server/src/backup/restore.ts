@@ -3,11 +3,12 @@ import { mkdir, mkdtemp, rename } from 'node:fs/promises';
 import { basename, join } from 'node:path';
 import { type Kysely, sql } from 'kysely';
 import { lockDataFolder } from '../db/folder-lock.ts';
-import { migrate, schemaState } from '../db/migrate.ts';
+import { schemaState } from '../db/migrate.ts';
 import { SERVERS_LOCK } from '../db/postgres-listener.ts';
 import { withPostgres } from '../db/postgres-pool.ts';
 import type { Schema } from '../db/schema.ts';
-import { databasePath, kyselyOnFile, withSqliteFile } from '../db/sqlite-file.ts';
+import { databasePath, kyselyOnFile, readSqliteFile, withSqliteFile } from '../db/sqlite-file.ts';
+import { upgradePostgres } from '../db/upgrade.ts';
 import { StartupError } from '../settings.ts';
 import { copyPostgres, type Installation } from './backup.ts';
 import { moveDurably, withDraft } from './files.ts';
@@ -56,9 +57,9 @@ async function intoSqlite(
   try {
     if (!replace && existsSync(path)) {
       // What cannot be read may still be someone's data.
-      const isUsed = await withSqliteFile(path, {}, (file) =>
-        hasAccounts(kyselyOnFile(file)),
-      ).catch(() => true);
+      const isUsed = await readSqliteFile(path, (file) => hasAccounts(kyselyOnFile(file))).catch(
+        () => true,
+      );
       if (isUsed) throw inUse(dataDir);
     }
     const kept = sqliteFiles(dataDir).length > 0 ? await setAside(dataDir, now) : null;
@@ -90,7 +91,7 @@ function intoPostgres(
     const kept = isUsed
       ? await keepBackup(dataDir, 'before-restore', now, (to) => copyPostgres(db, to))
       : null;
-    await migrate(db);
+    await upgradePostgres(db);
     await withSqliteFile(draft, {}, (file) => copyToPostgres(file, transaction));
     return kept;
   });

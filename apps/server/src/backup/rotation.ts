@@ -2,7 +2,8 @@
 import { mkdir, readdir, rm } from 'node:fs/promises';
 import { join } from 'node:path';
 import { databasePath } from '../db/sqlite-file.ts';
-import { copySqlite, PARTIAL, writeWhole } from './files.ts';
+import { PARTIAL, writeWhole } from './files.ts';
+import { backUpSqlite } from './soundness.ts';
 
 const KEPT = { daily: 14, 'before-upgrade': 3, 'before-restore': 3 };
 type Occasion = keyof typeof KEPT;
@@ -44,5 +45,5 @@ export async function keepDailyBackup(dataDir: string, now: number): Promise<voi
   const today = `daily-${timeInName(now).slice(0, 10)}`;
   const names = await namesIn(dataDir, 'daily');
   if (names.some((name) => name.startsWith(today) && !name.includes(PARTIAL))) return;
-  await keepBackup(dataDir, 'daily', now, (to) => copySqlite(databasePath(dataDir), to));
+  await keepBackup(dataDir, 'daily', now, (to) => backUpSqlite(databasePath(dataDir), to));
 }

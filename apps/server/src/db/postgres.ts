@@ -1,9 +1,9 @@
 import { sql as raw } from 'kysely';
 import { newId } from '../secrets.ts';
 import type { Engine, EngineEvents, Work } from './engine.ts';
-import { migrate, schemaState } from './migrate.ts';
 import { CHANNEL, Listener } from './postgres-listener.ts';
 import { kyselyOnPostgres, withPostgres } from './postgres-pool.ts';
+import { upgradePostgres } from './upgrade.ts';
 
 // A stuck game or a frozen process must not hold connections and locks for ever.
 const TIME_LIMITS = {
@@ -20,7 +20,7 @@ export async function openPostgres(
   connectionString: string,
   events: EngineEvents,
 ): Promise<Engine> {
-  await withPostgres(connectionString, (db) => schemaState(db).then(() => migrate(db)));
+  await withPostgres(connectionString, upgradePostgres);
 
   const self = newId();
   const listener = new Listener(connectionString, {

@@ -1,3 +1,4 @@
+import { existsSync } from 'node:fs';
 import { join } from 'node:path';
 import Sqlite from 'better-sqlite3';
 import {
@@ -50,6 +51,15 @@ export async function withSqliteFile<Result>(
   } finally {
     file.close();
   }
+}
+
+/** Opens the file only to read it, and leaves it as it was. */
+export function readSqliteFile<Result>(
+  path: string,
+  work: (file: SqliteFile) => Result | Promise<Result>,
+): Promise<Result> {
+  // A writable connection folds a crash's log into the file. A read-only one leaves a new log.
+  return withSqliteFile(path, { fileMustExist: true, readonly: existsSync(`${path}-wal`) }, work);
 }
 
 export function kyselyOnFile(file: SqliteFile): Kysely<Schema> {

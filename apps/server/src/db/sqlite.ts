@@ -1,23 +1,21 @@
 import { mkdirSync, statSync, writeFileSync } from 'node:fs';
 import Sqlite from 'better-sqlite3';
-import { keepBackup } from '../backup/rotation.ts';
-import { copySqlite } from '../backup/files.ts';
 import type { Engine } from './engine.ts';
 import { DatabaseLostError } from './faults.ts';
-import { migrate, schemaState } from './migrate.ts';
+import { migrate } from './migrate.ts';
 import { SharedCommits } from './shared-commits.ts';
 import { databasePath, kyselyOnFile } from './sqlite-file.ts';
+import { checkBeforeUpgrade } from './upgrade.ts';
 
 export async function openSqlite(dataDir: string): Promise<Engine> {
   mkdirSync(dataDir, { recursive: true, mode: 0o700 });
   const path = databasePath(dataDir);
   // SQLite would make it readable by every user of the computer. Its other files follow this one.
   writeFileSync(path, '', { flag: 'a', mode: 0o600 });
+  await checkBeforeUpgrade(dataDir);
   const file = new Sqlite(path);
   const kysely = kyselyOnFile(file);
   try {
-    if ((await schemaState(kysely)).isBehind)
-      await keepBackup(dataDir, 'before-upgrade', Date.now(), (to) => copySqlite(path, to));
     file.pragma('journal_mode = WAL');
     // The default in WAL mode acknowledges commits that a power cut would lose.
     file.pragma('synchronous = FULL');
