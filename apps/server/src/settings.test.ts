@@ -1,3 +1,5 @@
+import { homedir } from 'node:os';
+import { join } from 'node:path';
 import { expect, test } from 'vitest';
 import { readSettings } from './settings.ts';
 
@@ -8,6 +10,23 @@ test('the defaults serve this computer only, with no test sign-in', () => {
     authTest: false,
     databaseUrl: null,
     trustedProxies: null,
+  });
+});
+
+test('settings are read as an env file leaves them', () => {
+  const socket = 'postgresql://poker@/poker?host=/var/run/postgresql';
+  expect(
+    readSettings({
+      HOST: '0.0.0.0\r',
+      DATA_DIR: '~/poker ',
+      DATABASE_URL: socket,
+      PUBLIC_URL: ' https://poker.example.com/\r',
+    }),
+  ).toMatchObject({
+    host: '0.0.0.0',
+    dataDir: join(homedir(), 'poker'),
+    databaseUrl: socket,
+    publicOrigin: 'https://poker.example.com',
   });
 });
 

@@ -1,4 +1,6 @@
 import { existsSync, statSync } from 'node:fs';
+import { homedir } from 'node:os';
+import { resolve } from 'node:path';
 import { describeIssues } from '@homepoker/protocol';
 import envPaths from 'env-paths';
 import { z } from 'zod';
@@ -14,6 +16,11 @@ function isFolderOrMissing(path: string): boolean {
   return !existsSync(path) || statSync(path).isDirectory();
 }
 
+/** PostgreSQL allows a user with no host, for a local socket. */
+function isPostgresUrl(url: string): boolean {
+  return /^postgres(ql)?:\/\//.test(url) && URL.canParse(url.replace('@/', '@localhost/'));
+}
+
 const environment = z
   .object({
     PORT: z.coerce.number('Expected a port number').int().min(0).max(65_535).default(8080),
@@ -25,10 +32,11 @@ const environment = z
       .refine(isFolderOrMissing, 'Expected a folder, and this is a file')
       .default(envPaths('homepoker', { suffix: '' }).data),
     DATABASE_URL: z
-      .url({
-        protocol: /^postgres(ql)?$/,
-        error: 'Expected a postgres:// URL, with any / ? or # in its password percent-encoded',
-      })
+      .string()
+      .refine(
+        isPostgresUrl,
+        'Expected a postgres:// URL, with any / ? or # in its password percent-encoded',
+      )
       .optional(),
     PUBLIC_URL: z
       .string()
@@ -67,9 +75,14 @@ export interface Settings {
 /** A fault that the operator can mend. It is printed without a stack. */
 export class StartupError extends Error {}
 
+/** An env file keeps stray spaces and Windows line ends, and no shell expands its `~`. */
+function tidy(value = ''): string | undefined {
+  return value.trim().replace(/^~(?=$|[/\\])/, () => homedir()) || undefined;
+}
+
 function read<Value>(schema: z.ZodType<Value>, env: NodeJS.ProcessEnv): Value {
   const parsed = schema.safeParse(
-    Object.fromEntries(Object.entries(env).filter(([, value]) => value?.trim())),
+    Object.fromEntries(Object.entries(env).map(([name, value]) => [name, tidy(value)])),
   );
   if (!parsed.success) throw new StartupError(`Bad setting. ${describeIssues(parsed.error)}.`);
   return parsed.data;
@@ -81,7 +94,7 @@ export function readSettings(env: NodeJS.ProcessEnv): Settings {
   return {
     port: PORT,
     host: HOST,
-    dataDir: DATA_DIR,
+    dataDir: resolve(DATA_DIR),
     databaseUrl: DATABASE_URL ?? null,
     publicOrigin: PUBLIC_URL ? new URL(PUBLIC_URL).origin : null,
     trustedProxies: TRUST_PROXY ?? null,

@@ -11,7 +11,10 @@ Settings, read from the environment:
   PUBLIC_URL    the address that people reach the server at
   TRUST_PROXY   addresses of the proxies whose X-Forwarded-For is believed
   LOG_LEVEL     error, warn or info, which logs every request (warn)
-  AUTH_TEST     1 to sign in with test names; loopback only`;
+  KEY_ACCOUNTS  0 to stop new accounts being made with a key
+  AUTH_TEST     1 to sign in with test names; loopback only
+
+Those for Apple, Google and push are in docs/phone-apps.md.`;
 const DATA_HELP = '\nIt finds the data by DATA_DIR or DATABASE_URL, as the server does.';
 
 const program = new Command('homepoker')
