@@ -121,3 +121,13 @@ test.describe('on a server with default settings', () => {
     await expect(host.text('Create a table or start a game.')).toBeVisible();
   });
 });
+
+test.describe('on a server closed to newcomers', () => {
+  test.use({ serverEnv: { AUTH_TEST: '', KEY_ACCOUNTS: '0' } });
+
+  test('someone with an invite is told why they cannot make an account', async ({ open }) => {
+    const phone = await open(null, '/join/ABCDEFGH');
+    await expect(phone.text('This server takes no new accounts')).toBeVisible();
+    await expect(phone.button('Create an account')).toHaveCount(0);
+  });
+});

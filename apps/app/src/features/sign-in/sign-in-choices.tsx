@@ -16,6 +16,10 @@ const signedOutQueries = new QueryClient({
   defaultOptions: { queries: { networkMode: 'always', retry: false } },
 });
 
+function isClosed(options: SignInOptions | undefined): boolean {
+  return options?.apple === 'off' && options.google === 'off' && !options.newKeyAccounts;
+}
+
 /** `isReturning` is for someone whose sign-in has ended, and who needs no new account. */
 export function SignInChoices({ isReturning }: { readonly isReturning?: boolean }): ReactElement {
   const options = useQuery<SignInOptions>(
@@ -33,6 +37,13 @@ export function SignInChoices({ isReturning }: { readonly isReturning?: boolean 
           tone="down"
           title={UNAVAILABLE}
           action={<Button kind="quiet" label="Retry" onPress={() => options.refetch()} />}
+        />
+      )}
+      {isClosed(options.data) && !isReturning && (
+        <Notice
+          tone="pending"
+          title="This server takes no new accounts"
+          detail="Ask whoever runs it, or have the host add you as a guest."
         />
       )}
       {age.field}
