@@ -2,21 +2,30 @@
 import type { ConfigContext, ExpoConfig } from 'expo/config';
 import { APP_LINK_PREFIXES } from '../../packages/protocol/src/app-links.ts';
 
-const {
-  EXPO_PUBLIC_SERVER_URL = '',
-  EXPO_PUBLIC_GOOGLE_IOS_CLIENT_ID = 'unset.apps.googleusercontent.com',
-  IOS_BUNDLE_ID = 'com.example.homepoker',
-  ANDROID_PACKAGE = 'com.example.homepoker',
-  GOOGLE_SERVICES_FILE,
-  EAS_BUILD_PROFILE,
-} = process.env;
+const isStoreBuild = process.env.EAS_BUILD_PROFILE === 'production';
+
+/** A store keeps an app's first id for good, so a store build must not fall back on the example. */
+function appId(name: string, platform: string): string {
+  const id = process.env[name];
+  if (!id && isStoreBuild && process.env.EAS_BUILD_PLATFORM === platform) {
+    throw new Error(`A store build needs ${name}.`);
+  }
+  return id || 'com.example.homepoker';
+}
+
+const serverUrl = process.env.EXPO_PUBLIC_SERVER_URL ?? '';
+const googleIosClientId =
+  process.env.EXPO_PUBLIC_GOOGLE_IOS_CLIENT_ID || 'unset.apps.googleusercontent.com';
+
+// The app would stop at its launch.
+if (serverUrl && !(/^https?:\/\//.test(serverUrl) && URL.canParse(serverUrl))) {
+  throw new Error('EXPO_PUBLIC_SERVER_URL must be an address such as https://poker.example.com.');
+}
 
 /** Links open an app only over HTTPS. */
-const linkHost = EXPO_PUBLIC_SERVER_URL.startsWith('https://')
-  ? new URL(EXPO_PUBLIC_SERVER_URL).hostname
-  : null;
+const linkHost = serverUrl.startsWith('https://') ? new URL(serverUrl).hostname : null;
 
-if (EAS_BUILD_PROFILE === 'production' && !linkHost) {
+if (isStoreBuild && !linkHost) {
   throw new Error('A store build needs EXPO_PUBLIC_SERVER_URL, with an https:// address.');
 }
 
@@ -24,13 +33,13 @@ export default ({ config }: ConfigContext): Partial<ExpoConfig> => ({
   ...config,
   ios: {
     ...config.ios,
-    bundleIdentifier: IOS_BUNDLE_ID,
+    bundleIdentifier: appId('IOS_BUNDLE_ID', 'ios'),
     associatedDomains: linkHost ? [`applinks:${linkHost}`] : undefined,
   },
   android: {
     ...config.android,
-    package: ANDROID_PACKAGE,
-    googleServicesFile: GOOGLE_SERVICES_FILE,
+    package: appId('ANDROID_PACKAGE', 'android'),
+    googleServicesFile: process.env.GOOGLE_SERVICES_FILE,
     intentFilters: linkHost
       ? [
           {
@@ -51,7 +60,7 @@ export default ({ config }: ConfigContext): Partial<ExpoConfig> => ({
     // Google's pods need this plugin to build, whether or not its sign-in is used.
     [
       'react-native-nitro-google-signin',
-      { iosUrlScheme: EXPO_PUBLIC_GOOGLE_IOS_CLIENT_ID.split('.').reverse().join('.') },
+      { iosUrlScheme: googleIosClientId.split('.').reverse().join('.') },
     ],
   ],
 });

@@ -22,7 +22,7 @@ if (chosen.path) save({ origin: chosen.origin });
 
 /** The server that this build was made for. */
 export const HOME_ORIGIN: string = new URL(
-  process.env.EXPO_PUBLIC_SERVER_URL ?? 'http://localhost:8080',
+  process.env.EXPO_PUBLIC_SERVER_URL || 'http://localhost:8080',
 ).origin;
 
 export const pathAfterSwitch: string | undefined = chosen.path;
