@@ -1,6 +1,8 @@
 import type { Writer } from '../db/database.ts';
+import { prepared } from '../db/prepared.ts';
 import type { StoredGame } from '../games/stored-game.ts';
 import type { Services } from '../services.ts';
+import type { DeadlineRow } from './schema.ts';
 
 /** Both steps run in the one transaction that takes the deadline's row. */
 export interface DeadlineHandler {
@@ -12,6 +14,13 @@ export interface DeadlineHandler {
   /** It may set the deadline again. If it throws, the row stays and is tried later. */
   fire(writer: Writer, subjectId: string, dueAt: number): Promise<void>;
 }
+
+const upsert = prepared((sql, { kind, subjectId, ...timing }: DeadlineRow) =>
+  sql
+    .insertInto('deadlines')
+    .values({ kind, subjectId, ...timing })
+    .onConflict((conflict) => conflict.columns(['kind', 'subjectId']).doUpdateSet(timing)),
+);
 
 /** A subject has one deadline of a kind: a time replaces it, and null clears it. */
 export async function setDeadline(
@@ -29,13 +38,9 @@ export async function setDeadline(
       .execute();
     return;
   }
-  const timing = { dueAt: Math.ceil(dueAt), tryAt: Math.ceil(dueAt), failures: 0 };
-  await sql
-    .insertInto('deadlines')
-    .values({ kind, subjectId, ...timing })
-    .onConflict((conflict) => conflict.columns(['kind', 'subjectId']).doUpdateSet(timing))
-    .execute();
-  writer.announce('deadline', [String(timing.dueAt)]);
+  const at = Math.ceil(dueAt);
+  await upsert(sql, { kind, subjectId, dueAt: at, tryAt: at, failures: 0 });
+  writer.announce('deadline', [String(at)]);
 }
 
 /** The handler of a deadline whose subject is a game. `fire` gets the game locked. */

@@ -2,9 +2,27 @@ import { chipsTaken, isInHand, type Table, tableSeat, winningsOf } from '@homepo
 import type { PublicStats } from '@homepoker/protocol';
 import { sql as raw } from 'kysely';
 import type { Sql } from '../db/database.ts';
+import { prepared } from '../db/prepared.ts';
+import type { Schema } from '../db/schema.ts';
 import type { Sitter } from '../dealer/venue.ts';
 
 const CHART_POINTS = 120;
+
+type Result = Omit<Schema['publicResults'], 'hand' | 'chips'> & { stack: number };
+
+const insertResult = prepared((sql, { stack, ...result }: Result) =>
+  sql.insertInto('publicResults').values({
+    ...result,
+    hand: sql
+      .selectFrom('publicResults')
+      .select(raw<number>`coalesce(max(hand), 0) + 1`.as('next'))
+      .where('userId', '=', result.userId),
+    chips: sql
+      .selectFrom('wallets')
+      .select((wallet) => wallet('chips', '+', stack).as('held'))
+      .where('userId', '=', result.userId),
+  }),
+);
 
 /** Records the hand for each player whose part in it has just ended, by a fold or at its close. */
 export async function recordResults(
@@ -21,26 +39,13 @@ export async function recordResults(
     const player = hand.seatIds.indexOf(seatId);
     const wasIn = isNew ? player >= 0 : isInHand(before.hand, seatId);
     if (userId === null || !wasIn || isInHand(hand, seatId)) continue;
-    const stack = tableSeat(after, seatId)?.stack ?? 0;
-    const nextNumber = sql
-      .selectFrom('publicResults')
-      .select(raw<number>`coalesce(max(hand), 0) + 1`.as('next'))
-      .where('userId', '=', userId);
-    const held = sql
-      .selectFrom('wallets')
-      .select((wallet) => wallet('chips', '+', stack).as('held'))
-      .where('userId', '=', userId);
-    await sql
-      .insertInto('publicResults')
-      .values({
-        userId,
-        playedAt,
-        hand: nextNumber,
-        net: 0 - chipsTaken(hand, seatId),
-        won: winningsOf(hand.awards ?? [], player) > 0 ? 1 : 0,
-        chips: held,
-      })
-      .execute();
+    await insertResult(sql, {
+      userId,
+      playedAt,
+      net: 0 - chipsTaken(hand, seatId),
+      won: winningsOf(hand.awards ?? [], player) > 0 ? 1 : 0,
+      stack: tableSeat(after, seatId)?.stack ?? 0,
+    });
   }
 }
 
