@@ -19,4 +19,11 @@ test('a query is built once for each set of keys, and runs with each call’s ow
   expect([await run(), builds]).toEqual([[], 1]);
   expect(await run({ name: 'Backwards', id: 'c' })).toEqual(saved(guest('c', 'Backwards')));
   expect(await run(guest('d'), guest('e'))).toEqual(saved(guest('d'), guest('e')));
+  expect([await run(guest('f'), guest('g')), builds]).toEqual([saved(guest('f'), guest('g')), 3]);
+
+  const backwards = (id) => ({ name: `Guest ${id}`, id });
+  expect(await run(guest('h'), backwards('i'))).toEqual(saved(guest('h'), guest('i')));
+  expect(await run(backwards('j'), guest('k'))).toEqual(saved(guest('j'), guest('k')));
+  const crowd = Array.from({ length: 40 }, (_, index) => guest(`crowd ${index}`));
+  expect(await run(...crowd)).toEqual(saved(...crowd));
 });

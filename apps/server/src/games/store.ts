@@ -126,7 +126,7 @@ export class GameStore {
       version,
       // A command's copy of a name is only for the device's own screen.
       game:
-        after.seats === before?.game.seats
+        after.seats === before?.game.seats || after.seats.length === 0
           ? after
           : { ...after, seats: await loadSeats(sql, after.id) },
       entryVersions: after.entries.map((entry, position) =>

@@ -36,8 +36,8 @@ export const followResults: GameFollower = async ({ sql }, before, after) => {
   const kept = before?.status === 'closed' ? await readResults(sql, { gameId: after.id }) : [];
   const rows = rowsOf(after);
   const [stale, fresh] = [missingFrom(rows, kept), missingFrom(kept, rows)];
-  await tally(sql, -1, after.id, stale);
+  await tally(sql, -1, after.id, stale, kept);
   for (const row of stale) await deleteResult(sql, row);
   await insertResults(sql, ...fresh);
-  await tally(sql, 1, after.id, fresh);
+  await tally(sql, 1, after.id, fresh, rows);
 };

@@ -4,19 +4,19 @@ import { NO_TABLE } from './schema.ts';
 
 interface Tally {
   readonly gameId: string;
-  readonly people: RawBuilder<unknown>;
+  readonly isCounted: (column: string) => RawBuilder<unknown>;
   readonly step: RawBuilder<number>;
 }
 
 // Rows are written in key order, so that two games closing at once wait and do not deadlock.
 
-function standings({ gameId, people, step }: Tally): RawBuilder<unknown> {
+function standings({ gameId, isCounted, step }: Tally): RawBuilder<unknown> {
   return raw`
     insert into standings ("tableId", year, currency, "personId", games, wins, net)
     select "tableId", substr(day, 1, 4), currency, "personId",
       ${step}, case when result > 0 then ${step} else 0 end, ${step} * result
     from results
-    where "gameId" = ${gameId} and "tableId" <> ${NO_TABLE} and "personId" in (${people})
+    where "gameId" = ${gameId} and "tableId" <> ${NO_TABLE} and ${isCounted('personId')}
     order by "personId"
     on conflict ("tableId", year, currency, "personId") do update set
       games = standings.games + excluded.games,
@@ -24,7 +24,7 @@ function standings({ gameId, people, step }: Tally): RawBuilder<unknown> {
       net = standings.net + excluded.net`;
 }
 
-function rivalries({ gameId, people, step }: Tally): RawBuilder<unknown> {
+function rivalries({ gameId, isCounted, step }: Tally): RawBuilder<unknown> {
   return raw`
     insert into rivalries
       ("userId", "tableId", "rivalId", currency, type, month, games, ahead, behind)
@@ -36,7 +36,7 @@ function rivalries({ gameId, people, step }: Tally): RawBuilder<unknown> {
     join results as theirs
       on theirs."gameId" = mine."gameId" and theirs."personId" <> mine."personId"
     where mine."gameId" = ${gameId} and mine."hasAccount" = 1
-      and (mine."personId" in (${people}) or theirs."personId" in (${people}))
+      and (${isCounted('mine.personId')} or ${isCounted('theirs.personId')})
     order by mine."personId", theirs."personId"
     on conflict ("userId", "tableId", "rivalId", currency, type, month) do update set
       games = rivalries.games + excluded.games,
@@ -50,9 +50,16 @@ export async function tally(
   step: 1 | -1,
   gameId: string,
   results: readonly { personId: string }[],
+  /** All the game's stored results, these among them. */
+  stored: readonly { hasAccount: number }[],
 ): Promise<void> {
   if (results.length === 0) return;
-  const people = raw.join(results.map(({ personId }) => personId));
-  for (const totals of [standings, rivalries])
-    await totals({ gameId, people, step: raw.lit(step) }).execute(sql);
+  // A list costs SQLite a temporary table, which a whole game does without.
+  const isCounted = (column: string): RawBuilder<unknown> =>
+    results.length === stored.length
+      ? raw`true`
+      : raw`${raw.ref(column)} in (${raw.join(results.map(({ personId }) => personId))})`;
+  const hasRivals = stored.some(({ hasAccount }) => hasAccount === 1);
+  for (const totals of hasRivals ? [standings, rivalries] : [standings])
+    await totals({ gameId, isCounted, step: raw.lit(step) }).execute(sql);
 }

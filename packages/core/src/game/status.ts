@@ -50,7 +50,12 @@ export function wrongStatus(status: GameStatus): Refusal {
   return refuse('wrongStatus', WHY_NOT[status]);
 }
 
+// Asking the machine builds an actor each time.
+const NEXT = new Map<string, GameStatus>();
+
 export function nextStatus(status: GameStatus, type: StatusEvent): GameStatus | Refusal {
-  const [next] = transition(gameStatusMachine, SNAPSHOTS[status], { type });
-  return next.value === status ? wrongStatus(status) : next.value;
+  const key = `${status} ${type}`;
+  const next = NEXT.get(key) ?? transition(gameStatusMachine, SNAPSHOTS[status], { type })[0].value;
+  NEXT.set(key, next);
+  return next === status ? wrongStatus(status) : next;
 }
