@@ -9,6 +9,7 @@ import {
   standingsOf,
 } from '@homepoker/core';
 import { chipCountDeal, equalDeal, icmDeal } from '@homepoker/core/tournament';
+import { chipsBehind } from '@homepoker/holdem';
 import { useMemo } from 'react';
 import { createStore, useStore } from 'zustand';
 import { locale } from '@/platform/locale';
@@ -48,15 +49,11 @@ export function useDealDraft(game: Game): DealDraft {
   const draft = useStore(drafts, (all) => all[key] ?? BLANK);
   const { way, edited } = draft;
   // Where the app is the chips, it has counted them already.
-  const stacks = useMemo(
-    () => ({
-      ...Object.fromEntries(
-        game.felt?.table.seats.map(({ id, stack }) => [id, String(stack)]) ?? [],
-      ),
-      ...draft.stacks,
-    }),
-    [game.felt, draft.stacks],
-  );
+  const stacks = useMemo(() => {
+    const table = game.felt?.table;
+    const counted = table?.seats.map(({ id }) => [id, String(chipsBehind(table, id))] as const);
+    return { ...Object.fromEntries(counted ?? []), ...draft.stacks };
+  }, [game.felt, draft.stacks]);
 
   const suggestions = useMemo(() => {
     const typed = stillIn.map((seatId) => stacks[seatId] ?? '');
