@@ -1,6 +1,7 @@
 import { Children, Fragment, isValidElement, memo, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View, type ViewProps } from 'react-native';
 import { SKIPPED_OFF_SCREEN } from '@/platform/off-screen';
+import { sameElements } from './same-elements';
 import { Text } from './text';
 import { hasLargeText, radius, size, type Space, space, themedStyles } from './theme';
 import { useTopFirst } from './use-top-first';
@@ -71,23 +72,43 @@ export function Card({ style, ...rest }: BoxProps): ReactElement {
 const ROWS_PER_BLOCK = 10;
 const MOST_ROWS_UNBLOCKED = 30;
 
+function withDividers(rows: readonly ReactNode[], isAtTop: boolean): ReactElement[] {
+  return rows.map((row, index) => (
+    <Fragment key={isValidElement(row) ? row.key : index}>
+      {(index > 0 || !isAtTop) && <Divider />}
+      {row}
+    </Fragment>
+  ));
+}
+
+interface BlockProps {
+  readonly rows: readonly ReactNode[];
+  readonly isAtTop: boolean;
+}
+
+/** An entry changes one row of a long list, and the other blocks are passed over whole. */
+const Block = memo(
+  function Block({ rows, isAtTop }: BlockProps): ReactElement {
+    return <View style={useStyles().block}>{withDividers(rows, isAtTop)}</View>;
+  },
+  (before, after) => sameElements(before.rows, after.rows),
+);
+
 /** A card of rows, with a line between each. */
 export function List({ children }: { readonly children: ReactNode }): ReactElement {
   const styles = useStyles();
   const all = Children.toArray(children);
-  const rows = useTopFirst(all).map((child, index) => (
-    <Fragment key={isValidElement(child) ? child.key : index}>
-      {index > 0 && <Divider />}
-      {child}
-    </Fragment>
-  ));
-  if (all.length <= MOST_ROWS_UNBLOCKED) return <View style={styles.card}>{rows}</View>;
+  const rows = useTopFirst(all);
+  if (all.length <= MOST_ROWS_UNBLOCKED)
+    return <View style={styles.card}>{withDividers(rows, true)}</View>;
   return (
     <View style={styles.card}>
       {Array.from({ length: Math.ceil(rows.length / ROWS_PER_BLOCK) }, (_, block) => (
-        <View key={block} style={styles.block}>
-          {rows.slice(block * ROWS_PER_BLOCK, (block + 1) * ROWS_PER_BLOCK)}
-        </View>
+        <Block
+          key={block}
+          isAtTop={block === 0}
+          rows={rows.slice(block * ROWS_PER_BLOCK, (block + 1) * ROWS_PER_BLOCK)}
+        />
       ))}
     </View>
   );

@@ -12,16 +12,16 @@ import { deviceTimeZone } from '@/platform/locale';
 
 /** What the server refused. It stays, across restarts, until it is dismissed. */
 export function NotSavedNotice(): ReactElement | null {
-  const notSaved = useSync((client) => client.notSaved);
+  const changes = useSync(({ notSaved }) => notSaved.length);
+  const latestReason = useSync(({ notSaved }) => notSaved.at(-1)?.refusal.message);
   const [isOpen, setIsOpen] = useState(false);
-  const latest = notSaved.at(-1);
-  if (!latest) return null;
+  if (changes === 0) return null;
   return (
     <>
       <Notice
         tone="down"
-        title={`${count(notSaved.length, 'change')} not saved`}
-        detail={latest.refusal.message}
+        title={`${count(changes, 'change')} not saved`}
+        detail={latestReason}
         action={<Button kind="quiet" label="Review" onPress={() => setIsOpen(true)} />}
       />
       {isOpen && <NotSavedSheet onClose={() => setIsOpen(false)} />}
