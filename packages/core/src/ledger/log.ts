@@ -3,7 +3,7 @@ import { partId, type Tap } from '../game/rule.ts';
 import { NO_SUCH_SEAT } from '../game/seating.ts';
 import { LIMITS } from '../limits.ts';
 import { magnitude } from '../money/amount.ts';
-import { amountFault, positiveAmountFault } from '../money/check.ts';
+import { amountFault, positiveAmountFault, withCommas } from '../money/check.ts';
 import { type Refusal, refuse } from '../refusal.ts';
 import { firstBreach } from './account.ts';
 import { type Entry, type EntryDetails, flowOf, newEntry, seatsNamedBy } from './entry.ts';
@@ -12,7 +12,7 @@ export const NO_SUCH_ENTRY: Refusal = refuse('notFound', 'That entry is not in t
 
 const LOG_FULL = refuse(
   'limit',
-  `A game can have at most ${LIMITS.entriesPerGame.toLocaleString('en-US')} entries.`,
+  `A game can have at most ${withCommas(LIMITS.entriesPerGame)} entries.`,
 );
 
 function entryAmountFault(entry: Entry, currency: string): Refusal | null {

@@ -3,10 +3,15 @@ import { type Refusal, refuse } from '../refusal.ts';
 import type { Amount } from './amount.ts';
 import { smallestUnit } from './currency.ts';
 
+/** For messages made at start-up, where `toLocaleString` would first load the locale data. */
+export function withCommas(whole: number): string {
+  return String(whole).replace(/\B(?=(\d{3})+$)/g, ',');
+}
+
 export const NEGATIVE: Refusal = refuse('invalid', 'An amount cannot be negative.');
 export const TOO_LARGE: Refusal = refuse(
   'limit',
-  `An amount can be at most ${LIMITS.amountInUnits.toLocaleString('en-US')}.`,
+  `An amount can be at most ${withCommas(LIMITS.amountInUnits)}.`,
 );
 
 export function amountFault(amount: Amount, currency: string): Refusal | null {
