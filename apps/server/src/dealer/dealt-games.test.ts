@@ -109,9 +109,10 @@ test('with rebuys open, the dealer waits a while, and through a pause, before pu
 test('a chips game on players’ own phones tells them their turn, and outlasts a restart', async () => {
   const holdem = { ...CHIPS_SETUP.holdem, ownPhones: true };
   const { server, id, asha, ben } = await started({ ...CHIPS_SETUP, holdem });
-  let game = await asha.game(id);
-  for (const step of ['deal', 10]) game = await asha.do(id, stepAction(game, step));
-  expect((await server.takePushes()).at(-1)).toMatchObject({ userId: ben.id });
+  const dealt = await asha.do(id, stepAction(await asha.game(id), 'deal'));
+  await server.takePushes();
+  const game = await asha.do(id, stepAction(dealt, 10));
+  expect(await server.takePushes()).toMatchObject([{ userId: ben.id }]);
   await server.restart();
   expect(await ben.game(id)).toEqual(game);
   expect((await ben.do(id, stepAction(game, 'call'))).felt.table.hand.betting.moves).toHaveLength(
