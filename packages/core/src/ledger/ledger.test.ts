@@ -97,6 +97,14 @@ test('a likely repeat is recorded and pointed out', () => {
   expect(booksFor(night, 'B').buyIns).toBe(6);
 });
 
+test('a missed rebuy that both devices add is pointed out too', () => {
+  const night = Night.withResults([0, 0]);
+  const missed = { type: 'missedRebuy', seatId: 'B', amount: units(20) };
+  night.do(missed);
+  const again = night.do(missed, { deviceId: 'laptop' });
+  expect([...findRepeats(night.game.entries)]).toEqual([[again, 'otherDevice']]);
+});
+
 test('limits are refused by name', () => {
   const night = Night.started('A', { buyIn: units(10_000_000_000) });
   expect(night.try({ type: 'rebuy', seatId: 'A', multiplier: 2 }).message).toMatch(

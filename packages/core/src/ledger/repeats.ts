@@ -1,6 +1,6 @@
 import { type Entry, type EntryKind, isUndone } from './entry.ts';
 
-const MADE_BY_ONE_TAP: readonly EntryKind[] = ['rebuy', 'boxIn'];
+const MADE_BY_ONE_TAP: readonly EntryKind[] = ['rebuy', 'missedRebuy', 'boxIn'];
 const DOUBLE_TAP_MS = 2_000;
 const OTHER_DEVICE_MS = 120_000;
 
