@@ -9,7 +9,7 @@ import {
   settlingNow,
   upFrontPayments,
 } from '../index.ts';
-import { member, Night, sentences, units } from '../testing/index.ts';
+import { bustOut, member, Night, sentences, tournamentSetup, units } from '../testing/index.ts';
 
 const balances = ({ game }) => [...balancesOf(game).values()].map((amount) => amount / 100);
 const results = ({ game }) => booksOf(game).players.map(({ result }) => result / 100);
@@ -65,6 +65,29 @@ describe('payments during the game', () => {
     night.do(pay('B', 'A', 12));
     night.do(pay('A', 'C', 10));
     expect(sentences(upFrontPayments(night.game, 'A'))).toEqual(['D→A 20', 'E→A 20']);
+  });
+
+  test('someone who settled and came back pays up front only for what they bought since', () => {
+    const night = Night.started('ABCD');
+    night.do(pay('D', 'A', 20));
+    for (const [seatId, out] of Object.entries({ B: 5, C: 30, D: 20 })) night.cashOut(seatId, out);
+    night.do(pay('B', 'A', 15));
+    night.do(pay('A', 'C', 10));
+    for (const seatId of 'BCD') night.do({ type: 'rebuy', seatId, multiplier: 1 });
+    night.do(pay('C', 'A', 5));
+    expect(sentences(upFrontPayments(night.game, 'A'))).toEqual(['B→A 20', 'C→A 15', 'D→A 20']);
+  });
+
+  test('so does a player who settled their bounties and then re-entered', () => {
+    const night = Night.started(
+      'ABCD',
+      tournamentSetup({ bounty: units(5), reentryAllowed: true }),
+    );
+    night.do(bustOut('D', 'B'));
+    night.do(bustOut('B', 'C'));
+    night.do({ type: 'recordPayments', payments: [settlingNow(night.game, 'B')] });
+    night.do({ type: 'reenter', seatId: 'B' });
+    expect(sentences(upFrontPayments(night.game, 'A'))).toEqual(['B→A 20', 'C→A 20', 'D→A 20']);
   });
 
   test.each([

@@ -1,7 +1,8 @@
 import { type Game, type Seat, seatOfUser } from '../game/game.ts';
 import { booksOf, playerBooks } from '../ledger/books.ts';
 import { seatsAttending } from '../ledger/box.ts';
-import { magnitude, minus, sum } from '../money/amount.ts';
+import { type Entry, isMoneyIn, isUndone } from '../ledger/entry.ts';
+import { type Amount, magnitude, minus, sum } from '../money/amount.ts';
 import { balanceLeft, balanceLines } from './balances.ts';
 import type { Balances, Payment } from './transfer.ts';
 
@@ -39,21 +40,48 @@ export function settlingNow(game: Game, seatId: string): Partial<Payment> | null
     : { fromSeatId: other, toSeatId: seatId, amount: balance };
 }
 
+function hasLeftSettled(game: Game, seatId: string): boolean {
+  return (
+    playerBooks(game, seatId)?.playing === false &&
+    balanceLeft(game, seatId) === 0 &&
+    balanceLines(game).some(
+      (line) => line.seatId === seatId && (line.kind === 'paid' || line.kind === 'received'),
+    )
+  );
+}
+
+/** The seat's own entries since its player last left and settled, even if they came back. */
+function unsettledEntries(game: Game, seatId: string): Entry[] {
+  if (hasLeftSettled(game, seatId)) return [];
+  const own = game.entries.filter((entry) => entry.seatId === seatId && !isUndone(entry));
+  const comebacks: Entry[] = [];
+  let isAway = false;
+  for (const entry of own) {
+    if (isAway && isMoneyIn(entry)) comebacks.push(entry);
+    if (isMoneyIn(entry)) isAway = false;
+    else if (entry.kind === 'cashout' || entry.kind === 'bustout') isAway = true;
+  }
+  const freshStart = comebacks.reverse().find((entry) => {
+    const entries = game.entries.slice(0, game.entries.indexOf(entry));
+    return hasLeftSettled({ ...game, entries }, seatId);
+  });
+  return freshStart ? own.slice(own.indexOf(freshStart)) : own;
+}
+
 /** Each player's buy-ins, less what they have already handed this banker or settled on leaving. */
 export function upFrontPayments(game: Game, bankerSeatId: string): Payment[] {
-  const lines = balanceLines(game);
-  const received = lines.flatMap((line) =>
-    line.kind === 'received' && line.seatId === bankerSeatId ? line.entry : [],
-  );
-  return booksOf(game).players.flatMap(({ seat: { id }, moneyIn, playing }) => {
-    const hasSettled = lines.some(
-      ({ seatId, kind }) => seatId === id && (kind === 'paid' || kind === 'received'),
+  return booksOf(game).players.flatMap(({ seat: { id } }) => {
+    const entries = unsettledEntries(game, id);
+    const handed = entries.filter(
+      ({ kind, targetSeatId }) => kind === 'payment' && targetSeatId === bankerSeatId,
     );
-    if (!playing && hasSettled && balanceLeft(game, id) === 0) return [];
-    const handed = received.filter(({ seatId }) => seatId === id).map(({ amount }) => amount);
-    const amount = minus(moneyIn, sum(handed));
+    const amount = minus(totalOf(entries.filter(isMoneyIn)), totalOf(handed));
     return id !== bankerSeatId && amount > 0
       ? { fromSeatId: id, toSeatId: bankerSeatId, amount }
       : [];
   });
+}
+
+function totalOf(entries: readonly Entry[]): Amount {
+  return sum(entries.map(({ amount }) => amount));
 }
