@@ -111,3 +111,16 @@ test('a one-off game is not handed to a deleted account, which could never hand 
   const reply = await asha.request(`PUT /api/games/${id}/host`, { userId: ben.id });
   expect(reply.body.code).toBe('notAtTable');
 });
+
+test('the settlement of a game that ended through a banker lists each payment once', async () => {
+  const { table, asha, ben, carla } = await startTable();
+  const results = [
+    [ben.player, -10],
+    [carla.player, 10],
+  ];
+  const { id } = await asha.playGame(results, { tableId: table.id, plan: 'banker' });
+  expect((await ben.ok(`GET /api/games/${id}/settlement`)).payments).toEqual([
+    { fromSeatId: ben.id, toSeatId: asha.id, amount: units(10) },
+    { fromSeatId: asha.id, toSeatId: carla.id, amount: units(10) },
+  ]);
+});

@@ -37,10 +37,12 @@ function resultsOf(game: Game): EndGame['results'] {
 }
 
 export function endGameAsShown(game: Game): EndGame {
+  const payments: readonly Payment[] =
+    game.status === 'closed' ? game.transfers : proposePayments(game);
   return {
     type: 'endGame',
     results: resultsOf(game),
-    payments: proposePayments(game).map(({ fromSeatId, toSeatId, amount }) => ({
+    payments: payments.map(({ fromSeatId, toSeatId, amount }) => ({
       fromSeatId,
       toSeatId,
       amount,
