@@ -1,5 +1,6 @@
-import { type Game, isRefusal, type Refusal } from '@homepoker/core';
-import type { Writer } from '../db/database.ts';
+import { findSeat, type Game, isRefusal, type Refusal } from '@homepoker/core';
+import type { Sql, Writer } from '../db/database.ts';
+import { copyGuestOffRoster } from '../guests/queries.ts';
 import type { GameStore } from './store.ts';
 import type { StoredGame } from './stored-game.ts';
 
@@ -17,6 +18,16 @@ export async function lockGames(
   return locked;
 }
 
+/** Names live with users and guests, so a seat that lost its guest needs one of its own. */
+async function keepingNames(sql: Sql, before: Game, after: Game): Promise<Game> {
+  const ownerless = after.seats.find(({ userId, guestId }) => userId === null && guestId === null);
+  const formerId = ownerless && findSeat(before, ownerless.id)?.guestId;
+  if (!formerId) return after;
+  const guestId = await copyGuestOffRoster(sql, formerId);
+  const seats = after.seats.map((seat) => (seat === ownerless ? { ...seat, guestId } : seat));
+  return { ...after, seats };
+}
+
 /** Changes every one of the locked games or, if one refuses, none. */
 export async function changeAll(
   games: GameStore,
@@ -30,6 +41,7 @@ export async function changeAll(
     if (isRefusal(changed)) return changed;
     changes.push([stored, changed]);
   }
-  for (const [stored, changed] of changes) await games.save(writer, stored, changed);
+  for (const [stored, changed] of changes)
+    await games.save(writer, stored, await keepingNames(writer.sql, stored.game, changed));
   return null;
 }

@@ -6,6 +6,7 @@ import {
   openDebts,
   type Refusal,
   refuse,
+  seatOfUser,
   summarise,
 } from '@homepoker/core';
 import { claimGuest, seatOfGuest } from '@homepoker/core/guests';
@@ -16,7 +17,7 @@ import { changeAll, lockGames } from '../games/change-all.ts';
 import type { GameStore } from '../games/store.ts';
 import { tidyCode } from '../secrets.ts';
 import { lockTable } from '../tables/queries.ts';
-import { dropGuestIfUnseated, linkGuest, readFinishedGameIds, readGuest } from './queries.ts';
+import { dropGuestIfUnseated, linkGuest, readGuest, readPastGameIds } from './queries.ts';
 
 const WRONG_CODE = refuse(
   'notFound',
@@ -39,7 +40,7 @@ async function findOffer(sql: Sql, code: string, userId: string): Promise<Offer 
   if (!row) return WRONG_CODE;
   const guest = row.guestId === null ? undefined : await readGuest(sql, row.guestId);
   if (!guest) return row.claimedBy === userId ? USED_BY_YOU : USED_CODE;
-  const gameIds = row.gameId ? [row.gameId] : await readFinishedGameIds(sql, guest.id);
+  const gameIds = row.gameId ? [row.gameId] : await readPastGameIds(sql, guest.id);
   return { guest, gameIds };
 }
 
@@ -55,14 +56,15 @@ export async function readOfferedGameIds(
 
 /** What the claim would bring, or why it cannot be made. */
 function describeClaim(games: readonly Game[], { guest }: Offer, userId: string): Claim | Refusal {
+  const seatedIn = games.filter((game) => seatOfGuest(game, guest.id));
+  if (seatedIn.length === 0) return USED_CODE;
   const claimed: Game[] = [];
-  for (const game of games.filter((played) => seatOfGuest(played, guest.id))) {
+  for (const game of seatedIn) {
     const outcome = claimGuest(game, guest.id, userId);
     if (isRefusal(outcome)) return outcome;
-    const wasMissed = outcome.seats.length < game.seats.length;
-    if (!wasMissed) claimed.push(outcome);
+    if (!seatOfUser(game, userId) && seatOfUser(outcome, userId)) claimed.push(outcome);
   }
-  if (claimed.length === 0) return USED_CODE;
+  if (claimed.length === 0) return WRONG_CODE;
   const debts = debtsByPerson(claimed.flatMap((game) => openDebts(game, userId)));
   return {
     guestName: guest.name,
@@ -122,8 +124,8 @@ export async function makeClaim(
     .returning('code')
     .executeTakeFirst();
   if (!taken) return WRONG_CODE;
-  await changeAll(games, writer, locked, (game) => claimGuest(game, offer.guest.id, userId));
   await linkGuest(sql, offer.guest.id, userId);
+  await changeAll(games, writer, locked, (game) => claimGuest(game, offer.guest.id, userId));
   await dropGuestIfUnseated(sql, offer.guest.id, userId);
   return claim;
 }

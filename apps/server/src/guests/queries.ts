@@ -1,7 +1,8 @@
-import { type Game, type GameStatus, UNFINISHED } from '@homepoker/core';
+import { type Game, UNFINISHED } from '@homepoker/core';
 import type { Sql } from '../db/database.ts';
 import type { Schema } from '../db/schema.ts';
 import { passNameMatches } from '../imports/name-matches.ts';
+import { newId } from '../secrets.ts';
 
 export function readGuest(sql: Sql, guestId: string): Promise<Schema['guests'] | undefined> {
   return sql.selectFrom('guests').selectAll().where('id', '=', guestId).executeTakeFirst();
@@ -27,22 +28,35 @@ export async function hostsTable(sql: Sql, { tableId, hostId }: Game): Promise<b
   return table?.hostId === hostId;
 }
 
-function readSeats(sql: Sql, guestId: string): Promise<{ gameId: string; status: GameStatus }[]> {
-  return sql
+export async function readGuestGameIds(sql: Sql, guestId: string): Promise<string[]> {
+  const seats = await sql
     .selectFrom('seats')
-    .innerJoin('games', 'games.id', 'seats.gameId')
-    .select(['gameId', 'status'])
+    .select('gameId')
     .where('guestId', '=', guestId)
     .execute();
+  return seats.map(({ gameId }) => gameId);
 }
 
-export async function readGuestGameIds(sql: Sql, guestId: string): Promise<string[]> {
-  return (await readSeats(sql, guestId)).map(({ gameId }) => gameId);
-}
-
-export async function readFinishedGameIds(sql: Sql, guestId: string): Promise<string[]> {
-  const seats = await readSeats(sql, guestId);
-  return seats.flatMap(({ gameId, status }) => (UNFINISHED.includes(status) ? [] : gameId));
+/** A game that is reopened for a correction is still one of the guest's past nights. */
+export async function readPastGameIds(sql: Sql, guestId: string): Promise<string[]> {
+  const seats = await sql
+    .selectFrom('seats')
+    .innerJoin('games', 'games.id', 'seats.gameId')
+    .select('gameId')
+    .where('guestId', '=', guestId)
+    .where((is) =>
+      is('status', 'not in', UNFINISHED).or(
+        is.exists(
+          is
+            .selectFrom('entries')
+            .select('entries.id')
+            .whereRef('entries.gameId', '=', 'games.id')
+            .where('kind', '=', 'reopen'),
+        ),
+      ),
+    )
+    .execute();
+  return seats.map(({ gameId }) => gameId);
 }
 
 export async function countNightsPlayed(sql: Sql, guestId: string): Promise<number> {
@@ -56,6 +70,21 @@ export async function countNightsPlayed(sql: Sql, guestId: string): Promise<numb
 
 export async function linkGuest(sql: Sql, guestId: string, accountId: string): Promise<void> {
   await sql.updateTable('guests').set({ accountId }).where('id', '=', guestId).execute();
+}
+
+/** Returns the copy's id. */
+export async function copyGuestOffRoster(sql: Sql, guestId: string): Promise<string> {
+  const guest = await sql
+    .selectFrom('guests')
+    .selectAll()
+    .where('id', '=', guestId)
+    .executeTakeFirstOrThrow();
+  const id = newId();
+  await sql
+    .insertInto('guests')
+    .values({ ...guest, id, tableId: null })
+    .execute();
+  return id;
 }
 
 /** A guest with no seat left leaves the roster. */

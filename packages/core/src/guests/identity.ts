@@ -2,6 +2,7 @@
 import { type Game, gameDate, type Seat, seatOfUser } from '../game/game.ts';
 import { removeSeat } from '../game/seating.ts';
 import { UNFINISHED } from '../game/status.ts';
+import { isUndone, seatsNamedBy } from '../ledger/entry.ts';
 import { isRefusal, type Refusal, refuse } from '../refusal.ts';
 
 export function seatOfGuest(game: Game, guestId: string): Seat | undefined {
@@ -24,10 +25,23 @@ function nameAndDate(game: Game): string {
   return `${game.name} on ${date}`;
 }
 
-/** Once a game is over, a name that was entered but never played is no seat. */
+function tookPart({ entries, transfers }: Game, { id }: Seat): boolean {
+  return (
+    entries.some((entry) => !isUndone(entry) && seatsNamedBy(entry).includes(id)) ||
+    transfers.some(({ fromSeatId, toSeatId }) => fromSeatId === id || toSeatId === id)
+  );
+}
+
+/**
+ * Once a game is over, a name that was entered but never played is no seat. One that undone
+ * entries name must stay for the log, so it is left with no owner.
+ */
 function withoutIdleSeat(game: Game, seats: readonly Seat[]): Game | undefined {
   if (UNFINISHED.includes(game.status)) return undefined;
-  return seats.map(({ id }) => removeSeat(game, id)).find((left): left is Game => !isRefusal(left));
+  const idle = seats.find((seat) => !tookPart(game, seat));
+  if (!idle?.guestId) return undefined;
+  const removed = removeSeat(game, idle.id);
+  return isRefusal(removed) ? changeGuest(game, idle.guestId, { guestId: null }) : removed;
 }
 
 export function removeGuest(game: Game, guestId: string): Game | Refusal {
