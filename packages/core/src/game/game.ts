@@ -27,7 +27,7 @@ export interface Game extends GameSetup {
   readonly status: GameStatus;
   readonly createdAt: number;
   readonly startedAt: number | null;
-  /** When play stopped, which is when settling began. */
+  /** When play stopped. A game that is live again only for a later correction keeps it. */
   readonly endedAt: number | null;
   /** Whether a Diwali box held cash, or was on paper and so leaves its results to be paid. */
   readonly box: (typeof BOXES)[number];

@@ -72,6 +72,18 @@ export function advance(game: Game, event: StatusEvent, changes?: Partial<Game>)
   return isRefusal(status) ? status : { ...game, ...changes, status };
 }
 
+/** Going back to a game later than this is a correction, and adds nothing to the time played. */
+const LONGEST_PAUSE_MS = 3 * 3_600_000;
+
+export function stopPlay(game: Game, { at }: Tap): Game | Refusal {
+  return advance(game, 'settle', { endedAt: game.endedAt ?? Math.max(at, game.startedAt ?? 0) });
+}
+
+export function resumePlay(game: Game, { at }: Tap): Game | Refusal {
+  const isCorrection = at - (game.endedAt ?? at) > LONGEST_PAUSE_MS;
+  return advance(game, 'keepPlaying', { endedAt: isCorrection ? game.endedAt : null });
+}
+
 export const lifecycleRules: Rules<LifecycleAction> = {
   start: {
     by: 'host',
@@ -89,14 +101,10 @@ export const lifecycleRules: Rules<LifecycleAction> = {
   },
   settle: {
     by: 'host',
-    apply: (game, _, tap) =>
-      game.status === 'settling'
-        ? game
-        : advance(game, 'settle', { endedAt: Math.max(tap.at, game.startedAt ?? 0) }),
+    apply: (game, _, tap) => (game.status === 'settling' ? game : stopPlay(game, tap)),
   },
   keepPlaying: {
     by: 'host',
-    apply: (game) =>
-      game.status === 'live' ? game : advance(game, 'keepPlaying', { endedAt: null }),
+    apply: (game, _, tap) => (game.status === 'live' ? game : resumePlay(game, tap)),
   },
 };

@@ -1,6 +1,6 @@
 import { HAND_IN_PLAY, runningHand } from '@homepoker/holdem';
 import type { Game } from '../game/game.ts';
-import { advance } from '../game/lifecycle.ts';
+import { resumePlay } from '../game/lifecycle.ts';
 import type { Tap } from '../game/rule.ts';
 import { type Entry, isUndone } from '../ledger/entry.ts';
 import { undoRules } from '../ledger/undo.ts';
@@ -63,7 +63,7 @@ function followStatus(before: Game, after: Game, tap: Tap): Game | Refusal {
   }
   const changed = changedEntries(before, after);
   if (changed.some((entry) => entry.id === entryId && isUndone(entry))) {
-    return advance(resumed, 'keepPlaying', { endedAt: null });
+    return resumePlay(resumed, tap);
   }
   return changed.some((entry) => chipsOf(after, entry) !== null)
     ? refuse('wrongStatus', 'Choose Keep playing before changing anyone’s chips.')

@@ -191,6 +191,18 @@ describe('a tournament', () => {
     expect(standingsOf(night.game).players.get('C').knockouts).toBe(2);
   });
 
+  test('after a deal, Keep playing starts no hand and no clock until the deal is undone', () => {
+    const night = started();
+    const shares = ['A', 'B', 'C'].map((seatId) => ({ seatId, amount: units(15) }));
+    const deal = night.do({ type: 'deal', shares });
+    night.do({ type: 'keepPlaying' });
+    expect(attempt(night, 'deal')?.message).toBe('Undo the deal first.');
+    expect(night.try({ type: 'resumeClock' })?.message).toBe('Undo the deal first.');
+    night.do(undo(`${deal}.0`));
+    night.do({ type: 'resumeClock' });
+    expect(attempt(night, 'deal')).toBeNull();
+  });
+
   test('new blinds apply from the next hand', () => {
     const night = started();
     play(night, 'deal');

@@ -1,6 +1,7 @@
 import * as fc from 'fast-check';
 import { expect, test } from 'vitest';
-import { Night, SEED, units } from '../testing/index.ts';
+import { endGameAsShown } from '../index.ts';
+import { bustOut, CHIPS_SETUP, Night, SEED, tournamentSetup, units } from '../testing/index.ts';
 import { MOST_POINTS, performanceOf, resultsOf, runningTotals, streakOf } from './index.ts';
 
 const played = (figure, minutes = 0, gameId = 'game') => ({
@@ -67,4 +68,43 @@ test('each point of a chart is the true total so far, however long the history',
     }),
     { seed: SEED, numRuns: 30 },
   );
+});
+
+const HOUR_MS = 3_600_000;
+const SETTLE = { type: 'settle' };
+const keepPlaying = () => ({ type: 'keepPlaying' });
+const undoLast = ({ entries }) => ({
+  type: 'undo',
+  entryId: entries.findLast(({ kind }) => kind !== 'reopen').id,
+});
+const evenDeal = {
+  type: 'deal',
+  shares: ['A', 'B'].map((seatId) => ({ seatId, amount: units(20) })),
+};
+
+test.each([
+  ['Diwali, by Keep playing', { type: 'diwali' }, [SETTLE], keepPlaying],
+  ['a chips game, by Keep playing', CHIPS_SETUP, [SETTLE], keepPlaying],
+  ['a chips game, by undoing its cash-outs', CHIPS_SETUP, [SETTLE], undoLast],
+  ['a tournament, by undoing a knockout', tournamentSetup(), [bustOut('B'), SETTLE], undoLast],
+  ['a tournament, by undoing its deal', tournamentSetup(), [evenDeal], undoLast],
+])('going back to %s adds time played only on the night', (_, setup, finish, goBack) => {
+  const night = Night.started('AB', setup);
+  const stopAfter = (hours) => {
+    night.nowMs += hours * HOUR_MS;
+    for (const action of finish) night.do(action, { afterMs: 0 });
+    night.do(endGameAsShown(night.game), { afterMs: 0 });
+  };
+  const resumeAfter = (hours) => {
+    night.do({ type: 'reopen' }, { afterMs: hours * HOUR_MS });
+    night.do(goBack(night.game), { afterMs: 0 });
+    expect(night.game.status).toBe('live');
+  };
+  stopAfter(2);
+  resumeAfter(1);
+  stopAfter(1);
+  expect(night.game.endedAt - night.game.startedAt).toBe(4 * HOUR_MS);
+  resumeAfter(72);
+  stopAfter(1);
+  expect(night.game.endedAt - night.game.startedAt).toBe(4 * HOUR_MS);
 });

@@ -1,7 +1,9 @@
+import { runningHand } from '@homepoker/holdem';
 import type { Game } from '../game/game.ts';
-import { advance } from '../game/lifecycle.ts';
+import { resumePlay } from '../game/lifecycle.ts';
 import type { Tap } from '../game/rule.ts';
 import { type EntryKind, isMoneyIn } from '../ledger/entry.ts';
+import { feltOf } from '../play/felt.ts';
 import { type Refusal, refuse } from '../refusal.ts';
 import { seatArrivals } from './chairs.ts';
 import { positionOf } from './clock.ts';
@@ -44,15 +46,21 @@ function logFault(before: Game, after: Game, tap: Tap): Refusal | null {
   return paidPlacesFault(tournamentOf(after).payoutPct.length, players.size);
 }
 
-function followStatus(before: Game, after: Game, { at }: Tap): Game | Refusal {
+/** A running clock is all that a dealer needs to start a hand. */
+function isUnderWay(game: Game): boolean {
+  return playOf(game).clock.runningSince !== null || Boolean(runningHand(feltOf(game).table));
+}
+
+function followStatus(before: Game, after: Game, tap: Tap): Game | Refusal {
+  const { at } = tap;
   if (before.status === 'scheduled') return withClockEvent(after, { type: 'resume', at });
-  const { isOver, stillIn } = standingsOf(after);
-  if (after.status !== 'settling') return after;
+  const { isOver, stillIn, deal } = standingsOf(after);
+  if (after.status !== 'settling') return deal && isUnderWay(after) ? UNDO_THE_DEAL : after;
   if (isOver) {
     return withClockEvent(after, { type: 'pause', at, position: positionOf(clockAt(after, at)) });
   }
   // An undo has put a player back in, so there is nothing to settle yet.
-  if (before.status === 'settling') return advance(after, 'keepPlaying', { endedAt: null });
+  if (before.status === 'settling') return resumePlay(after, tap);
   const left = `${stillIn.length} players are still in`;
   return refuse('notAllowed', `${left}. Play on to a winner, or make a deal.`);
 }

@@ -1,5 +1,5 @@
 import type { Game } from '../game/game.ts';
-import { advance } from '../game/lifecycle.ts';
+import { stopPlay } from '../game/lifecycle.ts';
 import type { Rules, Tap } from '../game/rule.ts';
 import { type EntryDetails, newEntry } from '../ledger/entry.ts';
 import { record, recordGroup } from '../ledger/log.ts';
@@ -91,8 +91,7 @@ function deal(game: Game, shares: readonly DealShare[], tap: Tap): Game | Refusa
   const entries = shares.map(({ seatId, amount }) => ({ kind: 'deal', seatId, amount }) as const);
   const recorded = recordGroup(game, tap, entries);
   if (isRefusal(recorded)) return recorded;
-  const endedAt = Math.max(tap.at, game.startedAt ?? 0);
-  return dealFault(game, shares, tap.locale) ?? advance(recorded, 'settle', { endedAt });
+  return dealFault(game, shares, tap.locale) ?? stopPlay(recorded, tap);
 }
 
 export const hostInPlay = { by: 'host', during: ['live'], types: ['tournament'] } as const;

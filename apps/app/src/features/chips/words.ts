@@ -30,7 +30,7 @@ export function describeBlindsNow(game: Game, now: number): string {
 
 /** The time played, or the time that the level has left. */
 export function describeTime(game: Game, now: number): string {
-  if (!game.tournament) return formatStopwatch(now - (game.startedAt ?? now));
+  if (!game.tournament) return formatStopwatch((game.endedAt ?? now) - (game.startedAt ?? now));
   const { levelEndsAt, remainingMs } = clockAt(game, now);
   return levelEndsAt === null ? 'Paused' : countdown(remainingMs);
 }
