@@ -1,4 +1,4 @@
-import { expect, test } from 'vitest';
+import { expect, test, vi } from 'vitest';
 import { distinctNames, nameFault, splitNames } from './names.ts';
 
 test('several names are read from commas and lines', () => {
@@ -20,4 +20,12 @@ test('a name is visible text of at most 60 characters', () => {
 test('people of one name are told apart', () => {
   const people = ['Ben', 'ben', 'Ben (2)', 'Dev'].map((name, id) => ({ id, name }));
   expect([...distinctNames(people).values()]).toEqual(['Ben', 'ben (3)', 'Ben (2)', 'Dev']);
+});
+
+test('a name of thousands of accents is refused without sorting them', () => {
+  const normalize = vi.spyOn(String.prototype, 'normalize');
+  const fault = nameFault(`a${'\u0301'.repeat(2_000)}${'\u0316'.repeat(2_000)}`);
+  const calls = normalize.mock.calls.length;
+  normalize.mockRestore();
+  expect([fault?.code, calls]).toEqual(['limit', 0]);
 });

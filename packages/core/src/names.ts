@@ -8,8 +8,12 @@ const VISIBLE = /[\p{L}\p{N}\p{P}\p{S}]/u;
 /** The name left on the seats of a deleted account. */
 export const FORMER_PLAYER = 'Former player';
 
+// Normalising a run of accents takes quadratic time, and text this long is past every limit.
+const LONGEST_NORMALISED = 1_000;
+
 export function tidyName(typed: string): string {
-  return typed.normalize('NFC').replace(/\s+/g, ' ').trim();
+  const spaced = typed.replace(/\s+/g, ' ').trim();
+  return spaced.length > LONGEST_NORMALISED ? spaced : spaced.normalize('NFC');
 }
 
 export function isPrintable(text: string): boolean {
