@@ -6,8 +6,9 @@ export const DAY_MS = 86_400_000;
 const formatters = new Map<string, Intl.DateTimeFormat>();
 
 export function wallTimeAt(instant: number, timeZone: string): number {
+  const key = timeZone.toLowerCase();
   const formatter =
-    formatters.get(timeZone) ??
+    formatters.get(key) ??
     new Intl.DateTimeFormat('en-GB', {
       timeZone,
       hourCycle: 'h23',
@@ -17,7 +18,7 @@ export function wallTimeAt(instant: number, timeZone: string): number {
       hour: 'numeric',
       minute: 'numeric',
     });
-  formatters.set(timeZone, formatter);
+  formatters.set(key, formatter);
   const digits = formatter.format(instant).match(/\d+/g) ?? [];
   const [day, month = 1, year = 0, hour, minute] = digits.map(Number);
   return Date.UTC(year, month - 1, day, hour, minute) + (instant % 60_000);
