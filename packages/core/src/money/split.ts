@@ -8,6 +8,12 @@ import { type Amount, toAmount } from './amount.ts';
 export function split(total: Amount, weights: readonly Big.BigSource[], unit: Amount): Amount[] {
   if (total % unit !== 0) throw new RangeError(`${total} is not a multiple of ${unit}`);
   const steps = Math.abs(total) / unit;
+  if (weights.length > 0 && weights.every((weight) => weight === 1)) {
+    // The remainders all tie. Shared costs split this way at every tap, and need no long division.
+    const odd = steps % weights.length;
+    const each = (steps - odd) / weights.length;
+    return weights.map((_, at) => toAmount(Math.sign(total) * (at < odd ? each + 1 : each) * unit));
+  }
   const totalWeight = weights.reduce<Big>((soFar, weight) => soFar.plus(weight), new Big(0));
   const shares = weights.map((weight) => {
     const scaled = new Big(weight).times(steps);
