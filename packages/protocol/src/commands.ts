@@ -17,12 +17,22 @@ export interface Command extends Envelope {
   readonly action: Action;
 }
 
+// Counted before it is read, so that thousands of bad keys are one fault.
+const versions = z.preprocess(
+  (held, context) => {
+    if (Object.keys(held ?? {}).length > LIMITS.commandsPerRequest)
+      context.addIssue(`Name at most ${LIMITS.commandsPerRequest} games`);
+    return held;
+  },
+  z.record(id, version),
+);
+
 export const commandBatch = z.object({
   deviceId: id,
   commands: z
     .array(envelope)
     .max(LIMITS.commandsPerRequest, `Send at most ${LIMITS.commandsPerRequest} commands at once`),
-  have: z.record(id, version).optional().describe('The version of each game that the device holds'),
+  have: versions.optional().describe('The version of each game that the device holds'),
 });
 export type CommandBatch = z.infer<typeof commandBatch>;
 

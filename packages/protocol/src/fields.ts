@@ -47,6 +47,15 @@ export function perSeat<Item extends z.ZodType>(item: Item, each = 1): z.ZodArra
   return z.array(item).max(LIMITS.seatsPerGame * each, limit);
 }
 
+/** For a list that can hold thousands of values: a fault for each would take seconds to word. */
+export function upToFirstFault<List extends z.ZodArray>(list: List): z.ZodType<z.output<List>> {
+  return z.preprocess((items) => {
+    if (!Array.isArray(items)) return items;
+    const bad = items.findIndex((item) => !z.validate(list.element, item));
+    return bad < 0 ? items : items.slice(0, bad + 1);
+  }, list);
+}
+
 export const errorBody = z.object({ code: z.string(), message: z.string() });
 export type ErrorBody = z.infer<typeof errorBody>;
 

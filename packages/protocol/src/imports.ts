@@ -1,7 +1,17 @@
 import { LIMITS } from '@homepoker/core';
 import { z } from 'zod';
 import type { Contracts } from './contract.ts';
-import { amount, currency, id, instant, name, nothing, tableParams, timeZone } from './fields.ts';
+import {
+  amount,
+  currency,
+  id,
+  instant,
+  name,
+  nothing,
+  tableParams,
+  timeZone,
+  upToFirstFault,
+} from './fields.ts';
 
 const MOST_GAMES = 50_000;
 const importParams = tableParams.extend({ importId: id });
@@ -22,15 +32,19 @@ const importHead = z.object({
   arrival: z.enum(['history', 'settleUp']),
   timeZone,
   gameCount: z.int().min(1).max(MOST_GAMES),
-  people: z
-    .array(
-      z.object({
-        who: z.union([z.object({ id }), z.object({ newGuest: name })]),
-        nameDigests: z.array(digest).describe('The names in the file to remember as this person'),
-      }),
-    )
-    .min(1)
-    .max(LIMITS.peoplePerTable),
+  people: upToFirstFault(
+    z
+      .array(
+        z.object({
+          who: z.union([z.object({ id }), z.object({ newGuest: name })]),
+          nameDigests: upToFirstFault(z.array(digest)).describe(
+            'The names in the file to remember as this person',
+          ),
+        }),
+      )
+      .min(1)
+      .max(LIMITS.peoplePerTable),
+  ),
 });
 export type ImportHead = z.infer<typeof importHead>;
 
@@ -116,7 +130,7 @@ export const importApi = {
     params: importParams,
     body: z.object({
       from: z.int().min(0).max(MOST_GAMES).describe('The place of the first of them'),
-      games: z.array(importedNight).min(1),
+      games: upToFirstFault(z.array(importedNight).min(1)),
     }),
     reply: nothing,
   },

@@ -6,7 +6,7 @@ import {
   type TournamentSetup,
 } from '@homepoker/core';
 import { z } from 'zod';
-import { amount, id, instant, perSeat } from './fields.ts';
+import { amount, id, instant, perSeat, upToFirstFault } from './fields.ts';
 
 const DAY_MS = 86_400_000;
 
@@ -61,7 +61,7 @@ const bustOut = z.object({ seatId: id, winnerIds: perSeat(id), stack: z.int().nu
 export const tournamentActions = [
   z.object({
     type: z.literal('bustOut'),
-    out: perSeat(bustOut).describe('All who went out on one hand'),
+    out: upToFirstFault(perSeat(bustOut)).describe('All who went out on one hand'),
   }),
   z.object({ type: z.literal('reenter'), seatId: id }),
   z.object({ type: z.literal('topUp'), seatId: id, kind: z.enum(['rebuy', 'addon']) }),

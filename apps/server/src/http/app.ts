@@ -1,9 +1,9 @@
 import { LIMITS } from '@homepoker/core';
 import Fastify, { type FastifyInstance } from 'fastify';
-import { validatorCompiler } from 'fastify-type-provider-zod';
 import { z } from 'zod';
 import type { Settings } from '../settings.ts';
 import { handleError } from './errors.ts';
+import { readInput } from './input.ts';
 import { logOptions, logRequests, type LogStream } from './logs.ts';
 
 // A request that trickles in, or a reply that is not read, would otherwise be held for ever.
@@ -25,10 +25,11 @@ export function createApp(
     connectionTimeout: PATIENCE_MS,
     // While it drains, a request on an open connection is still answered.
     return503OnClosing: false,
+    frameworkErrors: handleError,
     trustProxy: settings.trustedProxies ?? false,
     ...logOptions(settings, logStream),
   });
-  app.setValidatorCompiler(validatorCompiler);
+  readInput(app);
   app.setSerializerCompiler(serialiserFor);
   app.setErrorHandler(handleError);
   logRequests(app, settings);

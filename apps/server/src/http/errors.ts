@@ -17,6 +17,10 @@ export function sendRefusal(reply: FastifyReply, { code, message }: Refusal): Fa
   return reply.code(STATUS[code] ?? 409).send({ code, message });
 }
 
+export function badRequest(message: string, statusCode = 400): Error {
+  return Object.assign(new Error(message), { statusCode });
+}
+
 function answerTo(error: FastifyError, { routeOptions }: FastifyRequest): [number, ErrorBody] {
   const storageFault = describeStorageFault(error);
   if (storageFault) return [503, { code: 'unavailable', message: storageFault }];
@@ -30,6 +34,11 @@ function answerTo(error: FastifyError, { routeOptions }: FastifyRequest): [numbe
     const message = `A request can be at most ${routeOptions.bodyLimit / 1000} kB.`;
     return [status, { code: 'limit', message }];
   }
+  if (status === 415)
+    return [
+      status,
+      { code: 'invalid', message: 'Send JSON, with Content-Type: application/json.' },
+    ];
   return [
     status,
     { code: status === 429 ? 'limit' : 'invalid', message: error.message.slice(0, 500) },

@@ -5,6 +5,7 @@ import type { RateLimit } from '@homepoker/protocol';
 import type { FastifyReply, FastifyRequest } from 'fastify';
 import { digest } from '../secrets.ts';
 import type { Services } from '../services.ts';
+import { badRequest } from './errors.ts';
 
 declare module '../db/schema.ts' {
   interface Schema {
@@ -38,7 +39,7 @@ export function describeLimit({ counts, perAddress, perUser, minutes }: RateLimi
 export function tooManyTries(waitMs: number): Error {
   const minutes = Math.ceil(waitMs / MINUTE_MS);
   const wait = minutes > 1 ? `${minutes} minutes` : 'a minute';
-  return Object.assign(new Error(`Too many tries. Try again in ${wait}.`), { statusCode: 429 });
+  return badRequest(`Too many tries. Try again in ${wait}.`, 429);
 }
 
 /** Takes one call from each allowance. Resolves to how long to wait, or 0 if the call may go on. */

@@ -2,7 +2,7 @@ import websocket from '@fastify/websocket';
 import { refuse } from '@homepoker/core';
 import type { FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
 import type { WebSocket } from 'ws';
-import { sendRefusal } from '../http/errors.ts';
+import { badRequest, sendRefusal } from '../http/errors.ts';
 import { addressOf, tooManyTries } from '../http/rate-limits.ts';
 import type { Services } from '../services.ts';
 import { Backlog } from './backlog.ts';
@@ -86,6 +86,7 @@ export async function serveSockets(
     reply: FastifyReply,
     done: (error?: Error) => void,
   ): void {
+    if (!request.ws) return done(badRequest('Open this address as a WebSocket.', 426));
     if (!isOwnPage(request, settings.publicOrigin)) return void sendRefusal(reply, FOREIGN_PAGE);
     const isCrowded = (openFrom.get(addressOf(request)) ?? 0) >= limits.openPerAddress;
     done(isCrowded ? tooManyTries(0) : undefined);
