@@ -4,19 +4,19 @@ import { digest } from '../secrets.ts';
 /** Stands in for an account's, seat's or game's id. It is stable under one link and no other. */
 type Alias = (id: string) => string;
 
-function watchedEntry(entry: Entry, alias: Alias): Entry {
+function watchedEntry(entry: Entry, alias: Alias, refer: Alias): Entry {
   return {
-    id: entry.id,
+    id: refer(entry.id),
     seatId: alias(entry.seatId),
     kind: entry.kind,
     amount: entry.amount,
     multiplier: entry.multiplier,
     chips: entry.chips,
-    replacesId: entry.replacesId,
+    replacesId: entry.replacesId && refer(entry.replacesId),
     targetSeatId: entry.targetSeatId && alias(entry.targetSeatId),
     sharerIds: entry.sharerIds.map(alias),
     note: entry.note,
-    groupId: entry.groupId,
+    groupId: entry.groupId && refer(entry.groupId),
     createdBy: alias(entry.createdBy),
     createdAt: entry.createdAt,
     deviceId: '',
@@ -25,9 +25,9 @@ function watchedEntry(entry: Entry, alias: Alias): Entry {
   };
 }
 
-function watchedTransfer(transfer: Transfer, alias: Alias): Transfer {
+function watchedTransfer(transfer: Transfer, alias: Alias, refer: Alias): Transfer {
   return {
-    id: transfer.id,
+    id: refer(transfer.id),
     fromSeatId: alias(transfer.fromSeatId),
     toSeatId: alias(transfer.toSeatId),
     amount: transfer.amount,
@@ -74,6 +74,8 @@ export function watchedGame(game: Game, code: string): Game {
     aliases.set(id, masked);
     return masked;
   };
+  // An imported game's entries and payments are numbered after the game.
+  const refer: Alias = (id) => id.replace(game.id, alias(game.id));
   const shown: Omit<Game, 'seats'> = {
     id: alias(game.id),
     tableId: null,
@@ -101,8 +103,8 @@ export function watchedGame(game: Game, code: string): Game {
     createdAt: game.createdAt,
     startedAt: game.startedAt,
     endedAt: game.endedAt,
-    entries: game.entries.map((entry) => watchedEntry(entry, alias)),
-    transfers: game.transfers.map((transfer) => watchedTransfer(transfer, alias)),
+    entries: game.entries.map((entry) => watchedEntry(entry, alias, refer)),
+    transfers: game.transfers.map((transfer) => watchedTransfer(transfer, alias, refer)),
   };
   // Someone who was only invited is no part of the night, unless the records above name them.
   const seats = game.seats.filter(({ id, rsvp }) => rsvp === 'yes' || aliases.has(id));

@@ -1,6 +1,7 @@
 import { booksOf, proposePayments } from '@homepoker/core';
 import { DEALT_SETUP, units } from '@homepoker/core/testing';
 import { expect, test } from 'vitest';
+import { newId } from '../secrets.ts';
 import { DealtTable } from '../testing/dealt.ts';
 import { newGuest } from '../testing/person.ts';
 import { startTable } from '../testing/server.ts';
@@ -109,4 +110,22 @@ test('a spectator of a dealt game gets no card, handle or account id', async () 
   socket.send({ type: 'follow', dealerId: id });
   await expect.poll(socket.isClosed).toBe(true);
   expect(socket.inbox).toEqual([]);
+});
+
+test("an imported game's entries do not give its id away", async () => {
+  const { server, table, asha, ben } = await startTable();
+  const path = `/api/tables/${table.id}/imports/${newId()}`;
+  const people = [asha, ben].map(({ id }) => ({ who: { id }, nameDigests: [] }));
+  const head = { source: 'Old', arrival: 'history', timeZone: 'UTC', gameCount: 1, people };
+  const results = [500, -500].map((net, person) => ({ person, moneyIn: 2_000, net }));
+  const night = { key: 'a'.repeat(24), name: 'Old', currency: 'USD', startedAt: 0, results };
+  await asha.ok(`PUT ${path}`, head);
+  await asha.ok(`PUT ${path}/games`, { from: 0, games: [{ ...night, fix: null }] });
+  await asha.ok(`POST ${path}/save`);
+  await server.advance(1_000);
+  const [{ id }] = (await asha.ok('GET /api/history')).games;
+  const { code } = await asha.ok(`POST /api/games/${id}/watch`);
+  const [{ update }] = await (await asha.connect({ type: 'spectate', code })).take();
+  expect(booksOf(update.game).players.map(({ result }) => result)).toEqual([500, -500]);
+  expect(JSON.stringify(update)).not.toContain(id);
 });
