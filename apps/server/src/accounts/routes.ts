@@ -1,6 +1,6 @@
 import { isRefusal, refuse } from '@homepoker/core';
 import type { accountApi, SignedIn } from '@homepoker/protocol';
-import type { Sql } from '../db/database.ts';
+import type { Writer } from '../db/database.ts';
 import type { Handlers } from '../http/routes.ts';
 import type { Services } from '../services.ts';
 import { beginAppleAttempt } from './apple-browser.ts';
@@ -18,9 +18,9 @@ export function accountRoutes(services: Services): Handlers<keyof typeof account
   const { database, now, settings } = services;
   const identities = identityProviders(services);
   const providers = authProviders(services, identities);
-  const signIn = async (sql: Sql, userId: string): Promise<SignedIn> => ({
-    session: await openSession(sql, userId, now()),
-    user: await readUser(sql, userId),
+  const signIn = async (writer: Writer, userId: string): Promise<SignedIn> => ({
+    session: await openSession(writer, userId, now()),
+    user: await readUser(writer.sql, userId),
   });
 
   return {
@@ -33,16 +33,16 @@ export function accountRoutes(services: Services): Handlers<keyof typeof account
     async 'POST /auth/login'({ body }) {
       if (body.adult !== true) return UNDER_AGE;
       const userId = await providers[body.provider].signIn(body);
-      return isRefusal(userId) ? userId : database.write(({ sql }) => signIn(sql, userId));
+      return isRefusal(userId) ? userId : database.write((writer) => signIn(writer, userId));
     },
 
     async 'POST /auth/key-accounts'({ body }) {
       if (body.adult !== true) return UNDER_AGE;
       if (!settings.phoneApps.newKeyAccounts) return NO_KEY_ACCOUNTS;
       const key = newAccountKey();
-      return database.write(async ({ sql }) => {
-        const userId = await findOrCreateUser(sql, keyIdentity(key), now());
-        return { ...(await signIn(sql, userId)), key };
+      return database.write(async (writer) => {
+        const userId = await findOrCreateUser(writer.sql, keyIdentity(key), now());
+        return { ...(await signIn(writer, userId)), key };
       });
     },
 

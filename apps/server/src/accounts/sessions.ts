@@ -1,5 +1,5 @@
-import { type Refusal, refuse } from '@homepoker/core';
-import type { Sql, Writer } from '../db/database.ts';
+import { LIMITS, type Refusal, refuse } from '@homepoker/core';
+import type { Writer } from '../db/database.ts';
 import { prepared } from '../db/prepared.ts';
 import { digest, newSessionToken } from '../secrets.ts';
 import type { Services } from '../services.ts';
@@ -15,7 +15,18 @@ export interface Caller {
   readonly tokenHash: string;
 }
 
-export async function openSession(sql: Sql, userId: string, now: number): Promise<string> {
+/** Past the limit, a new sign-in takes the place of the one that was used longest ago. */
+export async function openSession(writer: Writer, userId: string, now: number): Promise<string> {
+  const { sql } = writer;
+  const own = await sql
+    .selectFrom('sessions')
+    .select('tokenHash')
+    .where('userId', '=', userId)
+    .orderBy('expiresAt', 'desc')
+    .execute();
+  for (const { tokenHash } of own.slice(LIMITS.signInsPerUser - 1))
+    await closeSession(writer, { userId, tokenHash });
+
   const token = newSessionToken();
   await sql
     .insertInto('sessions')

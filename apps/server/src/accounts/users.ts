@@ -34,6 +34,15 @@ export async function readUser(sql: Sql, userId: string): Promise<User> {
   };
 }
 
+/** Holds the user's row until the transaction ends. */
+export async function lockUser(sql: Sql, userId: string): Promise<void> {
+  await sql
+    .updateTable('users')
+    .set((column) => ({ createdAt: column.ref('createdAt') }))
+    .where('id', '=', userId)
+    .execute();
+}
+
 export async function findUserId(
   sql: Sql,
   { provider, subject }: Identity,

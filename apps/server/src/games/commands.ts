@@ -2,6 +2,7 @@ import {
   decide,
   type Game,
   isRefusal,
+  LIMITS,
   NO_SUCH_GAME,
   outboxName,
   type Refusal,
@@ -15,12 +16,16 @@ import {
   type Envelope,
   type Receipt,
 } from '@homepoker/protocol';
+import { lockUser } from '../accounts/users.ts';
 import type { Sql, Writer } from '../db/database.ts';
 import type { Services } from '../services.ts';
 import { canSee } from './access.ts';
 import { admitNewcomers, voidInviteAfterRemoval } from './newcomers.ts';
 import { Receipts } from './receipts.ts';
 import { type StoredGame, updateSince } from './stored-game.ts';
+
+/** How long a run may keep other writes waiting. The rest of it then queues behind them. */
+const LONGEST_RUN_MS = 250;
 
 interface Sender {
   readonly userId: string;
@@ -58,11 +63,7 @@ async function lockForCommands(
   const stored = await games.lock(writer, gameId);
   if (stored) return stored;
   // A new game has no row to lock, so a retry that races its first attempt waits on the user's.
-  await writer.sql
-    .updateTable('users')
-    .set((column) => ({ createdAt: column.ref('createdAt') }))
-    .where('id', '=', userId)
-    .execute();
+  await lockUser(writer.sql, userId);
   return games.lock(writer, gameId);
 }
 
@@ -79,6 +80,13 @@ async function applyCommand(
   const tap = { ...sender, id, gameId, at: Math.min(command.at, now), locale: 'en-US' };
   const decided = decide(game, parsed.data, tap);
   return isRefusal(decided) ? decided : admitNewcomers(sql, game, decided, now);
+}
+
+/** Every update carries all of a game's marks, and a device id costs nothing to make up. */
+function hasRoomForMark(applied: StoredGame['applied'], sender: Sender): boolean {
+  if (outboxName(sender) in applied) return true;
+  const own = outboxName({ ...sender, deviceId: '' });
+  return Object.keys(applied).filter((name) => name.startsWith(own)).length < LIMITS.signInsPerUser;
 }
 
 async function applyRun(
@@ -107,11 +115,13 @@ async function applyRun(
       seq = Math.max(seq, command.seq);
     }
     answers.push(answer);
+    if (services.now() - now > LONGEST_RUN_MS) break;
   }
   await receipts.save(sql);
   if (!game || isHidden) return { answers, visible: null };
   await voidInviteAfterRemoval(sql, before, game);
-  return { answers, visible: await services.games.save(writer, stored, game, { outbox, seq }) };
+  const mark = hasRoomForMark(stored?.applied ?? {}, sender) ? { outbox, seq } : undefined;
+  return { answers, visible: await services.games.save(writer, stored, game, mark) };
 }
 
 /** Applies each command once, in order. A command seen before gets the answer it got then. */
@@ -123,11 +133,14 @@ export async function applyCommands(
   const receipts: Receipt[] = [];
   const latest = new Map<string, StoredGame | null>();
   for (const run of runsOf(commands)) {
-    const { answers, visible } = await services.database.write((writer) =>
-      applyRun(services, writer, run, { userId, deviceId }),
-    );
-    receipts.push(...answers);
-    latest.set(run.gameId, visible);
+    while (run.commands.length > 0) {
+      const { answers, visible } = await services.database.write((writer) =>
+        applyRun(services, writer, run, { userId, deviceId }),
+      );
+      receipts.push(...answers);
+      latest.set(run.gameId, visible);
+      run.commands.splice(0, answers.length);
+    }
   }
   const held = new Map(Object.entries(have ?? {}));
   return {

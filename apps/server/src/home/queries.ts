@@ -1,4 +1,4 @@
-import { type Debt, gameDate, leftToPay, negate, UNFINISHED } from '@homepoker/core';
+import { type Debt, gameDate, leftToPay, LIMITS, negate, UNFINISHED } from '@homepoker/core';
 import type { SelectQueryBuilder } from 'kysely';
 import type { Sql } from '../db/database.ts';
 import type { Schema } from '../db/schema.ts';
@@ -16,13 +16,20 @@ function openGameIds(
 /** Unfinished games at the user's tables or with a seat for them, and their latest closed ones. */
 export async function readHomeGames(sql: Sql, userId: string): Promise<Schema['games'][]> {
   const unfinished = sql.selectFrom('games').selectAll('games').where('status', 'in', UNFINISHED);
-  const current = await unfinished
+  const all = unfinished
     .where('id', 'in', openGameIds(sql, userId))
     .union(
       unfinished
         .innerJoin('members', 'members.tableId', 'games.tableId')
         .where('members.userId', '=', userId),
-    )
+    );
+  // Any member can add games without end, so those that the user hosts come first.
+  const current = await sql
+    .selectFrom(all.as('current'))
+    .selectAll()
+    .orderBy((is) => is('hostId', '=', userId), 'desc')
+    .orderBy('createdAt', 'desc')
+    .limit(LIMITS.gamesOnHome)
     .execute();
   const closed = await readClosedGames(sql, userId, { limit: LATEST_CLOSED, wholeTableIds: [] });
   return [...current, ...closed];

@@ -15,7 +15,7 @@ import { readVisibleGame } from '../games/access.ts';
 import type { Handlers } from '../http/routes.ts';
 import { newInviteCode } from '../secrets.ts';
 import type { Services } from '../services.ts';
-import { addMember } from '../tables/membership.ts';
+import { addMember, tableCountFault } from '../tables/membership.ts';
 import { lockTable, readMemberIds } from '../tables/queries.ts';
 
 const DEAD_LINK = refuse(
@@ -68,7 +68,8 @@ export function inviteRoutes({ database, games, now }: Services): Handlers<Invit
     userId: string,
   ): Promise<Refusal | null> {
     const table = await lockTable(writer.sql, tableId);
-    return table?.inviteCode === code ? addMember(writer, tableId, userId, now()) : DEAD_LINK;
+    if (table?.inviteCode !== code) return DEAD_LINK;
+    return (await tableCountFault(writer, userId)) ?? addMember(writer, tableId, userId, now());
   }
 
   async function joinGame(writer: Writer, gameId: string, userId: string): Promise<Refusal | null> {

@@ -4,6 +4,8 @@ import { newId } from '../secrets.ts';
 import { KIND_OF } from './kinds.ts';
 
 const SAME_MOMENT_MS = 20_000;
+// SQLite takes 32,766 values in a statement.
+const ROWS_A_STATEMENT = 1_000;
 
 /** An alert that the phone set for another time is out of date, and does not stand for this one. */
 function ringsByItself(ringsFor: string, message: PushMessage, now: number): boolean {
@@ -42,9 +44,8 @@ export async function notify(
   const phones = registered.filter(({ ringsFor }) => !ringsByItself(ringsFor, message, now));
   if (phones.length === 0) return;
   const push = { id: newId(), message: JSON.stringify(message), createdAt: now, sendAt: now };
-  await sql
-    .insertInto('pushes')
-    .values(phones.map(({ sessionHash }) => ({ ...push, sessionHash })))
-    .execute();
+  const rows = phones.map(({ sessionHash }) => ({ ...push, sessionHash }));
+  while (rows.length > 0)
+    await sql.insertInto('pushes').values(rows.splice(0, ROWS_A_STATEMENT)).execute();
   writer.announce('push', [push.id]);
 }

@@ -1,9 +1,40 @@
-import { LIMITS, type Player, type Refusal, refuse, withoutMember } from '@homepoker/core';
-import type { Writer } from '../db/database.ts';
+import {
+  type Game,
+  LIMITS,
+  type Player,
+  type Refusal,
+  refuse,
+  withoutMember,
+} from '@homepoker/core';
+import { lockUser } from '../accounts/users.ts';
+import type { Sql, Writer } from '../db/database.ts';
 import type { Schema } from '../db/schema.ts';
+import { isInGame } from '../games/access.ts';
 import { newInviteCode } from '../secrets.ts';
 import type { Services } from '../services.ts';
+import { setWatchCode } from '../watch/links.ts';
 import { readMemberIds, readMembers, readRoster, TABLE_FULL } from './queries.ts';
+
+interface Removal {
+  readonly userId: string;
+  readonly byId: string;
+}
+
+const TOO_MANY_TABLES = refuse(
+  'limit',
+  `You can be at ${LIMITS.tablesPerUser} tables at most. Leave one first.`,
+);
+
+/** Home reads all of a user's tables. The user stays locked, so that the count holds. */
+export async function tableCountFault({ sql }: Writer, userId: string): Promise<Refusal | null> {
+  await lockUser(sql, userId);
+  const { tables } = await sql
+    .selectFrom('members')
+    .select(({ fn }) => fn.countAll<number>().as('tables'))
+    .where('userId', '=', userId)
+    .executeTakeFirstOrThrow();
+  return tables < LIMITS.tablesPerUser ? null : TOO_MANY_TABLES;
+}
 
 export async function addMember(
   writer: Writer,
@@ -26,11 +57,22 @@ export async function replaceTableInvite({ sql }: Writer, tableId: string): Prom
   return inviteCode;
 }
 
+async function voidGuestCodes(sql: Sql, { id, seats }: Game): Promise<void> {
+  const guestIds = seats.flatMap(({ guestId }) => guestId ?? []);
+  if (guestIds.length === 0) return;
+  await sql
+    .deleteFrom('guestCodes')
+    .where('guestId', 'in', guestIds)
+    .where((is) => is('gameId', '=', id).or('gameId', 'is', null))
+    .execute();
+}
+
+/** A game's host knows its watch link and guest codes, which would let them back in. */
 async function releaseFromGames(
   { games }: Services,
   writer: Writer,
   tableId: string,
-  userId: string,
+  { userId, byId }: Removal,
   tableHost: Player,
 ): Promise<void> {
   const seats = await writer.sql
@@ -43,7 +85,15 @@ async function releaseFromGames(
     .execute();
   for (const { gameId } of seats) {
     const stored = await games.lock(writer, gameId);
-    if (stored) await games.save(writer, stored, withoutMember(stored.game, userId, tableHost));
+    if (!stored) continue;
+    const { game } = await games.save(
+      writer,
+      stored,
+      withoutMember(stored.game, userId, tableHost),
+    );
+    if (stored.game.hostId !== userId) continue;
+    if (!isInGame(game, userId)) await setWatchCode(writer, gameId, null);
+    if (byId !== userId) await voidGuestCodes(writer.sql, game);
   }
 }
 
@@ -52,8 +102,9 @@ export async function removeMember(
   services: Services,
   writer: Writer,
   table: Schema['tables'],
-  { userId, byId }: { userId: string; byId: string },
+  removal: Removal,
 ): Promise<Refusal | null> {
+  const { userId, byId } = removal;
   const members = await readMembers(writer.sql, table.id);
   const host = members.find(({ id }) => id === table.hostId);
   if (!host || !members.some(({ id }) => id === userId)) return null;
@@ -67,7 +118,7 @@ export async function removeMember(
     .execute();
   // Otherwise the link that let them in would let them back.
   if (byId === host.id) await replaceTableInvite(writer, table.id);
-  await releaseFromGames(services, writer, table.id, userId, {
+  await releaseFromGames(services, writer, table.id, removal, {
     id: host.id,
     kind: 'member',
     name: host.name,

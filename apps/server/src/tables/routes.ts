@@ -4,7 +4,7 @@ import type { Handlers } from '../http/routes.ts';
 import { newId, newInviteCode } from '../secrets.ts';
 import type { Services } from '../services.ts';
 import { changeTable } from './change.ts';
-import { addMember, removeMember, replaceTableInvite } from './membership.ts';
+import { addMember, removeMember, replaceTableInvite, tableCountFault } from './membership.ts';
 import { NO_SUCH_TABLE, readMemberIds } from './queries.ts';
 import { viewTable } from './view.ts';
 
@@ -24,6 +24,8 @@ export function tableRoutes(services: Services): Handlers<TableRoute> {
   return {
     'POST /api/tables': ({ userId, body: { name } }) =>
       database.write(async (writer) => {
+        const fault = await tableCountFault(writer, userId);
+        if (fault) return fault;
         const table = {
           id: newId(),
           name,

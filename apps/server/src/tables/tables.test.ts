@@ -136,3 +136,31 @@ test("a one-off game's link seats its holder, until they are taken out", async (
   await asha.do(id, { type: 'removeSeat', seatId: ben.id });
   expect((await ben.request(`POST /api/invites/${code}`)).status).toBe(404);
 });
+
+test('a removed host gets no way back in by the watch link or guest codes that they made', async () => {
+  const { server, table, asha, ben } = await startTable();
+  const dev = newGuest('Dev');
+  const play = (host) =>
+    host.playGame(
+      [
+        [host.player, 5],
+        [dev, -5],
+      ],
+      { tableId: table.id },
+    );
+  const codeFrom = async (host, { id }, allNights) =>
+    (await host.ok(`POST /api/games/${id}/seats/${dev.id}/code`, { allNights })).code;
+  const allNights = await codeFrom(asha, await play(asha), true);
+  const planned = await asha.createGame({ tableId: table.id });
+  const watch = await asha.ok(`POST /api/games/${planned.id}/watch`);
+  await asha.ok(`PUT /api/tables/${table.id}/host`, { userId: ben.id });
+  await ben.ok(`DELETE /api/tables/${table.id}/members/${asha.id}`);
+  const later = await play(ben);
+
+  const spectator = await asha.connect({ type: 'spectate', code: watch.code });
+  await expect.poll(spectator.isClosed).toBe(true);
+  expect(spectator.inbox).toEqual([{ type: 'linkOff' }]);
+  const alias = await server.signIn('Not Asha');
+  expect((await alias.request('POST /api/claims', { code: allNights })).status).toBe(404);
+  await alias.ok('POST /api/claims', { code: await codeFrom(ben, later, true) });
+});
