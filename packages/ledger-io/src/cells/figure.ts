@@ -21,7 +21,7 @@ const UNIT_WORDS = /^(chips|points|euros?|dollars?|rupees?|pounds?)$/i;
 const SHAPE = /^(\(?)([+-]?)(\d[\d., ']*|[.,]\d+)(e[+-]?\d{1,3})?(-?)(\)?)$/i;
 const NEARLY_AN_AMOUNT =
   /^[-+(]?(\uFFFD ?-?\d[\d.,]*|\p{Sc}?\d[\d.,]*([k*]|\+[\d.,+]+| ?\uFFFD))\)?$/iu;
-const BLANK = /^([-–—−.x]+|n\/?a|dnp|absent|away|none)$/i;
+const BLANK = /^([-–—−./x]+|n\/?a|null|dnp|absent|away|none)$/i;
 
 /** Empty, or one of the ways that people write "nothing here". */
 export function isBlank(cell: Cell): boolean {

@@ -1,6 +1,6 @@
 import { NameReader } from '../cells/names.ts';
 import { isPlainlyDate, writtenDate } from '../cells/written-date.ts';
-import { cellAt, columnLetter, isFilled, type Row } from '../grid/grid.ts';
+import { type Cell, cellAt, columnLetter, isFilled, type Row } from '../grid/grid.ts';
 import type { Answers, LedgerGame } from '../ledger.ts';
 import { badCell, quoted, unreadable } from '../problem.ts';
 import { findNameColumn } from '../table/columns.ts';
@@ -9,8 +9,9 @@ import { netOnly } from '../table/money-headings.ts';
 import { nightColumns } from '../table/night-columns.ts';
 import type { Column, Table } from '../table/table.ts';
 import { isStatisticLabel, roleOf } from '../table/vocabulary.ts';
+import { neededByBooks } from './doubtful-names.ts';
 import { gamesOfNights, writtenNight } from './nights.ts';
-import { isPlayerLabel } from './player-columns.ts';
+import { isDoubtfulLabel, isPlayerLabel } from './player-columns.ts';
 import { checkWidth } from './player-rows.ts';
 import { hasFigures, ResultReader, type Sitting } from './results.ts';
 import { withoutSideFigures } from './side-figures.ts';
@@ -35,6 +36,27 @@ function dateRowOf({ header, body: [first] }: Table, columns: readonly Column[])
   return hasDates && first ? first : header;
 }
 
+function winnersUnderHeadings(
+  table: Table,
+  name: Column,
+  nights: readonly Column[],
+  answers: Answers,
+): readonly Row[] {
+  const labelOf = (row: Row): Cell => cellAt(row, name.index);
+  const rowsThat = (test: typeof isPlayerLabel): Row[] =>
+    table.body.filter(
+      (row) => isFilled(labelOf(row)) && test(labelOf(row), row.cells) && hasFigures(row, nights),
+    );
+  const doubtful = rowsThat(isDoubtfulLabel);
+  if (doubtful.length === 0) return [];
+  const cellOf = ({ index }: Column, row: Row): Cell => cellAt(row, index);
+  return neededByBooks(
+    table,
+    { nights, players: rowsThat(isPlayerLabel), doubtful, cellOf, labelOf },
+    answers,
+  );
+}
+
 /** A row a player, with a column of nets for each night. */
 export function readColumnPerNight(table: Table, answers: Answers): LedgerGame[] {
   const columns = nightColumns(table.columns);
@@ -57,6 +79,7 @@ export function readColumnPerNight(table: Table, answers: Answers): LedgerGame[]
       sittings: [] as Sitting[],
     };
   });
+  const winners = winnersUnderHeadings(table, name, columns, answers);
   const seen = new Set<string>();
   for (const row of table.body) {
     if (row === dateRow) continue;
@@ -75,7 +98,7 @@ export function readColumnPerNight(table: Table, answers: Answers): LedgerGame[]
     }
     if (!isFilled(cell) && cells.some((each) => /[1-9]/.test(String(each))))
       table.notes.push(`Row ${row.number} has no name, and was left out.`);
-    if (!isFilled(cell) || !isPlayerLabel(cell, cells)) continue;
+    if (!isFilled(cell) || !(isPlayerLabel(cell, cells) || winners.includes(row))) continue;
     checkWidth(table, row);
     const player = names.read(cell, row.number);
     if (seen.has(player))

@@ -14,6 +14,7 @@ export interface PlayerColumns {
 
 const RUNNING_TOTAL = /\s\(?(total|cumulative|running|ytd|balance)\b|^(cumulative|running|ytd)\s/i;
 const WORKED_OUT: readonly Role[] = ['in', 'totalIn', 'out', 'net', 'outlay', 'check'];
+const MAY_BE_A_NAME: readonly Role[] = ['name', 'date', 'game', 'year', 'payment', 'side'];
 const SIGN_AFTER = /(?<=\S) ?\(\p{Sc}\)$/u;
 const OWNED_HEADING =
   /^(.+?)[\s_:(-]+((?:buy|cash)?[ -]?(?:in|out)|net|p[/&]?n?l|profit|result)\)?$/i;
@@ -24,6 +25,17 @@ export function isPlayerLabel(label: Cell, figures: readonly Cell[]): boolean {
   const role = roleOf(label);
   if (role === null || role === 'takings') return true;
   return !WORKED_OUT.includes(role) && figures.some(isNegative);
+}
+
+/** Nobody loses under it, and yet it is no word for money, so only the books can tell. */
+export function isDoubtfulLabel(label: Cell, figures: readonly Cell[]): boolean {
+  const role = roleOf(label);
+  return (
+    role !== null &&
+    MAY_BE_A_NAME.includes(role) &&
+    !isTotalLabel(label) &&
+    !figures.some(isNegative)
+  );
 }
 
 /** Each column's owner: the name above "In" and "Out", or the start of a heading like "Asha in". */
@@ -52,6 +64,7 @@ function ownedColumns({ above, columns, header }: Table): { owner: string; colum
 export function findPlayerColumns(
   table: Table,
   taken: readonly (Column | undefined)[],
+  alsoPlayers: readonly Column[] = [],
 ): PlayerColumns[] {
   const names = new NameReader();
   const row = table.header?.number ?? 0;
@@ -70,8 +83,8 @@ export function findPlayerColumns(
   return table.columns.flatMap((column) => {
     const { heading, index } = column;
     const cells = sampleOf(table.body, index).filter((cell) => !isBlank(cell) && cell !== heading);
-    if (taken.includes(column) || cells.length === 0) return [];
-    if (!isPlayerLabel(heading, cells)) return [];
+    const isPlayer = !taken.includes(column) && cells.length > 0 && isPlayerLabel(heading, cells);
+    if (!isPlayer && !alsoPlayers.includes(column)) return [];
     const holdsAmounts =
       cells.some(isNegative) ||
       mostly(cells, (cell) => isAmount(cell) || isBadAmount(cell) || isSpreadsheetError(cell));

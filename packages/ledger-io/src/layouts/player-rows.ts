@@ -18,6 +18,7 @@ import {
 import { hasFigures, ResultReader, type Sitting } from './results.ts';
 
 const OWN_TOTAL = /^(.{1,60}) total$/i;
+const INVISIBLE = /^[\p{C}\p{M}\p{Z}]*$/u;
 
 /** What came between a player's row and the one before: nothing, a gap or total, or a heading. */
 export type Break = 'none' | 'gap' | 'heading';
@@ -187,7 +188,8 @@ export function readPlayerRows(table: Table, columns: RowColumns, answers: Answe
 
     if (!checksItself) checkWidth(table, row);
     const fullName = surname ? `${name} ${cellAt(row, surname.index)}` : name;
-    const player = isFilled(name) ? names.read(fullName, row.number) : '';
+    const goesById = table.layout === 'pokerNow' && isIdentified && INVISIBLE.test(String(name));
+    const player = goesById ? '' : names.read(fullName, row.number);
     const result = results.read(row, columns.money, player);
     if (!result) continue;
     const unit = currency ? textOf(cellAt(row, currency.index)) || result.unit : result.unit;

@@ -24,6 +24,11 @@ describe('a PokerNow ledger', () => {
     ]);
   });
 
+  test('calls a player with an invisible nickname by their id, and takes null for a blank', async () => {
+    const file = ledger('\u200D,a,null,null,20,null,50,30 / Lou,b,2025-05-16T20:00Z,,30,0,0,-30');
+    expect(await summary(file, { units: 'whole' })).toEqual(['2025-05-16: a 30, Lou -30']);
+  });
+
   test('keeps apart players whose ids a spreadsheet has ruined', async () => {
     const file = ledger(
       'Kim,#NAME?,5/16/2025 20:01,,20,,50,30 / Lou,#NAME?,5/16/2025 20:02,,30,0,0,-30',

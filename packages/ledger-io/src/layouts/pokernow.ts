@@ -1,6 +1,7 @@
 import { distinctNames, groupBy } from '@homepoker/core/figures';
 import { parseISO } from 'date-fns/parseISO';
 import { isoDate, readDates } from '../cells/dates.ts';
+import { isBlank } from '../cells/figure.ts';
 import { isSpreadsheetError, textOf } from '../cells/names.ts';
 import { cellAt, isFilled } from '../grid/grid.ts';
 import type { Answers, LedgerGame } from '../ledger.ts';
@@ -87,7 +88,7 @@ function startOf(
     chosenColumns(table, answers.columns?.date)?.[0] ?? headed(table, 'sessionstartat');
   const cells = rows
     .map(({ source, row }) => ({ cell: cellAt(source, column?.index), row }))
-    .filter(({ cell }) => isFilled(cell));
+    .filter(({ cell }) => !isBlank(cell));
   let startedAt = Infinity;
   let latest = 0;
   for (const { cell, row } of cells) {

@@ -2,6 +2,7 @@ import { type Amount, magnitude, minus, plus, times, ZERO } from '@homepoker/cor
 import { AmountReader, plainAmount } from '../cells/amounts.ts';
 import { unitsClash } from '../cells/currency.ts';
 import { figureOf, isAmount, isBlank } from '../cells/figure.ts';
+import { ticksIn } from '../cells/ticks.ts';
 import { cellAt, NO_RESULT, type Row } from '../grid/grid.ts';
 import type { Answers } from '../ledger.ts';
 import { badCell, quoted, unreadable } from '../problem.ts';
@@ -18,13 +19,17 @@ export interface Sitting {
   /** The currency sign or code beside them. */
   readonly unit: string;
   /** What was left blank, and counted as 0. */
-  readonly missing: 'buy-in' | 'cash-out' | null;
+  readonly missing: 'buy-in' | 'cash-out' | 'rebuy amount' | null;
 }
 
 const IN_CENTS = /[\s_(]cents\)?$/i;
 
 export function hasFigures(row: Row, columns: readonly Column[]): boolean {
   return columns.some(({ index }) => isAmount(cellAt(row, index)));
+}
+
+function ticksUnder(row: Row, columns: readonly Column[]): number {
+  return columns.reduce((count, { index }) => count + (ticksIn(cellAt(row, index)) ?? 0), 0);
 }
 
 /** Turns the money cells of a row into a net, and checks them against each other. */
@@ -86,7 +91,7 @@ export class ResultReader {
       moneyIn: moneyIn !== null && moneyIn + net >= 0 ? moneyIn : null,
       net,
       unit: this.#unit,
-      missing: stated === null ? missing : null,
+      missing: stated === null ? (missing ?? this.#unpricedTick(row, money)) : null,
     };
   }
 
@@ -104,6 +109,14 @@ export class ResultReader {
       this.#keepsBuyIns.get(money) ?? this.#table.body.some((row) => hasFigures(row, money.in));
     this.#keepsBuyIns.set(money, isKept);
     return isKept;
+  }
+
+  /** Among amounts, an "x" counts as nothing, which may be why a game does not balance. */
+  #unpricedTick(row: Row, money: MoneyColumns): Sitting['missing'] {
+    const hasTick =
+      (money.in.length > 1 && ticksUnder(row, money.in) > 0) ||
+      (this.#rebuyMeaning === 'amounts' && ticksUnder(row, money.rebuys) > 0);
+    return hasTick ? 'rebuy amount' : null;
   }
 
   #isEscrow(row: Row, { escrow }: MoneyColumns, difference: number): boolean {
@@ -154,14 +167,17 @@ export class ResultReader {
   #moneyIn(row: Row, money: MoneyColumns): Amount | null {
     const first = this.#total(row, money.in);
     if (money.buyInCount && first !== null) return this.#timesCount(row, first, money.buyInCount);
-    const rebuys = money.in.length > 0 ? this.#total(row, money.rebuys) : null;
-    if (rebuys === null || rebuys === 0) return first;
+    if (money.in.length === 0 || money.rebuys.length === 0) return first;
+    const written = money.rebuys.filter(({ index }) => ticksIn(cellAt(row, index)) === null);
+    const rebuys = this.#total(row, written) ?? ZERO;
+    const ticks = ticksUnder(row, money.rebuys);
+    if (rebuys === 0 && (ticks === 0 || first === null)) return first;
     // Beside a net alone, the books cannot say what the rebuys mean, and the result is known.
     if (!this.#rebuyMeaning && money.out.length === 0 && this.#couldCount(money)) return null;
     this.#rebuyMeaning ??= this.#findRebuyMeaning(row, money);
     if (this.#rebuyMeaning === 'included') return first;
     if (this.#rebuyMeaning === 'amounts') return plus(first ?? ZERO, rebuys);
-    const count = this.#answers.units === 'cents' ? rebuys : rebuys / 100;
+    const count = ticks + (this.#answers.units === 'cents' ? rebuys : rebuys / 100);
     if (!Number.isInteger(count) || count > MOST_BUY_INS || first === null) {
       throw unreadable('the rebuys are not a count of buy-ins.', row.number);
     }
@@ -183,6 +199,14 @@ export class ResultReader {
 
   #findRebuyMeaning(row: Row, money: MoneyColumns): 'amounts' {
     if (!this.#couldCount(money)) return 'amounts';
+    if (!this.#table.body.some((each) => hasFigures(each, money.rebuys))) {
+      throw unreadable(
+        'a tick under the rebuys can count as one more buy-in, or add nothing.',
+        row.number,
+        { kind: 'rebuys' },
+        [{ rebuys: 'counts' }, { rebuys: 'included' }],
+      );
+    }
     throw unreadable(
       'the rebuys can be read as amounts or as a count of buy-ins.',
       row.number,

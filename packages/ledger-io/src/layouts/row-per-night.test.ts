@@ -143,3 +143,30 @@ describe('a row a night, or a column a night', () => {
     expect(await summary(lines(file))).toMatch(message);
   });
 });
+
+describe('a player who is named like a heading and never loses', () => {
+  test.each(['Day', 'Roi', 'Nom', 'Ano'])('%s is kept, either way round', async (name) => {
+    const nights = [`2025-05-16: Kim -15, ${name} 5, Lou 10`, '2025-05-23: Kim 5, Lou -5'];
+    for (const file of [
+      `Date,Hands,Kim,${name},Lou / 5/16/25,80,-15,5,10 / 5/23/25,95,5,,-5`,
+      `Name,5/16/25,5/23/25 / Kim,-15,5 / ${name},5, / Lou,10,-5 / Hands,80,95`,
+    ]) {
+      expect(await summary(lines(file))).toEqual(nights);
+      expect((await read(lines(file))).notes).toEqual([
+        `"${name}" was read as a player, since the nights balance only that way.`,
+      ]);
+    }
+  });
+
+  test('two are kept together', async () => {
+    expect(await summary(lines('Date,Kim,Day,Roi,Lou / 5/16/25,-9,5,7,-3'))).toEqual([
+      '2025-05-16: Kim -9, Day 5, Roi 7, Lou -3',
+    ]);
+  });
+
+  test('is pointed out where the books cannot tell, and a discrepancy is never taken for one', async () => {
+    const file = lines('Date,Kim,Roi,Lou,Difference / 5/16/25,-15,4,10,5');
+    expect(await summary(file)).toEqual(['2025-05-16: Kim -15, Lou 10']);
+    expect((await read(file)).notes).toEqual(['"Roi" was taken for a heading, and left out.']);
+  });
+});

@@ -14,8 +14,9 @@ import {
   isTotalLabel,
   roleOf,
 } from '../table/vocabulary.ts';
+import { neededByBooks } from './doubtful-names.ts';
 import { gamesOfNights, type WrittenNight, writtenNight } from './nights.ts';
-import { findPlayerColumns, type PlayerColumns } from './player-columns.ts';
+import { findPlayerColumns, isDoubtfulLabel, type PlayerColumns } from './player-columns.ts';
 import { checkWidth } from './player-rows.ts';
 import { hasFigures, ResultReader, type Sitting } from './results.ts';
 import { withoutSideFigures } from './side-figures.ts';
@@ -110,20 +111,47 @@ function nextHeaderAt(table: Table, figures: readonly Column[], date: Column | u
   });
 }
 
+function winnersUnderHeadings(
+  table: Table,
+  figures: readonly Column[],
+  date: Column | undefined,
+  answers: Answers,
+): readonly Column[] {
+  // Buy-ins and cash-outs do not add up to 0 as nets do.
+  if (withRole(figures, 'in', 'totalIn').length > 0) return [];
+  const doubtful = table.columns.filter(
+    (column) =>
+      column !== date && isDoubtfulLabel(column.heading, sampleOf(table.body, column.index)),
+  );
+  return neededByBooks(
+    table,
+    {
+      nights: table.body,
+      players: figures,
+      doubtful,
+      cellOf: (row, { index }) => cellAt(row, index),
+      labelOf: ({ heading }) => heading,
+    },
+    answers,
+  );
+}
+
 export function readRowPerNight(
   table: Table,
   answers: Answers,
 ): { games: LedgerGame[]; rest: readonly Row[] } {
   const date = findDateColumn(table, answers.columns);
-  const [label] = withRole(table.columns, 'game', 'gameId', 'date').filter(
+  const labelColumns = withRole(table.columns, 'game', 'gameId', 'date').filter(
     (column) => column !== date && !sampleOf(table.body, column.index).some(isNegative),
   );
-  const guessed = findPlayerColumns({ ...table, notes: [] }, [date, label]).flatMap(({ money }) =>
-    allColumns(money),
+  const guessed = findPlayerColumns({ ...table, notes: [] }, [date, labelColumns[0]]).flatMap(
+    ({ money }) => allColumns(money),
   );
   const end = nextHeaderAt(table, guessed, date);
   const own = end < 0 ? table : { ...table, body: table.body.slice(0, end) };
-  const players = findPlayerColumns(own, [date, label]);
+  const winners = winnersUnderHeadings(own, guessed, date, answers);
+  const label = labelColumns.find((column) => !winners.includes(column));
+  const players = findPlayerColumns(own, [date, label], winners);
   if (players.length < 2) throw askForColumns(table, NOT_NIGHTS, answers);
 
   const figures = players.flatMap(({ money }) => allColumns(money));

@@ -19,6 +19,8 @@ describe('a row a player', () => {
       'Name,Buy-in,Rebuys,Total in,Out / Kim,10,0,10,40 / Lou,10,2,30,0',
       ONE,
     ],
+    ['other words for the money', 'Name,Bought in for,Ending value / Kim,20,50 / Lou,30,0', ONE],
+    ['another word for the net', 'Name,Net earnings / Kim,30 / Lou,-30', ONE],
     ['numbered buy-ins', 'Name,Buy-in 1,Buy-in 2,Out / Kim,20,,50 / Lou,20,10,0', ONE],
     ['additional buy-ins', 'Name,Buy-in,Additional buy-in,Out / Kim,20,,50 / Lou,20,10,0', ONE],
     [
@@ -258,4 +260,34 @@ describe('a row a player', () => {
       expect.stringContaining('may be in chips'),
     ]);
   });
+});
+
+describe('ticks under rebuys', () => {
+  test.each([
+    ['Name,Buy-in,Rebuy,Rebuy,Out / Kim,10,,,40 / Lou,10,x,X,0'],
+    ['Name,Buy-in,Rebuys,Out / Kim,10,,40 / Lou,10,✓✓,0'],
+    ['Name,Buy-in,Rebuy,Out / Kim,15,FALSE,45 / Lou,15,TRUE,0'],
+    ['Name,Buy-in,Rebuy,Out,Net / Kim,15,no,45,30 / Lou,15,yes,0,-30'],
+    ['Name,Buy-in,Rebuy,Out / Kim,20,x,50 / Lou,30,x,0'],
+    ['Name,Buy-in,Rebuy,Out / Kim,10,x,40 / Lou,10,20,0'],
+  ])('count, or mean "none", as the books show: %s', async (file) => {
+    expect(await summary(lines(file))).toEqual(ONE);
+  });
+
+  test('are asked about where the books cannot tell', async () => {
+    const file = lines('Name,Buy-in,Rebuy,Out / Kim,20,,55 / Lou,20,x,0');
+    expect(await read(file)).toMatchObject({
+      message: expect.stringContaining('Row 3: a tick'),
+      question: { kind: 'rebuys' },
+    });
+    expect(await summary(file, { rebuys: 'counts' })).toEqual(['Kim 35, Lou -40']);
+  });
+
+  test.each(['Buy-in,Rebuy', 'Buy-in 1,Buy-in 2'])(
+    'among the amounts of %s are pointed out if the game does not balance',
+    async (headings) => {
+      const { notes } = await read(lines(`Name,${headings},Out / Kim,50,50,200 / Lou,50,x,0`));
+      expect(notes).toEqual(['Row 3 has no rebuy amount for Lou.']);
+    },
+  );
 });

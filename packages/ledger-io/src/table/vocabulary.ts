@@ -13,25 +13,27 @@ const HEADINGS = {
     weekno wk round event day timestamp spiel abend partie partida`,
   gameId: 'gameid',
   in: `in buyin buyins boughtin buyinamount amountin moneyin cashin paidin putin chipsin buy bought
-    initialbuyin startingbuyin entry entryfee invested investment einsatz einkauf einzahlung cave mise
+    boughtinfor buyinvalue initialbuyin startingbuyin entry entryfee invested investment einsatz einkauf einzahlung cave mise
     entrada compra inleg закуп баиин 买入 買入 バイイン 바이인`,
   totalIn: `totalin totalbuyin totalbuyins buyintotal totalinvested totalspent totalpaid totalcost
     totalboughtin`,
   rebuy: `rebuy rebuys rebuyamount rebuyin rebuyins additionalbuyin additionalbuyins extrabuyin
     extrabuyins reload reloads addon addons topup topups reentry reentries nachkauf recave recompra`,
-  out: `out cashout cashouts cashedout buyout cashoutamount amountout moneyout totalout totalcashout
+  out: `out cashout cashouts cashedout buyout cashoutamount cashoutvalue cashedoutfor amountout moneyout totalout totalcashout
     paidout payout takeout tookout chipsout finalstack endstack endingstack finalamount endamount
     auszahlung sortie salida saida uitbetaling вывод 兑现 キャッシュアウト 캐시아웃`,
   net: `net nets pl pnl pandl profit profitloss profitorloss netprofit netprofitloss netresult netpl
     netgain netgainloss netwin netwinloss netwinnings netamount gainloss winloss wonlost winlose updown
-    amountwonlost plusminus +- result results netto ergebnis gewinnverlust resultat resultado neto lucro risultato
+    amountwonlost netscore netearnings netchange netloss netwinlose netgains profitandloss profitto
+    plusminus +- result results netto ergebnis gewinnverlust resultat resultado neto lucro risultato
     resultaat результат итог 盈亏 収支 손익`,
   stack: 'stack',
   escrow: 'nitescrow',
   /** A cash-out in some files, and a net in others. */
   takings: `winnings won win gain gains earnings amount balance score points chips final end ending
     money delta change finalbalance endingbalance leftwith finalchips endingchips
-    chipcount cash prize return gewinn saldo bilanz ganancia winst`,
+    chipcount endvalue endingvalue finalvalue endtotal endingtotal finaltotal finalcount finalcash
+    endingcash endchips endbalance closingbalance remaining prizemoney amountwon cash prize return gewinn saldo bilanz ganancia winst`,
   /** What went in, if it stands beside takings and the books balance that way. */
   outlay: 'loss losses lost verlust start starting startingchips startingstack brought',
   total: `total totals sum subtotal grandtotal gesamt summe insgesamt somme totale totaal
