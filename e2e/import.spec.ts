@@ -129,4 +129,12 @@ test('tonight’s pasted PokerNow ledger opens at Settle-up, after a bad file an
   await phone.tap('Import and settle up');
   await expect(phone.text('The books balance')).toBeVisible();
   await expect(phone.id('result Ben')).toContainText('30.50');
+
+  await phone.page.goto(`/import/${table.id}`);
+  await chooseFiles(phone, {
+    'later.csv': `player_nickname,session_start_at,net\nasha,${start},4000\nBen,${start},-4000`,
+  });
+  await phone.tap(/^Cents/);
+  await expect(phone.text('Nothing new')).toBeVisible();
+  await inspect(phone, 'later download', /imported before with other figures/);
 });

@@ -49,7 +49,12 @@ const importHead = z.object({
 export type ImportHead = z.infer<typeof importHead>;
 
 const importedNight = z.object({
-  key: digest.describe('A table takes a night with this key once'),
+  key: z
+    .string()
+    .regex(/^[\da-f]{24}([\da-f]{8})?$/, 'Expected 24 or 32 hexadecimal digits')
+    .describe(
+      'A table takes a night once, by the first 24 digits. Any more stand for its figures.',
+    ),
   name,
   currency,
   startedAt: instant,

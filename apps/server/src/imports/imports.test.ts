@@ -106,6 +106,16 @@ test('history arrives closed and paid, counts in Stats, and disturbs nobody', as
   ]);
 });
 
+test('a night is not added again with other figures', async () => {
+  const { commit, finished, games } = await startImporting();
+  const download = (figures, nets) => night(0, nets, { key: night(0).key + figures });
+  await commit([download('ffffffff', [5, 0, -5]), download('00000000', [6, 0, -6])]);
+  await finished();
+  await commit([download('12345678', [9, 0, -9]), night(1)]);
+  await finished();
+  expect((await games()).map(({ players }) => players[0].moneyOut)).toEqual([3000, 500]);
+});
+
 test('the same nights again add nothing, and a longer season adds only its new ones', async () => {
   const { server, asha, commit, finished, games, guests } = await startImporting();
   const url = await commit(season(2));

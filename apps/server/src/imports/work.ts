@@ -1,5 +1,5 @@
 import { type Game, isRefusal, type Refusal } from '@homepoker/core';
-import { buildGame } from '@homepoker/ledger-io/games';
+import { buildGame, lastKeyOfNight, nightOfKey } from '@homepoker/ledger-io/games';
 import type { KeyedNight } from '@homepoker/protocol';
 import type { Sql, Writer } from '../db/database.ts';
 import { type DeadlineHandler, setDeadline } from '../deadlines/deadlines.ts';
@@ -52,19 +52,27 @@ async function nextNights(sql: Sql, importId: string): Promise<KeyedNight[]> {
   );
 }
 
-async function knownKeys(
+async function knownNights(
   sql: Sql,
   tableId: string,
   nights: readonly KeyedNight[],
 ): Promise<Set<string>> {
   const keys = nights.map(({ key }) => key);
+  const withFigures = keys.filter((key) => key !== nightOfKey(key));
   const known = await sql
     .selectFrom('importedGames')
     .select('key')
-    .where('tableId', '=', tableId)
-    .where('key', 'in', keys)
+    // The table is named in each branch, so that each is a look-up in the index.
+    .where((where) =>
+      where.or(
+        [
+          where('key', 'in', keys),
+          ...withFigures.map((key) => where.between('key', nightOfKey(key), lastKeyOfNight(key))),
+        ].map((isNight) => where.and([where('tableId', '=', tableId), isNight])),
+      ),
+    )
     .execute();
-  return new Set(known.map(({ key }) => key));
+  return new Set(known.map(({ key }) => nightOfKey(key)));
 }
 
 const takeBack = ({ message }: Refusal): Partial<Progress> => ({
@@ -79,10 +87,11 @@ const saveSome: Slice = async (games, writer, row) => {
   if (isRefusal(target)) return takeBack(target);
 
   const nights = await nextNights(sql, importId);
-  const known = await knownKeys(sql, tableId, nights);
+  const known = await knownNights(sql, tableId, nights);
   const fresh = new Map<string, Game>();
   for (const [index, night] of nights.entries()) {
-    if (known.has(night.key) || fresh.has(night.key)) continue;
+    if (known.has(nightOfKey(night.key))) continue;
+    known.add(nightOfKey(night.key));
     const game = buildGame(night, { ...target, gameId: gameIdAt(importId, row.handled + index) });
     if (isRefusal(game)) return takeBack(game);
     fresh.set(night.key, game);

@@ -3,6 +3,7 @@ import { expect, test } from 'vitest';
 import { read } from '../testing/index.ts';
 import {
   buildGame,
+  changedNights,
   matchNames,
   nameDigest,
   newNights,
@@ -15,7 +16,7 @@ import {
 const NOW = new Date(2025, 5, 1, 12).getTime();
 const EMPTY = { keys: [], games: [] };
 const NOBODY = { people: [], remembered: {} };
-const nightsOf = async (file) => nightsIn((await read(file)).games);
+const nightsOf = async (file, answers) => nightsIn((await read(file, answers)).games);
 const plan = (nights, choices, memory = EMPTY) =>
   planNights(
     nights,
@@ -52,6 +53,23 @@ test('a night is new unless the table or an earlier file has it; two that end al
   );
   const exported = await nightsOf('Name,Net,Game ID\nKim,0,abc');
   expect(newNights(exported, { keys: [], games: [{ id: 'abc', startedAt: 0 }] })).toEqual([]);
+});
+
+test('a later download of a PokerNow game is not new, and is told apart if its figures differ', async () => {
+  const download = async (name, net) => {
+    const file = `player_nickname,session_start_at,net\n${name},2025-01-02T20:00Z,${net}\nLou,,${-net}`;
+    return (await nightsOf(file, { units: 'whole' }))[0];
+  };
+  const [early, renamed, late] = await Promise.all([
+    download('Kim', 5),
+    download('K', 5),
+    download('Kim', 9),
+  ]);
+  const memory = { ...EMPTY, keys: [early.key] };
+  expect(newNights([renamed, late], memory)).toEqual([]);
+  expect(changedNights([renamed, late], memory)).toEqual([{ ...late, isImported: true }]);
+  expect(newNights([early, late], EMPTY)).toEqual([early]);
+  expect(changedNights([early, late], EMPTY)).toEqual([{ ...late, isImported: false }]);
 });
 
 test('a season whose ids start again from 1 is new', async () => {
@@ -126,7 +144,7 @@ test.each([1, 200])(
       net: -1e12,
     }));
     const night = {
-      key: nameDigest(''),
+      key: `${nameDigest('')}ffffffff`,
       name: '🎲'.repeat(60),
       currency: 'USD',
       startedAt: NOW,

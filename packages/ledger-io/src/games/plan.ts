@@ -1,7 +1,7 @@
 import { type Amount, smallestUnit } from '@homepoker/core';
 import { isoDate } from '../cells/dates.ts';
 import { discrepancyOf, type LedgerGame } from '../ledger.ts';
-import { gameKeys } from './keys.ts';
+import { gameKeys, nightOfKey } from './keys.ts';
 
 /** Who takes the difference. One person is named as the file names them. */
 export type NightFix = 'everyone' | 'winners' | { readonly name: string };
@@ -15,6 +15,11 @@ export interface NightChoice {
 export interface FoundNight {
   readonly key: string;
   readonly game: LedgerGame;
+}
+
+export interface ChangedNight extends FoundNight {
+  /** Its other copy is at the table, and not in an earlier file. */
+  readonly isImported: boolean;
 }
 
 export interface PlannedNight extends FoundNight {
@@ -57,10 +62,22 @@ export function nightsIn(games: readonly LedgerGame[]): FoundNight[] {
 
 /** Without those imported before, those exported from this table, and those in an earlier file. */
 export function newNights(found: readonly FoundNight[], memory: TableMemory): FoundNight[] {
-  const known = new Set([...memory.keys, ...memory.games.map(({ id }) => id)]);
+  const known = new Set([...memory.keys.map(nightOfKey), ...memory.games.map(({ id }) => id)]);
   return found.filter(
-    ({ key, game }) => !known.has(key) && !known.has(game.sourceId ?? '') && known.add(key),
+    ({ key, game }) =>
+      !known.has(nightOfKey(key)) && !known.has(game.sourceId ?? '') && known.add(nightOfKey(key)),
   );
+}
+
+/** Those that are not new, and yet have other figures: a later download of a ledger, say. */
+export function changedNights(found: readonly FoundNight[], memory: TableMemory): ChangedNight[] {
+  const imported = new Map(memory.keys.map((key) => [nightOfKey(key), key]));
+  const first = new Map(imported);
+  return found.flatMap(({ key, game }) => {
+    const night = nightOfKey(key);
+    if (!first.has(night)) first.set(night, key);
+    return first.get(night) === key ? [] : { key, game, isImported: imported.has(night) };
+  });
 }
 
 /** On the device's clock. Games on one date are a second apart, which keeps their order. */

@@ -1,6 +1,8 @@
 import { LIMITS, nameFault } from '@homepoker/core';
 import { byDate, isProblem } from '@homepoker/ledger-io';
 import {
+  type ChangedNight,
+  changedNights,
   matchNames,
   type NameMatch,
   newNights,
@@ -15,6 +17,7 @@ import { useUser } from '@/data/session';
 import { count } from '@/ui/words';
 import type { Source } from './sources';
 
+const MOST_CHANGES_NAMED = 3;
 const TONIGHT_MS = 18 * 3_600_000;
 
 /** The import as it stands, with the host's choices so far. */
@@ -61,11 +64,24 @@ function notesOf(sources: readonly Source[]): string[] {
   );
 }
 
-function placeOf({ game }: PlannedNight, sources: readonly Source[]): string {
+function placeOf({ game }: Pick<PlannedNight, 'game'>, sources: readonly Source[]): string {
   const source = sources.find(
     ({ reading }) => !isProblem(reading) && reading.nights.some((night) => night.game === game),
   );
   return source && sources.length > 1 ? `${source.name}, row ${game.row}` : `row ${game.row}`;
+}
+
+function changeNotes(changed: readonly ChangedNight[], sources: readonly Source[]): string[] {
+  const notes = changed.slice(0, MOST_CHANGES_NAMED).map((night) => {
+    const game = `The game at ${placeOf(night, sources)}`;
+    return night.isImported
+      ? `${game} was imported before with other figures. To use these, undo that import first.`
+      : `${game} is in an earlier file with other figures. To use these, remove that file.`;
+  });
+  const more = changed.length - notes.length;
+  return more > 0
+    ? [...notes, `${count(more, 'more game differs', 'more games differ')} too.`]
+    : notes;
 }
 
 export function useDraft(table: Table, sources: readonly Source[], memory: ImportMemory): Draft {
@@ -84,6 +100,7 @@ export function useDraft(table: Table, sources: readonly Source[], memory: Impor
     () => newNights(found, memory).sort((a, b) => byDate(a.game, b.game)),
     [found, memory],
   );
+  const changed = useMemo(() => changedNights(found, memory), [found, memory]);
   const stated = fresh.find(({ game }) => game.currency !== null)?.game.currency;
   const currency = chosenCurrency ?? stated ?? table.lastGames[0]?.setup.currency ?? ownCurrency;
 
@@ -117,7 +134,7 @@ export function useDraft(table: Table, sources: readonly Source[], memory: Impor
     unread: sources.flatMap(({ id, name, reading }) =>
       isProblem(reading) ? { id, name, cause: reading.message } : [],
     ),
-    notes: notesOf(sources),
+    notes: [...changeNotes(changed, sources), ...notesOf(sources)],
     matches,
     currency,
     arrival,
