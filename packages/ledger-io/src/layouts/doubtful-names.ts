@@ -5,6 +5,7 @@ import type { Answers } from '../ledger.ts';
 import { attempt, quoted, Unreadable } from '../problem.ts';
 import type { Table } from '../table/table.ts';
 
+const LINES_TRIED = 20;
 const NIGHTS_TRIED = 200;
 
 /** A sheet of nets, whichever way it is turned. A line is a player's column or row. */
@@ -28,11 +29,17 @@ export function neededByBooks<Night, Line>(
   answers: Answers,
 ): readonly Line[] {
   const amounts = new AmountReader({ rows: [], columns: [], separator }, answers);
-  const balances = (night: Night, others: readonly Line[]): boolean => {
-    const nets = attempt(() =>
-      [...players, ...others].map((line) => amounts.read(cellOf(night, line), 0) ?? 0),
+  const sumOf = (night: Night, lines: readonly Line[]): number => {
+    const total = attempt(() =>
+      lines.reduce((soFar, line) => soFar + (amounts.read(cellOf(night, line), 0) ?? 0), 0),
     );
-    return !(nets instanceof Unreadable) && nets.reduce((total, net) => total + net, 0) === 0;
+    return total instanceof Unreadable ? NaN : total;
+  };
+  const discrepancies = new Map<Night, number>();
+  const balances = (night: Night, others: readonly Line[]): boolean => {
+    const discrepancy = discrepancies.get(night) ?? sumOf(night, players);
+    discrepancies.set(night, discrepancy);
+    return discrepancy + sumOf(night, others) === 0;
   };
   const nightsOf = (line: Line): Night[] => {
     const own: Night[] = [];
@@ -41,6 +48,7 @@ export function neededByBooks<Night, Line>(
     return own;
   };
   const suspects = doubtful
+    .slice(0, LINES_TRIED)
     .map((line) => ({ line, own: nightsOf(line) }))
     .filter(({ own }) => own.filter((night) => !balances(night, [])).length * 2 > own.length);
   const mends = ({ own }: (typeof suspects)[number], lines: readonly Line[]): boolean =>
