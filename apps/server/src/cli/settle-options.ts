@@ -14,7 +14,7 @@ export function addSettleCommand(program: Command): void {
   program
     .command('settle')
     .description('print who pays whom for a PokerNow ledger or a spreadsheet')
-    .argument('<file>', 'a CSV, TSV or .xlsx file')
+    .argument('<file>', 'a CSV, TSV or .xlsx file, or - for standard input')
     .addOption(choice('--units <units>', 'what the amounts count', ['cents', 'whole']))
     .addOption(choice('--dates <order>', 'day or month first', ['dmy', 'mdy']))
     .option('--year <year>', 'the year of the first date that has none', fourDigitYear)

@@ -35,6 +35,16 @@ once('prints JSON in seat order, with no payments for a game that does not balan
   );
 });
 
+once('reads standard input, up to the limit', () => {
+  const piped = (input) =>
+    spawnSync(process.execPath, [COMMAND, 'settle', '-'], { input, encoding: 'utf8' });
+  expect(piped('Name,Net\nKim,5\nLou,-5').stdout).toContain('Lou  pays  Kim  5.00');
+  expect(piped('x'.repeat(5_000_001))).toMatchObject({
+    status: 2,
+    stderr: expect.stringContaining('at most 5 MB'),
+  });
+});
+
 once('--fewest saves a payment', () => {
   const file = 'Name,Net\nA,-50\nB,-40\nC,30\nD,20\nE,20\nF,20';
   const count = (...args) =>

@@ -1,5 +1,3 @@
-import { createReadStream } from 'node:fs';
-import { buffer } from 'node:stream/consumers';
 import { pipeline } from 'node:stream/promises';
 import { fewestPayments, POINTS, standardPayments } from '@homepoker/core/figures';
 import {
@@ -16,6 +14,7 @@ import {
   type Question,
   readLedger,
 } from '@homepoker/ledger-io';
+import { openInput } from './input.ts';
 import { AS_JSON, asTables, type Format, type SettledGame } from './settle-report.ts';
 
 interface Options extends Omit<Answers, 'columns' | 'sheets'> {
@@ -54,16 +53,25 @@ function parseColumns(list: string): ColumnChoice | Problem {
   return choice;
 }
 
+/** Stops once past the limit, which is enough to refuse the file. */
+async function bytesOf(path: string): Promise<Buffer> {
+  const chunks: Buffer[] = [];
+  let size = 0;
+  for await (const chunk of openInput(path) as AsyncIterable<Buffer>) {
+    chunks.push(chunk);
+    size += chunk.length;
+    if (size > IMPORT_LIMITS.bytes) break;
+  }
+  return Buffer.concat(chunks);
+}
+
 async function read(path: string, options: Options): Promise<Ledger | Problem> {
   const columns = options.columns === undefined ? {} : parseColumns(options.columns);
   if (isProblem(columns)) return columns;
-  // One byte past the limit is enough to refuse the file.
-  const bytes = await buffer(createReadStream(path, { end: IMPORT_LIMITS.bytes })).catch(
-    ({ code, message }: NodeJS.ErrnoException): Problem => ({
-      message: code === 'ENOENT' ? 'There is no such file.' : `It cannot be read (${message}).`,
-      question: null,
-    }),
-  );
+  const bytes = await bytesOf(path).catch(({ code, message }: NodeJS.ErrnoException): Problem => ({
+    message: code === 'ENOENT' ? 'There is no such file.' : `It cannot be read (${message}).`,
+    question: null,
+  }));
   if (isProblem(bytes)) return bytes;
   const file = await openFile(bytes);
   return isProblem(file) ? file : readLedger(file, { ...options, columns, sheets: options.sheet });
