@@ -1,6 +1,5 @@
-import { createReadStream } from 'node:fs';
 import { extname } from 'node:path';
-import { parse, TomlError } from 'smol-toml';
+import { openInput } from './input.ts';
 
 const LONGEST_LINE = 256_000;
 const LONGEST_TOML = 50_000_000;
@@ -11,18 +10,11 @@ export class Unreadable extends Error {}
 /** Stands for a line that could not be parsed, so that each line still gets its answer. */
 export const NOT_JSON = Symbol('not JSON');
 
-/** Windows saves "Unicode" text as UTF-16, after a byte order mark. */
-function encodingOf(start: Buffer): string {
-  const mark = start.toString('hex', 0, 2);
-  return mark === 'fffe' ? 'utf-16le' : mark === 'feff' ? 'utf-16be' : 'utf-8';
-}
-
 async function* textOf(path: string): AsyncGenerator<string> {
-  let decoder: InstanceType<typeof TextDecoder> | undefined;
   try {
-    for await (const bytes of createReadStream(path) as AsyncIterable<Buffer>) {
-      decoder ??= new TextDecoder(encodingOf(bytes));
-      yield decoder.decode(bytes, { stream: true });
+    for await (const text of openInput(path).setEncoding('utf8') as AsyncIterable<string>) {
+      if (text.includes('\0')) throw new Unreadable('it is not UTF-8 text. Save it as UTF-8.');
+      yield text;
     }
   } catch (error) {
     const { code, message } = error as NodeJS.ErrnoException;
@@ -31,7 +23,7 @@ async function* textOf(path: string): AsyncGenerator<string> {
 }
 
 /** Not `readline`, which also breaks at U+2028, a character that a JSON string may hold. */
-async function* linesOf(path: string): AsyncGenerator<string> {
+async function* linesOf(path: string): AsyncGenerator<string[]> {
   let rest = '';
   for await (const text of textOf(path)) {
     const lines = (rest + text).split(/[\r\n]/);
@@ -39,9 +31,9 @@ async function* linesOf(path: string): AsyncGenerator<string> {
       throw new Unreadable('a line is longer than 256 kB. Put one hand on each line.');
     }
     rest = lines.pop() ?? '';
-    yield* lines;
+    yield lines;
   }
-  yield rest;
+  yield [rest];
 }
 
 function parseLine(line: string): unknown {
@@ -58,24 +50,28 @@ async function readToml(path: string): Promise<object> {
     whole += text;
     if (whole.length > LONGEST_TOML) throw new Unreadable('it is larger than 50 MB.');
   }
+  const { parse, TomlError } = await import('smol-toml');
   try {
-    return parse(whole);
+    return parse(whole.replace(/^\uFEFF/, ''));
   } catch (error) {
     throw error instanceof TomlError ? new Unreadable(`line ${error.line} is not TOML.`) : error;
   }
 }
 
-/** Each hand, still unchecked: of a PHH file, or else of a file with one JSON object a line. */
-export async function* handsIn(path: string): AsyncGenerator {
+/** Hands in batches, still unchecked: of a PHH file, or else of one JSON object a line. */
+export async function* handsIn(path: string): AsyncGenerator<unknown[]> {
   switch (extname(path).toLowerCase()) {
     case '.phh':
-      return yield await readToml(path);
+      return yield [await readToml(path)];
     case '.phhs':
-      return yield* Object.values(await readToml(path));
+      return yield Object.values(await readToml(path));
     default:
-      for await (const line of linesOf(path)) {
-        // Trimming also drops the byte order marks of files that were joined together.
-        if (line.trim() !== '') yield parseLine(line.trim());
+      for await (const lines of linesOf(path)) {
+        // Trimming also drops byte order marks, even those of files that were joined together.
+        yield lines
+          .map((line) => line.trim())
+          .filter(Boolean)
+          .map(parseLine);
       }
   }
 }

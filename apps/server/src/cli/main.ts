@@ -40,7 +40,7 @@ program
 program
   .command('replay')
   .description('play recorded Hold’em hands, and print their stacks and options as JSON')
-  .argument('<file>', 'a .phh or .phhs file, or one hand a line as JSON with the same fields')
+  .argument('<file>', 'a .phh or .phhs file, or one hand a line as JSON; - is standard input')
   .action(async (file: string) => (await import('./replay.ts')).replay(file));
 
 program

@@ -4,12 +4,19 @@ import { type PhhHand, replayHand } from '@homepoker/holdem/phh';
 import { z } from 'zod';
 import { handsIn, NOT_JSON, Unreadable } from './hand-files.ts';
 
-// Nine such stacks still add up exactly.
-const MOST_CHIPS = 1e15;
+// Nine such stacks still add up exactly, in hundredths too.
+const MOST_CHIPS = 1e13;
 const MOST_FAULTS_NAMED = 3;
 const PLAYER_COUNT = `A hand has ${FEWEST_PLAYERS} to ${MOST_PLAYERS} players`;
 
-const chipCount = z.int('Expected a whole number of chips').min(-MOST_CHIPS).max(MOST_CHIPS);
+const chipCount = z
+  .number()
+  .min(-MOST_CHIPS)
+  .max(MOST_CHIPS)
+  .refine(
+    (amount) => Number.isInteger(amount) || Number(amount.toFixed(2)) === amount,
+    'Expected at most two decimals',
+  );
 const chips = chipCount.min(0);
 
 const phhHand = z
@@ -18,9 +25,9 @@ const phhHand = z
     ante_trimming_status: z.boolean().default(false),
     antes: z.array(chips),
     blinds_or_straddles: z.array(chipCount),
-    min_bet: chips.min(1),
+    min_bet: chipCount.positive(),
     starting_stacks: z
-      .array(chips.min(1))
+      .array(chipCount.positive())
       .min(FEWEST_PLAYERS, PLAYER_COUNT)
       .max(MOST_PLAYERS, PLAYER_COUNT),
     actions: z.array(z.string()),
@@ -55,7 +62,8 @@ function answer(hand: unknown): object {
 }
 
 async function* answersTo(path: string): AsyncGenerator<string> {
-  for await (const hand of handsIn(path)) yield `${JSON.stringify(answer(hand))}\n`;
+  for await (const hands of handsIn(path))
+    yield hands.map((hand) => `${JSON.stringify(answer(hand))}\n`).join('');
 }
 
 /** Prints a line for each hand. A hand that cannot be played gets an error, and the rest go on. */

@@ -13,22 +13,35 @@ export type PhhAction =
   | { readonly type: 'muck'; readonly player: number }
   | { readonly type: 'move'; readonly player: number; readonly move: Move };
 
+// Groups are numbered, since named ones made this the slowest step of a replay.
 const ACTION =
-  /^(?:d db (?<board>\S+)|d dh p(?<dealtTo>\d+) (?<hole>\S+)|p(?<actor>\d+) (?:(?<verb>f|cc|sm)|cbr (?<to>\d+(?:\.\d+)?)|sm (?<shown>\S+)))$/;
+  /^(?:d db ([^\s#]+)|d dh p(\d+) ([^\s#]+)|p(\d+) (?:(f|cc|sm)|cbr (\d+(?:\.\d+)?)|sm ([^\s#]+)))$/;
 
 function parseCards(text: string): PhhCards | null {
-  const names = text.match(/..?/g) ?? [];
-  if (names.some((name) => !isCard(name) && name !== UNKNOWN_CARD)) return null;
-  return names.map((name) => (isCard(name) ? name : null));
+  const cards: (Card | null)[] = [];
+  for (let at = 0; at < text.length; at += 2) {
+    const name = text.slice(at, at + 2);
+    if (isCard(name)) cards.push(name);
+    else if (name === UNKNOWN_CARD) cards.push(null);
+    else return null;
+  }
+  return cards;
+}
+
+/** Without its comment or spare spaces. */
+function tidied(line: string): string {
+  const [beforeComment = ''] = line.split('#');
+  return beforeComment.trim().split(/\s+/).join(' ');
 }
 
 export function parseAction(line: string): PhhAction | Illegal {
-  const [beforeComment = ''] = line.split('#');
-  const text = beforeComment.trim().split(/\s+/).join(' ');
-  if (text === '') return { type: 'comment' };
-  const parts = ACTION.exec(text)?.groups;
-  if (!parts) return illegal('This is not a no-limit Hold’em action.');
-  const { board, dealtTo, hole, actor, verb, to, shown } = parts;
+  const parts = ACTION.exec(line) ?? ACTION.exec(tidied(line));
+  if (!parts) {
+    return tidied(line) === ''
+      ? { type: 'comment' }
+      : illegal('This is not a no-limit Hold’em action.');
+  }
+  const [, board, dealtTo, hole, actor, verb, to, shown] = parts;
   const player = Number(dealtTo ?? actor) - 1;
   if (verb === 'sm') return { type: 'muck', player };
   if (verb) return { type: 'move', player, move: { kind: verb === 'f' ? 'fold' : 'call' } };

@@ -40,6 +40,24 @@ test('a mucked hand loses, even the better one', () => {
   expect(replayed(...ALL_IN, ...BOARD, 'p2 sm 4h5d', 'p1 sm').finishingStacks).toEqual([0, 130]);
 });
 
+test('a hand shown as ???? loses to one that is turned over, unless it is turned over later', () => {
+  const shown = [...ALL_IN, 'p1 sm AhAd', 'p2 sm ????', ...BOARD];
+  expect(replayed(...shown).finishingStacks).toEqual([100, 30]);
+  expect(replayed(...shown, 'p2 sm JhJd').finishingStacks).toEqual([0, 130]);
+});
+
+test('a hand in dollars and cents is played to the cent', () => {
+  const stakes = { blinds_or_straddles: [0.1, 0.2], min_bet: 0.2, starting_stacks: [8.2, 1.15] };
+  const cash = (...actions) =>
+    replayHand({ ...HEADS_UP, ...stakes, actions: [...HOLES, ...actions] });
+  expect(cash('p2 cbr 0.57', 'p1 cbr 1.10', 'p2 f')).toMatchObject({
+    finishingStacks: [8.77, 0.58],
+    options: [{ call: 0.1 }, { call: 0.37, raise: { min: 0.94, max: 8.2 } }, { call: 0.53 }],
+  });
+  expect(cash('p2 cbr 0.3').message).toContain('to 40. Amounts here are in hundredths.');
+  expect(cash('p2 cbr 0.405').message).toContain('whole number');
+});
+
 test.each([
   [[...HOLES, 'p1 cc'], 'Action 3 (p1 cc): It is another player’s turn.'],
   [[...HOLES, 'p2 cbr 3'], 'Action 3 (p2 cbr 3): The smallest raise is to 4.'],
@@ -52,6 +70,9 @@ test.each([
   [['d dh p1 AhAd', 'd dh p2 AhKd'], 'A card appears twice.'],
   [['d dh p1 Ah1d'], 'Cards are written like Ah'],
   [[...ALL_IN, 'p1 sm KhKd'], 'These are not the cards that were dealt.'],
+  [[...ALL_IN, 'p2 sm AhKd'], 'A card appears twice.'],
+  [[...ALL_IN, 'd db 2c7dAd'], 'A card appears twice.'],
+  [['d dh p1 ????', ...ALL_IN.slice(1), ...BOARD, 'p1 sm ????', 'p2 sm ????'], 'not known'],
   [[...ALL_IN, ...BOARD], 'The showdown depends on cards that are not known.'],
 ])('%j is refused', (actions, reason) => {
   expect(replayed(...actions).message).toContain(reason);

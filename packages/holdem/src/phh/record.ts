@@ -1,4 +1,5 @@
 import type { HandSetup } from '../betting/hand.ts';
+import type { Options } from '../betting/options.ts';
 
 /** A no-limit Hold'em hand, with the field names of the Poker Hand History (PHH) standard. */
 export interface PhhHand {
@@ -9,6 +10,12 @@ export interface PhhHand {
   readonly min_bet: number;
   readonly starting_stacks: readonly number[];
   readonly actions: readonly string[];
+}
+
+export interface Replayed {
+  readonly finishingStacks: readonly number[];
+  /** What the player to act could do, at each decision. */
+  readonly options: readonly Options[];
 }
 
 export const UNKNOWN_CARD = '??';

@@ -7,13 +7,10 @@ import { BOARD_SIZES, boardSize, isShowdown } from '../cards/deal.ts';
 import { evaluate } from '../cards/evaluate.ts';
 import { type Illegal, illegal, isIllegal } from '../illegal.ts';
 import { parseAction, type PhhAction, type PhhCards } from './actions.ts';
-import { type PhhHand, setupFromPhh } from './record.ts';
+import { fromHundredths, hasCents, inHundredths } from './hundredths.ts';
+import { type PhhHand, type Replayed, setupFromPhh } from './record.ts';
 
-export interface Replayed {
-  readonly finishingStacks: readonly number[];
-  /** What the player to act could do, at each decision. */
-  readonly options: readonly Options[];
-}
+const NOT_TURNED_OVER = -0.5;
 
 const known = (cards: PhhCards): Card[] => cards.filter((card) => card !== null);
 
@@ -24,6 +21,9 @@ class Replay {
   readonly #holes = new Map<number, PhhCards>();
   readonly #board: (Card | null)[] = [];
   readonly #mucked: number[] = [];
+  /** Those who showed `????`, as sites record a hand that was not turned over. */
+  readonly #hidden = new Set<number>();
+  readonly #dealt = new Set<Card>();
 
   constructor(hand: Hand) {
     this.#hand = hand;
@@ -46,7 +46,9 @@ class Replay {
       return illegal('The actions stop before the hand is over.');
     }
     const winners = strongestOf(hand, (player) => this.#strength(player));
-    if (winners.some((named) => named.length === 0)) {
+    const isUnknown = (named: number[]): boolean =>
+      named.length === 0 || named.filter((player) => this.#hidden.has(player)).length > 1;
+    if (winners.some(isUnknown)) {
       return illegal('The showdown depends on cards that are not known.');
     }
     const awards = awardPots(hand, winners);
@@ -67,25 +69,29 @@ class Replay {
   #strength(player: number): number {
     if (this.#mucked.includes(player)) return this.#mucked.indexOf(player) - this.#mucked.length;
     if (this.#unmucked().length === 1) return 0;
+    if (this.#hidden.has(player)) return NOT_TURNED_OVER;
     const cards = known([...(this.#holes.get(player) ?? []), ...this.#board]);
     return cards.length === 7 ? evaluate(cards) : NaN;
   }
 
-  #repeatedCard(): string | null {
-    const cards = known([...this.#holes.values(), this.#board].flat());
-    return new Set(cards).size < cards.length ? 'A card appears twice.' : null;
+  #takeFromDeck(cards: PhhCards): string | null {
+    for (const card of known(cards)) {
+      if (this.#dealt.has(card)) return 'A card appears twice.';
+      this.#dealt.add(card);
+    }
+    return null;
   }
 
   #dealHole(player: number, cards: PhhCards): string | null {
     if (this.#holes.has(player) || cards.length !== 2) return 'Each player is dealt two cards.';
     this.#holes.set(player, cards);
-    return this.#repeatedCard();
+    return this.#takeFromDeck(cards);
   }
 
   #dealBoard(cards: PhhCards): string | null {
     this.#board.push(...cards.slice(0, BOARD_SIZES.river + 1));
     if (this.#board.length > boardSize(this.#hand)) return 'These board cards are not due.';
-    return this.#repeatedCard();
+    return this.#takeFromDeck(cards);
   }
 
   #move(player: number, move: Move): string | null {
@@ -104,15 +110,17 @@ class Replay {
       this.#mucked.push(player);
       return null;
     }
-    const held = [...new Set(known([...(this.#holes.get(player) ?? []), ...cards]))];
+    const before = this.#holes.get(player) ?? [];
+    const held = [...new Set(known([...before, ...cards]))];
     if (held.length > 2) return 'These are not the cards that were dealt.';
     this.#holes.set(player, held);
-    return this.#repeatedCard();
+    if (held.length === 0) this.#hidden.add(player);
+    else this.#hidden.delete(player);
+    return this.#takeFromDeck(held.filter((card) => !before.includes(card)));
   }
 }
 
-/** Plays a recorded hand through the engine, or names the first action that breaks a rule. */
-export function replayHand(record: PhhHand): Replayed | Illegal {
+function replayChips(record: PhhHand): Replayed | Illegal {
   const replay = new Replay(startHand(setupFromPhh(record)));
   for (const [index, text] of record.actions.entries()) {
     const action = parseAction(text);
@@ -120,4 +128,13 @@ export function replayHand(record: PhhHand): Replayed | Illegal {
     if (fault) return illegal(`Action ${index + 1} (${text.slice(0, 40)}): ${fault}`);
   }
   return replay.finish();
+}
+
+/** Plays a recorded hand through the engine, or names the first action that breaks a rule. */
+export function replayHand(record: PhhHand): Replayed | Illegal {
+  if (!hasCents(record)) return replayChips(record);
+  const replayed = replayChips(inHundredths(record));
+  return isIllegal(replayed)
+    ? illegal(`${replayed.message} Amounts here are in hundredths.`)
+    : fromHundredths(replayed);
 }
