@@ -124,3 +124,21 @@ test('the settlement of a game that ended through a banker lists each payment on
     { fromSeatId: asha.id, toSeatId: carla.id, amount: units(10) },
   ]);
 });
+
+test('a box kept offline loses nothing when one of the party leaves the table', async () => {
+  const { table, asha, ben } = await startTable();
+  const setup = { tableId: table.id, type: 'diwali' };
+  const { id } = await asha.startGame([asha.player, ben.player], setup);
+  await ben.ok(`DELETE /api/tables/${table.id}/members/${ben.id}`);
+  expect(await asha.try(id, { type: 'boxIn', seatId: ben.id, amount: units(5) })).toBeNull();
+});
+
+test('a member who was seated as a guest while away can take the game and hand it back', async () => {
+  const { table, asha, ben } = await startTable();
+  await ben.ok(`DELETE /api/tables/${table.id}/members/${ben.id}`);
+  const { id, seats } = await asha.startGame([asha.player, ben.player], { tableId: table.id });
+  await ben.ok(`POST /api/invites/${table.inviteCode}`);
+  await asha.ok(`PUT /api/games/${id}/host`, { userId: ben.id });
+  await ben.ok(`PUT /api/games/${id}/host`, { userId: asha.id });
+  expect(await asha.game(id)).toMatchObject({ hostId: asha.id, seats });
+});

@@ -4,7 +4,7 @@ import { isRefusal, type Refusal, refuse } from '../refusal.ts';
 import { admitWaiting, freeSeats, toBackOfList } from '../scheduling/waiting-list.ts';
 import { findSeat, type Game, type Rsvp, type Seat, seatOfUser } from './game.ts';
 import type { Rules } from './rule.ts';
-import { UNFINISHED } from './status.ts';
+import { RECORDING, UNFINISHED } from './status.ts';
 
 /**
  * Someone to seat. `id` becomes the seat's id: a member's user id, a roster guest's id, or a new
@@ -81,7 +81,10 @@ export function withoutMember(game: Game, userId: string, tableHost: Player): Ga
     next = { ...(isRefusal(seated) ? game : seated), hostId: tableHost.id };
   }
   const seat = seatOfUser(next, userId);
-  const unseated = seat ? removeSeat(next, seat.id) : next;
+  // Diwali has no buy-in to hold a seat, and its host may have entries still to send.
+  const isAtTheBox =
+    next.type === 'diwali' && RECORDING.includes(next.status) && seat?.rsvp === 'yes';
+  const unseated = seat && !isAtTheBox ? removeSeat(next, seat.id) : next;
   return isRefusal(unseated) ? next : unseated;
 }
 
