@@ -26,6 +26,11 @@ export function findCurrency(code: string): Currency | undefined {
   return BY_CODE.get(code);
 }
 
+/** The dinars and the Omani rial are written with three places, though only two are counted. */
+export function isWrittenInThousandths(code: string): boolean {
+  return iso4217.code(code)?.digits === 3;
+}
+
 /** The smallest amount that can be entered or paid. */
 export function smallestUnit(currency: string): Amount {
   return toAmount(findCurrency(currency)?.wholeUnitsOnly ? 100 : 1);

@@ -144,3 +144,11 @@ test('amounts are shown in the locale, with decimals only when there are some', 
     '$0',
   ]);
 });
+
+test('a dinar amount is read with its usual third place, if that is 0', () => {
+  expect(parseAmount('1.500', 'KWD', 'en-KW')).toBe(150);
+  expect(parseAmount('2,250', 'TND', 'fr-TN')).toBe(225);
+  expect(parseAmount('1,500', 'KWD', 'en-KW')).toBe(150_000);
+  expect(parseAmount('1.255', 'KWD', 'en-KW').message).toMatch(/two decimal places/);
+  expect(parseAmount('1.500', 'USD', 'en-US').message).toMatch(/two decimal places/);
+});

@@ -3,7 +3,7 @@ import { LIMITS } from '../limits.ts';
 import { type Refusal, refuse } from '../refusal.ts';
 import { type Amount, toAmount } from './amount.ts';
 import { amountFault, NEGATIVE, TOO_LARGE } from './check.ts';
-import { smallestUnit } from './currency.ts';
+import { isWrittenInThousandths, smallestUnit } from './currency.ts';
 import { decimalMark } from './format.ts';
 import { readSign } from './signs.ts';
 
@@ -84,7 +84,8 @@ export function parseAmount(typed: string, currency: string, locale: string): Am
   const wholeIsSound =
     /^\d*$/.test(whole) || (GROUPED_FIGURE.test(whole) && !(mark && whole.includes(mark)));
   if (!wholeIsSound || !/^\d*$/.test(decimals)) return notANumber(currency, locale);
-  if (decimals.length > 2) return tooManyPlaces(figure);
+  const hasSpareZero = /^\d\d0$/.test(decimals) && isWrittenInThousandths(currency);
+  if (decimals.length > 2 && !hasSpareZero) return tooManyPlaces(figure);
 
   const units = new Big(`0${whole.replace(/\D/g, '')}.${decimals}0`);
   if (units.gt(LIMITS.amountInUnits)) return TOO_LARGE;
