@@ -95,6 +95,11 @@ test('the log is JSON, and holds no sign-in, key, code or name', async () => {
   const { inviteCode } = await asha.ok('POST /api/tables', { name: 'Thursday' });
   await asha.ok(`GET /api/invites/${inviteCode}`);
   await asha.request(`GET /join/${inviteCode}?key=${key}`);
+  (
+    await server.app.injectWS(`/api/invites/${inviteCode}`, {
+      headers: { authorization: `Bearer ${asha.session}` },
+    })
+  ).terminate();
   // PostgreSQL's error for this holds the value that clashed.
   await database.write((writer) =>
     sql`create unique index clash on tables (name)`.execute(writer.sql),

@@ -49,6 +49,8 @@ export function logOptions(
       stream,
       formatters: { level: (level) => ({ level }) },
       timestamp: () => `,"time":"${new Date().toISOString()}"`,
+      // The WebSocket plugin logs the address of a socket that it turns away.
+      redact: { paths: ['path'], remove: true },
       serializers: { err: describeError, req: describeRequest },
     },
   };
