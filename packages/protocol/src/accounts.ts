@@ -32,8 +32,12 @@ export const profile = z.object({
 });
 export type Profile = z.infer<typeof profile>;
 
-/** Anything but `true` is refused with 403. */
-export const ageConfirmation = z.object({ adult: z.unknown().optional() });
+export const ageConfirmation = z.object({
+  adult: z
+    .unknown()
+    .optional()
+    .describe('`true` confirms that the user is 18 or over. Anything else is refused with 403.'),
+});
 
 export const credential = z.object({
   provider: z.enum(['apple', 'google']),

@@ -34,13 +34,19 @@ export const name = z
     const fault = nameFault(typed);
     if (fault) context.addIssue(fault.message);
   })
-  .overwrite(tidyName);
+  .overwrite(tidyName)
+  .describe(`1 to ${LIMITS.nameCharacters} characters`);
 
 export const currency = z
   .string()
-  .refine((code) => findCurrency(code) !== undefined, 'Expected an ISO 4217 code, or PTS');
+  .refine((code) => findCurrency(code) !== undefined, 'Expected an ISO 4217 code, or PTS')
+  .describe('An ISO 4217 code, or PTS for points');
 
-export const timeZone = z.string().max(64).refine(isTimeZone, 'Expected an IANA time zone');
+export const timeZone = z
+  .string()
+  .max(64)
+  .refine(isTimeZone, 'Expected an IANA time zone')
+  .describe('An IANA time zone');
 
 export function perSeat<Item extends z.ZodType>(item: Item, each = 1): z.ZodArray<Item> {
   const limit = `A game can have at most ${LIMITS.seatsPerGame} seats.`;

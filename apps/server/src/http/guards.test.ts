@@ -80,6 +80,9 @@ test('the OpenAPI document is whole', async () => {
       responses: { 200: {}, default: {} },
     });
   expect(body.paths['/auth/login'].post.description).toMatch(/429 after 300 refusals/);
+  // Generated clients leave a read-only field out of their requests.
+  expect(JSON.stringify(body)).not.toContain('readOnly');
+  expect(JSON.stringify(body.paths['/auth/key-accounts'].post.requestBody)).toContain('18 or over');
 });
 
 test('the log is JSON, and holds no sign-in, key, code or name', async () => {
