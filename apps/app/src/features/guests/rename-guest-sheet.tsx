@@ -2,6 +2,7 @@ import { findSeat, type Game, nameFault } from '@homepoker/core';
 import Pencil from 'lucide-react-native/icons/pencil';
 import { type ReactElement, useState } from 'react';
 import { useForm } from 'react-hook-form';
+import { useTable } from '@/data/home';
 import { useApiMutation } from '@/data/queries';
 import type { ClosableProps, MenuItem } from '@/features/game-menu/menu-item';
 import { useCurrentGame } from '@/features/game/current-game';
@@ -10,6 +11,7 @@ import { Button } from '@/ui/button';
 import { ErrorText } from '@/ui/field';
 import { FormField } from '@/ui/form-field';
 import { Sheet } from '@/ui/sheet';
+import { Text } from '@/ui/text';
 
 function guestSeatIds({ seats }: Game): string[] {
   return seats.flatMap(({ id, userId }) => (userId === null ? id : []));
@@ -17,6 +19,7 @@ function guestSeatIds({ seats }: Game): string[] {
 
 function RenameGuestSheet({ onClose }: ClosableProps): ReactElement {
   const { game } = useCurrentGame();
+  const table = useTable(game.tableId);
   const [seatId, setSeatId] = useState<string | null>(null);
   const rename = useApiMutation('PATCH /api/games/:gameId/seats/:seatId', onClose);
   const { control, handleSubmit, reset } = useForm({ defaultValues: { name: '' } });
@@ -24,6 +27,13 @@ function RenameGuestSheet({ onClose }: ClosableProps): ReactElement {
     void handleSubmit((body) => {
       if (seatId !== null) rename.mutate({ params: { gameId: game.id, seatId }, body });
     })();
+  if (table && table.hostId !== game.hostId) {
+    return (
+      <Sheet title="Rename a guest" onClose={onClose}>
+        <Text tone="muted">{`These guests are on the roster of ${table.name}. Ask its host to rename one.`}</Text>
+      </Sheet>
+    );
+  }
   return (
     <Sheet
       title="Rename a guest"
