@@ -29,6 +29,8 @@ test('a scheduled game takes answers and roster guests, then starts', async ({
   await host.tap(/^More/);
   await host.tap(/^Currency/);
   await host.field('Search all currencies').fill('yen');
+  // A stray tap outside the sheet loses nothing that was typed.
+  await host.page.mouse.click(4, 4);
   await host.tap(/^JPY/);
   await host.tap('Create game');
 

@@ -46,7 +46,12 @@ test('a chips game runs from New game to End game with no signal', async ({
   // Asha has the button. Carla loses 1 and Dev wins it.
   await host.tap('Start a hand');
   await host.tap('Type an amount');
+  await host.page.mouse.click(4, 4);
+  await expect(host.sheet).toBeHidden();
+  await host.tap('Type an amount');
   await host.key(3);
+  // Now that there is an amount to lose, a tap outside leaves the sheet open.
+  await host.page.mouse.click(4, 4);
   await host.tap('Raise to 3');
   await expect(host.sheet).toContainText('The smallest raise is to 4.');
   await host.key(7);

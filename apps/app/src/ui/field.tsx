@@ -54,6 +54,9 @@ export function Labelled({ label, hint, error, children }: LabelledProps): React
 /** Saves the form that a field stands in. */
 export const SubmitContext = createContext<(() => unknown) | undefined>(undefined);
 
+/** Tells the sheet that a field stands in that something has been typed. */
+export const TypingContext = createContext<(() => void) | undefined>(undefined);
+
 export interface FieldProps extends Omit<LabelledProps, 'children'>, Omit<TextInputProps, 'style'> {
   readonly ref?: Ref<ComponentRef<typeof TextInput>>;
   /** A button beside the input. */
@@ -69,6 +72,7 @@ export function BareField({
 }: Omit<FieldProps, 'hint'>): ReactElement {
   const styles = useStyles();
   const theme = useTheme();
+  const noteTyping = use(TypingContext);
   return (
     <Row>
       <TextInput
@@ -77,6 +81,7 @@ export function BareField({
         placeholderTextColor={theme.muted}
         keyboardAppearance={theme.scheme}
         autoCorrect={false}
+        onChange={noteTyping}
         {...input}
         style={[typeStyles.body, styles.input, Boolean(error) && styles.invalid]}
       />

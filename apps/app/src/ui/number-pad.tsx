@@ -1,7 +1,7 @@
 import Delete from 'lucide-react-native/icons/delete';
-import { type ComponentRef, type ReactElement, useRef } from 'react';
+import { type ComponentRef, type ReactElement, use, useRef } from 'react';
 import { TextInput, useWindowDimensions } from 'react-native';
-import { ErrorText } from './field';
+import { ErrorText, TypingContext } from './field';
 import { Icon } from './icon';
 import { Column, Row } from './layout';
 import { Text, typeStyles } from './text';
@@ -32,7 +32,9 @@ export function NumberPad(props: NumberPadProps): ReactElement {
   const theme = useTheme();
   const isShort = useWindowDimensions().height < 700;
   const input = useRef<ComponentRef<typeof TextInput>>(null);
+  const noteTyping = use(TypingContext);
   const press = (key: string): void => {
+    noteTyping?.();
     // Or Enter would press this key again.
     input.current?.focus();
     if (key === ERASE) onChange(text.slice(0, -1));
@@ -53,6 +55,7 @@ export function NumberPad(props: NumberPadProps): ReactElement {
           value={text}
           placeholder={placeholder}
           placeholderTextColor={theme.muted}
+          onChange={noteTyping}
           onChangeText={onChange}
           onSubmitEditing={() => void onEnter()}
           style={[hasLargeText() ? typeStyles.heading : typeStyles.title, styles.input]}

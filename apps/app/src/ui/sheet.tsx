@@ -1,6 +1,7 @@
 import X from 'lucide-react-native/icons/x';
-import { type ReactElement, type ReactNode, useEffect, useId } from 'react';
+import { type ReactElement, type ReactNode, useCallback, useEffect, useId, useRef } from 'react';
 import {
+  Keyboard,
   KeyboardAvoidingView,
   Modal,
   ScrollView,
@@ -13,7 +14,7 @@ import { createStore, useStore } from 'zustand';
 import { useCloseRequest } from '@/platform/close-request';
 import { useFocusReturn } from '@/platform/focus-return';
 import { IconButton } from './button';
-import { SubmitContext } from './field';
+import { SubmitContext, TypingContext } from './field';
 import { Column, Row } from './layout';
 import { noteUncovered, Steady } from './steady';
 import { Text } from './text';
@@ -52,6 +53,11 @@ export function Sheet(props: SheetProps): ReactElement {
   useFocusReturn();
   useEffect(() => noteUncovered, []);
   const isCovered = useIsCovered();
+  // Once something is typed, a tap outside is a slip or is meant to put the keyboard away.
+  const hasTyping = useRef(false);
+  const noteTyping = useCallback(() => {
+    hasTyping.current = true;
+  }, []);
   const caption = subtitle && (
     <Text variant="caption" tone="muted">
       {subtitle}
@@ -78,7 +84,7 @@ export function Sheet(props: SheetProps): ReactElement {
         <View
           style={StyleSheet.absoluteFill}
           onStartShouldSetResponder={() => true}
-          onResponderRelease={onClose}
+          onResponderRelease={() => (hasTyping.current ? Keyboard.dismiss() : onClose())}
         />
         <View
           style={[
@@ -103,7 +109,9 @@ export function Sheet(props: SheetProps): ReactElement {
             contentContainerStyle={styles.body}
           >
             {hasLargeText() && caption}
-            <SubmitContext value={onSubmit}>{children}</SubmitContext>
+            <SubmitContext value={onSubmit}>
+              <TypingContext value={noteTyping}>{children}</TypingContext>
+            </SubmitContext>
           </ScrollView>
           {footer && (
             <View style={styles.footer}>
