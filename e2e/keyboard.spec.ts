@@ -1,3 +1,4 @@
+import { DEALT_SETUP, tournamentSetup } from '@homepoker/core/testing';
 import { DESKTOP, expect, test } from './support/index.ts';
 
 const MOST_STOPS = 40;
@@ -61,4 +62,36 @@ test('a whole night works by keyboard alone', async ({ signIn, open }) => {
   await expect(host.text('All paid')).toBeVisible();
   await reach(host, { role: 'link', label: 'History' });
   await expect(host.button(/2 players.*\+\$50/)).toBeVisible();
+});
+
+/** Notes how many cards were on the board when the page first said who won. */
+function watchForWinner() {
+  new MutationObserver(() => {
+    if (!/(Asha|Ben) wins|You win| split /.test(document.body.innerText)) return;
+    const board = document.querySelector('[data-testid=board]');
+    globalThis.cardsAtResult ??= board.getAttribute('aria-label').split(', ').length;
+  }).observe(document.body, { subtree: true, childList: true, characterData: true });
+}
+
+test('a dealt all-in works by keyboard, and the ledger beside it waits for the river', async ({
+  group: { asha, ben, atTable },
+  open,
+}) => {
+  const { id } = await asha.createGame({
+    ...tournamentSetup({ payoutPct: [100] }),
+    mode: DEALT_SETUP.mode,
+    holdem: { blinds: null, ownPhones: true },
+    ...atTable,
+  });
+  await ben.do(id, { type: 'rsvp', player: ben.player, rsvp: 'yes' });
+  await asha.do(id, { type: 'start', players: [asha.player, ben.player] });
+  const host = await open(asha, `/game/${id}`, { viewport: DESKTOP });
+  await reach(host, { role: 'slider', label: 'Amount' }, 'End');
+  await reach(host, /^All in /);
+  await reach(host, 'All in');
+  await expect(host.text('Waiting for Ben')).toBeVisible();
+
+  await host.page.evaluate(watchForWinner);
+  await ben.api(`POST /api/dealt/${id}/moves`, { handNo: 1, turn: 1, move: { kind: 'call' } });
+  await expect.poll(() => host.page.evaluate(() => globalThis.cardsAtResult)).toBe(5);
 });

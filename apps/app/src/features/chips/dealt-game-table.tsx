@@ -3,18 +3,35 @@ import { nextLineup, runningHand } from '@homepoker/holdem';
 import type { DealtView } from '@homepoker/protocol';
 import Pause from 'lucide-react-native/icons/pause';
 import Play from 'lucide-react-native/icons/play';
-import type { ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 import { useClock } from '@/data/clock';
 import type { Interlude } from '@/features/dealt/dealt-footer';
 import { DealtScreen } from '@/features/dealt/dealt-screen';
 import { youOr } from '@/features/dealt/seats';
-import { useDealer } from '@/features/dealt/use-dealer';
-import { useCurrentGame } from '@/features/game/current-game';
+import { type Dealer, useDealer } from '@/features/dealt/use-dealer';
+import {
+  type CurrentGame,
+  CurrentGameProvider,
+  useCurrentGame,
+} from '@/features/game/current-game';
 import { Button } from '@/ui/button';
 import { SettleUpButton } from './ledger-view';
 import { awaitedRebuyers, isBroke, rebuyButtons } from './rebuy-buttons';
 import type { TableFrame } from './table-frame';
 import { describeChampion, describeLastChance } from './words';
+
+/**
+ * The game without the result of a hand that the table is still showing, as it does while an
+ * all-in's board is turned. Any later entry ends the wait, so that no tap goes unanswered.
+ */
+function useUnspoiled(current: CurrentGame, { view, isCutOff }: Dealer): CurrentGame {
+  const [{ before, latest }, setSeen] = useState({ before: current, latest: current });
+  if (latest.game !== current.game) setSeen({ before: latest, latest: current });
+  const shownHand = typeof view === 'object' && !isCutOff && runningHand(view.shared.table);
+  const isPlaying = ({ game }: CurrentGame): boolean =>
+    shownHand ? runningHand(feltOf(game).table)?.no === shownHand.no : false;
+  return isPlaying(before) && !isPlaying(current) ? before : current;
+}
 
 export function DealtGameTable(frame: TableFrame): ReactElement {
   const current = useCurrentGame();
@@ -22,6 +39,7 @@ export function DealtGameTable(frame: TableFrame): ReactElement {
   const { nameOf } = frame;
   const youOrName = youOr({ mySeatId: mySeat?.id ?? null, nameOf });
   const dealer = useDealer(game.id);
+  const unspoiled = useUnspoiled(current, dealer);
   const clock = useClock();
   const { paused } = feltOf(game);
   const pause = (): unknown => act({ type: 'pauseDealing', paused: !paused });
@@ -69,6 +87,9 @@ export function DealtGameTable(frame: TableFrame): ReactElement {
   return (
     <DealtScreen
       {...{ ...frame, dealer, interlude }}
+      aside={
+        frame.aside && <CurrentGameProvider value={unspoiled}>{frame.aside}</CurrentGameProvider>
+      }
       menu={[
         isHost && {
           title: paused ? 'Deal on' : 'Pause dealing',
