@@ -8,6 +8,7 @@ import { useCurrentGame } from '@/features/game/current-game';
 import { IconButton } from '@/ui/button';
 import { Text } from '@/ui/text';
 import { useIsWide } from '@/ui/theme';
+import { hideToast } from '@/ui/toast';
 import { dotted } from '@/ui/words';
 import { ChipsTable } from './chips-table';
 import { DealtGameTable } from './dealt-game-table';
@@ -21,7 +22,7 @@ function StakesAndTime({ game }: { readonly game: Game }): ReactElement {
   const clock = useClock();
   const isWide = useIsWide();
   const words = useSyncExternalStore(everySecond, () =>
-    dotted(!isWide && describeTime(game, clock.now()), describeBlindsNow(game, clock.now())),
+    dotted(describeBlindsNow(game, clock.now()), !isWide && describeTime(game, clock.now())),
   );
   return (
     <Text figures variant="caption" tone="muted">
@@ -39,7 +40,12 @@ export function PlayedGameScreen(): ReactElement {
 
   if (showsLedger && !isWide) {
     const isMyTurn = seatToAct(feltOf(game).table) === mySeat?.id;
-    return <LedgerScreen isMyTurn={isMyTurn} onClose={() => setShowsLedger(false)} />;
+    const close = (): void => {
+      // The ledger's last message would cover the player's own stack and time.
+      hideToast();
+      setShowsLedger(false);
+    };
+    return <LedgerScreen isMyTurn={isMyTurn} onClose={close} />;
   }
   const frame: TableFrame = {
     title: game.name,

@@ -1,11 +1,12 @@
 import { type Hand, itemAt, type Move, optionsOf } from '@homepoker/holdem';
-import { type ReactElement, type ReactNode, useEffect, useState } from 'react';
+import { Children, type ReactElement, type ReactNode, useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { textScale } from '@/platform/type-scale';
 import { Button } from '@/ui/button';
 import { ConfirmSheet } from '@/ui/confirm-sheet';
 import { Row } from '@/ui/layout';
 import { noteUncovered } from '@/ui/steady';
+import { size, space } from '@/ui/theme';
 import { count, figure } from '@/ui/words';
 import { RaiseSheet } from './raise-sheet';
 import { RaiseSizer, useSizerHeight } from './raise-sizer';
@@ -20,12 +21,16 @@ interface ControlsProps {
 /** A table's footer, which is the same height whatever it holds. Give new buttons a new key. */
 export function Controls({ above, children }: ControlsProps): ReactElement {
   useEffect(noteUncovered, []);
+  const hasButtons = Children.toArray(children).length > 0;
+  const buttonsRoom = hasButtons ? 0 : space.s + size.live;
   return (
     <>
-      <View style={[styles.above, { minHeight: useSizerHeight() }]}>{above}</View>
-      <Row wrap style={styles.buttons}>
-        {children}
-      </Row>
+      <View style={[styles.above, { minHeight: useSizerHeight() + buttonsRoom }]}>{above}</View>
+      {hasButtons && (
+        <Row wrap style={styles.buttons}>
+          {children}
+        </Row>
+      )}
     </>
   );
 }

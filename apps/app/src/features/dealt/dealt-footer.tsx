@@ -10,7 +10,7 @@ import { type ShownTable, youOr } from './seats';
 import { Results, TableMessage } from './table-message';
 import type { Dealer } from './use-dealer';
 import { useMyTurn } from './use-turn';
-import { potResults } from './words';
+import { type PotResult, potResults } from './words';
 
 /** What a public table or a game has to say or offer, when the viewer has no hand to play. */
 export interface Interlude {
@@ -24,11 +24,16 @@ interface DealtFooterProps {
   readonly interlude: Interlude;
 }
 
-function messageFor(shown: ShownTable, { note }: Interlude): ReactElement {
-  const { table, cards, nameOf } = shown;
+function resultsOf(shown: ShownTable): PotResult[] {
+  const { table, cards } = shown;
+  return table.hand ? potResults(table.hand, cards, youOr(shown)) : [];
+}
+
+function messageFor(shown: ShownTable, { note, buttons }: Interlude): ReactElement {
+  const { table, nameOf } = shown;
   const toAct = seatToAct(table);
   if (table.hand?.awards)
-    return <Results results={potResults(table.hand, cards, youOr(shown))} note={note} />;
+    return <Results results={resultsOf(shown)} note={note} isAlone={!buttons} />;
   const idle = table.hand ? 'All in' : 'Shuffling';
   const happening = toAct ? `Waiting for ${nameOf(toAct)}` : idle;
   return note ? <TableMessage title={note} /> : <TableMessage tone="muted" title={happening} />;
@@ -63,9 +68,11 @@ export function DealtFooter({ dealer, shown, interlude }: DealtFooterProps): Rea
   }
   const toAct = seatToAct(table);
   if (checksOrFolds === null || interlude.buttons) {
+    // Several winners and their reasons need the room of the greyed buttons.
+    const awaitsTurn = mySeatId !== null && resultsOf(shown).length < 2;
     return (
       <Controls key={interlude.buttons ? 'interlude' : null} above={messageFor(shown, interlude)}>
-        {interlude.buttons || (mySeatId !== null && <ThreeButtons />)}
+        {interlude.buttons || (awaitsTurn && <ThreeButtons />)}
       </Controls>
     );
   }

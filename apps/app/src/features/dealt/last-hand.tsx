@@ -2,6 +2,7 @@ import { runningHand } from '@homepoker/holdem';
 import { type ReactElement, useEffect } from 'react';
 import { useApiQuery } from '@/data/queries';
 import { QueryState } from '@/features/shell/query-state';
+import { Text } from '@/ui/text';
 import { HandReview } from './hand-review';
 import { type ShownTable, youOr } from './seats';
 
@@ -16,5 +17,6 @@ export function LastHand({ dealerId, shown }: LastHandProps): ReactElement {
   const { data, refetch } = query;
   const finished = shown.table.handsDealt - (runningHand(shown.table) ? 1 : 0);
   useEffect(() => void refetch({ cancelRefetch: false }), [finished, refetch]);
+  if (finished === 0) return <Text tone="muted">Each hand is shown here once it ends.</Text>;
   return data ? <HandReview {...data} nameOf={youOr(shown)} /> : <QueryState query={query} />;
 }

@@ -7,7 +7,7 @@ import { useIsShort } from './raise-sizer';
 import type { PotResult } from './words';
 
 /** Of small text, in the room that a footer keeps for sizing a bet. */
-const LINES = { short: 3, tall: 6 };
+const LINES = { short: 3, tall: 6, inPlaceOfButtons: 4 };
 const STRONG = { fontWeight: '600' } as const;
 
 interface TableMessageProps {
@@ -35,6 +35,8 @@ interface ResultsProps {
   readonly results: readonly PotResult[];
   /** What happens next, if not simply another hand. */
   readonly note?: string | null;
+  /** The footer has no buttons, so their room is free too. */
+  readonly isAlone?: boolean;
 }
 
 export function PotMessages({ results }: ResultsProps): ReactElement {
@@ -48,14 +50,14 @@ export function PotMessages({ results }: ResultsProps): ReactElement {
 }
 
 /** Who won what, and why, in the few lines that a table's footer has. */
-export function Results({ results, note }: ResultsProps): ReactElement {
+export function Results({ results, note, isAlone }: ResultsProps): ReactElement {
   const isShort = useIsShort();
   const [only, another] = results;
   if (only && !another) {
     return <TableMessage tone="up" title={only.headline} detail={dotted(only.why, note)} />;
   }
   if (!isShort && results.length === 2 && !note) return <PotMessages results={results} />;
-  const lines = isShort ? LINES.short : LINES.tall;
+  const lines = (isShort ? LINES.short : LINES.tall) + (isAlone ? LINES.inPlaceOfButtons : 0);
   const room = note || results.length > lines ? lines - 1 : lines;
   const shown = results.slice(0, room);
   const more = results.length - shown.length;
