@@ -160,7 +160,7 @@ const useStyles = themedStyles((theme) => ({
   // A full-sized tap target that does not make the heading taller.
   sectionAction: {
     marginVertical: (SECTION_HEAD - size.tap) / 2,
-    marginRight: -space.m,
+    marginRight: hasLargeText() ? -space.s : -space.m,
     flexShrink: 1,
   },
 }));

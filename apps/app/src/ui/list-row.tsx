@@ -66,11 +66,12 @@ const styles = StyleSheet.create({
   main: {
     flexGrow: 1,
     flexShrink: 1,
-    flexBasis: 120 * textScale(),
+    flexBasis: (hasLargeText() ? 140 : 120) * textScale(),
     minWidth: 0,
     flexDirection: 'row',
     flexWrap: hasLargeText() ? 'wrap' : 'nowrap',
     alignItems: 'center',
+    justifyContent: 'flex-end',
     columnGap: space.m,
     minHeight: size.live + space.s,
     paddingHorizontal: space.l,

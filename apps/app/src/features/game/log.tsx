@@ -34,15 +34,15 @@ const REPEAT_WARNINGS: Record<Repeat, string> = {
   otherDevice: 'Also entered on another device',
 };
 
-/** In one line the words give way, so that a long name never hides the amount. */
+/** In the strip the words give way, so that a long name never hides the amount. */
 function EntryText({
   entry,
   says: { words, amount },
-  oneLine,
+  isInStrip,
 }: {
   readonly entry: Entry;
   readonly says: EntryWords;
-  readonly oneLine?: boolean;
+  readonly isInStrip?: boolean;
 }): ReactElement {
   const styles = useStyles();
   const { game } = useCurrentGame();
@@ -51,10 +51,12 @@ function EntryText({
     style: isUndone(entry) && styles.struck,
   } as const;
   const figure = amount !== null && <Money {...look} amount={amount} currency={game.currency} />;
+  const linesInStrip = figure ? 1 : 2;
+  const lines = isInStrip ? linesInStrip : undefined;
   if (hasLargeText()) {
     return (
       <Column>
-        <Text {...look} variant="caption" numberOfLines={oneLine ? 1 : undefined}>
+        <Text {...look} variant="caption" numberOfLines={lines}>
           {`${words} `}
         </Text>
         {figure}
@@ -62,8 +64,8 @@ function EntryText({
     );
   }
   return (
-    <Row gap="none" wrap={!oneLine}>
-      <Text {...look} numberOfLines={oneLine ? 1 : undefined}>
+    <Row gap="none" wrap={!isInStrip}>
+      <Text {...look} numberOfLines={lines}>
         {words}
       </Text>
       {figure && <Text>{'\u00A0'}</Text>}
@@ -202,7 +204,7 @@ export function UndoStrip(): ReactElement | null {
           <Icon glyph={ListIcon} tone="muted" />
         </Column>
         <Column grow aria-live="polite">
-          <EntryText oneLine entry={last} says={groupWords(last, current)} />
+          <EntryText isInStrip entry={last} says={groupWords(last, current)} />
           <RepeatWarning repeat={lastRepeat(game.entries)} />
         </Column>
         {isUndone(last) && (

@@ -23,6 +23,8 @@ import { count, dotted } from '@/ui/words';
 import { potName } from './pot-name';
 
 const RECENT_GAMES = 3;
+/** In letters. A longer pot is set smaller, to stay beside the game's name on a small phone. */
+const LONGEST_LARGE_POT = 7;
 
 interface GamesProps {
   readonly games: readonly GameSummary[];
@@ -68,7 +70,13 @@ export function LiveGames({ games }: GamesProps): ReactElement[] {
             </Text>
           </Column>
           <Column align="trailing" style={styles.pot}>
-            <Money variant="figure" amount={game.pot} currency={game.currency} />
+            <Money
+              variant={
+                money(game.pot, game.currency).length > LONGEST_LARGE_POT ? 'heading' : 'figure'
+              }
+              amount={game.pot}
+              currency={game.currency}
+            />
             <Text variant="caption" tone="muted">
               {potName(game)}
             </Text>
