@@ -1,4 +1,5 @@
 import { DESKTOP, expect, test } from './support/index.ts';
+import { inspect } from './support/looks.ts';
 
 async function createAccount(device, name) {
   await device.tick('I am 18 or over');
@@ -40,6 +41,7 @@ test.describe('on a server with default settings', () => {
     await laptop.tap(/^Add a device/);
 
     const phone = await open(null, `/link#${await laptop.id('device code').textContent()}`);
+    await inspect(phone, 'device link', 'Add this device to your account');
     await phone.tick('I am 18 or over');
     await phone.tap('Sign in on this device');
     await expect(phone.text('Hi, Asha')).toBeVisible();

@@ -60,7 +60,7 @@ test('Google and Apple sign in on the web, link to one account, and keep an invi
   await visitApple(asha, 'Continue with Apple');
   await expect(asha.field('Display name')).toHaveValue('Asha');
   await asha.tap('Continue');
-  await expect(asha.button('Join table')).toBeVisible();
+  await inspect(asha, 'invitation', 'Join table');
 
   await ben.page.goto('/settings');
   await ben.tap(/^Apple and Google/);

@@ -51,4 +51,7 @@ test('a guest follows a game by its watch link, until the host turns it off', as
   await host.tap(/^Turn off/);
   await expect(visitor.text('This link is off')).toBeVisible();
   await expect(visitor.text('Asha')).toHaveCount(0);
+
+  await host.page.goto('/watch');
+  await inspect(host, 'link cut short', 'There is nothing at this address');
 });
