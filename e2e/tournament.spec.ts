@@ -208,6 +208,13 @@ test('20 players with bounties play down to a three-way deal, with the TV beside
     const drawn = async () => (await asha.game(id)).play.draw;
     await expect.poll(drawn).not.toBeNull();
     const { chairs } = await drawn();
+    // The host's moves must reach the server before those players are put out behind its back.
+    const tableSizes = async () => {
+      const game = await asha.game(id);
+      const { stillIn } = standingsOf(game);
+      const taken = game.play.draw.chairs.filter(({ seatId }) => stillIn.includes(seatId));
+      return Object.values(Object.groupBy(taken, ({ table }) => table)).map(({ length }) => length);
+    };
     // The last four hold at most four of a table's nine chairs.
     const leaving = GUESTS.slice(2, -2).map(idOf);
     const [first, second] = leaving.filter((seatId) =>
@@ -217,12 +224,14 @@ test('20 players with bounties play down to a three-way deal, with the TV beside
     await expect(host.text(/^Move \w+ to table 1, seat \d/)).toBeVisible();
     await host.tap('Moved');
     await expect(host.text(/^Table \d · 8 players/)).toHaveCount(2);
+    await expect.poll(tableSizes).toEqual([8, 8]);
     const rest = leaving.filter((seatId) => seatId !== first && seatId !== second);
     await asha.do(id, ...rest.slice(0, 7).map((seatId) => bustOut(seatId, asha.id)));
     await expect(host.text('Time for the final table')).toBeVisible();
     const isOneMove = await host.button('Moved').isVisible();
     for (const label of isOneMove ? ['Moved'] : ['See who', 'All moved']) await host.tap(label);
     await expect(host.text(/^Table \d · 9 players/)).toHaveCount(1);
+    await expect.poll(tableSizes).toEqual([9]);
     await asha.do(id, ...rest.slice(7).map((seatId) => bustOut(seatId, asha.id)));
   });
 
