@@ -19,6 +19,10 @@ test('a full field of 200 finds a winner at another table, and can still close e
   await host.field('Find the player').fill(name);
   await host.tap(name);
   await expect(host.id('last entry')).toContainText(`${name} knocked out Asha`);
+  // The button that opened the sheet is gone, and the keyboard carries on from its place.
+  await expect(host.id('player Asha')).toHaveAttribute('tabindex', '-1');
+  await host.page.keyboard.press('Tab');
+  await expect(host.id('player Asha').getByRole('button')).toBeFocused();
 
   await host.tap('More');
   await expect(host.button(/^Add-ons/, host.sheet)).toBeVisible();
