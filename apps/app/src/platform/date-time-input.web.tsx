@@ -37,7 +37,7 @@ export function DateTimeInput({
         borderRadius: radius.control,
         background: 'none',
         color: theme.text,
-        font: `1rem ${FONT_FAMILY}`,
+        font: `min(1rem, 6vw) ${FONT_FAMILY}`,
       }}
     />
   );
