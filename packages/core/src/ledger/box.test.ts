@@ -6,6 +6,7 @@ import {
   quickAmounts,
   seatsInPlay,
   seatsPresent,
+  summarise,
 } from '../index.ts';
 import { member, Night, sentences, units } from '../testing/index.ts';
 
@@ -17,6 +18,7 @@ test('Start seats everyone and buys nobody in', () => {
   const night = party(100);
   expect(night.game.entries).toEqual([]);
   expect(seatsInPlay(night.game)).toEqual(['A', 'B', 'C']);
+  expect(summarise(night.game, 'A').playerCount).toBe(3);
   expect(night.try({ type: 'rebuy', seatId: 'A', multiplier: 1 }).code).toBe('notAllowed');
   expect(Night.started().try(putIn('A', 5)).code).toBe('notAllowed');
 });
