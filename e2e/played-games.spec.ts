@@ -123,6 +123,7 @@ test('a dealt cash game feeds Settle-up, and a player downloads their hands', as
   await expect(member.id('my seat')).toContainText('You · 398');
   await host.tap('Settle up');
   await endGame(host);
+  await expect(member.button('Done')).toBeVisible();
   await expect(member.text('You pay Asha')).toBeVisible();
   expect((await ben.api('GET /api/stats')).currencies).toMatchObject([{ net: units(-0.2) }]);
 
