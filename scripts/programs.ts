@@ -16,6 +16,11 @@ export function findChromium(): string | undefined {
   );
 }
 
+/** The same engine without the browser's own windows, which take a third of the tests' time. */
+export function findHeadlessShell(): string | undefined {
+  return process.env.CHROMIUM_PATH ? undefined : onPath('chromium-headless-shell');
+}
+
 /** The folder of PostgreSQL's programs, which Debian keeps off PATH. */
 export function findPostgres(): string | undefined {
   const initdb = onPath('initdb') ?? globSync('/usr/lib/postgresql/*/bin/initdb').at(-1);

@@ -60,6 +60,10 @@ export class Device {
     return device;
   }
 
+  waitForServiceWorker() {
+    return this.page.waitForFunction(() => navigator.serviceWorker.controller);
+  }
+
   async loseSignal() {
     await this.page.locator('html[data-offline-ready]').waitFor();
     this.#hasSignal = false;
