@@ -1,5 +1,5 @@
 import { booksOf } from '@homepoker/core';
-import { expect, guest, test } from './support/index.ts';
+import { expect, test } from './support/index.ts';
 
 test('acceptance 11: an offline cash-out shows as pending, then syncs', async ({
   group: { asha, ben, atTable },
