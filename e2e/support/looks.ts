@@ -1,6 +1,8 @@
-import { AxeBuilder } from '@axe-core/playwright';
+import { readFileSync } from 'node:fs';
 import { units } from '@homepoker/core/testing';
 import { DESKTOP, expect, PHONE, SMALL_PHONE, test } from './index.ts';
+
+const AXE = readFileSync(new URL(import.meta.resolve('axe-core/axe.min.js')), 'utf8');
 
 const SHORT_NAMES = ['Carla', 'Dev', 'Elif', 'Femi'];
 const LONG_NAMES = [
@@ -59,21 +61,20 @@ function brokenFigures() {
   return broken;
 }
 
-/** Checks that the screen fits and passes axe, and saves its picture under test-results/. */
+async function axeViolations() {
+  const options = { rules: { 'target-size': { enabled: true } }, resultTypes: ['violations'] };
+  const { violations } = await globalThis.axe.run(document, options);
+  return violations.flatMap(({ id, nodes }) => nodes.map(({ html }) => `${id}: ${html}`));
+}
+
+/** Checks that the screen fits and passes axe. Outside CI, it saves a picture under test-results/. */
 export async function inspect(device, name, landmark) {
   const { page } = device;
   await expect(device.text(landmark).first()).toBeVisible();
-  await page.screenshot({ path: test.info().outputPath(`${name}.png`) });
+  if (!process.env.CI) await page.screenshot({ path: test.info().outputPath(`${name}.png`) });
   expect.soft(await page.evaluate(overflowingText), name).toEqual([]);
   expect.soft(await page.evaluate(brokenFigures), name).toEqual([]);
-  const { violations } = await new AxeBuilder({ page })
-    .options({ rules: { 'target-size': { enabled: true } }, resultTypes: ['violations'] })
-    .setLegacyMode()
-    .analyze();
-  expect
-    .soft(
-      violations.flatMap(({ id, nodes }) => nodes.map(({ html }) => `${id}: ${html}`)),
-      name,
-    )
-    .toEqual([]);
+  // Sending axe to the page costs more than running it.
+  if (!(await page.evaluate(() => 'axe' in globalThis))) await page.evaluate(AXE);
+  expect.soft(await page.evaluate(axeViolations), name).toEqual([]);
 }
